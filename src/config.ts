@@ -1,0 +1,5 @@
+/** Settings that an entry point passes to the app. */
+export interface AppConfig {
+  /** Origin of the API server, without the `/v1` prefix or a trailing slash. */
+  apiUrl: string;
+}
