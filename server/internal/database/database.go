@@ -1,0 +1,80 @@
+// Package database opens PostgreSQL, migrates it and runs transactions.
+package database
+
+import (
+	"context"
+	"fmt"
+	"io/fs"
+	"log/slog"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/pressly/goose/v3"
+	"github.com/pressly/goose/v3/lock"
+	"gorm.io/driver/postgres"
+	"gorm.io/gorm"
+	"gorm.io/gorm/logger"
+
+	"agaseke/server"
+)
+
+// Open connects to the database at url with a pool of maxConnections.
+func Open(url string, maxConnections int) (*gorm.DB, error) {
+	db, err := gorm.Open(postgres.Open(url), &gorm.Config{
+		SkipDefaultTransaction: true,
+		TranslateError:         true,
+		// Callers log errors. GORM's log would hold the values of failed statements.
+		Logger: logger.Discard,
+	})
+	if err != nil {
+		return nil, fmt.Errorf("connect to PostgreSQL (check DATABASE_URL): %w", err)
+	}
+	pool, err := db.DB()
+	if err != nil {
+		return nil, err
+	}
+	pool.SetMaxOpenConns(maxConnections)
+	pool.SetMaxIdleConns(maxConnections)
+	pool.SetConnMaxIdleTime(5 * time.Minute)
+	return db, nil
+}
+
+// Close closes the pool that Open created.
+func Close(db *gorm.DB) {
+	pool, err := db.DB()
+	if err == nil {
+		err = pool.Close()
+	}
+	if err != nil {
+		slog.Error("close database", "error", err)
+	}
+}
+
+// Migrate applies the pending migrations. An advisory lock lets instances start together.
+func Migrate(ctx context.Context, db *gorm.DB) error {
+	pool, err := db.DB()
+	if err != nil {
+		return err
+	}
+	migrations, err := fs.Sub(server.Migrations, "migrations")
+	if err != nil {
+		return err
+	}
+	locker, err := lock.NewPostgresSessionLocker()
+	if err != nil {
+		return err
+	}
+	migrator, err := goose.NewProvider(goose.DialectPostgres, pool, migrations, goose.WithSessionLocker(locker))
+	if err != nil {
+		return fmt.Errorf("read migrations: %w", err)
+	}
+	if _, err := migrator.Up(ctx); err != nil {
+		return fmt.Errorf("apply migrations: %w", err)
+	}
+	return nil
+}
+
+// NewID returns a time-ordered UUID, which keeps index inserts on the last page.
+func NewID() uuid.UUID {
+	return uuid.Must(uuid.NewV7())
+}

@@ -1,0 +1,24 @@
+// Package input normalizes values as people type or paste them.
+package input
+
+import (
+	"strings"
+	"unicode"
+)
+
+// ParseDigits removes the spaces, hyphens, dots, parentheses and invisible marks that group
+// digits. ok is false if anything but digits remains, or nothing does.
+func ParseDigits(text string) (digits string, ok bool) {
+	digits = RemoveSeparators(text)
+	return digits, digits != "" && strings.Trim(digits, "0123456789") == ""
+}
+
+// RemoveSeparators removes the characters that group the digits of a number or code.
+func RemoveSeparators(text string) string {
+	return strings.Map(func(character rune) rune {
+		if unicode.In(character, unicode.White_Space, unicode.Pd, unicode.Cf) || strings.ContainsRune(".()", character) {
+			return -1
+		}
+		return character
+	}, text)
+}

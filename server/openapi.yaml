@@ -1,0 +1,774 @@
+openapi: 3.0.3
+info:
+  title: Agaseke API
+  version: 1.0.0
+  description: >-
+    Amounts are whole Rwandan francs. A day is a calendar day in Africa/Kigali.
+    Phone numbers are accepted in any usual spelling and returned as +2507XXXXXXXX.
+security:
+  - sessionToken: []
+paths:
+  /v1/health:
+    get:
+      operationId: getHealth
+      summary: Report that the process is serving requests
+      tags: [System]
+      security: []
+      responses:
+        '204': { description: The process is serving requests. }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/catalog:
+    get:
+      operationId: getCatalog
+      summary: Read the networks, amount ranges and support contact
+      tags: [Catalog]
+      security: []
+      responses:
+        '200':
+          description: The catalog.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Catalog' }
+        default: { $ref: '#/components/responses/Error' }
+
+  # Authentication
+  /v1/one-time-codes:
+    post:
+      operationId: requestCode
+      summary: Send a one-time code by SMS
+      description: The response does not reveal whether the number has an account.
+      tags: [Auth]
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CodeRequest' }
+      responses:
+        '200':
+          description: The code was sent.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CodeDelivery' }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/verifications:
+    post:
+      operationId: verifyCode
+      summary: Exchange a one-time code for a verification token
+      tags: [Auth]
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/VerificationRequest' }
+      responses:
+        '200':
+          description: The caller controls the phone number.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Verification' }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/users:
+    post:
+      operationId: createUser
+      summary: Create an account and sign in
+      description: A refusal leaves the verification token usable.
+      tags: [Auth]
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SignUpRequest' }
+      responses:
+        '201':
+          description: The new session.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Session' }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/sessions:
+    post:
+      operationId: createSession
+      summary: Sign in
+      description: >-
+        Needs a deviceToken issued for this phone number, or a verificationToken.
+        Without either, the response is device_not_trusted and no PIN is compared.
+      tags: [Auth]
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SignInRequest' }
+      responses:
+        '201':
+          description: The new session.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Session' }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/session:
+    delete:
+      operationId: deleteSession
+      summary: Sign out; the device stays trusted
+      tags: [Auth]
+      responses:
+        '204': { description: The session is revoked. }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/session/unlock:
+    post:
+      operationId: unlockSession
+      summary: Check the credential that lifts the app lock
+      tags: [Auth]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/Credential' }
+      responses:
+        '204': { description: The credential is correct. }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/pin-resets:
+    post:
+      operationId: resetPin
+      summary: Replace a forgotten PIN
+      description: >-
+        Revokes every session and trusts this device. Follow with createSession,
+        which is refused while a lock lasts.
+      tags: [Auth]
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PinResetRequest' }
+      responses:
+        '200':
+          description: The PIN is replaced.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PinReset' }
+        default: { $ref: '#/components/responses/Error' }
+
+  # Account
+  /v1/profile:
+    patch:
+      operationId: updateProfile
+      summary: Set the language of SMS and notifications
+      tags: [Profile]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ProfileUpdate' }
+      responses:
+        '200':
+          description: The updated user.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/home:
+    get:
+      operationId: getHome
+      summary: Read everything that the Home screen shows
+      tags: [Wallet]
+      responses:
+        '200':
+          description: The Home screen's data.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Home' }
+        default: { $ref: '#/components/responses/Error' }
+
+  # Payments
+  /v1/recipient-lookups:
+    post:
+      operationId: lookupRecipient
+      summary: Validate an account and resolve its holder's name
+      tags: [Quote]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PaymentTarget' }
+      responses:
+        '200':
+          description: The recipient.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Recipient' }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/quotes:
+    post:
+      operationId: createQuote
+      summary: Price a payment without making it
+      description: >-
+        Invalid details are an error. Valid details that the wallet cannot pay
+        return a quote with a refusal.
+      tags: [Quote]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PaymentDetails' }
+      responses:
+        '200':
+          description: The quote.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Quote' }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/payments:
+    post:
+      operationId: createPayment
+      summary: Make a payment, at most once per key
+      description: >-
+        The same key and request return the original transaction; another request
+        gets idempotency_key_reused. A 4xx response moved no money and did not
+        consume the key. After no response or a 5xx, call getPaymentOrVoidKey.
+      tags: [Wallet]
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PaymentSubmission' }
+      responses:
+        '201':
+          description: The transaction, pending or final.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Transaction' }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/payment-key-resolutions:
+    post:
+      operationId: getPaymentOrVoidKey
+      summary: Return the key's transaction, or void the key so that it never posts
+      tags: [Wallet]
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '200':
+          description: The key's final outcome.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/KeyResolution' }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/provider-callbacks/{id}:
+    put:
+      operationId: receiveProviderCallback
+      summary: Trigger a status request for a provider operation
+      description: Callbacks are unsigned, so the body is ignored.
+      tags: [Provider]
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': { description: The callback was received. }
+        default: { $ref: '#/components/responses/Error' }
+
+  # Transactions
+  /v1/transactions:
+    get:
+      operationId: listTransactions
+      summary: List the caller's transactions, newest first
+      tags: [Wallet]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TransactionPage' }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/transactions/{id}:
+    get:
+      operationId: getTransaction
+      summary: Read one of the caller's transactions
+      tags: [Wallet]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The transaction.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Transaction' }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/transactions/{id}/token-sms:
+    post:
+      operationId: resendToken
+      summary: Send an electricity token's SMS again, three times within 24 hours
+      tags: [Wallet]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The transaction, with its remaining resends.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Transaction' }
+        default: { $ref: '#/components/responses/Error' }
+
+  # Notifications
+  /v1/notifications:
+    get:
+      operationId: listNotifications
+      summary: List the caller's notifications, newest first
+      tags: [Notification]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/NotificationPage' }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/events:
+    get:
+      operationId: streamEvents
+      summary: Open a WebSocket of Event messages
+      description: >-
+        Offer the subprotocols "agaseke.v1" and "bearer.<sessionToken>", or send
+        the Authorization header. The socket closes when the session is revoked.
+      tags: [Event]
+      responses:
+        '101':
+          description: The WebSocket is open; each text message is one Event.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Event' }
+        default: { $ref: '#/components/responses/Error' }
+
+components:
+  securitySchemes:
+    sessionToken:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
+
+  parameters:
+    Id:
+      name: id
+      in: path
+      required: true
+      schema: { type: string, format: uuid }
+    IdempotencyKey:
+      name: Idempotency-Key
+      in: header
+      required: true
+      description: A random UUID, stored by the client before it sends the payment.
+      schema: { type: string, format: uuid }
+    Cursor:
+      name: cursor
+      in: query
+      description: The nextCursor of the previous page.
+      schema: { type: string, maxLength: 100 }
+    Limit:
+      name: limit
+      in: query
+      description: Rows in the page; 30 by default.
+      schema: { type: integer, minimum: 1, maximum: 100 }
+
+  responses:
+    Error:
+      description: A refusal (4xx) or a server fault (5xx).
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Error' }
+
+  schemas:
+    Error:
+      type: object
+      required: [code, message, params]
+      properties:
+        code: { $ref: '#/components/schemas/ErrorCode' }
+        message: { type: string, description: Technical English; not for display. }
+        params:
+          type: object
+          description: The values that the translated message needs.
+          additionalProperties: true
+    ErrorCode:
+      type: string
+      description: A comment names each code's params. A name that ends in Amount is in RWF.
+      enum:
+        # General
+        - invalid_request
+        - body_too_large
+        - not_found
+        - rate_limited # retryAfterSeconds
+        - internal_error
+        # Authentication
+        - session_expired
+        - phone_invalid
+        - phone_prefix_unsupported
+        - code_resend_too_soon # retryAfterSeconds
+        - code_request_limit # retryAfterSeconds
+        - code_incorrect # attemptsLeft
+        - code_expired
+        - code_attempts_exhausted
+        - sms_unavailable
+        - verification_expired
+        - device_not_trusted
+        - account_not_found
+        - phone_taken
+        - name_invalid
+        - name_too_long # maxLength
+        - national_id_invalid
+        - national_id_taken
+        - national_id_mismatch # attemptsLeft
+        - pin_reset_limit # retryAfterSeconds
+        - pin_invalid
+        - pin_too_simple
+        - pin_incorrect # attemptsLeft
+        - account_locked # retryAfterSeconds
+        # Payments
+        - amount_below_minimum # minAmount, maxAmount
+        - amount_above_maximum # minAmount, maxAmount
+        - insufficient_balance # missingAmount
+        - daily_limit_exceeded # limitAmount, remainingAmount
+        - pin_reset_cap_exceeded # limitAmount, remainingAmount
+        - wallet_frozen
+        - wallet_closed
+        - total_changed # totalAmount
+        - idempotency_key_reused
+        - idempotency_key_voided
+        - provider_unavailable
+        - meter_invalid
+        - meter_not_found
+        - token_resend_unavailable
+
+    Amount:
+      type: integer
+      format: int64
+      description: Whole RWF.
+    Language:
+      type: string
+      enum: [en, fr, rw]
+    NetworkCode:
+      type: string
+      enum: [netA, netB]
+
+    # Catalog
+    Catalog:
+      type: object
+      required: [networks, amountRanges, support]
+      properties:
+        networks:
+          type: array
+          items: { $ref: '#/components/schemas/Network' }
+        amountRanges:
+          type: array
+          items: { $ref: '#/components/schemas/AmountRange' }
+        support: { $ref: '#/components/schemas/SupportContact' }
+    Network:
+      type: object
+      required: [code, label, prefixes]
+      properties:
+        code: { $ref: '#/components/schemas/NetworkCode' }
+        label: { type: string, example: Network A }
+        prefixes:
+          type: array
+          items: { type: string, example: '078' }
+    AmountRange:
+      type: object
+      required: [type, minAmount, maxAmount]
+      properties:
+        type: { $ref: '#/components/schemas/PaymentType' }
+        minAmount: { $ref: '#/components/schemas/Amount' }
+        maxAmount: { $ref: '#/components/schemas/Amount' }
+    SupportContact:
+      type: object
+      required: [phone, email]
+      properties:
+        phone: { type: string }
+        email: { type: string }
+
+    # Authentication
+    CodePurpose:
+      type: string
+      description: sign_in also covers sign-up.
+      enum: [sign_in, reset_pin]
+    CodeRequest:
+      type: object
+      required: [phone, purpose, language]
+      properties:
+        phone: { type: string }
+        purpose: { $ref: '#/components/schemas/CodePurpose' }
+        language: { $ref: '#/components/schemas/Language' }
+    CodeDelivery:
+      type: object
+      required: [resendAfterSeconds, expiresInSeconds]
+      properties:
+        resendAfterSeconds: { type: integer }
+        expiresInSeconds: { type: integer }
+    VerificationRequest:
+      type: object
+      required: [phone, purpose, code]
+      properties:
+        phone: { type: string }
+        purpose: { $ref: '#/components/schemas/CodePurpose' }
+        code: { type: string }
+    Verification:
+      type: object
+      required: [verificationToken, hasAccount]
+      properties:
+        verificationToken:
+          type: string
+          description: Valid for 15 minutes, for one success of its purpose.
+        hasAccount: { type: boolean }
+    DeviceDescription:
+      type: object
+      required: [name, platform]
+      properties:
+        name: { type: string }
+        platform: { type: string, maxLength: 20, example: android }
+    Credential:
+      type: object
+      properties:
+        pin: { type: string }
+    SignUpRequest:
+      type: object
+      required: [verificationToken, fullName, nationalId, pin, language, device]
+      properties:
+        verificationToken: { type: string }
+        fullName: { type: string }
+        nationalId: { type: string }
+        pin: { type: string }
+        language: { $ref: '#/components/schemas/Language' }
+        device: { $ref: '#/components/schemas/DeviceDescription' }
+    SignInRequest:
+      type: object
+      required: [phone, credential, device]
+      properties:
+        phone: { type: string }
+        credential: { $ref: '#/components/schemas/Credential' }
+        deviceToken: { type: string }
+        verificationToken: { type: string }
+        device: { $ref: '#/components/schemas/DeviceDescription' }
+    Session:
+      type: object
+      required: [sessionToken, deviceToken, user]
+      properties:
+        sessionToken: { type: string }
+        deviceToken:
+          type: string
+          description: Proves at the next sign-in that this device is trusted.
+        user: { $ref: '#/components/schemas/User' }
+    PinResetRequest:
+      type: object
+      required: [verificationToken, nationalId, newPin, device]
+      properties:
+        verificationToken: { type: string }
+        nationalId: { type: string }
+        newPin: { type: string }
+        deviceToken: { type: string }
+        device: { $ref: '#/components/schemas/DeviceDescription' }
+    PinReset:
+      type: object
+      required: [deviceToken]
+      properties:
+        deviceToken: { type: string }
+
+    # Account
+    User:
+      type: object
+      required: [id, phone, fullName, nationalIdLastDigits, language]
+      properties:
+        id: { type: string, format: uuid }
+        phone: { type: string }
+        fullName: { type: string }
+        nationalIdLastDigits: { type: string }
+        language: { $ref: '#/components/schemas/Language' }
+    ProfileUpdate:
+      type: object
+      required: [language]
+      properties:
+        language: { $ref: '#/components/schemas/Language' }
+    WalletStatus:
+      type: string
+      enum: [active, frozen, closed]
+    Wallet:
+      type: object
+      required: [balance, status]
+      properties:
+        balance: { $ref: '#/components/schemas/Amount' }
+        status: { $ref: '#/components/schemas/WalletStatus' }
+        pinResetCap: { $ref: '#/components/schemas/PinResetCap' }
+    PinResetCap:
+      type: object
+      description: The lower daily limit that follows a PIN reset.
+      required: [limitAmount]
+      properties:
+        limitAmount: { $ref: '#/components/schemas/Amount' }
+        endsAt:
+          type: string
+          format: date-time
+          description: Absent when the cap lasts until operations verify the customer.
+    Home:
+      type: object
+      required: [user, wallet, recentTransactions]
+      properties:
+        user: { $ref: '#/components/schemas/User' }
+        wallet: { $ref: '#/components/schemas/Wallet' }
+        recentTransactions:
+          type: array
+          items: { $ref: '#/components/schemas/Transaction' }
+        lastElectricityPurchase: { $ref: '#/components/schemas/Transaction' }
+
+    # Payments
+    PaymentType:
+      type: string
+      enum: [topup, airtime, electricity]
+    PaymentTarget:
+      type: object
+      required: [type, account]
+      properties:
+        type: { $ref: '#/components/schemas/PaymentType' }
+        account:
+          type: string
+          description: >-
+            topup: the mobile money number to collect from. airtime: the phone number.
+            electricity: the meter number.
+        network: { $ref: '#/components/schemas/NetworkCode' }
+    PaymentDetails:
+      type: object
+      required: [target, amount]
+      properties:
+        target: { $ref: '#/components/schemas/PaymentTarget' }
+        amount: { $ref: '#/components/schemas/Amount' }
+        smsPhone:
+          type: string
+          description: The number that receives an electricity token; the payer's by default.
+    Recipient:
+      type: object
+      required: [account]
+      properties:
+        account: { type: string, description: The normalized account. }
+        name: { type: string }
+        network: { $ref: '#/components/schemas/NetworkCode' }
+    Quote:
+      type: object
+      required: [recipient, direction, amount, fee, total, balance, balanceAfter]
+      properties:
+        recipient: { $ref: '#/components/schemas/Recipient' }
+        direction: { $ref: '#/components/schemas/Direction' }
+        amount: { $ref: '#/components/schemas/Amount' }
+        fee: { $ref: '#/components/schemas/Amount' }
+        total: { $ref: '#/components/schemas/Amount' }
+        balance: { $ref: '#/components/schemas/Amount' }
+        balanceAfter: { $ref: '#/components/schemas/Amount' }
+        refusal: { $ref: '#/components/schemas/Error' }
+    PaymentSubmission:
+      type: object
+      required: [details, expectedTotal, credential]
+      properties:
+        details: { $ref: '#/components/schemas/PaymentDetails' }
+        expectedTotal: { $ref: '#/components/schemas/Amount' }
+        credential: { $ref: '#/components/schemas/Credential' }
+    KeyResolution:
+      type: object
+      properties:
+        transaction: { $ref: '#/components/schemas/Transaction' }
+      description: Without a transaction, the key is void and no money moved.
+
+    # Transactions
+    TransactionType:
+      type: string
+      enum: [topup, airtime, electricity]
+    TransactionStatus:
+      type: string
+      enum: [pending, success, failed, reversed]
+    Direction:
+      type: string
+      description: in credits the wallet; out debits it.
+      enum: [in, out]
+    FailureReason:
+      type: string
+      description: insufficient_funds and payer_timeout concern the mobile money account.
+      enum: [insufficient_funds, declined, payer_timeout, account_not_found, provider_refused]
+    Transaction:
+      type: object
+      required: [id, reference, type, direction, status, counterparty, amount, fee, isDelayed, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        reference: { type: string, example: 7K2M-94QD-X8 }
+        type: { $ref: '#/components/schemas/TransactionType' }
+        direction: { $ref: '#/components/schemas/Direction' }
+        status: { $ref: '#/components/schemas/TransactionStatus' }
+        counterparty: { type: string, description: The recipient's or source's account. }
+        counterpartyName: { type: string }
+        network: { $ref: '#/components/schemas/NetworkCode' }
+        amount: { $ref: '#/components/schemas/Amount' }
+        fee: { $ref: '#/components/schemas/Amount' }
+        failureReason: { $ref: '#/components/schemas/FailureReason' }
+        isDelayed: { type: boolean, description: Pending for more than 120 seconds. }
+        electricity: { $ref: '#/components/schemas/ElectricityDelivery' }
+        createdAt: { type: string, format: date-time }
+        settledAt: { type: string, format: date-time }
+    ElectricityDelivery:
+      type: object
+      required: [tokens, units, smsPhone, resendsLeft]
+      properties:
+        tokens:
+          type: array
+          description: One to three tokens of 20 digits, in entry order.
+          items: { type: string }
+        units: { type: string, description: Decimal kWh., example: '19.0' }
+        smsPhone: { type: string }
+        resendsLeft: { type: integer, description: 0 after 24 hours. }
+    TransactionPage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/Transaction' }
+        nextCursor: { type: string }
+
+    # Notifications
+    NotificationCategory:
+      type: string
+      enum: [transactions, loans, requests, promotions, account]
+    NotificationSubject:
+      type: object
+      description: The record that a tap opens.
+      required: [type, id]
+      properties:
+        type: { type: string, enum: [transaction] }
+        id: { type: string, format: uuid }
+    Notification:
+      type: object
+      required: [id, category, title, body, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        category: { $ref: '#/components/schemas/NotificationCategory' }
+        title: { type: string, description: In the user's language. }
+        body: { type: string }
+        subject: { $ref: '#/components/schemas/NotificationSubject' }
+        createdAt: { type: string, format: date-time }
+    NotificationPage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/Notification' }
+        nextCursor: { type: string }
+    Event:
+      type: object
+      required: [changedTags]
+      properties:
+        changedTags:
+          type: array
+          description: The tags of the operations whose responses changed, such as Wallet.
+          items: { type: string }
+        notification: { $ref: '#/components/schemas/Notification' }
