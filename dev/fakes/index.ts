@@ -1,0 +1,61 @@
+import uuid from 'react-native-uuid';
+import type { ScreenLockResult, Services } from '../../src/services';
+import { createFakeApi } from './fakeApi';
+import { createFakeFlag } from './fakeFlag';
+import { createFakePushGateway } from './fakePushGateway';
+import { createFakeStorage } from './fakeStorage';
+
+function createFakeClipboard() {
+  let copiedText = '';
+  return {
+    copyText(text: string) {
+      copiedText = text;
+    },
+    readText: async () => copiedText,
+  };
+}
+
+/** Stands still until a test advances it. */
+function createFakeClock() {
+  let uptimeMs = 0;
+  return {
+    getUptimeMs: () => uptimeMs,
+    advanceByMs(durationMs: number) {
+      uptimeMs += durationMs;
+    },
+  };
+}
+
+function createFakeScreenLock() {
+  let nextResult: ScreenLockResult = 'unlocked';
+  return {
+    requestUnlock: async () => nextResult,
+    setResult(result: ScreenLockResult) {
+      nextResult = result;
+    },
+  };
+}
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
+
+/** In-memory services, each with the controls that a test needs. */
+export function createFakeServices() {
+  const fakeApi = createFakeApi();
+  const services = {
+    appLifecycle: createFakeFlag(true),
+    clipboard: createFakeClipboard(),
+    clock: createFakeClock(),
+    device: {
+      getDescription: () => ({ name: 'Test phone', platform: 'android' }),
+    },
+    httpAdapter: fakeApi.adapter,
+    locale: { getLanguageCodes: () => ['en'] },
+    network: createFakeFlag(true),
+    push: createFakePushGateway(),
+    random: { createUuid: () => uuid.v4() },
+    screenLock: createFakeScreenLock(),
+    secureStorage: createFakeStorage(),
+    storage: createFakeStorage(),
+  } satisfies Services;
+  return { ...services, fakeApi };
+}

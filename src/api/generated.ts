@@ -1,0 +1,577 @@
+import { baseApi as api } from './baseApi';
+export const addTagTypes = [
+  'System',
+  'Catalog',
+  'Auth',
+  'Profile',
+  'Wallet',
+  'Quote',
+  'Notification',
+  'Event',
+] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+        query: () => ({ url: `/v1/health` }),
+        providesTags: ['System'],
+      }),
+      getCatalog: build.query<GetCatalogApiResponse, GetCatalogApiArg>({
+        query: () => ({ url: `/v1/catalog` }),
+        providesTags: ['Catalog'],
+      }),
+      requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/one-time-codes`,
+          method: 'POST',
+          body: queryArg.codeRequest,
+        }),
+        invalidatesTags: ['Auth'],
+      }),
+      verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/verifications`,
+          method: 'POST',
+          body: queryArg.verificationRequest,
+        }),
+        invalidatesTags: ['Auth'],
+      }),
+      createUser: build.mutation<CreateUserApiResponse, CreateUserApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/users`,
+          method: 'POST',
+          body: queryArg.signUpRequest,
+        }),
+        invalidatesTags: ['Auth'],
+      }),
+      createSession: build.mutation<
+        CreateSessionApiResponse,
+        CreateSessionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/sessions`,
+          method: 'POST',
+          body: queryArg.signInRequest,
+        }),
+        invalidatesTags: ['Auth'],
+      }),
+      deleteSession: build.mutation<
+        DeleteSessionApiResponse,
+        DeleteSessionApiArg
+      >({
+        query: () => ({ url: `/v1/session`, method: 'DELETE' }),
+        invalidatesTags: ['Auth'],
+      }),
+      unlockSession: build.mutation<
+        UnlockSessionApiResponse,
+        UnlockSessionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/session/unlock`,
+          method: 'POST',
+          body: queryArg.credential,
+        }),
+        invalidatesTags: ['Auth'],
+      }),
+      resetPin: build.mutation<ResetPinApiResponse, ResetPinApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/pin-resets`,
+          method: 'POST',
+          body: queryArg.pinResetRequest,
+        }),
+        invalidatesTags: ['Auth'],
+      }),
+      updateProfile: build.mutation<
+        UpdateProfileApiResponse,
+        UpdateProfileApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/profile`,
+          method: 'PATCH',
+          body: queryArg.profileUpdate,
+        }),
+        invalidatesTags: ['Profile'],
+      }),
+      getHome: build.query<GetHomeApiResponse, GetHomeApiArg>({
+        query: () => ({ url: `/v1/home` }),
+        providesTags: ['Wallet'],
+      }),
+      lookupRecipient: build.mutation<
+        LookupRecipientApiResponse,
+        LookupRecipientApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/recipient-lookups`,
+          method: 'POST',
+          body: queryArg.paymentTarget,
+        }),
+        invalidatesTags: ['Quote'],
+      }),
+      createQuote: build.mutation<CreateQuoteApiResponse, CreateQuoteApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/quotes`,
+          method: 'POST',
+          body: queryArg.paymentDetails,
+        }),
+        invalidatesTags: ['Quote'],
+      }),
+      createPayment: build.mutation<
+        CreatePaymentApiResponse,
+        CreatePaymentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/payments`,
+          method: 'POST',
+          body: queryArg.paymentSubmission,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['Wallet'],
+      }),
+      getPaymentOrVoidKey: build.mutation<
+        GetPaymentOrVoidKeyApiResponse,
+        GetPaymentOrVoidKeyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/payment-key-resolutions`,
+          method: 'POST',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['Wallet'],
+      }),
+      listTransactions: build.query<
+        ListTransactionsApiResponse,
+        ListTransactionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/transactions`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Wallet'],
+      }),
+      getTransaction: build.query<
+        GetTransactionApiResponse,
+        GetTransactionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/transactions/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['Wallet'],
+      }),
+      resendToken: build.mutation<ResendTokenApiResponse, ResendTokenApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/transactions/${encodeURIComponent(String(queryArg.id))}/token-sms`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Wallet'],
+      }),
+      listNotifications: build.query<
+        ListNotificationsApiResponse,
+        ListNotificationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/notifications`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Notification'],
+      }),
+      streamEvents: build.query<StreamEventsApiResponse, StreamEventsApiArg>({
+        query: () => ({ url: `/v1/events` }),
+        providesTags: ['Event'],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as api };
+export type GetHealthApiResponse = unknown;
+export type GetHealthApiArg = void;
+export type GetCatalogApiResponse = /** status 200 The catalog. */ Catalog;
+export type GetCatalogApiArg = void;
+export type RequestCodeApiResponse =
+  /** status 200 The code was sent. */ CodeDelivery;
+export type RequestCodeApiArg = {
+  codeRequest: CodeRequest;
+};
+export type VerifyCodeApiResponse =
+  /** status 200 The caller controls the phone number. */ Verification;
+export type VerifyCodeApiArg = {
+  verificationRequest: VerificationRequest;
+};
+export type CreateUserApiResponse = /** status 201 The new session. */ Session;
+export type CreateUserApiArg = {
+  signUpRequest: SignUpRequest;
+};
+export type CreateSessionApiResponse =
+  /** status 201 The new session. */ Session;
+export type CreateSessionApiArg = {
+  signInRequest: SignInRequest;
+};
+export type DeleteSessionApiResponse = unknown;
+export type DeleteSessionApiArg = void;
+export type UnlockSessionApiResponse = unknown;
+export type UnlockSessionApiArg = {
+  credential: Credential;
+};
+export type ResetPinApiResponse =
+  /** status 200 The PIN is replaced. */ PinReset;
+export type ResetPinApiArg = {
+  pinResetRequest: PinResetRequest;
+};
+export type UpdateProfileApiResponse = /** status 200 The updated user. */ User;
+export type UpdateProfileApiArg = {
+  profileUpdate: ProfileUpdate;
+};
+export type GetHomeApiResponse = /** status 200 The Home screen's data. */ Home;
+export type GetHomeApiArg = void;
+export type LookupRecipientApiResponse =
+  /** status 200 The recipient. */ Recipient;
+export type LookupRecipientApiArg = {
+  paymentTarget: PaymentTarget;
+};
+export type CreateQuoteApiResponse = /** status 200 The quote. */ Quote;
+export type CreateQuoteApiArg = {
+  paymentDetails: PaymentDetails;
+};
+export type CreatePaymentApiResponse =
+  /** status 201 The transaction, pending or final. */ Transaction;
+export type CreatePaymentApiArg = {
+  /** A random UUID, stored by the client before it sends the payment. */
+  'Idempotency-Key': string;
+  paymentSubmission: PaymentSubmission;
+};
+export type GetPaymentOrVoidKeyApiResponse =
+  /** status 200 The key's final outcome. */ KeyResolution;
+export type GetPaymentOrVoidKeyApiArg = {
+  /** A random UUID, stored by the client before it sends the payment. */
+  'Idempotency-Key': string;
+};
+export type ListTransactionsApiResponse =
+  /** status 200 One page. */ TransactionPage;
+export type ListTransactionsApiArg = {
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  /** Rows in the page; 30 by default. */
+  limit?: number;
+};
+export type GetTransactionApiResponse =
+  /** status 200 The transaction. */ Transaction;
+export type GetTransactionApiArg = {
+  id: string;
+};
+export type ResendTokenApiResponse =
+  /** status 200 The transaction, with its remaining resends. */ Transaction;
+export type ResendTokenApiArg = {
+  id: string;
+};
+export type ListNotificationsApiResponse =
+  /** status 200 One page. */ NotificationPage;
+export type ListNotificationsApiArg = {
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  /** Rows in the page; 30 by default. */
+  limit?: number;
+};
+export type StreamEventsApiResponse = unknown;
+export type StreamEventsApiArg = void;
+export type ErrorCode =
+  | 'invalid_request'
+  | 'body_too_large'
+  | 'not_found'
+  | 'rate_limited'
+  | 'internal_error'
+  | 'session_expired'
+  | 'phone_invalid'
+  | 'phone_prefix_unsupported'
+  | 'code_resend_too_soon'
+  | 'code_request_limit'
+  | 'code_incorrect'
+  | 'code_expired'
+  | 'code_attempts_exhausted'
+  | 'sms_unavailable'
+  | 'verification_expired'
+  | 'device_not_trusted'
+  | 'account_not_found'
+  | 'phone_taken'
+  | 'name_invalid'
+  | 'name_too_long'
+  | 'national_id_invalid'
+  | 'national_id_taken'
+  | 'national_id_mismatch'
+  | 'pin_reset_limit'
+  | 'pin_invalid'
+  | 'pin_too_simple'
+  | 'pin_incorrect'
+  | 'account_locked'
+  | 'amount_below_minimum'
+  | 'amount_above_maximum'
+  | 'insufficient_balance'
+  | 'daily_limit_exceeded'
+  | 'pin_reset_cap_exceeded'
+  | 'wallet_frozen'
+  | 'wallet_closed'
+  | 'total_changed'
+  | 'idempotency_key_reused'
+  | 'idempotency_key_voided'
+  | 'provider_unavailable'
+  | 'meter_invalid'
+  | 'meter_not_found'
+  | 'token_resend_unavailable';
+export type Error = {
+  code: ErrorCode;
+  /** Technical English; not for display. */
+  message: string;
+  /** The values that the translated message needs. */
+  params: {
+    [key: string]: unknown;
+  };
+};
+export type NetworkCode = 'netA' | 'netB';
+export type Network = {
+  code: NetworkCode;
+  label: string;
+  prefixes: string[];
+};
+export type PaymentType = 'topup' | 'airtime' | 'electricity';
+export type Amount = number;
+export type AmountRange = {
+  type: PaymentType;
+  minAmount: Amount;
+  maxAmount: Amount;
+};
+export type SupportContact = {
+  phone: string;
+  email: string;
+};
+export type Catalog = {
+  networks: Network[];
+  amountRanges: AmountRange[];
+  support: SupportContact;
+};
+export type CodeDelivery = {
+  resendAfterSeconds: number;
+  expiresInSeconds: number;
+};
+export type CodePurpose = 'sign_in' | 'reset_pin';
+export type Language = 'en' | 'fr' | 'rw';
+export type CodeRequest = {
+  phone: string;
+  purpose: CodePurpose;
+  language: Language;
+};
+export type Verification = {
+  /** Valid for 15 minutes, for one success of its purpose. */
+  verificationToken: string;
+  hasAccount: boolean;
+};
+export type VerificationRequest = {
+  phone: string;
+  purpose: CodePurpose;
+  code: string;
+};
+export type User = {
+  id: string;
+  phone: string;
+  fullName: string;
+  nationalIdLastDigits: string;
+  language: Language;
+};
+export type Session = {
+  sessionToken: string;
+  /** Proves at the next sign-in that this device is trusted. */
+  deviceToken: string;
+  user: User;
+};
+export type DeviceDescription = {
+  name: string;
+  platform: string;
+};
+export type SignUpRequest = {
+  verificationToken: string;
+  fullName: string;
+  nationalId: string;
+  pin: string;
+  language: Language;
+  device: DeviceDescription;
+};
+export type Credential = {
+  pin?: string;
+};
+export type SignInRequest = {
+  phone: string;
+  credential: Credential;
+  deviceToken?: string;
+  verificationToken?: string;
+  device: DeviceDescription;
+};
+export type PinReset = {
+  deviceToken: string;
+};
+export type PinResetRequest = {
+  verificationToken: string;
+  nationalId: string;
+  newPin: string;
+  deviceToken?: string;
+  device: DeviceDescription;
+};
+export type ProfileUpdate = {
+  language: Language;
+};
+export type WalletStatus = 'active' | 'frozen' | 'closed';
+export type PinResetCap = {
+  limitAmount: Amount;
+  /** Absent when the cap lasts until operations verify the customer. */
+  endsAt?: string;
+};
+export type Wallet = {
+  balance: Amount;
+  status: WalletStatus;
+  pinResetCap?: PinResetCap;
+};
+export type TransactionType = 'topup' | 'airtime' | 'electricity';
+export type Direction = 'in' | 'out';
+export type TransactionStatus = 'pending' | 'success' | 'failed' | 'reversed';
+export type FailureReason =
+  | 'insufficient_funds'
+  | 'declined'
+  | 'payer_timeout'
+  | 'account_not_found'
+  | 'provider_refused';
+export type ElectricityDelivery = {
+  /** One to three tokens of 20 digits, in entry order. */
+  tokens: string[];
+  /** Decimal kWh. */
+  units: string;
+  smsPhone: string;
+  /** 0 after 24 hours. */
+  resendsLeft: number;
+};
+export type Transaction = {
+  id: string;
+  reference: string;
+  type: TransactionType;
+  direction: Direction;
+  status: TransactionStatus;
+  /** The recipient's or source's account. */
+  counterparty: string;
+  counterpartyName?: string;
+  network?: NetworkCode;
+  amount: Amount;
+  fee: Amount;
+  failureReason?: FailureReason;
+  /** Pending for more than 120 seconds. */
+  isDelayed: boolean;
+  electricity?: ElectricityDelivery;
+  createdAt: string;
+  settledAt?: string;
+};
+export type Home = {
+  user: User;
+  wallet: Wallet;
+  recentTransactions: Transaction[];
+  lastElectricityPurchase?: Transaction;
+};
+export type Recipient = {
+  /** The normalized account. */
+  account: string;
+  name?: string;
+  network?: NetworkCode;
+};
+export type PaymentTarget = {
+  type: PaymentType;
+  /** topup: the mobile money number to collect from. airtime: the phone number. electricity: the meter number. */
+  account: string;
+  network?: NetworkCode;
+};
+export type Quote = {
+  recipient: Recipient;
+  direction: Direction;
+  amount: Amount;
+  fee: Amount;
+  total: Amount;
+  balance: Amount;
+  balanceAfter: Amount;
+  refusal?: Error;
+};
+export type PaymentDetails = {
+  target: PaymentTarget;
+  amount: Amount;
+  /** The number that receives an electricity token; the payer's by default. */
+  smsPhone?: string;
+};
+export type PaymentSubmission = {
+  details: PaymentDetails;
+  expectedTotal: Amount;
+  credential: Credential;
+};
+export type KeyResolution = {
+  transaction?: Transaction;
+};
+export type TransactionPage = {
+  items: Transaction[];
+  nextCursor?: string;
+};
+export type NotificationCategory =
+  'transactions' | 'loans' | 'requests' | 'promotions' | 'account';
+export type NotificationSubject = {
+  type: 'transaction';
+  id: string;
+};
+export type Notification = {
+  id: string;
+  category: NotificationCategory;
+  /** In the user's language. */
+  title: string;
+  body: string;
+  subject?: NotificationSubject;
+  createdAt: string;
+};
+export type NotificationPage = {
+  items: Notification[];
+  nextCursor?: string;
+};
+export type Event = {
+  /** The tags of the operations whose responses changed, such as Wallet. */
+  changedTags: string[];
+  notification?: Notification;
+};
+export const {
+  useGetHealthQuery,
+  useLazyGetHealthQuery,
+  useGetCatalogQuery,
+  useLazyGetCatalogQuery,
+  useRequestCodeMutation,
+  useVerifyCodeMutation,
+  useCreateUserMutation,
+  useCreateSessionMutation,
+  useDeleteSessionMutation,
+  useUnlockSessionMutation,
+  useResetPinMutation,
+  useUpdateProfileMutation,
+  useGetHomeQuery,
+  useLazyGetHomeQuery,
+  useLookupRecipientMutation,
+  useCreateQuoteMutation,
+  useCreatePaymentMutation,
+  useGetPaymentOrVoidKeyMutation,
+  useListTransactionsQuery,
+  useLazyListTransactionsQuery,
+  useGetTransactionQuery,
+  useLazyGetTransactionQuery,
+  useResendTokenMutation,
+  useListNotificationsQuery,
+  useLazyListNotificationsQuery,
+  useStreamEventsQuery,
+  useLazyStreamEventsQuery,
+} = injectedRtkApi;

@@ -1,0 +1,15 @@
+export {
+  type ApiContext,
+  apiReachabilityObserved,
+  sessionRejected,
+} from './baseQuery';
+export {
+  type ApiError,
+  type ApiErrorCode,
+  isRefusal,
+  toApiError,
+} from './errors';
+export * from './generated';
+export type { Event as PushEvent } from './generated';
+export { createAuthorizationHeader, createHttpClient } from './httpClient';
+export { invalidateAllTags, invalidateTags } from './tags';

@@ -1,0 +1,87 @@
+import type { AxiosAdapter } from 'axios';
+import type { DeviceDescription, PushEvent } from '../api';
+
+export type Unsubscribe = () => void;
+
+/** String storage. Every method rejects when the storage is unavailable. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface NetworkStatus {
+  /** Reports the current state, then each change. */
+  subscribe(listener: (isConnected: boolean) => void): Unsubscribe;
+}
+
+export interface AppLifecycle {
+  /** Reports each move to or from the background. */
+  subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
+}
+
+export interface Clipboard {
+  copyText(text: string): void;
+  readText(): Promise<string>;
+}
+
+export interface DeviceInfo {
+  getDescription(): DeviceDescription;
+}
+
+export interface DeviceLocale {
+  /** ISO 639 codes, in the user's order of preference. */
+  getLanguageCodes(): string[];
+}
+
+export interface RandomSource {
+  /** A version 4 UUID from a cryptographically secure generator. */
+  createUuid(): string;
+}
+
+export interface ScreenLockLabels {
+  title: string;
+  cancel: string;
+}
+
+/** `unavailable` means that the phone has no screen lock that an app can use. */
+export type ScreenLockResult = 'unlocked' | 'refused' | 'unavailable';
+
+/** The phone's own passcode, pattern or biometric prompt. */
+export interface ScreenLock {
+  requestUnlock(labels: ScreenLockLabels): Promise<ScreenLockResult>;
+}
+
+export interface UptimeClock {
+  /** Milliseconds since boot, sleep included. The date setting has no effect. */
+  getUptimeMs(): number;
+}
+
+export interface PushListener {
+  onEvent(event: PushEvent): void;
+  /** Delivery resumed after an interruption, so events may have been missed. */
+  onReconnect(): void;
+}
+
+export interface PushGateway {
+  /** Delivers the session's events to `listener` until unsubscribed. */
+  registerDevice(sessionToken: string, listener: PushListener): Unsubscribe;
+}
+
+/** Every device capability of the app. An entry point supplies them. */
+export interface Services {
+  appLifecycle: AppLifecycle;
+  clipboard: Clipboard;
+  clock: UptimeClock;
+  device: DeviceInfo;
+  httpAdapter: AxiosAdapter;
+  locale: DeviceLocale;
+  network: NetworkStatus;
+  push: PushGateway;
+  random: RandomSource;
+  screenLock: ScreenLock;
+  /** The keychain, for secrets. Its items never leave this device. */
+  secureStorage: KeyValueStorage;
+  /** Unencrypted storage. Sign-out does not clear keys that a feature adds. */
+  storage: KeyValueStorage;
+}
