@@ -1,0 +1,17 @@
+import { api } from '../../api';
+import { selectIsOffline } from '../connectivitySlice';
+import { selectSessionStatus } from '../sessionSlice';
+import type { AppThunk } from '../types';
+
+/**
+ * Refetches what the mounted screens show. RTK Query also drops the responses
+ * that no screen shows, so this does nothing while they may be needed offline.
+ */
+export function refetchQueries(): AppThunk<void> {
+  return (dispatch, getState) => {
+    const state = getState();
+    if (!selectIsOffline(state) && selectSessionStatus(state) !== 'locked') {
+      dispatch(api.internalActions.onFocus());
+    }
+  };
+}

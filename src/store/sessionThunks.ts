@@ -1,0 +1,58 @@
+import { api, createAuthorizationHeader, type Session } from '../api';
+import {
+  lockApp,
+  selectUser,
+  sessionEnded,
+  sessionStarted,
+} from './sessionSlice';
+import type { AppThunk } from './types';
+
+/** Forgets the session and every cached response, on this device only. */
+export function endSession({ hasExpired = false } = {}): AppThunk {
+  return async (dispatch, _getState, { sessionTokens }) => {
+    const tokenRemoval = sessionTokens.clearToken();
+    dispatch(sessionEnded({ hasExpired }));
+    dispatch(api.util.resetApiState());
+    await tokenRemoval;
+  };
+}
+
+/** Locks the stored session at launch, or signs out if there is none. */
+export function restoreSession(): AppThunk {
+  return async (dispatch, getState, { sessionTokens }) => {
+    const user = selectUser(getState());
+    if (user && (await sessionTokens.loadToken(user.id))) {
+      dispatch(lockApp());
+    } else {
+      await dispatch(endSession());
+    }
+  };
+}
+
+/** Signs in with the response of `createSession` or `createUser`. */
+export function startSession({
+  sessionToken,
+  user,
+}: Pick<Session, 'sessionToken' | 'user'>): AppThunk {
+  return async (dispatch, getState, { sessionTokens }) => {
+    await sessionTokens.saveToken(user.id, sessionToken);
+    const previousUser = selectUser(getState());
+    if (previousUser && previousUser.id !== user.id) {
+      dispatch(api.util.resetApiState());
+    }
+    dispatch(sessionStarted(user));
+  };
+}
+
+/** Signs out at once, offline too, and asks the server to revoke the session. */
+export function signOut(): AppThunk {
+  return async (dispatch, _getState, { httpClient, sessionTokens }) => {
+    // Sent outside RTK Query, because resetting its state aborts its requests.
+    httpClient
+      .delete('/v1/session', {
+        headers: createAuthorizationHeader(sessionTokens.getToken()),
+      })
+      .catch(() => undefined);
+    await dispatch(endSession());
+  };
+}
