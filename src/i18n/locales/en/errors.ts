@@ -1,0 +1,83 @@
+export const errors = {
+  codes: {
+    api_unreachable:
+      'Agaseke can’t be reached. Check your connection and try again.',
+    unknown_error: 'Something went wrong. Please try again.',
+    invalid_request: 'Some details aren’t valid. Check them and try again.',
+    body_too_large: 'That’s too much text to send. Shorten it and try again.',
+    not_found: 'We couldn’t find this item. Go back and refresh.',
+    rate_limited: 'Too many requests. Try again in {{retryAfter}}.',
+    internal_error: 'Something went wrong on our side. Try again in a moment.',
+    session_expired: 'Your session has ended. Sign in again.',
+    phone_invalid:
+      'That phone number isn’t valid. Enter 10 digits, like 0780 000 123.',
+    phone_prefix_unsupported: '$t(common.phoneError.unsupportedPrefix)',
+    code_resend_too_soon:
+      'We just sent you a code. You can ask for another in {{retryAfter}}.',
+    code_request_limit:
+      'Too many codes were sent to this number. Try again in {{retryAfter}}.',
+    code_incorrect: 'Wrong code. Check the SMS. {{attemptsLeft}}',
+    code_expired: 'This code has expired. Ask for a new one.',
+    code_attempts_exhausted: 'Too many wrong codes. Ask for a new one.',
+    sms_unavailable: 'We couldn’t send the SMS. Try again in a moment.',
+    verification_expired: 'Your verification has expired. Ask for a new code.',
+    device_not_trusted:
+      'We don’t recognize this phone. Verify your number with a code first.',
+    account_not_found:
+      'This number has no Agaseke account. Check it, or create an account.',
+    phone_taken: 'This number already has an account. Sign in instead.',
+    name_invalid: 'Enter your full name as it appears on your national ID.',
+    name_too_long:
+      'This name is too long. Use at most {{maxLength}} characters.',
+    national_id_invalid: 'A national ID has 16 digits. Check your card.',
+    national_id_taken:
+      'This national ID already has an account. Sign in with its phone number, or contact support.',
+    national_id_mismatch:
+      'This national ID doesn’t match the account. {{attemptsLeft}}',
+    pin_reset_limit:
+      'Too many attempts to reset your PIN. Try again in {{retryAfter}}.',
+    pin_invalid: 'A PIN has 5 digits. Enter it again.',
+    pin_too_simple:
+      'This PIN is easy to guess. Avoid repeated or consecutive digits, like 11111 or 12345.',
+    pin_incorrect: 'Wrong PIN. {{attemptsLeft}}',
+    account_locked:
+      'Your account is locked after too many wrong PINs. Try again in {{retryAfter}}.',
+    amount_below_minimum:
+      'This amount is too low. Enter between {{minAmount}} and {{maxAmount}}.',
+    amount_above_maximum:
+      'This amount is too high. Enter between {{minAmount}} and {{maxAmount}}.',
+    insufficient_balance:
+      'Your balance is too low. Add {{missingAmount}} to make this payment.',
+    daily_limit_exceeded:
+      'This is over your daily limit of {{limitAmount}}. You can still pay {{remainingAmount}} today.',
+    pin_reset_cap_exceeded:
+      'After a PIN reset, payments are limited to {{limitAmount}} a day. You can still pay {{remainingAmount}} today.',
+    wallet_frozen:
+      'Your wallet is frozen. You can receive money, but not pay. Contact support to unfreeze it.',
+    wallet_closed: 'This wallet is closed. Contact support for help.',
+    total_changed:
+      'The total is now {{totalAmount}}. Nothing was paid. Check it and confirm again.',
+    idempotency_key_reused:
+      'An earlier version of this payment was already sent. Check History before you pay again.',
+    idempotency_key_voided:
+      'This payment was cancelled and no money moved. You can start it again.',
+    provider_unavailable:
+      'The provider isn’t answering. No money moved. Try again in a few minutes.',
+    meter_invalid:
+      'That isn’t a meter number. Enter the digits on your meter, usually 11.',
+    meter_not_found:
+      'We couldn’t find this meter. Check the number and try again.',
+    token_resend_unavailable:
+      'The SMS can be resent 3 times, within 24 hours. Copy the token from this receipt instead.',
+  },
+  attemptsLeft_one: '{{count}} attempt left.',
+  attemptsLeft_other: '{{count}} attempts left.',
+  duration: {
+    seconds_one: '{{count}} second',
+    seconds_other: '{{count}} seconds',
+    minutes_one: '{{count}} minute',
+    minutes_other: '{{count}} minutes',
+    hours_one: '{{count}} hour',
+    hours_other: '{{count}} hours',
+  },
+};

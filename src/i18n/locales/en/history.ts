@@ -1,0 +1,9 @@
+export const history = {
+  emptyTitle: 'No transactions yet',
+  emptyMessage: 'Add money to make your first payment.',
+  types: {
+    topup: 'Money added',
+    airtime: 'Airtime',
+    electricity: 'Electricity',
+  },
+};

@@ -1,0 +1,23 @@
+import { auth } from './auth';
+import { bills } from './bills';
+import { common } from './common';
+import { dates } from './dates';
+import { errors } from './errors';
+import { history } from './history';
+import { home } from './home';
+import { loans } from './loans';
+import { payment } from './payment';
+import { profile } from './profile';
+
+export const en = {
+  auth,
+  bills,
+  common,
+  dates,
+  errors,
+  history,
+  home,
+  loans,
+  payment,
+  profile,
+};

@@ -1,0 +1,4 @@
+export const loans = {
+  emptyTitle: 'No loans',
+  emptyMessage: 'Your loans and their repayments will appear here.',
+};

@@ -1,0 +1,63 @@
+import type { Translation } from '../../types';
+import type { common as english } from '../en/common';
+
+export const common: Translation<typeof english> = {
+  appName: 'Agaseke',
+  back: 'Retour',
+  cancel: 'Annuler',
+  change: 'Modifier',
+  close: 'Fermer',
+  confirm: 'Confirmer',
+  continue: 'Continuer',
+  copy: 'Copier',
+  copied: 'Copié',
+  done: 'Terminé',
+  free: 'Gratuit',
+  loading: 'Chargement',
+  optional: 'Facultatif',
+  tryAgain: 'Réessayer',
+  language: 'Langue',
+  phoneNumber: 'Numéro de téléphone',
+  forgotPin: 'PIN oublié\u00a0?',
+  deleteDigit: 'Effacer le dernier chiffre',
+  pinProgress: '{{entered}} chiffres saisis sur {{length}}',
+  amountHidden: 'Montant masqué',
+  offline: {
+    banner: 'Vous êtes hors ligne.',
+    bannerWithTime: 'Hors ligne. Activité enregistrée à {{time}}.',
+    bannerWithDate: 'Hors ligne. Activité enregistrée le {{date}}.',
+    disabledReason: 'Connectez-vous à Internet pour continuer.',
+  },
+  status: {
+    pending: 'En attente',
+    success: 'Réussi',
+    failed: 'Échoué',
+    reversed: 'Contre-passé',
+  },
+  step: {
+    done: 'Terminé',
+    current: 'En cours',
+    upcoming: 'À venir',
+    failed: 'Échoué',
+  },
+  tabs: {
+    home: 'Accueil',
+    history: 'Historique',
+    loans: 'Prêts',
+    profile: 'Profil',
+  },
+  phoneError: {
+    empty: 'Saisissez un numéro de téléphone.',
+    invalidCharacters: 'Utilisez seulement des chiffres, comme 0780 000 123.',
+    foreignNumber: 'Saisissez un numéro rwandais (+250).',
+    invalidLength: 'Un numéro compte 10 chiffres, comme 0780 000 123.',
+    unsupportedPrefix: 'Le numéro doit commencer par 078, 079, 072 ou 073.',
+  },
+  amountError: {
+    empty: 'Saisissez un montant.',
+    negative: 'Le montant ne peut pas être négatif.',
+    fractional: 'Saisissez des francs entiers, sans décimales.',
+    invalidFormat: 'Utilisez seulement des chiffres, comme 5 000.',
+    tooLarge: 'Le montant ne peut pas dépasser 10 000 000 RWF.',
+  },
+};

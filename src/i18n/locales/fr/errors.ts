@@ -1,0 +1,94 @@
+import type { Translation } from '../../types';
+import type { errors as english } from '../en/errors';
+
+export const errors: Translation<typeof english> = {
+  codes: {
+    api_unreachable:
+      'Impossible de joindre Agaseke. Vérifiez votre connexion et réessayez.',
+    unknown_error: 'Une erreur est survenue. Veuillez réessayer.',
+    invalid_request:
+      'Certaines informations ne sont pas valides. Vérifiez-les et réessayez.',
+    body_too_large:
+      'Le texte est trop long pour être envoyé. Raccourcissez-le et réessayez.',
+    not_found: 'Cet élément est introuvable. Revenez en arrière et actualisez.',
+    rate_limited: 'Trop de demandes. Réessayez dans {{retryAfter}}.',
+    internal_error:
+      'Un problème est survenu de notre côté. Réessayez dans un instant.',
+    session_expired: 'Votre session a expiré. Reconnectez-vous.',
+    phone_invalid:
+      'Ce numéro n’est pas valide. Saisissez 10 chiffres, comme 0780 000 123.',
+    phone_prefix_unsupported: '$t(common.phoneError.unsupportedPrefix)',
+    code_resend_too_soon:
+      'Un code vient d’être envoyé. Vous pourrez en demander un autre dans {{retryAfter}}.',
+    code_request_limit:
+      'Trop de codes ont été envoyés à ce numéro. Réessayez dans {{retryAfter}}.',
+    code_incorrect: 'Code incorrect. Vérifiez le SMS. {{attemptsLeft}}',
+    code_expired: 'Ce code a expiré. Demandez-en un nouveau.',
+    code_attempts_exhausted:
+      'Trop de codes incorrects. Demandez-en un nouveau.',
+    sms_unavailable:
+      'Le SMS n’a pas pu être envoyé. Réessayez dans un instant.',
+    verification_expired:
+      'Votre vérification a expiré. Demandez un nouveau code.',
+    device_not_trusted:
+      'Ce téléphone n’est pas reconnu. Vérifiez d’abord votre numéro avec un code.',
+    account_not_found:
+      'Ce numéro n’a pas de compte Agaseke. Vérifiez-le ou créez un compte.',
+    phone_taken: 'Ce numéro a déjà un compte. Connectez-vous.',
+    name_invalid:
+      'Saisissez votre nom complet tel qu’il figure sur votre carte d’identité.',
+    name_too_long:
+      'Ce nom est trop long. Utilisez au plus {{maxLength}} caractères.',
+    national_id_invalid:
+      'Le numéro de carte d’identité compte 16 chiffres. Vérifiez votre carte.',
+    national_id_taken:
+      'Cette carte d’identité a déjà un compte. Connectez-vous avec son numéro ou contactez l’assistance.',
+    national_id_mismatch:
+      'Cette carte d’identité ne correspond pas au compte. {{attemptsLeft}}',
+    pin_reset_limit:
+      'Trop de tentatives de réinitialisation du PIN. Réessayez dans {{retryAfter}}.',
+    pin_invalid: 'Le PIN compte 5 chiffres. Saisissez-le à nouveau.',
+    pin_too_simple:
+      'Ce PIN est facile à deviner. Évitez les chiffres identiques ou qui se suivent, comme 11111 ou 12345.',
+    pin_incorrect: 'PIN incorrect. {{attemptsLeft}}',
+    account_locked:
+      'Votre compte est verrouillé après trop de PIN incorrects. Réessayez dans {{retryAfter}}.',
+    amount_below_minimum:
+      'Ce montant est trop bas. Saisissez entre {{minAmount}} et {{maxAmount}}.',
+    amount_above_maximum:
+      'Ce montant est trop élevé. Saisissez entre {{minAmount}} et {{maxAmount}}.',
+    insufficient_balance:
+      'Solde insuffisant. Ajoutez {{missingAmount}} pour effectuer ce paiement.',
+    daily_limit_exceeded:
+      'Ce paiement dépasse votre plafond journalier de {{limitAmount}}. Vous pouvez encore payer {{remainingAmount}} aujourd’hui.',
+    pin_reset_cap_exceeded:
+      'Après une réinitialisation du PIN, les paiements sont limités à {{limitAmount}} par jour. Vous pouvez encore payer {{remainingAmount}} aujourd’hui.',
+    wallet_frozen:
+      'Votre portefeuille est gelé. Vous pouvez recevoir de l’argent, mais pas payer. Contactez l’assistance pour le débloquer.',
+    wallet_closed: 'Ce portefeuille est clôturé. Contactez l’assistance.',
+    total_changed:
+      'Le total est maintenant de {{totalAmount}}. Rien n’a été payé. Vérifiez-le et confirmez à nouveau.',
+    idempotency_key_reused:
+      'Une version précédente de ce paiement a déjà été envoyée. Consultez l’historique avant de payer à nouveau.',
+    idempotency_key_voided:
+      'Ce paiement a été annulé et aucun argent n’a été débité. Vous pouvez le recommencer.',
+    provider_unavailable:
+      'Le fournisseur ne répond pas. Aucun argent n’a été débité. Réessayez dans quelques minutes.',
+    meter_invalid:
+      'Ce numéro de compteur n’est pas valide. Saisissez les chiffres du compteur, généralement 11.',
+    meter_not_found:
+      'Ce compteur est introuvable. Vérifiez le numéro et réessayez.',
+    token_resend_unavailable:
+      'Le SMS peut être renvoyé 3 fois, pendant 24 heures. Copiez plutôt le code depuis ce reçu.',
+  },
+  attemptsLeft_one: 'Il reste {{count}} essai.',
+  attemptsLeft_other: 'Il reste {{count}} essais.',
+  duration: {
+    seconds_one: '{{count}} seconde',
+    seconds_other: '{{count}} secondes',
+    minutes_one: '{{count}} minute',
+    minutes_other: '{{count}} minutes',
+    hours_one: '{{count}} heure',
+    hours_other: '{{count}} heures',
+  },
+};

@@ -1,0 +1,12 @@
+import type { Translation } from '../../types';
+import type { history as english } from '../en/history';
+
+export const history: Translation<typeof english> = {
+  emptyTitle: 'Aucune transaction pour le moment',
+  emptyMessage: 'Ajoutez de l’argent pour effectuer votre premier paiement.',
+  types: {
+    topup: 'Dépôt',
+    airtime: 'Crédit téléphonique',
+    electricity: 'Électricité',
+  },
+};

@@ -1,0 +1,63 @@
+import type { Translation } from '../../types';
+import type { common as english } from '../en/common';
+
+export const common: Translation<typeof english> = {
+  appName: 'Agaseke',
+  back: 'Subira inyuma',
+  cancel: 'Hagarika',
+  change: 'Hindura',
+  close: 'Funga',
+  confirm: 'Emeza',
+  continue: 'Komeza',
+  copy: 'Koporora',
+  copied: 'Byakoporowe',
+  done: 'Birangiye',
+  free: 'Ubuntu',
+  loading: 'Tegereza gato',
+  optional: 'Si ngombwa',
+  tryAgain: 'Ongera ugerageze',
+  language: 'Ururimi',
+  phoneNumber: 'Nimero ya telefoni',
+  forgotPin: 'Wibagiwe PIN?',
+  deleteDigit: 'Siba umubare uheruka',
+  pinProgress: 'Umaze kwandika imibare {{entered}} kuri {{length}}',
+  amountHidden: 'Amafaranga ahishwe',
+  offline: {
+    banner: 'Nta interineti ufite.',
+    bannerWithTime: 'Nta interineti. Ibi byabitswe saa {{time}}.',
+    bannerWithDate: 'Nta interineti. Ibi byabitswe ku wa {{date}}.',
+    disabledReason: 'Fungura interineti kugira ngo ukomeze.',
+  },
+  status: {
+    pending: 'Bitegereje',
+    success: 'Byagenze neza',
+    failed: 'Byanze',
+    reversed: 'Yasubijwe',
+  },
+  step: {
+    done: 'Byarangiye',
+    current: 'Birimo gukorwa',
+    upcoming: 'Ntibiratangira',
+    failed: 'Byanze',
+  },
+  tabs: {
+    home: 'Ahabanza',
+    history: 'Ibikorwa',
+    loans: 'Inguzanyo',
+    profile: 'Umwirondoro',
+  },
+  phoneError: {
+    empty: 'Andika nimero ya telefoni.',
+    invalidCharacters: 'Koresha imibare gusa, nka 0780 000 123.',
+    foreignNumber: 'Andika nimero yo mu Rwanda (+250).',
+    invalidLength: 'Nimero ya telefoni igira imibare 10, nka 0780 000 123.',
+    unsupportedPrefix: 'Nimero igomba gutangizwa na 078, 079, 072 cyangwa 073.',
+  },
+  amountError: {
+    empty: 'Andika amafaranga.',
+    negative: 'Amafaranga ntashobora kujya munsi ya zeru.',
+    fractional: 'Andika amafaranga yuzuye, nta bice.',
+    invalidFormat: 'Koresha imibare gusa, nka 5,000.',
+    tooLarge: 'Amafaranga ntashobora kurenga 10,000,000 RWF.',
+  },
+};

@@ -1,0 +1,91 @@
+import type { Translation } from '../../types';
+import type { errors as english } from '../en/errors';
+
+export const errors: Translation<typeof english> = {
+  codes: {
+    api_unreachable:
+      'Agaseke ntiboneka. Reba interineti yawe wongere ugerageze.',
+    unknown_error: 'Habaye ikibazo. Ongera ugerageze.',
+    invalid_request: 'Hari amakuru atemewe. Yagenzure wongere ugerageze.',
+    body_too_large:
+      'Ibyo wanditse ni byinshi cyane. Bigabanye wongere ugerageze.',
+    not_found: 'Ibyo ushaka ntibibonetse. Subira inyuma wongere ugerageze.',
+    rate_limited:
+      'Wagerageje inshuro nyinshi. Tegereza {{retryAfter}} wongere ugerageze.',
+    internal_error:
+      'Habaye ikibazo ku ruhande rwacu. Ongera ugerageze mu kanya.',
+    session_expired: 'Igihe cyawe cyarangiye. Ongera winjire.',
+    phone_invalid:
+      'Iyo nimero ya telefoni ntiyemewe. Andika imibare 10, nka 0780 000 123.',
+    phone_prefix_unsupported: '$t(common.phoneError.unsupportedPrefix)',
+    code_resend_too_soon:
+      'Tumaze kukoherereza umubare ngenzuzi. Tegereza {{retryAfter}} usabe undi.',
+    code_request_limit:
+      'Iyi nimero yohererejwe imibare ngenzuzi myinshi. Tegereza {{retryAfter}} wongere ugerageze.',
+    code_incorrect: 'Umubare ngenzuzi si wo. Reba SMS. {{attemptsLeft}}',
+    code_expired: 'Uyu mubare ngenzuzi warengeje igihe. Saba undi.',
+    code_attempts_exhausted:
+      'Wibeshye inshuro nyinshi. Saba undi mubare ngenzuzi.',
+    sms_unavailable: 'Ntitwashoboye kohereza SMS. Ongera ugerageze mu kanya.',
+    verification_expired:
+      'Igenzura ryawe ryarengeje igihe. Saba undi mubare ngenzuzi.',
+    device_not_trusted:
+      'Iyi telefoni ntituyizi. Banza wemeze nimero yawe ukoresheje umubare ngenzuzi.',
+    account_not_found:
+      'Iyi nimero nta konti ya Agaseke ifite. Yigenzure cyangwa ufungure konti.',
+    phone_taken: 'Iyi nimero isanzwe ifite konti. Yinjiremo.',
+    name_invalid: 'Andika amazina yombi nk’uko ari ku ndangamuntu.',
+    name_too_long:
+      'Aya mazina ni maremare cyane. Nturenze inyuguti {{maxLength}}.',
+    national_id_invalid:
+      'Nimero y’indangamuntu igira imibare 16. Reba indangamuntu yawe.',
+    national_id_taken:
+      'Iyi ndangamuntu isanzwe ifite konti. Injira ukoresheje nimero yayo cyangwa usabe ubufasha.',
+    national_id_mismatch:
+      'Iyi ndangamuntu ntihuye n’iya konti. {{attemptsLeft}}',
+    pin_reset_limit:
+      'Wagerageje guhindura PIN inshuro nyinshi. Tegereza {{retryAfter}} wongere ugerageze.',
+    pin_invalid: 'PIN igira imibare 5. Ongera uyandike.',
+    pin_too_simple:
+      'Iyi PIN yoroshye gufindura. Irinde imibare isa cyangwa ikurikirana, nka 11111 cyangwa 12345.',
+    pin_incorrect: 'PIN si yo. {{attemptsLeft}}',
+    account_locked:
+      'Konti yafunzwe kuko wibeshye PIN inshuro nyinshi. Tegereza {{retryAfter}} wongere ugerageze.',
+    amount_below_minimum:
+      'Aya mafaranga ni make cyane. Andika hagati ya {{minAmount}} na {{maxAmount}}.',
+    amount_above_maximum:
+      'Aya mafaranga ni menshi cyane. Andika hagati ya {{minAmount}} na {{maxAmount}}.',
+    insufficient_balance:
+      'Amafaranga ntahagije. Ongeraho {{missingAmount}} kugira ngo wishyure.',
+    daily_limit_exceeded:
+      'Urengeje amafaranga ntarengwa ku munsi, ari yo {{limitAmount}}. Uyu munsi usigaje {{remainingAmount}}.',
+    pin_reset_cap_exceeded:
+      'Nyuma yo guhindura PIN wibagiwe, nturenza {{limitAmount}} ku munsi. Uyu munsi usigaje {{remainingAmount}}.',
+    wallet_frozen:
+      'Ikofi yawe yahagaritswe. Ushobora kwakira amafaranga ariko ntushobora kwishyura. Saba ubufasha.',
+    wallet_closed: 'Iyi kofi yafunzwe burundu. Saba ubufasha.',
+    total_changed:
+      'Igiteranyo ubu ni {{totalAmount}}. Nta cyishyuwe. Kigenzure wongere wemeze.',
+    idempotency_key_reused:
+      'Ubu bwishyu bwari bwamaze koherezwa. Reba mu bikorwa mbere yo kongera kwishyura.',
+    idempotency_key_voided:
+      'Ubu bwishyu bwahagaritswe kandi nta mafaranga yavuyeho. Ushobora kongera kubutangira.',
+    provider_unavailable:
+      'Utanga serivisi ntari gusubiza. Nta mafaranga yavuyeho. Ongera ugerageze mu minota mike.',
+    meter_invalid:
+      'Iyo si nimero ya cashpower. Andika imibare iri kuri mubazi, akenshi ni 11.',
+    meter_not_found: 'Iyi mubazi ntibonetse. Genzura nimero wongere ugerageze.',
+    token_resend_unavailable:
+      'SMS yongera koherezwa inshuro 3 gusa, mu masaha 24. Koporora tokeni iri kuri iyi nyemezabwishyu.',
+  },
+  attemptsLeft_one: 'Usigaje kugerageza inshuro {{count}}.',
+  attemptsLeft_other: 'Usigaje kugerageza inshuro {{count}}.',
+  duration: {
+    seconds_one: 'isegonda {{count}}',
+    seconds_other: 'amasegonda {{count}}',
+    minutes_one: 'umunota {{count}}',
+    minutes_other: 'iminota {{count}}',
+    hours_one: 'isaha {{count}}',
+    hours_other: 'amasaha {{count}}',
+  },
+};

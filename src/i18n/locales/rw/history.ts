@@ -1,0 +1,12 @@
+import type { Translation } from '../../types';
+import type { history as english } from '../en/history';
+
+export const history: Translation<typeof english> = {
+  emptyTitle: 'Nta bikorwa biraba',
+  emptyMessage: 'Bitsa amafaranga utangire kwishyura.',
+  types: {
+    topup: 'Kubitsa',
+    airtime: 'Amayinite',
+    electricity: 'Umuriro',
+  },
+};
