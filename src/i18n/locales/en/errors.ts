@@ -1,3 +1,5 @@
+import type { ApiErrorCode } from '../../../api';
+
 export const errors = {
   codes: {
     api_unreachable:
@@ -69,7 +71,7 @@ export const errors = {
       'We couldn’t find this meter. Check the number and try again.',
     token_resend_unavailable:
       'The SMS can be resent 3 times, within 24 hours. Copy the token from this receipt instead.',
-  },
+  } satisfies Record<ApiErrorCode, string>,
   attemptsLeft_one: '{{count}} attempt left.',
   attemptsLeft_other: '{{count}} attempts left.',
   duration: {

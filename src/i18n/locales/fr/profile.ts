@@ -2,11 +2,8 @@ import type { Translation } from '../../types';
 import type { profile as english } from '../en/profile';
 
 export const profile: Translation<typeof english> = {
-  account: 'Compte',
   nationalId: 'Carte d’identité',
   languageHint: 'Utilisée dans l’application et dans vos SMS.',
-  languageNotSaved: 'Vos SMS sont encore dans une autre langue.',
-  saveLanguage: 'Les recevoir en français',
   security: 'Sécurité',
   signOut: 'Se déconnecter',
   signOutTitle: 'Se déconnecter d’Agaseke\u00a0?',

@@ -4,6 +4,7 @@ import type { history as english } from '../en/history';
 export const history: Translation<typeof english> = {
   emptyTitle: 'Nta bikorwa biraba',
   emptyMessage: 'Bitsa amafaranga utangire kwishyura.',
+  showMore: 'Erekana ibikorwa byabanje',
   types: {
     topup: 'Kubitsa',
     airtime: 'Amayinite',

@@ -2,11 +2,8 @@ import type { Translation } from '../../types';
 import type { profile as english } from '../en/profile';
 
 export const profile: Translation<typeof english> = {
-  account: 'Konti',
   nationalId: 'Indangamuntu',
   languageHint: 'Rukoreshwa muri porogaramu no muri SMS zawe.',
-  languageNotSaved: 'SMS zawe ziracyari mu rundi rurimi.',
-  saveLanguage: 'Zohereze mu Kinyarwanda',
   security: 'Umutekano',
   signOut: 'Sohoka',
   signOutTitle: 'Urashaka gusohoka muri Agaseke?',

@@ -1,0 +1,9 @@
+import { Logo, Screen } from '../common';
+
+export function WelcomeScreen() {
+  return (
+    <Screen>
+      <Logo />
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+export { AppLock } from './AppLock';
+export { authScreens, type AuthParamList } from './screens';

@@ -1,0 +1,1 @@
+export { billsScreens, type BillsParamList } from './screens';

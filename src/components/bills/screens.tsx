@@ -1,0 +1,6 @@
+export type BillsParamList = {
+  Airtime: undefined;
+  Electricity: undefined;
+};
+
+export const billsScreens = <></>;

@@ -1,0 +1,68 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, spacing, type ColorName } from '../../theme';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  hasChevron?: boolean;
+  onPress?: () => void;
+  testID?: string;
+}
+
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  leading,
+  trailing,
+  hasChevron,
+  onPress,
+  testID,
+}: ListRowProps) {
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <AppText weight="semibold" color={titleColor}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="secondary" color="textSecondary">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {hasChevron && <ChevronRight size={20} color={colors.textSecondary} />}
+    </>
+  );
+
+  return onPress ? (
+    <Touchable onPress={() => onPress()} style={styles.row} testID={testID}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row} testID={testID}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  text: { flex: 1 },
+  trailing: { alignItems: 'flex-end', gap: 2 },
+});

@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+  type ViewProps,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, spacing } from '../../theme';
+import { OfflineBanner } from './OfflineBanner';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+interface ScreenProps extends ScreenHeaderProps {
+  children: ReactNode;
+  /** Stays above the keyboard and the bottom inset. */
+  footer?: ReactNode;
+  /** When false, `children` fill the screen without margins, as a list does. */
+  isScrollable?: boolean;
+  /** When the displayed data was fetched, for the offline banner. */
+  cachedAtMs?: number;
+  refreshControl?: ScrollViewProps['refreshControl'];
+  contentStyle?: ViewProps['style'];
+  testID?: string;
+}
+
+export function Screen({
+  children,
+  footer,
+  isScrollable = true,
+  cachedAtMs,
+  refreshControl,
+  contentStyle,
+  testID,
+  ...headerProps
+}: ScreenProps) {
+  const insets = useSafeAreaInsets();
+  const bottomInset = headerProps.isTab ? 0 : insets.bottom;
+
+  return (
+    // An edge-to-edge Android window is not resized for the keyboard, so both
+    // platforms need padding. The keyboard already covers the bottom inset.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.screen}
+      testID={testID}
+    >
+      <View
+        style={[
+          styles.fill,
+          {
+            paddingTop: insets.top,
+            paddingBottom: bottomInset,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
+        ]}
+      >
+        <OfflineBanner cachedAtMs={cachedAtMs} />
+        <ScreenHeader {...headerProps} />
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={[styles.content, contentStyle]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, contentStyle]}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.lg,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.lg,
+  },
+  footer: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+});

@@ -1,0 +1,65 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, spacing } from '../../theme';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value> {
+  /** The accessibility label of the group. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              <AppText
+                variant="secondary"
+                weight="semibold"
+                align="center"
+                color={isSelected ? 'text' : 'textSecondary'}
+              >
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.control,
+    backgroundColor: colors.surface,
+  },
+  target: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.control - spacing.xs,
+  },
+  selected: { backgroundColor: colors.border },
+});

@@ -1,0 +1,103 @@
+import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { colors, fonts, radii, sizes, spacing, typography } from '../../theme';
+import { AppText } from './AppText';
+import { useAnnouncement } from './hooks/useAnnouncement';
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  hint?: string;
+  errorMessage?: string;
+  trailing?: ReactNode;
+  ref?: Ref<ComponentRef<typeof TextInput>>;
+}
+
+export function TextField({
+  label,
+  hint,
+  errorMessage,
+  trailing,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
+  const [isFocused, setIsFocused] = useState(false);
+  const message = errorMessage ?? hint;
+  useAnnouncement(errorMessage);
+
+  return (
+    <View style={styles.field}>
+      <AppText
+        aria-hidden
+        variant="secondary"
+        weight="medium"
+        color="textSecondary"
+      >
+        {label}
+      </AppText>
+      <View
+        style={[
+          styles.box,
+          isFocused && styles.focused,
+          Boolean(errorMessage) && styles.invalid,
+        ]}
+      >
+        <TextInput
+          aria-label={label}
+          accessibilityHint={message}
+          keyboardAppearance="dark"
+          placeholderTextColor={colors.outline}
+          selectionColor={colors.accent}
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, style]}
+        />
+        {trailing}
+      </View>
+      {message ? (
+        <AppText
+          role={errorMessage ? 'alert' : undefined}
+          variant="secondary"
+          color={errorMessage ? 'error' : 'textSecondary'}
+        >
+          {message}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderWidth: 1,
+    borderColor: colors.surface,
+    borderRadius: radii.control,
+    backgroundColor: colors.surface,
+  },
+  focused: { borderColor: colors.accent },
+  invalid: { borderColor: colors.error },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.button,
+    paddingHorizontal: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    color: colors.text,
+    fontFamily: fonts.medium,
+    fontSize: typography.body.fontSize,
+  },
+});

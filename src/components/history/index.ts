@@ -1,0 +1,3 @@
+export { NoTransactions } from './components/NoTransactions';
+export { TransactionRow } from './components/TransactionRow';
+export { HistoryScreen } from './HistoryScreen';

@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useGetHomeQuery } from '../../api';
+import { useRootNavigation } from '../../navigation/stack';
+import { selectUser, useAppSelector } from '../../store';
+import {
+  ErrorState,
+  LinkButton,
+  RefreshError,
+  Screen,
+  SectionHeader,
+  ShimmerRows,
+  useErrorMessage,
+  usePullToRefresh,
+} from '../common';
+import { BalanceCard } from './components/BalanceCard';
+import { Greeting } from './components/Greeting';
+import { LastTokenCard } from './components/LastTokenCard';
+import { QuickActions } from './components/QuickActions';
+import { RecentTransactions } from './components/RecentTransactions';
+import { WalletNotices } from './components/WalletNotices';
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const getErrorMessage = useErrorMessage();
+  const user = useAppSelector(selectUser);
+  const {
+    data: home,
+    error,
+    isFetching,
+    fulfilledTimeStamp,
+    refetch,
+  } = useGetHomeQuery();
+  const refreshControl = usePullToRefresh(refetch);
+
+  function renderTransactions() {
+    if (home) {
+      return <RecentTransactions transactions={home.recentTransactions} />;
+    }
+    return error ? (
+      <ErrorState
+        message={getErrorMessage(error)}
+        onRetry={refetch}
+        isRetrying={isFetching}
+      />
+    ) : (
+      <ShimmerRows rowCount={5} />
+    );
+  }
+
+  const seeAllLink = (
+    <LinkButton
+      label={t('home.seeAll')}
+      onPress={() => navigation.navigate('Tabs', { screen: 'History' })}
+    />
+  );
+
+  return (
+    <Screen
+      isTab
+      cachedAtMs={home && fulfilledTimeStamp}
+      refreshControl={refreshControl}
+      testID="home-screen"
+    >
+      {user && <Greeting fullName={user.fullName} />}
+      <BalanceCard balance={home?.wallet.balance} hasError={Boolean(error)} />
+      {home && <RefreshError error={error} onRetry={refetch} />}
+      {home && <WalletNotices wallet={home.wallet} />}
+      <QuickActions />
+      {home?.lastElectricityPurchase && (
+        <LastTokenCard purchase={home.lastElectricityPurchase} />
+      )}
+      <View>
+        <SectionHeader
+          title={t('home.recent')}
+          action={home?.recentTransactions.length ? seeAllLink : null}
+        />
+        {renderTransactions()}
+      </View>
+    </Screen>
+  );
+}

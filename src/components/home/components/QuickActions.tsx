@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useRootNavigation } from '../../../navigation/stack';
+import { colors, radii, spacing } from '../../../theme';
+import { AppText, Touchable, transactionIcons } from '../../common';
+
+const quickActions = [
+  { name: 'airtime', route: 'Airtime', ...transactionIcons.airtime },
+  {
+    name: 'electricity',
+    route: 'Electricity',
+    ...transactionIcons.electricity,
+  },
+] as const;
+
+export function QuickActions() {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const maxColumnCount = useWindowDimensions().fontScale > 1.2 ? 2 : 4;
+  const columnCount = Math.min(maxColumnCount, quickActions.length);
+
+  return (
+    <View style={styles.grid}>
+      {quickActions.map(({ name, route, icon: Icon, color }) => (
+        <Touchable
+          key={name}
+          onPress={() => navigation.navigate(route)}
+          style={[styles.action, { width: `${100 / columnCount}%` }]}
+        >
+          <View style={styles.tile}>
+            <Icon size={24} color={colors[color]} />
+          </View>
+          <AppText
+            variant="secondary"
+            weight="medium"
+            align="center"
+            style={styles.label}
+          >
+            {t(`home.actions.${name}`)}
+          </AppText>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.md,
+    marginHorizontal: -spacing.sm,
+  },
+  action: { justifyContent: 'flex-start', gap: spacing.xs },
+  tile: {
+    height: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginHorizontal: spacing.sm,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+  label: { fontSize: 13 },
+});

@@ -1,0 +1,1 @@
+export { paymentScreens, type PaymentParamList } from './screens';

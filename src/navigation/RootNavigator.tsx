@@ -1,0 +1,39 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { AppLock, authScreens } from '../components/auth';
+import { billsScreens } from '../components/bills';
+import { SheetHost, useReducedMotion } from '../components/common';
+import { paymentScreens } from '../components/payment';
+import { selectSessionStatus, useAppSelector } from '../store';
+import { LaunchScreen } from './LaunchScreen';
+import { navigationTheme } from './navigationTheme';
+import { Stack } from './stack';
+import { TabNavigator } from './TabNavigator';
+
+const signedInScreens = (
+  <>
+    <Stack.Screen name="Tabs" component={TabNavigator} />
+    {billsScreens}
+    {paymentScreens}
+  </>
+);
+
+export function RootNavigator() {
+  const status = useAppSelector(selectSessionStatus);
+  const animation = useReducedMotion() ? 'none' : 'default';
+
+  if (status === 'restoring') {
+    return <LaunchScreen />;
+  }
+
+  return (
+    <AppLock>
+      <SheetHost>
+        <NavigationContainer theme={navigationTheme}>
+          <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+            {status === 'signedOut' ? authScreens : signedInScreens}
+          </Stack.Navigator>
+        </NavigationContainer>
+      </SheetHost>
+    </AppLock>
+  );
+}

@@ -1,0 +1,26 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { AuthParamList } from '../components/auth';
+import type { BillsParamList } from '../components/bills';
+import type { PaymentParamList } from '../components/payment';
+
+export type TabParamList = {
+  Home: undefined;
+  History: undefined;
+  Loans: undefined;
+  Profile: undefined;
+};
+
+export type RootParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+} & AuthParamList &
+  BillsParamList &
+  PaymentParamList;
+
+export type RootNavigation = NativeStackNavigationProp<RootParamList>;
+
+export type RootScreenProps<Name extends keyof RootParamList> =
+  NativeStackScreenProps<RootParamList, Name>;
