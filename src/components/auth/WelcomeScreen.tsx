@@ -1,9 +1,72 @@
-import { Logo, Screen } from '../common';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useGetCatalogQuery } from '../../api';
+import type { RootScreenProps } from '../../navigation/stack';
+import {
+  selectHasSessionExpired,
+  setLanguage,
+  useAppDispatch,
+  useAppSelector,
+} from '../../store';
+import { spacing } from '../../theme';
+import {
+  AppText,
+  Button,
+  LanguagePicker,
+  Logo,
+  Notice,
+  Screen,
+} from '../common';
+import { HelpButton } from './components/HelpButton';
 
-export function WelcomeScreen() {
+export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const hasSessionExpired = useAppSelector(selectHasSessionExpired);
+  // Caches support's contacts, so that Help works offline.
+  useGetCatalogQuery();
+
   return (
-    <Screen>
-      <Logo />
+    <Screen
+      headerAction={<HelpButton />}
+      footer={
+        <>
+          <Button
+            label={t('auth.welcome.createAccount')}
+            onPress={() => navigation.navigate('SignUp')}
+          />
+          <Button
+            variant="secondary"
+            label={t('auth.welcome.signIn')}
+            onPress={() => navigation.navigate('SignIn')}
+          />
+        </>
+      }
+    >
+      <View style={styles.content}>
+        <View style={styles.brand}>
+          <Logo />
+          <AppText role="heading" variant="title" style={styles.name}>
+            {t('common.appName')}
+          </AppText>
+          <AppText color="textSecondary" align="center" style={styles.tagline}>
+            {t('auth.welcome.tagline')}
+          </AppText>
+        </View>
+        <LanguagePicker
+          onChange={(language) => dispatch(setLanguage(language))}
+        />
+      </View>
+      {hasSessionExpired && (
+        <Notice message={t('errors.codes.session_expired')} />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'space-evenly', gap: spacing.lg },
+  brand: { alignItems: 'center', gap: spacing.md },
+  name: { marginTop: spacing.md, fontSize: 34, lineHeight: 42 },
+  tagline: { maxWidth: 280 },
+});

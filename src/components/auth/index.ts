@@ -1,2 +1,5 @@
 export { AppLock } from './AppLock';
+export { PinPrompt } from './components/PinPrompt';
+export { PinSheet } from './components/PinSheet';
 export { authScreens, type AuthParamList } from './screens';
+export { isCredentialError } from './utils/errors';

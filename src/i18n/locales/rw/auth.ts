@@ -1,4 +1,96 @@
 import type { Translation } from '../../types';
 import type { auth as english } from '../en/auth';
 
-export const auth: Translation<typeof english> = {};
+export const auth: Translation<typeof english> = {
+  welcome: {
+    tagline:
+      'Ishyura fagitire, gura amayinite, ohereza amafaranga kandi usabe inguzanyo, byose mu ikofi imwe.',
+    createAccount: 'Fungura konti',
+    signIn: 'Injira',
+  },
+  help: {
+    open: 'Ubufasha',
+    title: 'Saba ubufasha',
+    call: 'Duhamagare',
+    email: 'Twandikire',
+    fraudWarning: 'Ntituzigera tugusaba PIN yawe cyangwa umubare ngenzuzi.',
+    noApp:
+      'Nta porogaramu kuri iyi telefoni ibasha kubifungura. Koresha amakuru ari hejuru.',
+  },
+  signUp: {
+    title: 'Gufungura konti',
+    description:
+      'Andika nimero ya telefoni yawe. Turakoherereza umubare ngenzuzi kuri SMS.',
+    pinTitle: 'Hitamo PIN',
+  },
+  signIn: {
+    title: 'Murakaza neza',
+    description: 'Andika nimero ya telefoni ya konti yawe.',
+    account: 'Kwinjira na {{phone}}',
+    existingAccount: '{{phone}} isanzwe ifite konti.',
+    changeNumber: 'Koresha indi nimero',
+  },
+  code: {
+    title: 'Andika umubare ngenzuzi',
+    description: 'Twohereje imibare 6 muri SMS kuri {{phone}}.',
+    label: 'Umubare ngenzuzi',
+    paste: 'Omeka',
+    resend: 'Ohereza undi mubare',
+    resendIn: 'Saba undi mu {{time}}',
+  },
+  identity: {
+    title: 'Umwirondoro wawe',
+    description: 'Andika amakuru yawe nk’uko ari ku ndangamuntu.',
+    fullName: 'Amazina yombi',
+    nationalId: 'Nimero y’indangamuntu',
+    nationalIdHint: 'Imibare 16 iri imbere ku ndangamuntu yawe.',
+  },
+  newPin: {
+    description:
+      'Iyi mibare 5 uzayikoresha winjira no kwishyura. Yigire ibanga.',
+    confirmTitle: 'Emeza PIN yawe',
+    confirmDescription: 'Ongera wandike ya mibare 5.',
+    mismatch: 'PIN zombi ntizihuye. Ongera uhitemo PIN.',
+  },
+  pin: {
+    title: 'Andika PIN yawe',
+    lockedMessage_one:
+      'Wibeshye PIN inshuro nyinshi. Konti yawe ifunzwe umunota {{count}}.',
+    lockedMessage_other:
+      'Wibeshye PIN inshuro nyinshi. Konti yawe ifunzwe iminota {{count}}.',
+  },
+  pinReset: {
+    title: 'Gushyiraho PIN nshya',
+    description:
+      'Turohereza umubare ngenzuzi muri SMS kuri {{phone}}. Urakenera n’indangamuntu yawe.',
+    sendCode: 'Ohereza umubare',
+    nationalIdTitle: 'Emeza ko ari wowe',
+    nationalIdDescription: 'Andika nimero y’indangamuntu wafunguje konti.',
+    newPinTitle: 'Hitamo PIN nshya',
+    doneTitle: 'PIN yawe yahinduwe',
+    done: 'Konti yawe yasohowe ku zindi telefoni zose.',
+    doneSignedOut: 'Uzakoreshe PIN nshya igihe uzongera kwinjira.',
+    capRule:
+      'Nyuma yo guhindura PIN, ntushobora kwishyura arenze 20,000\u00a0RWF ku munsi cyangwa gusaba inguzanyo. Bimara amasaha 24 niba warigeze kwinjirira kuri iyi telefoni, bitaba ibyo bikageza igihe abashinzwe ubufasha bemeje ko ari wowe.',
+    capUntilDate:
+      'Kugeza ku wa {{date}}, ntushobora kwishyura arenze {{amount}} ku munsi cyangwa gusaba inguzanyo.',
+    capUntilVerified:
+      'Ntushobora kwishyura arenze {{amount}} ku munsi cyangwa gusaba inguzanyo kugeza twemeje ko ari wowe. Kanda Ubufasha utuvugishe.',
+  },
+  lock: {
+    title: 'Muraho, {{name}}',
+    enterPin: 'Andika PIN yawe ufungure.',
+    offline:
+      'Ntitwagenzura PIN yawe nta interineti. Koresha uburyo ufungura telefoni urebe ibikorwa byabitswe.',
+    useScreenLock: 'Fungura',
+    screenLockPrompt: 'Fungura Agaseke',
+    noScreenLock:
+      'Iyi telefoni nta buryo bwo kuyifunga ifite. Shaka interineti ufunguze PIN yawe.',
+  },
+  signOut: {
+    action: 'Sohoka',
+    title: 'Urashaka gusohoka muri Agaseke?',
+    message:
+      'Amafaranga yawe aguma kuri konti. Uzakenera PIN na interineti kugira ngo wongere winjire.',
+  },
+};

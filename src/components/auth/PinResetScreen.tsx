@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../common';
+import { CodeStep } from './components/CodeStep';
+import { FormStep } from './components/FormStep';
+import { NationalIdField } from './components/NationalIdField';
+import { NewPinStep } from './components/NewPinStep';
+import { PinResetDone } from './components/PinResetDone';
+import { usePinReset } from './hooks/usePinReset';
+import { formatUnbrokenPhone } from './utils/phone';
+
+interface PinResetScreenProps {
+  phone: string;
+  onClose: () => void;
+}
+
+export function PinResetScreen({ phone, onClose }: PinResetScreenProps) {
+  const { t } = useTranslation();
+  const flow = usePinReset(phone);
+
+  switch (flow.step.name) {
+    case 'intro':
+      return (
+        <FormStep
+          key="intro"
+          title={t('auth.pinReset.title')}
+          description={t('auth.pinReset.description', {
+            phone: formatUnbrokenPhone(phone),
+          })}
+          submitLabel={t('auth.pinReset.sendCode')}
+          initialValues={{}}
+          initialRefusal={flow.step.refusal}
+          onSubmit={flow.startReset}
+          onBack={onClose}
+        >
+          {() => <Notice tone="warning" message={t('auth.pinReset.capRule')} />}
+        </FormStep>
+      );
+    case 'code':
+      return (
+        <CodeStep
+          sentCode={flow.sentCode}
+          onSubmit={flow.submitCode}
+          onResend={flow.sendCode}
+          onBack={() => flow.openStep('intro')}
+        />
+      );
+    case 'nationalId':
+      return (
+        <FormStep
+          key="nationalId"
+          title={t('auth.pinReset.nationalIdTitle')}
+          description={t('auth.pinReset.nationalIdDescription')}
+          initialValues={{ nationalId: flow.nationalId }}
+          initialRefusal={flow.step.refusal}
+          onSubmit={({ nationalId }) => flow.leaveNationalId(nationalId, 'pin')}
+          onBack={({ nationalId = '' }) =>
+            flow.leaveNationalId(nationalId, 'intro')
+          }
+        >
+          {({ submit, getRefusalMessage }) => (
+            <NationalIdField
+              autoFocus
+              errorMessage={getRefusalMessage('nationalId')}
+              onSubmitEditing={submit}
+            />
+          )}
+        </FormStep>
+      );
+    case 'pin':
+      return (
+        <NewPinStep
+          title={t('auth.pinReset.newPinTitle')}
+          onSubmit={flow.submitPin}
+          onBack={() => flow.openStep('nationalId')}
+        />
+      );
+    case 'done':
+      return <PinResetDone signInError={flow.step.refusal} onClose={onClose} />;
+  }
+}

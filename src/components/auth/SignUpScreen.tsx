@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import type { RootScreenProps } from '../../navigation/stack';
+import { CodeStep } from './components/CodeStep';
+import { IdentityStep } from './components/IdentityStep';
+import { NewPinStep } from './components/NewPinStep';
+import { PhoneStep } from './components/PhoneStep';
+import { useSignUp } from './hooks/useSignUp';
+
+export function SignUpScreen(screenProps: RootScreenProps<'SignUp'>) {
+  const { t } = useTranslation();
+  const flow = useSignUp(screenProps);
+
+  switch (flow.step.name) {
+    case 'phone':
+      return (
+        <PhoneStep
+          title={t('auth.signUp.title')}
+          description={t('auth.signUp.description')}
+          initialPhone={flow.phone}
+          initialRefusal={flow.step.refusal}
+          onSubmit={flow.submitPhone}
+          onBack={screenProps.navigation.goBack}
+        />
+      );
+    case 'code':
+      return (
+        <CodeStep
+          sentCode={flow.sentCode}
+          onSubmit={flow.submitCode}
+          onResend={flow.sendCode}
+          onBack={() => flow.openStep('phone')}
+        />
+      );
+    case 'identity':
+      return (
+        <IdentityStep
+          initialValues={flow.identity}
+          initialRefusal={flow.step.refusal}
+          onSubmit={flow.submitIdentity}
+          onBack={flow.leaveIdentity}
+        />
+      );
+    case 'pin':
+      return (
+        <NewPinStep
+          title={t('auth.signUp.pinTitle')}
+          onSubmit={flow.submitPin}
+          onBack={() => flow.openStep('identity')}
+        />
+      );
+  }
+}

@@ -1,0 +1,114 @@
+import Lock from 'lucide-react-native/icons/lock';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Credential } from '../../../api';
+import { selectUser, useAppSelector, useIsOffline } from '../../../store';
+import { spacing } from '../../../theme';
+import { formatCountdown } from '../../../utils';
+import {
+  AppText,
+  IconBadge,
+  LinkButton,
+  PinPad,
+  useAnnouncement,
+  useCountdown,
+  useErrorMessage,
+} from '../../common';
+import { useOpenPinReset } from '../hooks/useOpenPinReset';
+import { getRetryDeadlineMs, hasErrorCode } from '../utils/errors';
+import { SupportContacts } from './SupportContacts';
+
+export interface PinPromptProps {
+  /** The prompt is busy until the promise settles, and shows its rejection. */
+  onSubmit: (credential: Credential) => Promise<unknown>;
+  /** The account's number; the signed-in user's by default. */
+  phone?: string;
+}
+
+/** Asks for the current PIN, with attempts left, the lock countdown and Forgot PIN. */
+export function PinPrompt({ onSubmit, phone }: PinPromptProps) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const isOffline = useIsOffline();
+  const openPinReset = useOpenPinReset();
+  const userPhone = useAppSelector((state) => selectUser(state)?.phone);
+  const accountPhone = phone ?? userPhone;
+  const [error, setError] = useState<unknown>();
+  const [lockedUntilMs, setLockedUntilMs] = useState<number>();
+  const lockSeconds = useCountdown(lockedUntilMs);
+
+  async function submitPin(pin: string) {
+    setError(undefined);
+    try {
+      await onSubmit({ pin });
+    } catch (rejection) {
+      if (hasErrorCode(rejection, 'account_locked')) {
+        setLockedUntilMs(getRetryDeadlineMs(rejection));
+      } else {
+        setError(rejection);
+      }
+    }
+  }
+
+  const forgotPinLink = accountPhone && (
+    <LinkButton
+      label={t('common.forgotPin')}
+      onPress={() => {
+        setError(undefined);
+        openPinReset(accountPhone);
+      }}
+    />
+  );
+
+  if (lockSeconds > 0) {
+    return (
+      <View style={styles.locked}>
+        <LockCountdown remainingSeconds={lockSeconds} />
+        {forgotPinLink}
+        <SupportContacts />
+      </View>
+    );
+  }
+  return (
+    <PinPad
+      onComplete={submitPin}
+      errorMessage={error && !isOffline ? getErrorMessage(error) : undefined}
+      message={isOffline ? t('common.offline.disabledReason') : undefined}
+      action={forgotPinLink}
+      disabled={isOffline}
+    />
+  );
+}
+
+function LockCountdown({ remainingSeconds }: { remainingSeconds: number }) {
+  const { t } = useTranslation();
+  // Whole minutes, so that a screen reader is not interrupted every second.
+  const message = t('auth.pin.lockedMessage', {
+    count: Math.ceil(remainingSeconds / 60),
+  });
+  useAnnouncement(message);
+
+  return (
+    <>
+      <IconBadge icon={Lock} color="warning" size={56} />
+      <AppText role="timer" variant="balance" style={styles.countdown}>
+        {formatCountdown(remainingSeconds)}
+      </AppText>
+      <AppText role="alert" color="textSecondary" align="center">
+        {message}
+      </AppText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  locked: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingTop: spacing.sm,
+  },
+  countdown: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,71 @@
+import Check from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
+import { useGetHomeQuery } from '../../../api';
+import { formatAmount, formatDateTime } from '../../../utils';
+import {
+  Button,
+  EmptyState,
+  Notice,
+  Screen,
+  useAnnouncement,
+  useErrorMessage,
+  useHardwareBack,
+  useLanguage,
+} from '../../common';
+import { hasErrorCode } from '../utils/errors';
+import { HelpButton } from './HelpButton';
+
+interface PinResetDoneProps {
+  /** Why the sign-in with the new PIN failed, if it did. */
+  signInError?: unknown;
+  onClose: () => void;
+}
+
+export function PinResetDone({ signInError, onClose }: PinResetDoneProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const getErrorMessage = useErrorMessage();
+  const home = useGetHomeQuery(undefined, { skip: Boolean(signInError) });
+  // The cached response predates the reset.
+  const cap =
+    home.isSuccess && !home.isFetching
+      ? home.data.wallet.pinResetCap
+      : undefined;
+  useHardwareBack(onClose);
+  useAnnouncement(t('auth.pinReset.doneTitle'));
+
+  return (
+    <Screen
+      headerAction={<HelpButton />}
+      footer={<Button label={t('common.continue')} onPress={onClose} />}
+    >
+      <EmptyState
+        icon={Check}
+        color="success"
+        title={t('auth.pinReset.doneTitle')}
+        message={t(
+          signInError ? 'auth.pinReset.doneSignedOut' : 'auth.pinReset.done'
+        )}
+      />
+      {hasErrorCode(signInError, 'account_locked') && (
+        <Notice tone="error" message={getErrorMessage(signInError)} />
+      )}
+      <Notice
+        tone="warning"
+        message={
+          cap
+            ? t(
+                cap.endsAt
+                  ? 'auth.pinReset.capUntilDate'
+                  : 'auth.pinReset.capUntilVerified',
+                {
+                  amount: formatAmount(cap.limitAmount, language),
+                  date: cap.endsAt && formatDateTime(cap.endsAt, language),
+                }
+              )
+            : t('auth.pinReset.capRule')
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import Mail from 'lucide-react-native/icons/mail';
+import Phone from 'lucide-react-native/icons/phone';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, StyleSheet, View } from 'react-native';
+import { useGetCatalogQuery } from '../../../api';
+import { formatPhoneNumber, removeSeparators } from '../../../utils';
+import {
+  ErrorState,
+  IconBadge,
+  ListRow,
+  Notice,
+  ShimmerRows,
+  useErrorMessage,
+} from '../../common';
+
+export function SupportContacts() {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const { data: catalog, error, isFetching, refetch } = useGetCatalogQuery();
+  const [hasLinkFailed, setHasLinkFailed] = useState(false);
+
+  function openLink(url: string) {
+    setHasLinkFailed(false);
+    Linking.openURL(url).catch(() => setHasLinkFailed(true));
+  }
+
+  return (
+    <View style={styles.contacts}>
+      {catalog ? (
+        <>
+          <ListRow
+            leading={<IconBadge icon={Phone} color="success" />}
+            title={t('auth.help.call')}
+            subtitle={formatPhoneNumber(catalog.support.phone)}
+            hasChevron
+            onPress={() =>
+              openLink(`tel:${removeSeparators(catalog.support.phone)}`)
+            }
+          />
+          <ListRow
+            leading={<IconBadge icon={Mail} />}
+            title={t('auth.help.email')}
+            subtitle={catalog.support.email}
+            hasChevron
+            onPress={() => openLink(`mailto:${catalog.support.email}`)}
+          />
+        </>
+      ) : error ? (
+        <ErrorState
+          message={getErrorMessage(error)}
+          onRetry={refetch}
+          isRetrying={isFetching}
+        />
+      ) : (
+        <ShimmerRows rowCount={2} />
+      )}
+      {hasLinkFailed && <Notice tone="error" message={t('auth.help.noApp')} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ contacts: { alignSelf: 'stretch' } });

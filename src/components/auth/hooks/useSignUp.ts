@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import type { RootScreenProps } from '../../../navigation/stack';
+import { useLanguage } from '../../common';
+import { findRefusedField, hasErrorCode } from '../utils/errors';
+import { useAccountActions } from './useAccountActions';
+import { useOneTimeCode } from './useOneTimeCode';
+
+export type Identity = { fullName: string; nationalId: string };
+
+const EMPTY_IDENTITY: Identity = { fullName: '', nationalId: '' };
+
+/** `refusal` is the server error that returned the flow to the step. */
+type SignUpStep = {
+  name: 'phone' | 'code' | 'identity' | 'pin';
+  refusal?: unknown;
+};
+
+export function useSignUp({ navigation, route }: RootScreenProps<'SignUp'>) {
+  const language = useLanguage();
+  const { signUp } = useAccountActions();
+  const { sentCode, sendCode, verifyCode } = useOneTimeCode('sign_in');
+  const [step, setStep] = useState<SignUpStep>({
+    name: route.params ? 'identity' : 'phone',
+  });
+  const [phone, setPhone] = useState(route.params?.phone ?? '');
+  const [verificationToken, setVerificationToken] = useState(
+    route.params?.verificationToken ?? ''
+  );
+  const [identity, setIdentity] = useState(EMPTY_IDENTITY);
+
+  async function submitPhone(submittedPhone: string) {
+    if (submittedPhone === phone && verificationToken) {
+      setStep({ name: 'identity' });
+      return;
+    }
+    await sendCode(submittedPhone);
+    setPhone(submittedPhone);
+    setVerificationToken('');
+    setStep({ name: 'code' });
+  }
+
+  async function submitCode(code: string) {
+    const { verifiedPhone, hasAccount } = await verifyCode(code);
+    if (hasAccount) {
+      navigation.replace('SignIn', verifiedPhone);
+    } else {
+      setVerificationToken(verifiedPhone.verificationToken);
+      setStep({ name: 'identity' });
+    }
+  }
+
+  function submitIdentity(values: Identity) {
+    setIdentity(values);
+    setStep({ name: 'pin' });
+  }
+
+  function leaveIdentity(values: Partial<Identity>) {
+    setIdentity({ ...EMPTY_IDENTITY, ...values });
+    setStep({ name: 'phone' });
+  }
+
+  async function submitPin(pin: string) {
+    try {
+      await signUp({ ...identity, verificationToken, pin, language });
+    } catch (refusal) {
+      if (hasErrorCode(refusal, 'verification_expired', 'phone_taken')) {
+        setVerificationToken('');
+        setStep({ name: 'phone', refusal });
+      } else if (findRefusedField(refusal)) {
+        setStep({ name: 'identity', refusal });
+      } else {
+        throw refusal;
+      }
+    }
+  }
+
+  return {
+    step,
+    phone,
+    identity,
+    sentCode,
+    sendCode,
+    submitPhone,
+    submitCode,
+    submitIdentity,
+    leaveIdentity,
+    submitPin,
+    openStep: (name: SignUpStep['name']) => setStep({ name }),
+  };
+}
