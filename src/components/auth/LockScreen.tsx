@@ -2,18 +2,11 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  selectUser,
-  signOut,
-  useAppDispatch,
-  useAppSelector,
-  useIsOffline,
-} from '../../store';
+import { selectUser, useAppSelector, useIsOffline } from '../../store';
 import { spacing } from '../../theme';
 import { getFirstName } from '../../utils';
 import {
   AppText,
-  BottomSheet,
   Button,
   LinkButton,
   Logo,
@@ -23,6 +16,7 @@ import {
 } from '../common';
 import { HelpButton } from './components/HelpButton';
 import { PinPrompt } from './components/PinPrompt';
+import { SignOutSheet } from './components/SignOutSheet';
 import { useUnlock } from './hooks/useUnlock';
 
 export function LockScreen() {
@@ -31,6 +25,7 @@ export function LockScreen() {
   const fullName = useAppSelector((state) => selectUser(state)?.fullName);
   const { isScreenLockMissing, unlockWithCredential, unlockWithScreenLock } =
     useUnlock();
+  const [isSignOutOpen, setIsSignOutOpen] = useState(false);
   const instruction = t(isOffline ? 'auth.lock.offline' : 'auth.lock.enterPin');
   useAnnouncement(instruction);
 
@@ -59,42 +54,17 @@ export function LockScreen() {
       ) : (
         <PinPrompt onSubmit={unlockWithCredential} />
       )}
-      <SignOutLink />
-    </Screen>
-  );
-}
-
-function SignOutLink() {
-  const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  return (
-    <View style={styles.signOut}>
-      <LinkButton
-        label={t('auth.signOut.action')}
-        onPress={() => setIsConfirming(true)}
-      />
-      <BottomSheet
-        isOpen={isConfirming}
-        onClose={() => setIsConfirming(false)}
-        title={t('auth.signOut.title')}
-      >
-        <AppText color="textSecondary" align="center" style={styles.message}>
-          {t('auth.signOut.message')}
-        </AppText>
-        <Button
-          variant="danger"
+      <View style={styles.signOut}>
+        <LinkButton
           label={t('auth.signOut.action')}
-          onPress={() => dispatch(signOut())}
+          onPress={() => setIsSignOutOpen(true)}
         />
-        <Button
-          variant="text"
-          label={t('common.cancel')}
-          onPress={() => setIsConfirming(false)}
+        <SignOutSheet
+          isOpen={isSignOutOpen}
+          onClose={() => setIsSignOutOpen(false)}
         />
-      </BottomSheet>
-    </View>
+      </View>
+    </Screen>
   );
 }
 
@@ -106,5 +76,4 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   signOut: { alignItems: 'center' },
-  message: { marginBottom: spacing.md },
 });
