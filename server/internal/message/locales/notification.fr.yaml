@@ -1,0 +1,2 @@
+notification:
+  sms: 'Agaseke : {{.Text}}'
