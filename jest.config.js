@@ -5,6 +5,7 @@ const untranspiledPackages = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
+  '@gorhom/portal',
   '@reduxjs/toolkit',
   '@shopify/flash-list',
   'immer',

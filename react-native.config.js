@@ -1,3 +1,7 @@
+const path = require('node:path');
+
 module.exports = {
-  assets: ['./assets/fonts'],
+  dependencies: {
+    'agaseke-uptime': { root: path.join(__dirname, 'modules/uptime') },
+  },
 };

@@ -2,14 +2,13 @@ import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
 import { api, createHttpClient, sessionRejected } from '../api';
 import type { AppConfig } from '../config';
+import { i18n, languages } from '../i18n';
 import type { DeviceLocale, Services } from '../services';
-import { setLanguage } from './preferencesSlice';
+import { selectLanguage, setLanguage } from './preferencesSlice';
 import { createRootReducer } from './rootReducer';
 import { endSession, restoreSession } from './sessionThunks';
 import { createSessionTokens } from './sessionTokens';
 import type { AppDispatch, AppStore, RootState, ThunkContext } from './types';
-
-const languages = ['en', 'fr', 'rw'] as const;
 
 function findDeviceLanguage(locale: DeviceLocale) {
   return locale
@@ -24,6 +23,12 @@ function createListeners() {
     actionCreator: sessionRejected,
     effect: (_action, { dispatch }) =>
       dispatch(endSession({ hasExpired: true })),
+  });
+  listeners.startListening({
+    predicate: (_action, state) => selectLanguage(state) !== i18n.language,
+    effect: async (_action, { getState }) => {
+      await i18n.changeLanguage(selectLanguage(getState()));
+    },
   });
   return listeners;
 }
@@ -49,6 +54,9 @@ export function createAppStore(
       })
         .prepend(createListeners().middleware)
         .concat(api.middleware),
+    // Notify subscribers in a microtask, instead of a frame later.
+    enhancers: (getDefaultEnhancers) =>
+      getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
 
   // A stored language replaces this default.

@@ -1,0 +1,71 @@
+import axios from 'axios';
+import type { Language } from '../src/api';
+
+export interface SmsMessage {
+  to: string;
+  text: string;
+  sentAt: string;
+}
+
+interface Login {
+  phone: string;
+  fullName: string;
+  pin: string;
+  nationalId: string;
+}
+
+export interface SeedAccount extends Login {
+  description: string;
+}
+
+export interface TestAccount extends Login {
+  id: string;
+}
+
+export interface AccountOptions {
+  balance: number;
+  fullName?: string;
+  language?: Language;
+}
+
+export interface ProviderState {
+  outcome: string;
+  outcomes: string[];
+  samples: { label: string; value: string }[];
+}
+
+export const ONE_TIME_CODE_PATTERN = /\b\d{6}\b/;
+
+export function findOneTimeCode(text: string): string | undefined {
+  return text.match(ONE_TIME_CODE_PATTERN)?.[0];
+}
+
+export type ControlClient = ReturnType<typeof createControlClient>;
+
+/** Calls the dev server's control routes, for the dev panel and the tests. */
+export function createControlClient(origin: string) {
+  const client = axios.create({ baseURL: `${origin}/dev`, proxy: false });
+
+  async function get<Result>(path: string, params?: object) {
+    return (await client.get<Result>(path, { params })).data;
+  }
+
+  return {
+    listSms: (to?: string) => get<SmsMessage[]>('/sms', { to }),
+    listAccounts: () => get<SeedAccount[]>('/accounts'),
+    getProvider: () => get<ProviderState>('/provider'),
+    getClock: () => get<{ now: string }>('/clock'),
+
+    async createAccount(options: AccountOptions) {
+      return (await client.post<TestAccount>('/accounts', options)).data;
+    },
+    /** Applies to `account` alone if it is given, and otherwise to every payment. */
+    async setProviderOutcome(outcome: string, account?: string) {
+      await client.put('/provider', { outcome, account });
+    },
+    /** Advances the server's clock, and runs its scheduled jobs. */
+    async advanceClock(seconds: number) {
+      await client.post('/clock', { seconds });
+    },
+  };
+}

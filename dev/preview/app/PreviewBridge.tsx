@@ -1,0 +1,40 @@
+import { useEffect } from 'react';
+import {
+  selectSessionStatus,
+  setLanguage,
+  startSession,
+  useAppDispatch,
+  useAppSelector,
+} from '../../../src/store';
+import type { PreviewServices } from './previewServices';
+
+interface Props {
+  services: PreviewServices;
+}
+
+/** Publishes `window.previewControls`. */
+export function PreviewBridge({ services }: Props) {
+  const dispatch = useAppDispatch();
+  const isRestored = useAppSelector(selectSessionStatus) !== 'restoring';
+
+  useEffect(() => {
+    if (!isRestored) {
+      return;
+    }
+    window.previewControls = {
+      emitEvent: services.push.emitEvent,
+      readClipboard: services.clipboard.readText,
+      setLanguage: (language) => dispatch(setLanguage(language)),
+      setNetworkConnected: services.network.setValue,
+      setScreenLockResult: services.screenLock.setResult,
+      simulateBackground(seconds) {
+        services.appLifecycle.setValue(false);
+        services.clock.advanceByMs(seconds * 1_000);
+        services.appLifecycle.setValue(true);
+      },
+      startSession: (session) => dispatch(startSession(session)),
+    };
+  }, [dispatch, isRestored, services]);
+
+  return null;
+}

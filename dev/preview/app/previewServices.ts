@@ -1,0 +1,48 @@
+import axios, { type AxiosAdapter, AxiosError } from 'axios';
+import type { AppConfig } from '../../../src/config';
+import type { KeyValueStorage, Services } from '../../../src/services';
+import { createWebSocketPushGateway } from '../../../src/services/webSocketPushGateway';
+import { createFakeServices } from '../../fakes';
+import { createFakePushGateway } from '../../fakes/fakePushGateway';
+import { NETWORK_OFF_KEY } from '../previewControls';
+
+function createBrowserStorage(prefix: string): KeyValueStorage {
+  return {
+    getItem: async (key) => localStorage.getItem(prefix + key),
+    setItem: async (key, value) => localStorage.setItem(prefix + key, value),
+    removeItem: async (key) => localStorage.removeItem(prefix + key),
+  };
+}
+
+export type PreviewServices = ReturnType<typeof createPreviewServices>;
+
+/** Fake device services that survive a reload and reach the dev server. */
+export function createPreviewServices({ apiUrl }: AppConfig) {
+  const fakes = createFakeServices();
+  fakes.network.setValue(sessionStorage.getItem(NETWORK_OFF_KEY) !== 'true');
+  fakes.network.subscribe((isConnected) =>
+    sessionStorage.setItem(NETWORK_OFF_KEY, String(!isConnected))
+  );
+
+  const httpAdapter: AxiosAdapter = async (request) => {
+    if (!fakes.network.getValue()) {
+      throw new AxiosError('The fake network is off', AxiosError.ERR_NETWORK);
+    }
+    return axios.getAdapter('xhr')(request);
+  };
+
+  return {
+    ...fakes,
+    device: {
+      getDescription: () => ({ name: 'Browser preview', platform: 'web' }),
+    },
+    httpAdapter,
+    locale: {
+      getLanguageCodes: () =>
+        navigator.languages.map((tag) => new Intl.Locale(tag).language),
+    },
+    push: createFakePushGateway(createWebSocketPushGateway(apiUrl)),
+    secureStorage: createBrowserStorage('keychain:'),
+    storage: createBrowserStorage('storage:'),
+  } satisfies Services;
+}

@@ -1,0 +1,28 @@
+@font-face {
+  font-family: Inter-Regular;
+  src: url('../../assets/fonts/Inter-Regular.ttf');
+}
+
+@font-face {
+  font-family: Inter-Medium;
+  src: url('../../assets/fonts/Inter-Medium.ttf');
+}
+
+@font-face {
+  font-family: Inter-SemiBold;
+  src: url('../../assets/fonts/Inter-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: Inter-Bold;
+  src: url('../../assets/fonts/Inter-Bold.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  background: #1a1a1a;
+  color-scheme: dark;
+}

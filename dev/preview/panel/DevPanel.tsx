@@ -1,0 +1,27 @@
+import logoUrl from '../../../assets/logo.svg';
+import { AccountsSection } from './sections/AccountsSection';
+import { ClockSection } from './sections/ClockSection';
+import { PhoneSection } from './sections/PhoneSection';
+import { ProviderSection } from './sections/ProviderSection';
+import { SmsSection } from './sections/SmsSection';
+
+export function DevPanel() {
+  return (
+    <aside className="panel" aria-label="Dev panel">
+      <header>
+        <img src={logoUrl} alt="" />
+        <div>
+          <h1>Agaseke dev panel</h1>
+          <p>SMS and providers are fakes. No real money moves.</p>
+        </div>
+      </header>
+      <div className="sections">
+        <SmsSection />
+        <AccountsSection />
+        <ProviderSection />
+        <PhoneSection />
+        <ClockSection />
+      </div>
+    </aside>
+  );
+}

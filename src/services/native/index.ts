@@ -1,0 +1,52 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import Clipboard from '@react-native-clipboard/clipboard';
+import axios from 'axios';
+import { Platform } from 'react-native';
+import Config from 'react-native-config';
+import { getManufacturerSync, getModel } from 'react-native-device-info';
+import { getLocales } from 'react-native-localize';
+import NativeUptime from '../../../modules/uptime/src/NativeUptime';
+import type { AppConfig } from '../../config';
+import type { Services } from '../types';
+import { createWebSocketPushGateway } from '../webSocketPushGateway';
+import { appLifecycle } from './appLifecycle';
+import { createNetworkStatus } from './network';
+import { random } from './random';
+import { screenLock } from './screenLock';
+import { secureStorage } from './secureStorage';
+
+/** Reads the settings that the native build took from `.env`. */
+export function readNativeConfig(): AppConfig {
+  const apiUrl = Config.API_URL;
+  if (!apiUrl?.startsWith('https://')) {
+    throw new Error(`API_URL must start with https://, but is "${apiUrl}"`);
+  }
+  return { apiUrl: apiUrl.replace(/\/+$/, '') };
+}
+
+export function createNativeServices({ apiUrl }: AppConfig): Services {
+  return {
+    appLifecycle,
+    clipboard: {
+      copyText: (text) => Clipboard.setString(text),
+      readText: () => Clipboard.getString(),
+    },
+    clock: { getUptimeMs: () => NativeUptime.getUptimeMs() },
+    device: {
+      getDescription: () => ({
+        name: `${getManufacturerSync()} ${getModel()}`,
+        platform: Platform.OS,
+      }),
+    },
+    httpAdapter: axios.getAdapter('xhr'),
+    locale: {
+      getLanguageCodes: () => getLocales().map((locale) => locale.languageCode),
+    },
+    network: createNetworkStatus(apiUrl),
+    push: createWebSocketPushGateway(apiUrl),
+    random,
+    screenLock,
+    secureStorage,
+    storage: createAsyncStorage('agaseke'),
+  };
+}
