@@ -1,10 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ApiError } from '../../../api';
 import { useIsOffline } from '../../../store';
 import { PinPad, useErrorMessage } from '../../common';
 import { hasErrorCode } from '../utils/errors';
 import { isPinTooSimple } from '../utils/pin';
 import { StepScreen } from './StepScreen';
+
+const TOO_SIMPLE_ERROR: ApiError = { code: 'pin_too_simple', params: {} };
+const MISMATCH_ERROR = Symbol('PIN mismatch');
 
 interface NewPinStepProps {
   title: string;
@@ -18,38 +22,42 @@ export function NewPinStep({ title, onSubmit, onBack }: NewPinStepProps) {
   const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
   const [firstPin, setFirstPin] = useState<string>();
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const [error, setError] = useState<unknown>();
 
-  function restart(message?: string) {
+  function restart(cause?: unknown) {
     setFirstPin(undefined);
-    setErrorMessage(message);
+    setError(cause);
   }
 
   function choosePin(pin: string) {
     if (isPinTooSimple(pin)) {
-      restart(t('errors.codes.pin_too_simple'));
+      restart(TOO_SIMPLE_ERROR);
     } else {
       setFirstPin(pin);
-      setErrorMessage(undefined);
+      setError(undefined);
     }
   }
 
   async function confirmPin(pin: string) {
     if (pin !== firstPin) {
-      restart(t('auth.newPin.mismatch'));
+      restart(MISMATCH_ERROR);
       return;
     }
-    setErrorMessage(undefined);
+    setError(undefined);
     try {
       await onSubmit(pin);
-    } catch (error) {
-      if (hasErrorCode(error, 'pin_invalid', 'pin_too_simple')) {
+    } catch (rejection) {
+      if (hasErrorCode(rejection, 'pin_invalid', 'pin_too_simple')) {
         setFirstPin(undefined);
       }
-      setErrorMessage(getErrorMessage(error));
+      setError(rejection);
     }
   }
 
+  const errorMessage =
+    error === MISMATCH_ERROR
+      ? t('auth.newPin.mismatch')
+      : getErrorMessage(error);
   return (
     <StepScreen
       hasKeypad
@@ -61,7 +69,7 @@ export function NewPinStep({ title, onSubmit, onBack }: NewPinStepProps) {
     >
       <PinPad
         onComplete={firstPin ? confirmPin : choosePin}
-        errorMessage={errorMessage}
+        errorMessage={error && !isOffline ? errorMessage : undefined}
         message={isOffline ? t('common.offline.disabledReason') : undefined}
         disabled={isOffline}
       />

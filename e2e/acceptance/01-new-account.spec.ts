@@ -1,0 +1,26 @@
+import { languages } from '../../src/i18n';
+import { expect } from '../fixtures';
+import { createApplicant, test } from '../harness/authSteps';
+
+for (const language of languages) {
+  test.describe(language, () => {
+    test.use({ language });
+
+    test('acceptance 01: a new account has 0 RWF and an empty history', async ({
+      app,
+      auth,
+      page,
+      t,
+    }) => {
+      const applicant = createApplicant();
+
+      await auth.openFlow('createAccount');
+      await auth.verifyPhone(applicant.phone);
+      await auth.submitIdentity(applicant);
+      await auth.choosePin(applicant.pin);
+
+      await expect(page.getByTestId('balance')).toHaveText(/^0\s*RWF$/);
+      await expect(app.getText(t('history.empty'))).toBeVisible();
+    });
+  });
+}

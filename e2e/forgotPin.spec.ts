@@ -1,0 +1,79 @@
+import { expect } from './fixtures';
+import { NEW_PIN, test } from './harness/authSteps';
+
+const CODE_RESEND_SECONDS = 60;
+
+test('a reset from the lock of a trusted device caps payments until a date', async ({
+  advanceClock,
+  app,
+  auth,
+  createAccount,
+}) => {
+  const account = await createAccount();
+  await auth.signIn(account);
+  await advanceClock(CODE_RESEND_SECONDS);
+  await app.launch();
+
+  await auth.resetPin(account);
+
+  await expect(app.getText(/^Until .+ up to 20,000.RWF a day/)).toBeVisible();
+  await app.launch();
+  await app.typeOnKeypad(NEW_PIN);
+  await auth.expectHome();
+});
+
+test('a reset from sign-in on a new device caps payments until verification', async ({
+  advanceClock,
+  app,
+  auth,
+  createAccount,
+}) => {
+  const account = await createAccount();
+  await auth.openFlow('signIn');
+  await auth.verifyPhone(account.phone);
+  await advanceClock(CODE_RESEND_SECONDS);
+
+  await auth.resetPin(account);
+
+  await expect(
+    app.getText(/^You can pay .+ until support verifies you/)
+  ).toBeVisible();
+  await app.pressButton('Continue');
+  await auth.expectHome();
+});
+
+test('a wrong national ID shows the attempts left', async ({
+  advanceClock,
+  app,
+  auth,
+  page,
+  startSignedIn,
+}) => {
+  const { phone } = await startSignedIn();
+  await advanceClock(CODE_RESEND_SECONDS);
+  await app.launch();
+
+  await auth.resetPin({ phone, nationalId: '1199080000000000' });
+
+  await expect(page.getByRole('alert')).toContainText('4 attempts left');
+});
+
+test('a reset does not shorten an account lock', async ({
+  advanceClock,
+  app,
+  auth,
+  page,
+  startSignedIn,
+}) => {
+  const account = await startSignedIn();
+  await advanceClock(CODE_RESEND_SECONDS);
+  await app.launch();
+  await auth.lockAccount();
+
+  await auth.resetPin(account);
+
+  await expect(app.getText('Your PIN is changed')).toBeVisible();
+  await expect(page.getByRole('alert')).toContainText(
+    'Try again in 30 minutes'
+  );
+});

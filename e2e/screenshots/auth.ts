@@ -1,0 +1,88 @@
+import {
+  createApplicant,
+  NEW_PIN,
+  test,
+  WRONG_PIN,
+} from '../harness/authSteps';
+
+const LONG_NAME = 'Nyirahabimana-Mukarugwiza Marie-Immaculée';
+
+test('welcome and sign-up', async ({ app, auth, captureScreen, page }) => {
+  const applicant = createApplicant();
+  await app.launch();
+  await captureScreen('auth-welcome');
+  await app.pressButton('Help');
+  await captureScreen('auth-help');
+
+  await auth.openFlow('createAccount');
+  await auth.submitPhone('0750000123');
+  await captureScreen('auth-phone-error');
+  await app.setNetworkConnected(false);
+  await auth.getField('Phone number').fill(applicant.phone);
+  await captureScreen('auth-phone-offline');
+  await app.setNetworkConnected(true);
+
+  await auth.submitPhone(applicant.phone);
+  await auth.getField('Verification code').fill('000');
+  await captureScreen('auth-code');
+  await auth.getField('Verification code').fill('000000');
+  await page.getByRole('alert').waitFor();
+  await captureScreen('auth-code-error');
+
+  await auth.submitCode(applicant.phone);
+  await auth.submitIdentity({
+    fullName: LONG_NAME,
+    nationalId: '119908001234',
+  });
+  await captureScreen('auth-identity-error');
+  await auth.submitIdentity(applicant);
+  await app.typeOnKeypad('12345');
+  await captureScreen('auth-new-pin-error');
+  await app.typeOnKeypad(`${NEW_PIN}789`);
+  await captureScreen('auth-confirm-pin');
+});
+
+test('sign-in', async ({ auth, captureScreen, createAccount, page }) => {
+  const { phone } = await createAccount();
+  await auth.openFlow('signIn');
+  await captureScreen('auth-sign-in-phone');
+  await auth.verifyPhone(phone);
+  await auth.getHeading('Enter your PIN').waitFor();
+  await captureScreen('auth-sign-in-pin');
+  await auth.lockAccount();
+  await page.getByRole('timer').waitFor();
+  await captureScreen('auth-account-locked');
+});
+
+test('app lock and Forgot PIN', async ({
+  advanceClock,
+  app,
+  auth,
+  captureScreen,
+  page,
+  startSignedIn,
+}) => {
+  const account = await startSignedIn({ fullName: LONG_NAME });
+  await advanceClock(60);
+  await app.launch();
+  await app.typeOnKeypad(WRONG_PIN);
+  await page.getByRole('alert').waitFor();
+  await captureScreen('auth-lock-wrong-pin');
+
+  await app.setNetworkConnected(false);
+  await app.callControl('setScreenLockResult', 'unavailable');
+  await app.pressButton('Unlock with screen lock');
+  await captureScreen('auth-lock-offline');
+  await app.setNetworkConnected(true);
+
+  await app.pressButton('Forgot PIN?');
+  await captureScreen('auth-reset-intro');
+  await app.pressButton('Send code');
+  await auth.submitCode(account.phone);
+  await auth.getField('National ID').waitFor();
+  await captureScreen('auth-reset-national-id');
+  await auth.submitNationalId(account.nationalId);
+  await auth.choosePin(NEW_PIN);
+  await app.getText('Your PIN is changed').waitFor();
+  await captureScreen('auth-reset-done');
+});
