@@ -8,7 +8,7 @@ test('a new device signs in with a code and the PIN', async ({
 }) => {
   await auth.signIn(await createAccount({ balance: 7500 }));
 
-  await expect(page.getByTestId('balance')).toContainText('7,500');
+  await expect(page.getByTestId('wallet-balance')).toContainText('7,500');
 });
 
 test('sign-out keeps the device trusted', async ({

@@ -19,8 +19,8 @@ for (const language of languages) {
       await auth.submitIdentity(applicant);
       await auth.choosePin(applicant.pin);
 
-      await expect(page.getByTestId('balance')).toHaveText(/^0\s*RWF$/);
-      await expect(app.getText(t('history.empty'))).toBeVisible();
+      await expect(page.getByTestId('wallet-balance')).toHaveText(/^0\s*RWF$/);
+      await expect(app.getText(t('history.emptyTitle'))).toBeVisible();
     });
   });
 }
