@@ -42,7 +42,6 @@ interface TestFixtures {
 
 export const test = baseTest.extend<TestFixtures, { server: TestServer }>({
   server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
     async ({}, provide) => {
       const server = await startTestServer();
       await provide(server);
