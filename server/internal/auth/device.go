@@ -1,0 +1,68 @@
+package auth
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"agaseke/server/internal/database"
+	"agaseke/server/internal/ledger"
+)
+
+// DeviceDescription is what a device says about itself. It is for display and proves nothing.
+type DeviceDescription struct {
+	Name     string
+	Platform string
+}
+
+type device struct {
+	ID        uuid.UUID
+	UserID    uuid.UUID
+	TokenHash []byte
+	Name      string
+	Platform  string
+	// IsProvisional marks a device added while the wallet was capped until verification.
+	IsProvisional bool
+	CreatedAt     time.Time
+	LastSeenAt    time.Time
+	// Token is known only in the request that issued or presented it.
+	Token string `gorm:"-"`
+}
+
+// findDevice returns the device that holds token for the open account of number, or nil.
+func findDevice(ctx context.Context, db *gorm.DB, number, token string) (*device, error) {
+	trustedDevice, err := gorm.G[device](db).
+		Where("token_hash = ? AND user_id = (SELECT id FROM users WHERE phone = ? AND closed_at IS NULL)", hashToken(token), number).
+		Take(ctx)
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return nil, nil
+	}
+	if err != nil {
+		return nil, err
+	}
+	trustedDevice.Token = token
+	return &trustedDevice, nil
+}
+
+func (s *Service) trustDevice(ctx context.Context, tx *database.Tx, userID uuid.UUID, description DeviceDescription) (*device, error) {
+	wallet, err := ledger.GetWallet(ctx, tx.DB, userID)
+	if err != nil {
+		return nil, err
+	}
+	now := s.clock.Now()
+	newDevice := &device{
+		ID:            database.NewID(),
+		UserID:        userID,
+		Name:          fmt.Sprintf("%.*s", maxNameLength, normalizeName(description.Name)),
+		Platform:      normalizeName(description.Platform),
+		IsProvisional: wallet.IsCappedUntilVerification,
+		CreatedAt:     now,
+		LastSeenAt:    now,
+	}
+	newDevice.Token, newDevice.TokenHash = createToken()
+	return newDevice, gorm.G[device](tx.DB).Create(ctx, newDevice)
+}

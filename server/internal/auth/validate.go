@@ -1,0 +1,70 @@
+package auth
+
+import (
+	"regexp"
+	"strings"
+	"unicode"
+	"unicode/utf8"
+
+	"golang.org/x/text/unicode/norm"
+
+	"agaseke/server/internal/apperror"
+	"agaseke/server/internal/input"
+)
+
+const (
+	maxNameLength    = 100
+	nationalIDLength = 16
+)
+
+var pinPattern = regexp.MustCompile(`^[0-9]{5}$`)
+
+func parseFullName(text string) (string, error) {
+	name := normalizeName(text)
+	if !strings.ContainsFunc(name, unicode.IsLetter) {
+		return "", apperror.Invalid("name_invalid", "fullName has no letter")
+	}
+	if length := utf8.RuneCountInString(name); length > maxNameLength {
+		return "", apperror.Invalid("name_too_long", "fullName has %d characters, maximum %d", length, maxNameLength).
+			With("maxLength", maxNameLength)
+	}
+	return name, nil
+}
+
+// normalizeName composes accents, removes invisible characters and collapses white space.
+func normalizeName(text string) string {
+	visibleText := strings.Map(func(character rune) rune {
+		if unicode.In(character, unicode.Cc, unicode.Cf) && !unicode.IsSpace(character) {
+			return -1
+		}
+		return character
+	}, text)
+	return norm.NFC.String(strings.Join(strings.Fields(visibleText), " "))
+}
+
+func parseNationalID(text string) (string, error) {
+	digits, ok := input.ParseDigits(text)
+	if !ok || len(digits) != nationalIDLength {
+		return "", apperror.Invalid("national_id_invalid", "nationalId is not %d digits", nationalIDLength)
+	}
+	return digits, nil
+}
+
+func validatePINFormat(pin string) error {
+	if !pinPattern.MatchString(pin) {
+		return apperror.Invalid("pin_invalid", "PIN is not 5 digits")
+	}
+	return nil
+}
+
+// validateNewPIN refuses one repeated digit and a sequence. A sequence does not wrap: 78901 is valid.
+func validateNewPIN(pin string) error {
+	if err := validatePINFormat(pin); err != nil {
+		return err
+	}
+	isRepeated := strings.Count(pin, pin[:1]) == len(pin)
+	if isRepeated || strings.Contains("0123456789", pin) || strings.Contains("9876543210", pin) {
+		return apperror.Invalid("pin_too_simple", "PIN is one repeated digit or a sequence")
+	}
+	return nil
+}
