@@ -1,5 +1,5 @@
 import concurrently from 'concurrently';
-import { devPorts } from '../dev/ports';
+import { devPorts } from '../dev/ports.mts';
 
 const { apiPort, metroPort, previewPort } = devPorts;
 

@@ -1,7 +1,6 @@
 import path from 'node:path';
-import { defineConfig } from 'vite';
-import { devPorts } from '../ports';
-import { createProxy } from './proxy';
+import { createLogger, defineConfig, type Logger } from 'vite';
+import { devPorts } from '../ports.mts';
 
 const root = import.meta.dirname;
 
@@ -15,10 +14,24 @@ const resolvedExtensions = [
 // React Native libraries publish JSX in .js files.
 const moduleTypes = { '.js': 'jsx' } as const;
 
-export default defineConfig(({ mode }) => ({
+/** Omits refused proxy connections: the panel polls while the server compiles. */
+function createQuietLogger(): Logger {
+  const logger = createLogger();
+  const logError = logger.error;
+  logger.error = (message, options) => {
+    if (!message.includes('ECONNREFUSED')) {
+      logError(message, options);
+    }
+  };
+  return logger;
+}
+
+export default defineConfig(({ command, isPreview, mode }) => ({
   root,
   cacheDir: '../../node_modules/.vite',
   clearScreen: false,
+  customLogger:
+    command === 'serve' && !isPreview ? createQuietLogger() : undefined,
   define: { __DEV__: mode === 'development', global: 'globalThis' },
   oxc: { jsx: { runtime: 'automatic' } },
   resolve: {
@@ -35,7 +48,10 @@ export default defineConfig(({ mode }) => ({
     host: '127.0.0.1',
     port: Number(devPorts.previewPort),
     strictPort: true,
-    proxy: createProxy(devPorts),
+    proxy: {
+      '/v1/': { target: `http://127.0.0.1:${devPorts.apiPort}`, ws: true },
+      '/dev/': { target: `http://127.0.0.1:${devPorts.controlPort}` },
+    },
   },
   build: {
     outDir: '../../build/preview',

@@ -4,11 +4,15 @@ import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import getPort from 'get-port';
 import { preview } from 'vite';
-import { createProxy, type DevServerPorts } from '../../dev/preview/proxy';
 import { SERVER_BINARY, SERVER_DIRECTORY, VITE_CONFIG_FILE } from './paths';
 
 const HOST = '127.0.0.1';
 const START_TIMEOUT_MS = 90_000;
+
+interface DevServerPorts {
+  apiPort: number;
+  controlPort: number;
+}
 
 export interface TestServer {
   /** Serves the preview, the API and the control routes. */
@@ -31,8 +35,6 @@ async function startDevServer(ports: DevServerPorts) {
     cwd: SERVER_DIRECTORY,
     env: {
       ...process.env,
-      API_PORT: String(ports.apiPort),
-      CONTROL_PORT: String(ports.controlPort),
       DEV_API_HOST: HOST,
       DEV_DATABASE_NAME: `agaseke_e2e_${randomBytes(6).toString('hex')}`,
       DEV_DATABASE_TEMPORARY: 'true',
@@ -67,12 +69,16 @@ export async function startTestServer(): Promise<TestServer> {
     apiPort: await getPort({ host: HOST }),
     controlPort: await getPort({ host: HOST }),
   };
+  // The dev server and the preview's proxy both read these variables.
+  process.env.API_PORT = String(ports.apiPort);
+  process.env.CONTROL_PORT = String(ports.controlPort);
+
   const devServer = await startDevServer(ports);
   const previewPort = await getPort({ host: HOST });
   const previewServer = await preview({
     configFile: VITE_CONFIG_FILE,
     logLevel: 'silent',
-    preview: { port: previewPort, proxy: createProxy(ports) },
+    preview: { port: previewPort },
   });
 
   return {
