@@ -183,8 +183,9 @@ func (f *fixture) runNextCheck(t *testing.T, id uuid.UUID) {
 
 func (f *fixture) deliverCallback(t *testing.T, id uuid.UUID) {
 	t.Helper()
-	assert.NoError(t, f.service.HandleCallback(t.Context(), id))
-	f.processAfter(t, id, 0)
+	if assert.NoError(t, f.service.HandleCallback(t.Context(), id)) {
+		f.processAfter(t, id, 0)
+	}
 }
 
 func (f *fixture) getOperation(t *testing.T, id uuid.UUID) operation.Operation {

@@ -49,7 +49,7 @@ func (s *Service) resolveOperation(ctx context.Context, operation *Operation, se
 		return s.settleRefusal(ctx, operation, settle)
 	}
 	if err != nil || status.State == provider.StatePending {
-		return false, nil
+		return false, nil //nolint:nilerr // err is stored in LastError, and the next check retries.
 	}
 
 	result := Result{
