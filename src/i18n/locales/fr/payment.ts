@@ -1,4 +1,138 @@
 import type { Translation } from '../../types';
 import type { payment as english } from '../en/payment';
 
-export const payment: Translation<typeof english> = {};
+export const payment: Translation<typeof english> = {
+  types: {
+    topup: {
+      title: 'Ajouter de l’argent',
+      accountLabel: 'Mobile money',
+      nameLabel: 'Payé par',
+      successTitle: 'Argent ajouté',
+    },
+    airtime: {
+      title: 'Crédit téléphonique',
+      accountLabel: 'Numéro',
+      nameLabel: 'Bénéficiaire',
+      successTitle: 'Crédit envoyé',
+    },
+    electricity: {
+      title: 'Électricité',
+      accountLabel: 'Compteur',
+      nameLabel: 'Titulaire',
+      successTitle: 'Électricité payée',
+    },
+  },
+  amountLabel: 'Montant',
+  fee: 'Frais',
+  total: 'Total',
+  network: 'Réseau',
+  backToHome: 'Retour à l’accueil',
+  resume: 'Reprendre le paiement',
+  phone: {
+    owner: 'Choix du numéro',
+    own: 'Mon numéro',
+    other: 'Autre numéro',
+    networkHint:
+      'Détecté d’après le numéro. Modifiez-le si le numéro a changé de réseau.',
+  },
+  amount: {
+    balance: 'Solde {{balance}}',
+    range: 'Saisissez de {{min}} à {{max}}.',
+    paste: 'Coller',
+    pasteHint: 'Appuyez longuement pour coller un montant',
+  },
+  confirm: {
+    smsPhone: 'Code par SMS au',
+    balanceAfter: 'Solde après\u00a0: {{balance}}',
+    submit: {
+      in: 'Ajouter {{total}}',
+      out: 'Payer {{total}}',
+    },
+    pinTitle: {
+      in: 'Saisissez votre PIN pour ajouter {{total}}',
+      out: 'Saisissez votre PIN pour payer {{total}}',
+    },
+    addMoney: 'Ajouter de l’argent',
+    earlierPayment:
+      'Nous vérifions encore votre dernier paiement. Vous pourrez payer ensuite.',
+    storageFailed:
+      'Votre téléphone n’a pas pu enregistrer ce paiement, rien n’a donc été envoyé. Libérez de l’espace et réessayez.',
+  },
+  checking: {
+    title: 'Vérification du paiement. Ne payez pas à nouveau.',
+    message:
+      'La réponse n’est pas arrivée sur votre téléphone. Le résultat s’affichera dès que nous l’aurons.',
+    offline:
+      'Le résultat s’affichera dès votre retour en ligne, même si vous fermez l’application.',
+  },
+  notPaid: {
+    title: 'Aucun argent n’a été débité',
+    message:
+      'Votre paiement n’a pas abouti et ne sera pas prélevé plus tard. Vous pouvez recommencer sans risque.',
+  },
+  pending: {
+    processing: {
+      in: {
+        title: 'Validez sur votre téléphone',
+        message:
+          'Nous avons demandé {{total}} au {{account}}. Validez avec le PIN mobile money dans les 5 minutes.',
+      },
+      out: {
+        title: 'Paiement en cours',
+        message:
+          'Paiement de {{total}} pour le {{account}}. Cela prend en général quelques secondes.',
+      },
+    },
+    delayed: {
+      in: {
+        title: 'Plus long que d’habitude',
+        message:
+          'Vérifiez la demande sur le {{account}}. Si vous l’avez validée, ne payez pas à nouveau\u00a0: nous vous préviendrons à l’arrivée de l’argent.',
+      },
+      out: {
+        title: 'Plus long que d’habitude',
+        message:
+          'Le fournisseur n’a pas encore répondu. Ne payez pas à nouveau\u00a0: nous vous préviendrons et, en cas d’échec, vous serez remboursé.',
+      },
+    },
+    lastChecked: 'Dernière vérification\u00a0: {{time}}',
+    steps: {
+      debited: 'Débité du portefeuille',
+      sent: 'Envoyé au fournisseur',
+      awaitingProvider: 'En attente du fournisseur',
+      requested: 'Demande envoyée',
+      awaitingApproval: 'En attente de validation',
+      credited: 'Ajout au portefeuille',
+    },
+  },
+  receipt: {
+    title: 'Reçu',
+    date: 'Date',
+    reference: 'Référence',
+    failed: {
+      title: 'Le paiement a échoué',
+      in: 'Rien n’a été prélevé et votre solde est inchangé.',
+      out: 'Vos {{total}} sont de retour dans votre portefeuille.',
+    },
+    reversed: {
+      title: 'Paiement contre-passé',
+      in: 'Ce paiement a été annulé et l’argent a été rendu à l’expéditeur.',
+      out: 'Ce paiement a été annulé et l’argent est de retour dans votre portefeuille.',
+    },
+  },
+  failureReasons: {
+    insufficient_funds: 'Le solde du compte mobile money est insuffisant.',
+    declined: 'La demande a été refusée.',
+    payer_timeout: 'La demande n’a pas été validée à temps.',
+    account_not_found: 'Le fournisseur ne connaît pas ce numéro.',
+    provider_refused: 'Le fournisseur n’a pas pu effectuer ce paiement.',
+  },
+  token: {
+    single: 'Votre code de recharge',
+    numbered: 'Code {{number}} sur {{tokenCount}}',
+    enterInOrder: 'Saisissez tous les codes sur le compteur, dans cet ordre.',
+    units: '{{units}}\u00a0kWh · aussi par SMS',
+    resend: 'Renvoyer',
+    resent: 'SMS renvoyé au {{phone}}.',
+  },
+};

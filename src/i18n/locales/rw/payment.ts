@@ -1,4 +1,137 @@
 import type { Translation } from '../../types';
 import type { payment as english } from '../en/payment';
 
-export const payment: Translation<typeof english> = {};
+export const payment: Translation<typeof english> = {
+  types: {
+    topup: {
+      title: 'Kubitsa amafaranga',
+      accountLabel: 'Mobile money',
+      nameLabel: 'Uwishyuye',
+      successTitle: 'Amafaranga yabikijwe',
+    },
+    airtime: {
+      title: 'Kugura amayinite',
+      accountLabel: 'Nimero ya telefoni',
+      nameLabel: 'Uwakira',
+      successTitle: 'Amayinite yoherejwe',
+    },
+    electricity: {
+      title: 'Kugura umuriro',
+      accountLabel: 'Mubazi',
+      nameLabel: 'Nyirayo',
+      successTitle: 'Umuriro wishyuwe',
+    },
+  },
+  amountLabel: 'Amafaranga',
+  fee: 'Ikiguzi',
+  total: 'Igiteranyo',
+  network: 'Umuyoboro',
+  backToHome: 'Subira Ahabanza',
+  resume: 'Komeza kwishyura',
+  phone: {
+    owner: 'Nyiri nimero',
+    own: 'Nimero yanjye',
+    other: 'Indi nimero',
+    networkHint:
+      'Umenyekanira kuri nimero. Wuhindure niba nimero yarimukiye ku wundi muyoboro.',
+  },
+  amount: {
+    balance: 'Asigaye {{balance}}',
+    range: 'Andika {{min}} kugeza {{max}}.',
+    paste: 'Omeka',
+    pasteHint: 'Kanda ugumeho kugira ngo womeke amafaranga',
+  },
+  confirm: {
+    smsPhone: 'SMS ijya kuri',
+    balanceAfter: 'Hazasigara: {{balance}}',
+    submit: {
+      in: 'Bitsa {{total}}',
+      out: 'Ishyura {{total}}',
+    },
+    pinTitle: {
+      in: 'Andika PIN ubitse {{total}}',
+      out: 'Andika PIN wishyure {{total}}',
+    },
+    addMoney: 'Bitsa amafaranga',
+    earlierPayment: 'Turacyagenzura ubwishyu buheruka. Uzishyura nibirangira.',
+    storageFailed:
+      'Telefoni yawe ntiyabashije kubika ubu bwishyu, nta cyoherejwe. Siba ibintu bimwe wongere ugerageze.',
+  },
+  checking: {
+    title: 'Turi kugenzura ubwishyu. Ntiwongere kwishyura.',
+    message:
+      'Igisubizo nticyageze kuri telefoni yawe. Turakwereka uko byagenze nitumara kubimenya.',
+    offline:
+      'Turakwereka uko byagenze interineti nigaruka, n’iyo wafunga porogaramu.',
+  },
+  notPaid: {
+    title: 'Nta mafaranga yakuweho',
+    message:
+      'Ubwishyu bwawe ntibwakozwe, kandi ntibuzakorwa nyuma. Ushobora kongera gutangira nta mpungenge.',
+  },
+  pending: {
+    processing: {
+      in: {
+        title: 'Emeza kuri telefoni yawe',
+        message:
+          'Twasabye {{total}} kuri {{account}}. Emeza ukoresheje PIN ya mobile money mu minota 5.',
+      },
+      out: {
+        title: 'Ubwishyu buri gukorwa',
+        message:
+          'Turi kwishyura {{total}} kuri {{account}}. Ubusanzwe bitwara amasegonda make.',
+      },
+    },
+    delayed: {
+      in: {
+        title: 'Biri gutinda kurusha ubusanzwe',
+        message:
+          'Reba ubusabe kuri {{account}}. Niba wabwemeje, ntiwongere kwishyura: tuzakumenyesha amafaranga nagera.',
+      },
+      out: {
+        title: 'Biri gutinda kurusha ubusanzwe',
+        message:
+          'Utanga serivisi ntarasubiza. Ntiwongere kwishyura: tuzakumenyesha, kandi nibyanga uzasubizwa amafaranga yawe.',
+      },
+    },
+    lastChecked: 'Biheruka kurebwa: {{time}}',
+    steps: {
+      debited: 'Yakuwe mu ikofi yawe',
+      sent: 'Yohererejwe utanga serivisi',
+      awaitingProvider: 'Dutegereje utanga serivisi',
+      requested: 'Ubusabe bwoherejwe',
+      awaitingApproval: 'Dutegereje ko byemezwa',
+      credited: 'Gushyirwa mu ikofi yawe',
+    },
+  },
+  receipt: {
+    title: 'Inyemezabwishyu',
+    date: 'Itariki',
+    reference: 'Nimero y’igikorwa',
+    failed: {
+      title: 'Kwishyura byanze',
+      in: 'Nta mafaranga yakuweho, n’ayo mu ikofi ntiyahindutse.',
+      out: '{{total}} yasubijwe mu ikofi yawe.',
+    },
+    reversed: {
+      title: 'Ubwishyu bwasubijwe',
+      in: 'Ubu bwishyu bwahagaritswe, amafaranga asubizwa uwayohereje.',
+      out: 'Ubu bwishyu bwahagaritswe, amafaranga asubizwa mu ikofi yawe.',
+    },
+  },
+  failureReasons: {
+    insufficient_funds: 'Konti ya mobile money ntiriho amafaranga ahagije.',
+    declined: 'Ubusabe bwanzwe.',
+    payer_timeout: 'Ubusabe ntibwemejwe ku gihe.',
+    account_not_found: 'Utanga serivisi ntazi iyi nimero.',
+    provider_refused: 'Utanga serivisi ntiyabashije kurangiza ubu bwishyu.',
+  },
+  token: {
+    single: 'Tokeni yawe',
+    numbered: 'Tokeni ya {{number}} muri {{tokenCount}}',
+    enterInOrder: 'Andika tokeni zose muri mubazi, uko zikurikirana.',
+    units: '{{units}}\u00a0kWh · no kuri SMS',
+    resend: 'Ongera wohereze',
+    resent: 'Twongeye kohereza SMS kuri {{phone}}.',
+  },
+};

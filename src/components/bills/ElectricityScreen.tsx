@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { parsePhoneNumber } from '../../utils';
+import { FormDigitsField, FormPhoneField } from '../common';
+import { PaymentEntry, type PaymentDraft } from '../payment';
+
+interface MeterValues {
+  account?: string;
+  smsPhone?: string;
+}
+
+const INITIAL_VALUES: MeterValues = {};
+const QUICK_AMOUNTS = [1_000, 2_000, 5_000, 10_000];
+
+function createDetails({
+  account = '',
+  smsPhone = '',
+}: MeterValues): PaymentDraft['details'] {
+  return {
+    target: { type: 'electricity', account },
+    smsPhone: parsePhoneNumber(smsPhone).phone,
+  };
+}
+
+export function ElectricityScreen() {
+  const { t } = useTranslation();
+
+  return (
+    <PaymentEntry
+      type="electricity"
+      initialValues={INITIAL_VALUES}
+      createDetails={createDetails}
+      requiresLookup
+      quickAmounts={QUICK_AMOUNTS}
+    >
+      <FormDigitsField
+        name="account"
+        label={t('bills.meterNumber')}
+        hint={t('bills.meterHint')}
+        placeholder="XXXX XXXX XXX"
+        autoFocus
+        validate={(meter) => (meter ? undefined : t('bills.meterRequired'))}
+      />
+      <FormPhoneField
+        name="smsPhone"
+        label={t('bills.smsPhone')}
+        hint={t('bills.smsPhoneHint')}
+        isOptional
+      />
+    </PaymentEntry>
+  );
+}

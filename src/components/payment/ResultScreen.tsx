@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import type { RootScreenProps } from '../../navigation/stack';
+import {
+  ErrorState,
+  RefreshError,
+  Screen,
+  ShimmerRows,
+  useErrorMessage,
+} from '../common';
+import { OutcomeScreen } from './components/OutcomeScreen';
+import { PendingStatus } from './components/PendingStatus';
+import { Receipt } from './components/Receipt';
+import { useTransaction } from './hooks/useTransaction';
+
+export function ResultScreen({ navigation, route }: RootScreenProps<'Result'>) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const { transaction, error, isFetching, fetchedAtMs, refetch } =
+    useTransaction(route.params.transactionId);
+
+  if (!transaction) {
+    return (
+      <Screen title={t('payment.receipt.title')} onBack={navigation.goBack}>
+        {error ? (
+          <ErrorState
+            message={getErrorMessage(error)}
+            onRetry={refetch}
+            isRetrying={isFetching}
+          />
+        ) : (
+          <ShimmerRows rowCount={5} />
+        )}
+      </Screen>
+    );
+  }
+
+  const { status } = transaction;
+  const isPending = status === 'pending';
+  return (
+    <OutcomeScreen
+      isFinal={!isPending}
+      isCentered={isPending}
+      cachedAtMs={fetchedAtMs}
+    >
+      {isPending ? (
+        <>
+          <PendingStatus transaction={transaction} checkedAtMs={fetchedAtMs} />
+          <RefreshError error={error} onRetry={refetch} />
+        </>
+      ) : (
+        <Receipt transaction={transaction} status={status} />
+      )}
+    </OutcomeScreen>
+  );
+}

@@ -1,0 +1,66 @@
+import { useNavigationState } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useRootNavigation } from '../../../navigation/stack';
+import { spacing } from '../../../theme';
+import { Button, Screen, useHardwareBack } from '../../common';
+import { useGoHome } from '../hooks/useGoHome';
+import { findInterruptedPaymentIndex } from '../utils/paymentRoutes';
+
+interface OutcomeScreenProps {
+  children: ReactNode;
+  /** Until the outcome is final, the only way out is Home. */
+  isFinal: boolean;
+  isCentered?: boolean;
+  cachedAtMs?: number;
+}
+
+/** The frame and the exits of every screen after a payment is sent. */
+export function OutcomeScreen({
+  children,
+  isFinal,
+  isCentered,
+  cachedAtMs,
+}: OutcomeScreenProps) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const goHome = useGoHome();
+  const hasInterruptedPayment = useNavigationState(
+    (state) => findInterruptedPaymentIndex(state) >= 0
+  );
+  useHardwareBack(goHome, hasInterruptedPayment);
+
+  return (
+    <Screen
+      cachedAtMs={cachedAtMs}
+      contentStyle={isCentered ? styles.centered : styles.content}
+      footer={
+        <>
+          {isFinal && (
+            <Button
+              label={t(
+                hasInterruptedPayment ? 'payment.resume' : 'common.done'
+              )}
+              onPress={navigation.goBack}
+            />
+          )}
+          {(!isFinal || hasInterruptedPayment) && (
+            <Button
+              label={t('payment.backToHome')}
+              variant={isFinal ? 'text' : 'primary'}
+              onPress={goHome}
+            />
+          )}
+        </>
+      }
+    >
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.lg },
+  centered: { justifyContent: 'center' },
+});

@@ -1,0 +1,109 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { Form } from 'react-final-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useLookupRecipientMutation, type PaymentType } from '../../../api';
+import { useRootNavigation } from '../../../navigation/stack';
+import { useIsOffline } from '../../../store';
+import { Button, Screen, useErrorMessage, useHardwareBack } from '../../common';
+import { useAmountInput } from '../hooks/useAmountInput';
+import type { PaymentDraft } from '../types';
+import { AmountStep } from './AmountStep';
+
+interface PaymentEntryProps<Values> {
+  type: PaymentType;
+  /** The recipient form's fields. A lookup error appears under `account`. */
+  children: ReactNode;
+  initialValues: Values;
+  createDetails: (values: Values) => PaymentDraft['details'];
+  /** The initial values name a recipient, so the amount comes first. */
+  hasDefaultRecipient?: boolean;
+  /** Resolves the holder's name before the amount. */
+  requiresLookup?: boolean;
+  initialAmount?: number;
+  quickAmounts: readonly number[];
+}
+
+/** The steps of every payment type before Confirm: recipient, then amount. */
+export function PaymentEntry<Values extends { account?: string }>({
+  type,
+  children,
+  initialValues,
+  createDetails,
+  hasDefaultRecipient = false,
+  requiresLookup = false,
+  initialAmount,
+  quickAmounts,
+}: PaymentEntryProps<Values>) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const navigation = useRootNavigation();
+  const isOffline = useIsOffline();
+  const [lookupRecipient] = useLookupRecipientMutation();
+  const amountInput = useAmountInput(type, initialAmount);
+  const [draft, setDraft] = useState<PaymentDraft | undefined>(() =>
+    hasDefaultRecipient ? { details: createDetails(initialValues) } : undefined
+  );
+  const [isFormShown, setIsFormShown] = useState(!hasDefaultRecipient);
+
+  const isFirstStep = isFormShown !== hasDefaultRecipient;
+  const toggleStep = () => setIsFormShown(!isFormShown);
+  useHardwareBack(toggleStep, useIsFocused() && !isFirstStep);
+  const header = {
+    title: t(`payment.types.${type}.title`),
+    onBack: isFirstStep ? navigation.goBack : toggleStep,
+  };
+
+  async function submitRecipient(values: Values) {
+    const details = createDetails(values);
+    const lookup = requiresLookup
+      ? await lookupRecipient({ paymentTarget: details.target })
+      : undefined;
+    if (lookup?.error) {
+      return { account: getErrorMessage(lookup.error) };
+    }
+    Keyboard.dismiss();
+    setDraft({ details, recipientName: lookup?.data.name });
+    setIsFormShown(false);
+    return undefined;
+  }
+
+  return (
+    <Form<Values>
+      initialValues={initialValues}
+      onSubmit={submitRecipient}
+      subscription={{ submitting: true }}
+    >
+      {({ form, submitting }) =>
+        draft && !isFormShown ? (
+          <AmountStep
+            {...header}
+            draft={draft}
+            input={amountInput}
+            quickAmounts={quickAmounts}
+            onChangeRecipient={toggleStep}
+          />
+        ) : (
+          <Screen
+            {...header}
+            footer={
+              <Button
+                label={t('common.continue')}
+                onPress={form.submit}
+                isLoading={submitting}
+                disabledReason={
+                  requiresLookup && isOffline
+                    ? t('common.offline.disabledReason')
+                    : undefined
+                }
+              />
+            }
+          >
+            {children}
+          </Screen>
+        )
+      }
+    </Form>
+  );
+}

@@ -1,0 +1,102 @@
+import { useForm, useFormState } from 'react-final-form';
+import { useTranslation } from 'react-i18next';
+import type { NetworkCode, PaymentType } from '../../../api';
+import { selectUser, useAppSelector } from '../../../store';
+import {
+  detectNetwork,
+  formatPhoneNumber,
+  parsePhoneNumber,
+} from '../../../utils';
+import { FormPhoneField, SegmentedControl, TextField } from '../../common';
+import { NetworkPicker } from './NetworkPicker';
+import { PaymentEntry } from './PaymentEntry';
+
+interface PhoneValues {
+  owner: 'own' | 'other';
+  account?: string;
+  /** Applies only to the number for which it was chosen. */
+  networkOverride?: { phone: string; network: NetworkCode };
+}
+
+const INITIAL_VALUES: PhoneValues = { owner: 'own' };
+
+function resolvePhone(values: PhoneValues, ownPhone: string) {
+  const { owner, account = '', networkOverride } = values;
+  const text = owner === 'own' ? ownPhone : account;
+  const phone = parsePhoneNumber(text).phone ?? text;
+  const network =
+    networkOverride?.phone === phone
+      ? networkOverride.network
+      : detectNetwork(phone);
+  return { phone, network };
+}
+
+function PhoneFields({ ownPhone }: { ownPhone: string }) {
+  const { t } = useTranslation();
+  const form = useForm<PhoneValues>();
+  const { values = INITIAL_VALUES } = useFormState<PhoneValues>();
+  const { phone, network } = resolvePhone(values, ownPhone);
+
+  return (
+    <>
+      <SegmentedControl
+        label={t('payment.phone.owner')}
+        options={[
+          { value: 'own', label: t('payment.phone.own') },
+          { value: 'other', label: t('payment.phone.other') },
+        ]}
+        value={values.owner}
+        onChange={(owner) => form.change('owner', owner)}
+      />
+      {values.owner === 'own' ? (
+        <TextField
+          label={t('common.phoneNumber')}
+          value={formatPhoneNumber(ownPhone)}
+          readOnly
+        />
+      ) : (
+        <FormPhoneField
+          name="account"
+          autoComplete="off"
+          autoFocus
+          onSubmitEditing={form.submit}
+        />
+      )}
+      {network && (
+        <NetworkPicker
+          value={network}
+          onChange={(chosenNetwork) =>
+            form.change('networkOverride', { phone, network: chosenNetwork })
+          }
+        />
+      )}
+    </>
+  );
+}
+
+interface PhonePaymentEntryProps {
+  type: PaymentType;
+  initialAmount?: number;
+  quickAmounts: readonly number[];
+}
+
+/** The entry of a type whose account is a phone number, the user's by default. */
+export function PhonePaymentEntry(props: PhonePaymentEntryProps) {
+  const ownPhone = useAppSelector(selectUser)?.phone ?? '';
+
+  function createDetails(values: PhoneValues) {
+    const { phone, network } = resolvePhone(values, ownPhone);
+    return { target: { type: props.type, account: phone, network } };
+  }
+
+  return (
+    <PaymentEntry
+      {...props}
+      initialValues={INITIAL_VALUES}
+      createDetails={createDetails}
+      hasDefaultRecipient
+    >
+      <PhoneFields ownPhone={ownPhone} />
+    </PaymentEntry>
+  );
+}

@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { PaymentDetails, Quote } from '../../../api';
+import { selectIsBalanceHidden, useAppSelector } from '../../../store';
+import { spacing } from '../../../theme';
+import { formatAmount, formatPhoneNumber } from '../../../utils';
+import {
+  AppText,
+  Card,
+  DetailRow,
+  Divider,
+  Shimmer,
+  useLanguage,
+} from '../../common';
+import { FeeRow } from './FeeRow';
+
+interface QuoteSummaryProps {
+  details: PaymentDetails;
+  quote: Quote | undefined;
+  isLoading: boolean;
+}
+
+function ShimmerRow() {
+  return (
+    <View style={styles.shimmerRow}>
+      <Shimmer width={64} height={14} />
+      <Shimmer width={96} height={14} />
+    </View>
+  );
+}
+
+export function QuoteSummary({ details, quote, isLoading }: QuoteSummaryProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const isBalanceHidden = useAppSelector(selectIsBalanceHidden);
+
+  return (
+    <>
+      <Card>
+        {details.smsPhone ? (
+          <DetailRow
+            label={t('payment.confirm.smsPhone')}
+            value={formatPhoneNumber(details.smsPhone)}
+          />
+        ) : null}
+        <DetailRow
+          label={t('payment.amountLabel')}
+          value={formatAmount(quote?.amount ?? details.amount, language)}
+        />
+        {quote && (
+          <>
+            <FeeRow fee={quote.fee} />
+            <Divider />
+            <DetailRow
+              label={t('payment.total')}
+              value={formatAmount(quote.total, language)}
+              isTotal
+              testID="quote-total"
+            />
+          </>
+        )}
+        {isLoading && (
+          <View accessible role="progressbar" aria-label={t('common.loading')}>
+            <ShimmerRow />
+            <Divider />
+            <ShimmerRow />
+          </View>
+        )}
+      </Card>
+      {quote && !quote.refusal && !isBalanceHidden && (
+        <AppText variant="secondary" color="textSecondary" align="center">
+          {t('payment.confirm.balanceAfter', {
+            balance: formatAmount(quote.balanceAfter, language),
+          })}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  shimmerRow: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingVertical: spacing.md + 2,
+  },
+});

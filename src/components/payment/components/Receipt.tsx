@@ -1,0 +1,97 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Transaction } from '../../../api';
+import { formatAmount, formatDateTime } from '../../../utils';
+import {
+  AppText,
+  Card,
+  DetailRow,
+  formatAccount,
+  LargeAmount,
+  Notice,
+  useAnnouncement,
+  useLanguage,
+} from '../../common';
+import { useCatalog } from '../hooks/useCatalog';
+import { FeeRow } from './FeeRow';
+import { ReceiptBadge, type FinalStatus } from './ReceiptBadge';
+import { TokenCard } from './TokenCard';
+
+interface ReceiptProps {
+  transaction: Transaction;
+  status: FinalStatus;
+}
+
+export function Receipt({ transaction, status }: ReceiptProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const networkLabel = useCatalog().findNetworkLabel(transaction.network);
+  const { type, direction, amount, fee, counterpartyName, electricity } =
+    transaction;
+  const total = formatAmount(amount + fee, language);
+  const title =
+    status === 'success'
+      ? t(`payment.types.${type}.successTitle`)
+      : t(`payment.receipt.${status}.title`);
+  useAnnouncement(`${title}, ${formatAmount(amount, language)}`);
+
+  return (
+    <>
+      <View style={styles.heading}>
+        <ReceiptBadge status={status} />
+        <AppText role="heading" variant="section" align="center">
+          {title}
+        </AppText>
+        <LargeAmount
+          amount={amount}
+          color={status === 'success' ? 'text' : 'textSecondary'}
+          testID="receipt-amount"
+        />
+      </View>
+      {status === 'failed' && (
+        <Notice
+          tone="error"
+          message={[
+            t(
+              `payment.failureReasons.${transaction.failureReason ?? 'provider_refused'}`
+            ),
+            t(`payment.receipt.failed.${direction}`, { total }),
+          ].join(' ')}
+        />
+      )}
+      {status === 'reversed' && (
+        <Notice message={t(`payment.receipt.reversed.${direction}`)} />
+      )}
+      {electricity && (
+        <TokenCard transactionId={transaction.id} delivery={electricity} />
+      )}
+      <Card>
+        <DetailRow
+          label={t(`payment.types.${type}.accountLabel`)}
+          value={formatAccount(type, transaction.counterparty)}
+        />
+        {counterpartyName ? (
+          <DetailRow
+            label={t(`payment.types.${type}.nameLabel`)}
+            value={counterpartyName}
+          />
+        ) : null}
+        {networkLabel ? (
+          <DetailRow label={t('payment.network')} value={networkLabel} />
+        ) : null}
+        <FeeRow fee={fee} />
+        {fee > 0 && <DetailRow label={t('payment.total')} value={total} />}
+        <DetailRow
+          label={t('payment.receipt.date')}
+          value={formatDateTime(transaction.createdAt, language)}
+        />
+        <DetailRow
+          label={t('payment.receipt.reference')}
+          value={transaction.reference}
+        />
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { alignItems: 'center' } });

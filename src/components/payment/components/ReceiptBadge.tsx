@@ -1,0 +1,47 @@
+import Check from 'lucide-react-native/icons/check';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useState } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { colors, durationsMs, getTint, radii, spacing } from '../../../theme';
+import { statusColors, useReducedMotion } from '../../common';
+
+const icons = { success: Check, failed: X, reversed: Undo2 };
+
+export type FinalStatus = keyof typeof icons;
+
+export function ReceiptBadge({ status }: { status: FinalStatus }) {
+  const [scale] = useState(() => new Animated.Value(0.6));
+  const duration = useReducedMotion() ? 0 : durationsMs.long;
+  const Icon = icons[status];
+  const color = statusColors[status];
+
+  useEffect(() => {
+    const animation = Animated.timing(scale, {
+      toValue: 1,
+      duration,
+      useNativeDriver: true,
+    });
+    animation.start();
+    return () => animation.stop();
+  }, [scale, duration]);
+
+  return (
+    <Animated.View
+      aria-hidden
+      style={[
+        styles.halo,
+        { backgroundColor: getTint(color), transform: [{ scale }] },
+      ]}
+    >
+      <View style={[styles.disc, { backgroundColor: colors[color] }]}>
+        <Icon size={40} strokeWidth={3} color={colors.background} />
+      </View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  halo: { padding: 10, marginBottom: spacing.sm, borderRadius: radii.pill },
+  disc: { padding: spacing.lg, borderRadius: radii.pill },
+});

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../../theme';
+import {
+  Card,
+  IconBadge,
+  LinkButton,
+  ListRow,
+  transactionIcons,
+} from '../../common';
+import { useRecipientLabels } from '../hooks/useRecipientLabels';
+import type { PaymentDraft } from '../types';
+
+interface RecipientCardProps {
+  draft: PaymentDraft;
+  /** Omits the icon, so that the account stays on one line. */
+  isCompact: boolean;
+  onChange: () => void;
+}
+
+export function RecipientCard({
+  draft,
+  isCompact,
+  onChange,
+}: RecipientCardProps) {
+  const { t } = useTranslation();
+  const labels = useRecipientLabels(draft);
+  const icon = transactionIcons[draft.details.target.type];
+
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        {...labels}
+        leading={!isCompact && <IconBadge {...icon} />}
+        trailing={<LinkButton label={t('common.change')} onPress={onChange} />}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: spacing.md, paddingVertical: 0 },
+});

@@ -1,0 +1,130 @@
+import Check from 'lucide-react-native/icons/check';
+import Copy from 'lucide-react-native/icons/copy';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useResendTokenMutation, type ElectricityDelivery } from '../../../api';
+import { useServices } from '../../../services';
+import { useIsOffline } from '../../../store';
+import { colors, radii, spacing } from '../../../theme';
+import { formatPhoneNumber, groupDigits } from '../../../utils';
+import {
+  AppText,
+  LinkButton,
+  Notice,
+  useAnnouncement,
+  useErrorMessage,
+  useLanguage,
+} from '../../common';
+
+interface TokenCardProps {
+  transactionId: string;
+  delivery: ElectricityDelivery;
+}
+
+export function TokenCard({ transactionId, delivery }: TokenCardProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const getErrorMessage = useErrorMessage();
+  const isOffline = useIsOffline();
+  const { clipboard } = useServices();
+  const [copiedToken, setCopiedToken] = useState<string>();
+  const [resendToken, resend] = useResendTokenMutation();
+  const { tokens, units, smsPhone, resendsLeft } = delivery;
+  const hasSeveralTokens = tokens.length > 1;
+  useAnnouncement(copiedToken && t('common.copied'));
+
+  function copyToken(token: string) {
+    clipboard.copyText(token);
+    setCopiedToken(token);
+  }
+
+  return (
+    <>
+      {hasSeveralTokens && <Notice message={t('payment.token.enterInOrder')} />}
+      <View style={styles.card}>
+        {tokens.map((token, index) => (
+          <View key={index}>
+            <View style={styles.row}>
+              <AppText
+                variant="secondary"
+                color="textSecondary"
+                style={styles.label}
+              >
+                {hasSeveralTokens
+                  ? t('payment.token.numbered', {
+                      number: index + 1,
+                      tokenCount: tokens.length,
+                    })
+                  : t('payment.token.single')}
+              </AppText>
+              <LinkButton
+                label={t(
+                  token === copiedToken ? 'common.copied' : 'common.copy'
+                )}
+                icon={token === copiedToken ? Check : Copy}
+                onPress={() => copyToken(token)}
+              />
+            </View>
+            <AppText
+              selectable
+              weight="bold"
+              color="brandGold"
+              style={styles.token}
+              testID="electricity-token"
+            >
+              {groupDigits(token)}
+            </AppText>
+          </View>
+        ))}
+        <View style={styles.row}>
+          <AppText
+            variant="secondary"
+            color="textSecondary"
+            style={styles.label}
+          >
+            {t('payment.token.units', {
+              units: language === 'fr' ? units.replace('.', ',') : units,
+            })}
+          </AppText>
+          {resendsLeft > 0 && (
+            <LinkButton
+              label={t('payment.token.resend')}
+              disabled={isOffline || resend.isLoading}
+              onPress={() => resendToken({ id: transactionId })}
+            />
+          )}
+        </View>
+      </View>
+      {resend.isSuccess && (
+        <Notice
+          tone="success"
+          message={t('payment.token.resent', {
+            phone: formatPhoneNumber(smsPhone),
+          })}
+        />
+      )}
+      {resend.isError && (
+        <Notice tone="error" message={getErrorMessage(resend.error)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    paddingHorizontal: spacing.lg,
+    borderWidth: 1,
+    borderColor: `${colors.brandGold}73`,
+    borderRadius: radii.card,
+    backgroundColor: colors.brandSurfaceEnd,
+  },
+  row: {
+    minHeight: 44,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  label: { flex: 1 },
+  token: { fontSize: 22, lineHeight: 28, fontVariant: ['tabular-nums'] },
+});

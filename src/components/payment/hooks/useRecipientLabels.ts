@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { selectUser, useAppSelector } from '../../../store';
+import { formatAccount } from '../../common';
+import type { PaymentDraft } from '../types';
+import { useCatalog } from './useCatalog';
+
+/** Returns the two lines that identify a payment's recipient or source. */
+export function useRecipientLabels({ details, recipientName }: PaymentDraft) {
+  const { t } = useTranslation();
+  const { type, account, network } = details.target;
+  const networkLabel = useCatalog().findNetworkLabel(network);
+  const isOwnNumber = useAppSelector(selectUser)?.phone === account;
+  const name = isOwnNumber ? t('payment.phone.own') : recipientName;
+  const accountKind = networkLabel ?? t(`payment.types.${type}.accountLabel`);
+  const accountText = formatAccount(type, account);
+
+  return name
+    ? {
+        title: name,
+        subtitle: `${accountKind} · ${accountText.replaceAll(' ', '\u00a0')}`,
+      }
+    : { title: accountText, subtitle: accountKind };
+}
