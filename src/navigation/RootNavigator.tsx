@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { AppLock, authScreens } from '../components/auth';
 import { billsScreens } from '../components/bills';
 import { SheetHost, useReducedMotion } from '../components/common';
-import { paymentScreens } from '../components/payment';
+import { paymentScreens, renderPaymentLayout } from '../components/payment';
 import { selectSessionStatus, useAppSelector } from '../store';
 import { LaunchScreen } from './LaunchScreen';
 import { navigationTheme } from './navigationTheme';
@@ -29,7 +29,10 @@ export function RootNavigator() {
     <AppLock>
       <SheetHost>
         <NavigationContainer theme={navigationTheme}>
-          <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+          <Stack.Navigator
+            layout={renderPaymentLayout}
+            screenOptions={{ headerShown: false, animation }}
+          >
             {status === 'signedOut' ? authScreens : signedInScreens}
           </Stack.Navigator>
         </NavigationContainer>
