@@ -47,7 +47,7 @@ test('sign-in', async ({ auth, captureScreen, createAccount, page }) => {
   await auth.openFlow('signIn');
   await captureScreen('auth-sign-in-phone');
   await auth.verifyPhone(phone);
-  await auth.getHeading('Enter your PIN').waitFor();
+  await auth.getHeading('Welcome back').waitFor();
   await captureScreen('auth-sign-in-pin');
   await auth.lockAccount();
   await page.getByRole('timer').waitFor();

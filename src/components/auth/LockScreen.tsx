@@ -1,7 +1,7 @@
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { selectUser, useAppSelector, useIsOffline } from '../../store';
 import { spacing } from '../../theme';
 import { getFirstName } from '../../utils';
@@ -19,8 +19,11 @@ import { PinPrompt } from './components/PinPrompt';
 import { SignOutSheet } from './components/SignOutSheet';
 import { useUnlock } from './hooks/useUnlock';
 
+const MIN_HEIGHT_FOR_LOGO = 700;
+
 export function LockScreen() {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   const isOffline = useIsOffline();
   const fullName = useAppSelector((state) => selectUser(state)?.fullName);
   const { isScreenLockMissing, unlockWithCredential, unlockWithScreenLock } =
@@ -32,13 +35,15 @@ export function LockScreen() {
   return (
     <Screen testID="app-lock" headerAction={<HelpButton />}>
       <View style={styles.heading}>
-        <Logo size={56} />
+        {height >= MIN_HEIGHT_FOR_LOGO && <Logo size={72} />}
         <AppText role="heading" variant="heading" align="center">
           {t('auth.lock.title', { name: getFirstName(fullName ?? '') })}
         </AppText>
-        <AppText color="textSecondary" align="center">
-          {instruction}
-        </AppText>
+        {isOffline && (
+          <AppText color="textSecondary" align="center">
+            {instruction}
+          </AppText>
+        )}
       </View>
       {isOffline ? (
         <>
@@ -52,7 +57,7 @@ export function LockScreen() {
           />
         </>
       ) : (
-        <PinPrompt onSubmit={unlockWithCredential} />
+        <PinPrompt hint={instruction} onSubmit={unlockWithCredential} />
       )}
       <View style={styles.signOut}>
         <LinkButton

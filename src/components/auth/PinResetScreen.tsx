@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../common';
 import { CodeStep } from './components/CodeStep';
 import { FormStep } from './components/FormStep';
 import { NationalIdField } from './components/NationalIdField';
 import { NewPinStep } from './components/NewPinStep';
 import { PinResetDone } from './components/PinResetDone';
+import { PinResetOverview } from './components/PinResetOverview';
 import { usePinReset } from './hooks/usePinReset';
-import { formatUnbrokenPhone } from './utils/phone';
 
 interface PinResetScreenProps {
   phone: string;
@@ -23,16 +22,14 @@ export function PinResetScreen({ phone, onClose }: PinResetScreenProps) {
         <FormStep
           key="intro"
           title={t('auth.pinReset.title')}
-          description={t('auth.pinReset.description', {
-            phone: formatUnbrokenPhone(phone),
-          })}
+          description={t('auth.pinReset.description')}
           submitLabel={t('auth.pinReset.sendCode')}
           initialValues={{}}
           initialRefusal={flow.step.refusal}
           onSubmit={flow.startReset}
           onBack={onClose}
         >
-          {() => <Notice tone="warning" message={t('auth.pinReset.capRule')} />}
+          {() => <PinResetOverview phone={phone} />}
         </FormStep>
       );
     case 'code':

@@ -40,7 +40,7 @@ export function SignInScreen(screenProps: RootScreenProps<'SignIn'>) {
       return (
         <StepScreen
           hasKeypad
-          title={t('auth.pin.title')}
+          title={t('auth.signIn.pinTitle')}
           description={t(
             route.params?.phone === phone
               ? 'auth.signIn.existingAccount'
@@ -55,7 +55,11 @@ export function SignInScreen(screenProps: RootScreenProps<'SignIn'>) {
           }
           onBack={flow.returnToPhone}
         >
-          <PinPrompt phone={phone} onSubmit={flow.submitCredential} />
+          <PinPrompt
+            phone={phone}
+            hint={t('auth.pin.hint')}
+            onSubmit={flow.submitCredential}
+          />
         </StepScreen>
       );
   }

@@ -65,7 +65,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'space-evenly', gap: spacing.lg },
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.xxxl },
   brand: { alignItems: 'center', gap: spacing.md },
   name: { marginTop: spacing.md, fontSize: 34, lineHeight: 42 },
   tagline: { maxWidth: 280 },

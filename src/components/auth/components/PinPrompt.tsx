@@ -24,10 +24,12 @@ export interface PinPromptProps {
   onSubmit: (credential: Credential) => Promise<unknown>;
   /** The account's number; the signed-in user's by default. */
   phone?: string;
+  /** Shown with the keypad, and so not during a lock. */
+  hint?: string;
 }
 
 /** Asks for the current PIN, with attempts left, the lock countdown and Forgot PIN. */
-export function PinPrompt({ onSubmit, phone }: PinPromptProps) {
+export function PinPrompt({ onSubmit, phone, hint }: PinPromptProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
@@ -74,7 +76,7 @@ export function PinPrompt({ onSubmit, phone }: PinPromptProps) {
     <PinPad
       onComplete={submitPin}
       errorMessage={error && !isOffline ? getErrorMessage(error) : undefined}
-      message={isOffline ? t('common.offline.disabledReason') : undefined}
+      message={isOffline ? t('common.offline.disabledReason') : hint}
       action={forgotPinLink}
       disabled={isOffline}
     />

@@ -18,7 +18,8 @@ export const auth = {
     pinTitle: 'Choose a PIN',
   },
   signIn: {
-    title: 'Welcome back',
+    title: 'Sign in',
+    pinTitle: 'Welcome back',
     description: 'Enter the phone number of your account.',
     account: 'Signing in as {{phone}}',
     existingAccount: '{{phone}} already has an account.',
@@ -47,7 +48,7 @@ export const auth = {
     mismatch: 'The PINs don’t match. Choose your PIN again.',
   },
   pin: {
-    title: 'Enter your PIN',
+    hint: 'Enter your PIN',
     lockedMessage_one:
       'Too many wrong PINs. Your account is locked for {{count}} minute.',
     lockedMessage_other:
@@ -55,8 +56,8 @@ export const auth = {
   },
   pinReset: {
     title: 'Reset your PIN',
-    description:
-      'We’ll send a code by SMS to {{phone}}. You’ll also need your national ID.',
+    description: 'You’ll need these two things.',
+    smsCode: 'A code by SMS',
     sendCode: 'Send code',
     nationalIdTitle: 'Confirm it’s you',
     nationalIdDescription:

@@ -23,7 +23,8 @@ export const auth: Translation<typeof english> = {
     pinTitle: 'Choisissez un PIN',
   },
   signIn: {
-    title: 'Bon retour',
+    title: 'Connectez-vous',
+    pinTitle: 'Bon retour',
     description: 'Saisissez le numéro de téléphone de votre compte.',
     account: 'Connexion avec le {{phone}}',
     existingAccount: 'Le {{phone}} a déjà un compte.',
@@ -52,7 +53,7 @@ export const auth: Translation<typeof english> = {
     mismatch: 'Les PIN sont différents. Choisissez à nouveau votre PIN.',
   },
   pin: {
-    title: 'Saisissez votre PIN',
+    hint: 'Saisissez votre PIN',
     lockedMessage_one:
       'Trop de PIN incorrects. Votre compte est verrouillé pendant {{count}} minute.',
     lockedMessage_other:
@@ -60,8 +61,8 @@ export const auth: Translation<typeof english> = {
   },
   pinReset: {
     title: 'Réinitialisez votre PIN',
-    description:
-      'Nous enverrons un code par SMS au {{phone}}. Munissez-vous de votre carte d’identité.',
+    description: 'Il vous faut ces deux éléments.',
+    smsCode: 'Un code par SMS',
     sendCode: 'Envoyer le code',
     nationalIdTitle: 'Confirmez votre identité',
     nationalIdDescription:

@@ -24,7 +24,8 @@ export const auth: Translation<typeof english> = {
     pinTitle: 'Hitamo PIN',
   },
   signIn: {
-    title: 'Murakaza neza',
+    title: 'Kwinjira',
+    pinTitle: 'Murakaza neza',
     description: 'Andika nimero ya telefoni ya konti yawe.',
     account: 'Kwinjira na {{phone}}',
     existingAccount: '{{phone}} isanzwe ifite konti.',
@@ -53,7 +54,7 @@ export const auth: Translation<typeof english> = {
     mismatch: 'PIN zombi ntizihuye. Ongera uhitemo PIN.',
   },
   pin: {
-    title: 'Andika PIN yawe',
+    hint: 'Andika PIN yawe',
     lockedMessage_one:
       'Wibeshye PIN inshuro nyinshi. Konti yawe ifunzwe umunota {{count}}.',
     lockedMessage_other:
@@ -61,8 +62,8 @@ export const auth: Translation<typeof english> = {
   },
   pinReset: {
     title: 'Gushyiraho PIN nshya',
-    description:
-      'Turohereza umubare ngenzuzi muri SMS kuri {{phone}}. Urakenera n’indangamuntu yawe.',
+    description: 'Urakenera ibi bintu bibiri.',
+    smsCode: 'Umubare muri SMS',
     sendCode: 'Ohereza umubare',
     nationalIdTitle: 'Emeza ko ari wowe',
     nationalIdDescription: 'Andika nimero y’indangamuntu wafunguje konti.',
