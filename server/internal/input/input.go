@@ -2,6 +2,7 @@
 package input
 
 import (
+	"slices"
 	"strings"
 	"unicode"
 )
@@ -21,4 +22,13 @@ func RemoveSeparators(text string) string {
 		}
 		return character
 	}, text)
+}
+
+// GroupDigits writes digits in groups of four, as people read them out.
+func GroupDigits(digits string) string {
+	var groups []string
+	for group := range slices.Chunk([]byte(digits), 4) {
+		groups = append(groups, string(group))
+	}
+	return strings.Join(groups, " ")
 }

@@ -1,0 +1,53 @@
+// Package app builds the server from its Config and Dependencies.
+package app
+
+import (
+	"agaseke/server/internal/auth"
+	"agaseke/server/internal/event"
+	"agaseke/server/internal/httpapi"
+	"agaseke/server/internal/notification"
+	"agaseke/server/internal/operation"
+	"agaseke/server/internal/payment"
+	"agaseke/server/internal/queue"
+	"agaseke/server/internal/ratelimit"
+	"agaseke/server/internal/sms"
+)
+
+// App is one server instance.
+type App struct {
+	httpapi.Services
+	config    Config
+	deps      Dependencies
+	smsOutbox *sms.Outbox
+}
+
+// New builds the services. Serve, StartWorker and the jobs of ListJobs run them; Close releases them.
+func New(config Config, deps Dependencies) *App {
+	tasks := queue.New(deps.Redis, config.RedisNamespace)
+	a := &App{config: config, deps: deps}
+	a.DB = deps.DB
+	a.Clock = deps.Clock
+	a.Events = event.NewBus(deps.Redis, config.RedisNamespace)
+	a.Limiter = ratelimit.New(deps.Redis, config.RedisNamespace, deps.Clock)
+	a.smsOutbox = sms.NewOutbox(deps.DB, deps.Clock, tasks, deps.SMSGateway)
+	a.Notifications = notification.NewService(deps.DB, deps.Clock, tasks, a.Events, a.smsOutbox)
+	a.Operations = operation.NewService(deps.DB, deps.Clock, tasks, deps.Providers, config.PublicURL)
+	a.Auth = auth.NewService(config.Auth, deps.DB, deps.Clock, deps.SMSGateway, a.smsOutbox, a.Events)
+	a.Payments = payment.NewService(payment.Dependencies{
+		DB:            deps.DB,
+		Clock:         deps.Clock,
+		Auth:          a.Auth,
+		Events:        a.Events,
+		Limiter:       a.Limiter,
+		Notifications: a.Notifications,
+		Operations:    a.Operations,
+		Providers:     deps.Providers,
+		SMSOutbox:     a.smsOutbox,
+	})
+	return a
+}
+
+// Close sends the buffered events and closes every WebSocket.
+func (a *App) Close() {
+	a.Events.Close()
+}

@@ -1,0 +1,36 @@
+package app
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"agaseke/server/internal/job"
+	"agaseke/server/internal/notification"
+	"agaseke/server/internal/operation"
+	"agaseke/server/internal/queue"
+	"agaseke/server/internal/sms"
+)
+
+// StartWorker handles queued tasks until stop is called.
+func (a *App) StartWorker() (stop func(), err error) {
+	return queue.StartWorker(a.deps.Redis, a.config.RedisNamespace, map[string]queue.Handler{
+		notification.TaskSendSMS: a.Notifications.SendSMS,
+		operation.TaskProcess:    a.processOperation,
+		sms.TaskDeliver:          a.smsOutbox.Deliver,
+	})
+}
+
+// ListJobs returns the scheduled jobs, for job.StartScheduler.
+func (a *App) ListJobs() []job.Job {
+	return []job.Job{
+		{Name: "enqueue provider operations", Schedule: "@every 5s", Run: a.Operations.EnqueueOverdue},
+		{Name: "enqueue notification SMS", Schedule: "@every 15s", Run: a.Notifications.EnqueueOverdue},
+		{Name: "enqueue SMS", Schedule: "@every 15s", Run: a.smsOutbox.EnqueueOverdue},
+		{Name: "delete expired credentials", Schedule: "@hourly", Run: a.Auth.DeleteExpired},
+	}
+}
+
+func (a *App) processOperation(ctx context.Context, id uuid.UUID) error {
+	return a.Operations.Process(ctx, id, a.Payments.SettleOperation)
+}

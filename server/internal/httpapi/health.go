@@ -1,0 +1,7 @@
+package httpapi
+
+import "context"
+
+func (h *handlers) GetHealth(context.Context, GetHealthRequestObject) (GetHealthResponseObject, error) {
+	return GetHealth204Response{}, nil
+}

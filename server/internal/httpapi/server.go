@@ -1,0 +1,81 @@
+package httpapi
+
+import (
+	"fmt"
+	"time"
+
+	"github.com/gofiber/fiber/v3"
+	"github.com/gofiber/fiber/v3/middleware/recover"
+	"gorm.io/gorm"
+
+	"agaseke/server/internal/auth"
+	"agaseke/server/internal/clock"
+	"agaseke/server/internal/event"
+	"agaseke/server/internal/notification"
+	"agaseke/server/internal/operation"
+	"agaseke/server/internal/payment"
+	"agaseke/server/internal/ratelimit"
+)
+
+const (
+	maxJSONBodyBytes = 64 * 1024
+	readTimeout      = 30 * time.Second
+	writeTimeout     = 30 * time.Second
+	idleTimeout      = 2 * time.Minute
+	requestTimeout   = 20 * time.Second
+)
+
+// Config holds the HTTP layer's settings.
+type Config struct {
+	// TrustedProxies are the addresses or CIDR ranges whose X-Forwarded-For header is believed.
+	TrustedProxies []string `env:"TRUSTED_PROXIES"`
+	SupportPhone   string   `env:"SUPPORT_PHONE,notEmpty"`
+	SupportEmail   string   `env:"SUPPORT_EMAIL,notEmpty"`
+}
+
+// Services are the domain services that handlers, jobs and commands call.
+type Services struct {
+	DB            *gorm.DB
+	Clock         clock.Clock
+	Auth          *auth.Service
+	Events        *event.Bus
+	Limiter       *ratelimit.Limiter
+	Notifications *notification.Service
+	Operations    *operation.Service
+	Payments      *payment.Service
+}
+
+// handlers implements the generated StrictServerInterface, one file per resource.
+type handlers struct {
+	Services
+	config Config
+	unimplemented
+}
+
+type unimplemented struct{ StrictServerInterface }
+
+// New returns the Fiber application that serves openapi.yaml.
+func New(config Config, services Services) (*fiber.App, error) {
+	router := fiber.New(fiber.Config{
+		Immutable:          true,
+		CaseSensitive:      true,
+		StrictRouting:      true,
+		BodyLimit:          maxJSONBodyBytes,
+		ReadTimeout:        readTimeout,
+		WriteTimeout:       writeTimeout,
+		IdleTimeout:        idleTimeout,
+		TrustProxy:         true,
+		TrustProxyConfig:   fiber.TrustProxyConfig{Proxies: config.TrustedProxies},
+		ProxyHeader:        fiber.HeaderXForwardedFor,
+		EnableIPValidation: true,
+		ErrorHandler:       sendError,
+	})
+	router.Use(recover.New(recover.Config{EnableStackTrace: true}), setDeadline)
+
+	h := &handlers{Services: services, config: config}
+	if err := h.registerGuards(router); err != nil {
+		return nil, fmt.Errorf("load openapi.yaml: %w", err)
+	}
+	RegisterHandlers(router, NewStrictHandler(h, nil))
+	return router, nil
+}

@@ -1,0 +1,83 @@
+package payment
+
+import (
+	"context"
+	"errors"
+	"time"
+
+	"github.com/google/uuid"
+
+	"agaseke/server/internal/apperror"
+	"agaseke/server/internal/auth"
+	"agaseke/server/internal/database"
+	"agaseke/server/internal/operation"
+	"agaseke/server/internal/ratelimit"
+)
+
+// promptRule keeps a stranger from flooding a phone with mobile money prompts.
+var promptRule = ratelimit.Rule{Name: "prompt", MaxCount: 5, Window: 10 * time.Minute}
+
+// Submission is a confirmed payment. Its JSON form is the request that the key is bound to.
+type Submission struct {
+	Key           uuid.UUID       `json:"-"`
+	Credential    auth.Credential `json:"-"`
+	Details       Details         `json:"details"`
+	ExpectedTotal int64           `json:"expectedTotal"`
+}
+
+// CreatePayment posts the submission at most once per key. A repeated submission returns
+// the original transaction. A refusal moves no money and leaves the key unused.
+func (s *Service) CreatePayment(ctx context.Context, payer auth.Principal, submission Submission) (*Transaction, error) {
+	requestHash, err := hashRequest(submission)
+	if err != nil {
+		return nil, err
+	}
+	key := paymentKey{UserID: payer.User.ID, Key: submission.Key, RequestHash: requestHash}
+	if original, err := s.findReplay(ctx, key); original != nil || err != nil {
+		return original, err
+	}
+
+	transaction, err := s.authorizeAndPost(ctx, payer, submission, key)
+
+	// A concurrent request with this key may have posted since the first lookup, and may
+	// itself be the cause of the refusal. Its result is the answer.
+	if errors.Is(err, errKeyTaken) || apperror.GetCode(err) != "" {
+		if original, err := s.findReplay(ctx, key); original != nil || err != nil {
+			return original, err
+		}
+	}
+	return transaction, err
+}
+
+func (s *Service) authorizeAndPost(ctx context.Context, payer auth.Principal, submission Submission, key paymentKey) (*Transaction, error) {
+	order, err := s.prepareOrder(ctx, payer.User, submission.Details)
+	if err != nil {
+		return nil, err
+	}
+	if order.GetTotal() != submission.ExpectedTotal {
+		return nil, apperror.Conflict("total_changed", "total is %d, but expectedTotal is %d", order.GetTotal(), submission.ExpectedTotal).
+			With("totalAmount", order.GetTotal())
+	}
+	if err := s.deps.Auth.VerifyCredential(ctx, payer, submission.Credential); err != nil {
+		return nil, err
+	}
+	if order.Definition.OperationKind == operation.KindCollection && order.Recipient.Account != payer.User.Phone {
+		if err := s.deps.Limiter.Consume(ctx, promptRule, order.Recipient.Account); err != nil {
+			return nil, err
+		}
+	}
+
+	transaction := s.buildTransaction(payer.User.ID, order)
+	key.TransactionID = uuid.NullUUID{UUID: transaction.ID, Valid: true}
+	key.CreatedAt = transaction.CreatedAt
+	err = database.Transact(ctx, s.deps.DB, func(tx *database.Tx) error {
+		if err := insertKey(ctx, tx.DB, key); err != nil {
+			return err
+		}
+		return s.post(ctx, tx, order, transaction)
+	})
+	if err != nil {
+		return nil, err
+	}
+	return transaction, nil
+}

@@ -1,0 +1,83 @@
+package payment
+
+import (
+	"context"
+
+	"agaseke/server/internal/apperror"
+	"agaseke/server/internal/operation"
+	"agaseke/server/internal/phone"
+	"agaseke/server/internal/provider"
+	"agaseke/server/internal/user"
+)
+
+// MaxAmount is the largest amount of any payment.
+const MaxAmount = 10_000_000
+
+// Target names the other party of a payment, as the payer typed it.
+// The JSON tags fix the request hash that is stored with an idempotency key.
+type Target struct {
+	Type    Type   `json:"type"`
+	Account string `json:"account"`
+	// Network overrides the network of the account's prefix, for a ported number.
+	Network phone.Network `json:"network,omitzero"`
+}
+
+// Details describes a payment.
+type Details struct {
+	Target Target `json:"target"`
+	Amount int64  `json:"amount"`
+	// SMSPhone receives the tokens of an electricity purchase; the payer's number by default.
+	SMSPhone string `json:"smsPhone,omitzero"`
+}
+
+// Recipient is a validated Target. For a top-up it is the source of the money.
+type Recipient struct {
+	Account         string
+	Name            string
+	Network         phone.Network
+	ProviderAccount provider.Account
+}
+
+// Definition holds what is particular to one payment type.
+type Definition struct {
+	Type      Type
+	Direction Direction
+	MinAmount int64
+	MaxAmount int64
+	// FindRecipient validates the target. It runs before any lock, so it may call a provider.
+	FindRecipient func(ctx context.Context, payer user.User, target Target) (Recipient, error)
+	OperationKind operation.Kind
+	Product       provider.Product
+}
+
+// Register adds a payment type. Call it before the server starts.
+func (s *Service) Register(definition Definition) {
+	s.definitions = append(s.definitions, definition)
+}
+
+// ListDefinitions returns the payment types in registration order.
+func (s *Service) ListDefinitions() []Definition {
+	return s.definitions
+}
+
+func (s *Service) getDefinition(paymentType Type) (Definition, error) {
+	for _, definition := range s.definitions {
+		if definition.Type == paymentType {
+			return definition, nil
+		}
+	}
+	return Definition{}, apperror.Invalid("invalid_request", "type %q is not a payment type", paymentType)
+}
+
+func (d Definition) checkAmount(amount int64) error {
+	var refusal *apperror.Error
+	switch {
+	case amount < d.MinAmount:
+		refusal = apperror.Invalid("amount_below_minimum", "amount %d is below minimum %d", amount, d.MinAmount)
+	case amount > d.MaxAmount:
+		refusal = apperror.Invalid("amount_above_maximum", "amount %d is above maximum %d", amount, d.MaxAmount)
+	default:
+		return nil
+	}
+	return refusal.With("minAmount", d.MinAmount).With("maxAmount", d.MaxAmount)
+}

@@ -1,0 +1,33 @@
+package payment
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"agaseke/server/internal/page"
+)
+
+// GetTransaction returns one of the user's transactions.
+func (s *Service) GetTransaction(ctx context.Context, userID, id uuid.UUID) (Transaction, error) {
+	return gorm.G[Transaction](s.deps.DB).Where("id = ? AND user_id = ?", id, userID).Take(ctx)
+}
+
+// ListTransactions returns a page of the user's transactions, newest first.
+func (s *Service) ListTransactions(ctx context.Context, userID uuid.UUID, request page.Request) (page.Page[Transaction], error) {
+	return page.Find[Transaction](s.deps.DB.WithContext(ctx).Where("user_id = ?", userID), request)
+}
+
+// FindLastElectricityPurchase returns the user's newest transaction with a token, or nil.
+func (s *Service) FindLastElectricityPurchase(ctx context.Context, userID uuid.UUID) (*Transaction, error) {
+	rows, err := gorm.G[Transaction](s.deps.DB).
+		Where("user_id = ? AND tokens IS NOT NULL", userID).
+		Order("created_at DESC").
+		Limit(1).
+		Find(ctx)
+	if err != nil || len(rows) == 0 {
+		return nil, err
+	}
+	return &rows[0], nil
+}

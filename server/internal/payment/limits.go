@@ -1,0 +1,64 @@
+package payment
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"agaseke/server/internal/apperror"
+	"agaseke/server/internal/clock"
+	"agaseke/server/internal/ledger"
+)
+
+// checkWallet refuses an order that the wallet's status, limits or balance forbid.
+// Limits come before the balance, because adding money would not lift them.
+func (s *Service) checkWallet(ctx context.Context, db *gorm.DB, wallet ledger.Wallet, order Order) error {
+	if wallet.Status == ledger.WalletClosed {
+		return apperror.Refused("wallet_closed", "wallet %s is closed", wallet.UserID)
+	}
+	if order.Definition.Direction == DirectionIn {
+		return nil
+	}
+	if wallet.Status == ledger.WalletFrozen {
+		return apperror.Refused("wallet_frozen", "wallet %s is frozen", wallet.UserID)
+	}
+	total := order.GetTotal()
+	spentAmount, err := s.sumTodayDebits(ctx, db, wallet.UserID)
+	if err != nil {
+		return err
+	}
+	if wallet.IsCapped(s.deps.Clock.Now()) {
+		if err := checkLimit("pin_reset_cap_exceeded", ledger.PINResetDailyLimit, spentAmount, total); err != nil {
+			return err
+		}
+	}
+	if err := checkLimit("daily_limit_exceeded", wallet.DailyOutLimit, spentAmount, total); err != nil {
+		return err
+	}
+	if total > wallet.Balance {
+		return apperror.Refused("insufficient_balance", "total %d is above balance %d", total, wallet.Balance).
+			With("missingAmount", total-wallet.Balance)
+	}
+	return nil
+}
+
+func checkLimit(code string, limitAmount, spentAmount, total int64) error {
+	remainingAmount := max(0, limitAmount-spentAmount)
+	if total <= remainingAmount {
+		return nil
+	}
+	return apperror.Refused(code, "total %d is above the remaining %d of today's limit %d", total, remainingAmount, limitAmount).
+		With("limitAmount", limitAmount).
+		With("remainingAmount", remainingAmount)
+}
+
+func (s *Service) sumTodayDebits(ctx context.Context, db *gorm.DB, userID uuid.UUID) (int64, error) {
+	var sum int64
+	err := db.WithContext(ctx).Raw(`
+		SELECT coalesce(sum(amount + fee), 0) FROM transactions
+		WHERE user_id = ? AND direction = 'out' AND created_at >= ? AND status IN ('pending', 'success')`,
+		userID, clock.GetDayStart(s.deps.Clock.Now()),
+	).Scan(&sum).Error
+	return sum, err
+}

@@ -1,0 +1,52 @@
+package payment
+
+import (
+	"cmp"
+	"context"
+
+	"agaseke/server/internal/operation"
+	"agaseke/server/internal/phone"
+	"agaseke/server/internal/provider"
+	"agaseke/server/internal/user"
+)
+
+var networkProviders = map[phone.Network]provider.Name{
+	phone.NetworkA: provider.NetworkA,
+	phone.NetworkB: provider.NetworkB,
+}
+
+func defineTopUp() Definition {
+	return Definition{
+		Type:          TypeTopUp,
+		Direction:     DirectionIn,
+		MinAmount:     100,
+		MaxAmount:     MaxAmount,
+		FindRecipient: findSubscriber,
+		OperationKind: operation.KindCollection,
+	}
+}
+
+func defineAirtime() Definition {
+	return Definition{
+		Type:          TypeAirtime,
+		Direction:     DirectionOut,
+		MinAmount:     100,
+		MaxAmount:     100_000,
+		FindRecipient: findSubscriber,
+		OperationKind: operation.KindVending,
+		Product:       provider.ProductAirtime,
+	}
+}
+
+func findSubscriber(_ context.Context, _ user.User, target Target) (Recipient, error) {
+	number, err := phone.Parse(target.Account)
+	if err != nil {
+		return Recipient{}, err
+	}
+	network := cmp.Or(target.Network, phone.GetNetwork(number))
+	return Recipient{
+		Account:         number,
+		Network:         network,
+		ProviderAccount: provider.Account{Provider: networkProviders[network], Number: number},
+	}, nil
+}

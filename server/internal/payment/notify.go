@@ -1,0 +1,75 @@
+package payment
+
+import (
+	"context"
+
+	"agaseke/server/internal/database"
+	"agaseke/server/internal/event"
+	"agaseke/server/internal/ledger"
+	"agaseke/server/internal/notification"
+	"agaseke/server/internal/phone"
+	"agaseke/server/internal/user"
+)
+
+// notifySettlement tells the user the final status of a transaction that was pending.
+func (s *Service) notifySettlement(ctx context.Context, tx *database.Tx, transaction Transaction) error {
+	wallet, err := ledger.GetWallet(ctx, tx.DB, transaction.UserID)
+	if err != nil {
+		return err
+	}
+	request := describeTransaction(transaction, wallet.Balance)
+	isDelayed := transaction.SettledAt.Sub(transaction.CreatedAt) > delayThreshold
+	isReceived := transaction.Direction == DirectionIn && transaction.Status == StatusSuccess
+	if isDelayed || isReceived {
+		request.SMS = notification.SMSWhenDisconnected
+	}
+
+	if len(transaction.Tokens) > 0 {
+		payer, err := user.Get(ctx, tx.DB, transaction.UserID)
+		if err != nil {
+			return err
+		}
+		if err := s.sendTokenSMS(ctx, tx, payer.Language, transaction); err != nil {
+			return err
+		}
+		if transaction.SMSPhone == payer.Phone {
+			request.SMS = notification.SMSNever
+		}
+	}
+	return s.deps.Notifications.Notify(ctx, tx, request)
+}
+
+// describeTransaction returns the notification of a final transaction. Its message is
+// payment.<type>.<direction> after a success, and payment.failed.<direction> after a failure.
+func describeTransaction(transaction Transaction, balance int64) notification.Request {
+	topic := string(transaction.Type)
+	if transaction.Status == StatusFailed {
+		topic = "failed"
+	}
+	return notification.Request{
+		UserID:    transaction.UserID,
+		Category:  notification.CategoryTransactions,
+		MessageID: "payment." + topic + "." + string(transaction.Direction),
+		Data: map[string]any{
+			"Amount":       transaction.Amount,
+			"Fee":          transaction.Fee,
+			"Total":        transaction.GetTotal(),
+			"Balance":      balance,
+			"Counterparty": describeCounterparty(transaction),
+			"Reference":    transaction.Reference,
+			"Time":         transaction.CreatedAt,
+		},
+		Subject:     notification.Subject{Type: notification.SubjectTransaction, ID: transaction.ID},
+		ChangedTags: []string{event.TagWallet},
+	}
+}
+
+func describeCounterparty(transaction Transaction) string {
+	if transaction.CounterpartyName != "" {
+		return transaction.CounterpartyName
+	}
+	if number, err := phone.Parse(transaction.Counterparty); err == nil {
+		return phone.FormatNational(number)
+	}
+	return transaction.Counterparty
+}

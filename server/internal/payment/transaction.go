@@ -1,0 +1,101 @@
+package payment
+
+import (
+	"crypto/rand"
+	"time"
+
+	"github.com/google/uuid"
+
+	"agaseke/server/internal/phone"
+)
+
+// Type is the kind of a transaction.
+type Type string
+
+// The transaction types of this package.
+const (
+	TypeTopUp       Type = "topup"
+	TypeAirtime     Type = "airtime"
+	TypeElectricity Type = "electricity"
+)
+
+// Direction says whether a transaction credits or debits its user's wallet.
+type Direction string
+
+// The directions.
+const (
+	DirectionIn  Direction = "in"
+	DirectionOut Direction = "out"
+)
+
+// Channel is where a transaction's money comes from.
+type Channel string
+
+// The channels.
+const (
+	ChannelWallet      Channel = "wallet"
+	ChannelMobileMoney Channel = "mobile_money"
+)
+
+// Status is a transaction's state. Pending changes once, to success or failed.
+type Status string
+
+// The statuses.
+const (
+	StatusPending  Status = "pending"
+	StatusSuccess  Status = "success"
+	StatusFailed   Status = "failed"
+	StatusReversed Status = "reversed"
+)
+
+const delayThreshold = 120 * time.Second
+
+// Transaction is a payment as one user's history shows it.
+type Transaction struct {
+	ID               uuid.UUID
+	Reference        string
+	UserID           uuid.UUID `gorm:"default:null"`
+	Type             Type
+	Direction        Direction
+	Channel          Channel
+	Status           Status
+	Counterparty     string
+	CounterpartyName string
+	Network          phone.Network
+	Amount           int64
+	Fee              int64
+	FailureReason    string
+	Tokens           []string `gorm:"serializer:json"`
+	Units            string
+	SMSPhone         string
+	TokenResendCount int
+	CreatedAt        time.Time
+	SettledAt        *time.Time
+}
+
+// GetTotal returns the amount plus the fee.
+func (t Transaction) GetTotal() int64 {
+	return t.Amount + t.Fee
+}
+
+// IsDelayed reports whether the transaction has been pending for longer than a callback takes.
+func (t Transaction) IsDelayed(now time.Time) bool {
+	return t.Status == StatusPending && now.Sub(t.CreatedAt) > delayThreshold
+}
+
+// GetPageKey implements page.Keyed.
+func (t Transaction) GetPageKey() (time.Time, uuid.UUID) {
+	return t.CreatedAt, t.ID
+}
+
+// createReference returns 50 random bits as "7K2M-94QD-X8". Crockford's alphabet
+// omits I, L, O and U, which are mistaken for other characters.
+func createReference() string {
+	const alphabet = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
+	characters := make([]byte, 10)
+	rand.Read(characters)
+	for index, value := range characters {
+		characters[index] = alphabet[int(value)%len(alphabet)]
+	}
+	return string(characters[:4]) + "-" + string(characters[4:8]) + "-" + string(characters[8:])
+}
