@@ -37,9 +37,8 @@ export function FormTextField({
   const { input, meta } = useField<string>(name, {
     validate: (value: string | undefined) => validate?.(value ?? ''),
   });
-  const validationError: string | undefined = meta.touched
-    ? meta.error
-    : undefined;
+  // `meta.error` would keep the language of the last change.
+  const validationError = meta.touched ? validate?.(input.value) : undefined;
   const submitError: string | undefined = meta.dirtySinceLastSubmit
     ? undefined
     : meta.submitError;
