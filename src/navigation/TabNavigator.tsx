@@ -8,7 +8,7 @@ import House from 'lucide-react-native/icons/house';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HistoryScreen } from '../components/history';
 import { HomeScreen } from '../components/home';
@@ -17,6 +17,7 @@ import { ProfileScreen } from '../components/profile';
 import { colors, fonts, typography } from '../theme';
 import type { TabParamList } from './types';
 
+const TAB_COUNT = 4;
 const TAB_BAR_HEIGHT = 58;
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -31,6 +32,7 @@ function createTabOptions(
 export function TabNavigator() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const tabWidth = useWindowDimensions().width / TAB_COUNT;
 
   return (
     <Tab.Navigator
@@ -39,7 +41,9 @@ export function TabNavigator() {
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: styles.label,
+        // The label may use the tab's padding: "Umwirondoro" needs it at 320 points.
+        tabBarLabelStyle: [styles.label, { minWidth: tabWidth }],
+        tabBarAllowFontScaling: false,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >
@@ -71,6 +75,6 @@ const styles = StyleSheet.create({
   label: {
     ...typography.label,
     fontFamily: fonts.medium,
-    marginHorizontal: -4,
+    letterSpacing: -0.2,
   },
 });

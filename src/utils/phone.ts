@@ -31,7 +31,7 @@ export function normalizePhoneInput(input: string): string {
   const text = removeSeparators(input);
   const prefix = text.startsWith('+') ? '+' : '';
   return `${prefix}${normalizeDigits(text)}`
-    .replace(/^(\+|00)?2500?(?=\d)/, '0')
+    .replace(/^(\+|00)?250(0|(?=\d))/, '0')
     .replace(/^7/, '07');
 }
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { typography, type ColorName } from '../../theme';
+import { StyleSheet, Text, View } from 'react-native';
+import { colors, fonts, typography, type ColorName } from '../../theme';
 import { CURRENCY, formatAmount, formatNumber } from '../../utils';
 import { AppText } from './AppText';
 import { useLanguage } from './hooks/useLanguage';
@@ -10,6 +10,7 @@ const HIDDEN_AMOUNT = '••••';
 const CURRENCY_WIDTH = 48;
 // The advance width of a tabular digit in Inter Bold, with a margin.
 const DIGIT_WIDTH_EM = 0.64;
+const LINE_HEIGHT_EM = 1.25;
 
 interface LargeAmountProps {
   amount: number;
@@ -41,7 +42,7 @@ export function LargeAmount({
 
   return (
     <View
-      style={styles.container}
+      style={[styles.container, { minHeight: maxFontSize * LINE_HEIGHT_EM }]}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
       <AppText
@@ -52,18 +53,11 @@ export function LargeAmount({
         aria-label={
           isHidden ? t('common.amountHidden') : formatAmount(amount, language)
         }
-        style={[styles.digits, { fontSize, lineHeight: maxFontSize * 1.2 }]}
+        style={[styles.digits, { fontSize }]}
         testID={testID}
       >
         {text}
-        <AppText
-          variant="section"
-          color="textSecondary"
-          allowFontScaling={false}
-          style={[styles.currency, { lineHeight: maxFontSize * 1.2 }]}
-        >
-          {`\u00a0${CURRENCY}`}
-        </AppText>
+        <Text style={styles.currency}>{`\u00a0${CURRENCY}`}</Text>
       </AppText>
     </View>
   );
@@ -111,8 +105,13 @@ export function AmountText({
 }
 
 const styles = StyleSheet.create({
-  container: { alignSelf: 'stretch' },
+  container: { alignSelf: 'stretch', justifyContent: 'center' },
   digits: { fontVariant: ['tabular-nums'] },
-  currency: { letterSpacing: 0 },
+  currency: {
+    color: colors.textSecondary,
+    fontFamily: fonts.semibold,
+    fontSize: typography.section.fontSize,
+    letterSpacing: 0,
+  },
   void: { textDecorationLine: 'line-through' },
 });

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing, type ColorName } from '../../theme';
 import { AppText } from './AppText';
+import { useHasLargeText } from './hooks/useHasLargeText';
 import { Touchable } from './Touchable';
 
 interface ListRowProps {
@@ -26,6 +27,8 @@ export function ListRow({
   onPress,
   testID,
 }: ListRowProps) {
+  // Large text leaves no room for a third column.
+  const isStacked = useHasLargeText();
   const content = (
     <>
       {leading}
@@ -38,8 +41,13 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {isStacked && trailing ? (
+          <View style={styles.stacked}>{trailing}</View>
+        ) : null}
       </View>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {!isStacked && trailing ? (
+        <View style={styles.trailing}>{trailing}</View>
+      ) : null}
       {hasChevron && <ChevronRight size={20} color={colors.textSecondary} />}
     </>
   );
@@ -64,5 +72,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   text: { flex: 1 },
+  stacked: { alignItems: 'flex-start', gap: 2 },
   trailing: { alignItems: 'flex-end', gap: 2 },
 });

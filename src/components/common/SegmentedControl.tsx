@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
+import { useHasLargeText } from './hooks/useHasLargeText';
 import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value> {
@@ -17,8 +18,14 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>) {
+  const isStacked = useHasLargeText();
+
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isStacked && styles.stacked]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -53,6 +60,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.surface,
   },
+  stacked: { flexDirection: 'column' },
   target: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
   segment: {
     flexGrow: 1,

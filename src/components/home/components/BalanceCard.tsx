@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
   },
   label: { flexShrink: 1 },
   balance: {
-    minHeight: 53,
+    minHeight: 55,
     alignItems: 'center',
     justifyContent: 'center',
     marginBottom: spacing.md,

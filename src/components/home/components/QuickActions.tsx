@@ -1,8 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useRootNavigation } from '../../../navigation/stack';
 import { colors, radii, spacing } from '../../../theme';
-import { AppText, Touchable, transactionIcons } from '../../common';
+import {
+  AppText,
+  Touchable,
+  transactionIcons,
+  useHasLargeText,
+} from '../../common';
 
 const quickActions = [
   { name: 'airtime', route: 'Airtime', ...transactionIcons.airtime },
@@ -16,7 +21,7 @@ const quickActions = [
 export function QuickActions() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const maxColumnCount = useWindowDimensions().fontScale > 1.2 ? 2 : 4;
+  const maxColumnCount = useHasLargeText() ? 2 : 4;
   const columnCount = Math.min(maxColumnCount, quickActions.length);
 
   return (

@@ -3,7 +3,7 @@ export const history = {
   emptyMessage: 'Add money to make your first payment.',
   showMore: 'Show earlier transactions',
   types: {
-    topup: 'Money added',
+    topup: 'Deposit',
     airtime: 'Airtime',
     electricity: 'Electricity',
   },

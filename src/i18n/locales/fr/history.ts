@@ -2,12 +2,12 @@ import type { Translation } from '../../types';
 import type { history as english } from '../en/history';
 
 export const history: Translation<typeof english> = {
-  emptyTitle: 'Aucune transaction pour le moment',
+  emptyTitle: 'Aucune transaction',
   emptyMessage: 'Ajoutez de l’argent pour effectuer votre premier paiement.',
   showMore: 'Voir les transactions précédentes',
   types: {
     topup: 'Dépôt',
-    airtime: 'Crédit téléphonique',
+    airtime: 'Crédit',
     electricity: 'Électricité',
   },
 };

@@ -5,8 +5,4 @@ export const profile: Translation<typeof english> = {
   nationalId: 'Carte d’identité',
   languageHint: 'Utilisée dans l’application et dans vos SMS.',
   security: 'Sécurité',
-  signOut: 'Se déconnecter',
-  signOutTitle: 'Se déconnecter d’Agaseke\u00a0?',
-  signOutMessage:
-    'Votre argent reste dans votre portefeuille. Pour vous reconnecter, il vous faudra votre numéro et votre PIN.',
 };

@@ -5,8 +5,4 @@ export const profile: Translation<typeof english> = {
   nationalId: 'Indangamuntu',
   languageHint: 'Rukoreshwa muri porogaramu no muri SMS zawe.',
   security: 'Umutekano',
-  signOut: 'Sohoka',
-  signOutTitle: 'Urashaka gusohoka muri Agaseke?',
-  signOutMessage:
-    'Amafaranga yawe aguma mu ikofi. Kongera kwinjira bisaba nimero ya telefoni na PIN.',
 };
