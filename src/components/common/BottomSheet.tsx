@@ -124,6 +124,7 @@ export function BottomSheet({
             <View style={styles.handle} />
           </Pressable>
           <ScrollView
+            style={styles.scroll}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
@@ -163,5 +164,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.outline,
   },
+  // A ScrollView grows by default, which would make the sheet full height.
+  scroll: { flexGrow: 0 },
   content: { gap: spacing.sm, paddingHorizontal: spacing.screen },
 });

@@ -88,7 +88,6 @@ export function Button({
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
   button: {
-    flexGrow: 1,
     minHeight: sizes.button,
     flexDirection: 'row',
     alignItems: 'center',

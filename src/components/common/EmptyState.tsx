@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xxl,
   },
   text: { maxWidth: 280, gap: spacing.xs },
-  action: { minWidth: 180, maxWidth: '100%' },
+  action: { minWidth: 200, maxWidth: '100%' },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../../theme';
+import { colors, radii, sizes, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { useHasLargeText } from './hooks/useHasLargeText';
 import { Touchable } from './Touchable';
@@ -34,7 +34,7 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, !isStacked && styles.column]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText
@@ -61,9 +61,10 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   stacked: { flexDirection: 'column' },
-  target: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
+  column: { flexGrow: 1, flexShrink: 1 },
+  target: { paddingVertical: spacing.xs },
   segment: {
-    flexGrow: 1,
+    minHeight: sizes.touchTarget - 2 * spacing.xs,
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
