@@ -51,8 +51,12 @@ func TestSignOutEndsTheSessionsEventSubscription(t *testing.T) {
 
 	signOut(t, account)
 
-	apitest.WaitUntil(t, func() bool { return subscription.Err() != nil })
-	assert.ErrorIs(t, subscription.Err(), event.ErrSessionRevoked)
+	select {
+	case <-subscription.Events:
+		assert.ErrorIs(t, subscription.Err(), event.ErrSessionRevoked)
+	case <-time.After(10 * time.Second):
+		t.Fatal("subscription is still open after 10 seconds")
+	}
 }
 
 func TestSessionExpiresAfterThirtyDays(t *testing.T) {

@@ -103,8 +103,9 @@ func TestSignInUsesVerificationForOneSuccess(t *testing.T) {
 
 func TestSignInIsLimitedPerIPAddress(t *testing.T) {
 	server := newServer(t)
-	server.Clock.Set(apitest.StartTime)
 	for range 600 {
+		// Keep every request in one window.
+		server.Clock.Set(apitest.StartTime)
 		require.Equal(t, "phone_invalid", server.signInWithDevice(t, "", newPIN, "").ErrorCode)
 	}
 

@@ -3,6 +3,7 @@ package httpapi
 import (
 	"context"
 	"errors"
+	"slices"
 	"strings"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -44,6 +45,9 @@ func (h *handlers) registerGuards(router fiber.Router) error {
 			authenticate, err := h.getAuthenticator(security)
 			if err != nil {
 				return err
+			}
+			if len(security) == 0 && slices.Contains(operation.Tags, "Auth") {
+				authenticate = h.limitByIP
 			}
 			route := &routers.Route{Spec: document, Path: path, PathItem: pathItem, Method: method, Operation: operation}
 			router.Add([]string{method}, pathTemplateReplacer.Replace(path), authenticate, createValidator(route))
