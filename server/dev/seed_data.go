@@ -1,0 +1,47 @@
+package main
+
+import (
+	"agaseke/server/dev/fakeprovider"
+	"agaseke/server/dev/fixture"
+	"agaseke/server/internal/payment"
+	"agaseke/server/internal/user"
+)
+
+const (
+	alinePhone    = "+250780000123"
+	ericPhone     = "+250730000456"
+	claudinePhone = "+250790000789"
+)
+
+// seeds are the test logins of the dev panel. The people are invented.
+var seeds = []seedAccount{
+	{
+		AccountOptions: fixture.AccountOptions{Phone: alinePhone, FullName: "Aline Uwase", NationalID: "1199470012345021", Language: user.English},
+		description:    "English; four weeks of airtime and electricity",
+		payments: []seedPayment{
+			{27, "8h12m", payment.TypeTopUp, alinePhone, 60_000, payment.StatusSuccess},
+			{27, "8h20m", payment.TypeElectricity, fakeprovider.MeterNumber, 10_000, payment.StatusSuccess},
+			{22, "12h47m", payment.TypeAirtime, alinePhone, 2_000, payment.StatusSuccess},
+			{16, "19h5m", payment.TypeAirtime, "+250722418305", 1_500, payment.StatusSuccess},
+			{9, "7h38m", payment.TypeAirtime, alinePhone, 3_000, payment.StatusFailed},
+			{9, "7h44m", payment.TypeAirtime, alinePhone, 3_000, payment.StatusSuccess},
+			{4, "17h26m", payment.TypeTopUp, alinePhone, 50_000, payment.StatusSuccess},
+			{3, "13h9m", payment.TypeAirtime, ericPhone, 500, payment.StatusSuccess},
+			{1, "9h41m", payment.TypeAirtime, alinePhone, 1_000, payment.StatusSuccess},
+			{1, "18h52m", payment.TypeElectricity, fakeprovider.MeterNumber, 5_000, payment.StatusSuccess},
+		},
+	},
+	{
+		AccountOptions: fixture.AccountOptions{Phone: ericPhone, FullName: "Eric Niyonzima", NationalID: "1198880045678034", Language: user.Kinyarwanda},
+		description:    "Kinyarwanda; a low balance",
+		payments: []seedPayment{
+			{6, "16h3m", payment.TypeTopUp, ericPhone, 3_000, payment.StatusSuccess},
+			{6, "16h7m", payment.TypeElectricity, fakeprovider.KeyChangeMeterNumber, 2_000, payment.StatusSuccess},
+			{2, "6h55m", payment.TypeAirtime, ericPhone, 700, payment.StatusSuccess},
+		},
+	},
+	{
+		AccountOptions: fixture.AccountOptions{Phone: claudinePhone, FullName: "Claudine Mukamana", NationalID: "1200170078901047", Language: user.French},
+		description:    "French; a new, empty wallet",
+	},
+}
