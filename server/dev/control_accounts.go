@@ -58,5 +58,9 @@ func (c *controls) createAccount(ctx context.Context, request accountRequest) (a
 	if err != nil {
 		return nil, err
 	}
+	// The top-up's SMS must not arrive after one that the caller awaits.
+	if err := c.stack.WaitForTasks(ctx); err != nil {
+		return nil, err
+	}
 	return login{ID: account.ID, Phone: account.Phone, FullName: account.FullName, PIN: account.PIN, NationalID: account.NationalID}, nil
 }

@@ -45,7 +45,7 @@ func seedAccounts(ctx context.Context, stack *fixture.Stack) error {
 			return fmt.Errorf("seed the account of %s: %w", seed.FullName, err)
 		}
 	}
-	return stack.WaitForTasks(ctx)
+	return nil
 }
 
 func createSeedAccount(ctx context.Context, stack *fixture.Stack, seed seedAccount, today time.Time) error {
@@ -70,14 +70,18 @@ func createSeedPayment(ctx context.Context, stack *fixture.Stack, account fixtur
 	stack.Clock.Set(today.AddDate(0, 0, -seed.daysAgo).Add(timeOfDay))
 	outcome := fakeprovider.OutcomeSucceedSynchronously
 	if seed.status == payment.StatusFailed {
-		outcome = fakeprovider.OutcomeRefuse
+		outcome = fakeprovider.OutcomeDecline
 	}
 	stack.Provider.SetOutcome(fakeprovider.Scope{}, outcome)
 
 	target := payment.Target{Type: seed.paymentType, Account: seed.account}
 	transaction, err := stack.Pay(ctx, account, payment.Details{Target: target, Amount: seed.amount})
-	if err == nil && transaction.Status != seed.status {
+	if err != nil {
+		return err
+	}
+	if transaction.Status != seed.status {
 		return fmt.Errorf("%s of %d has status %s, expected %s", seed.paymentType, seed.amount, transaction.Status, seed.status)
 	}
-	return err
+	// The payment's SMS is sent before the clock moves on.
+	return stack.WaitForTasks(ctx)
 }

@@ -217,6 +217,23 @@ func TestRedisReconnectionEndsOldSubscriptionsAndServesNewOnes(t *testing.T) {
 	assert.JSONEq(t, walletJSON, receiveEvent(t, renewed))
 }
 
+func TestPublishChangeDoesNotWaitForAnUnresponsiveRedis(t *testing.T) {
+	publisher, subscriber := startInstances(t)
+	userID := uuid.New()
+	subscription := subscriber.subscribe(t, userID, uuid.New())
+
+	// Holding the mutex blocks the publisher's first connection until the commit has returned.
+	publisher.mutex.Lock()
+	err := database.Transact(t.Context(), testdb.New(t), func(tx *database.Tx) error {
+		publisher.PublishChange(tx, userID, event.TagWallet)
+		return nil
+	})
+	publisher.mutex.Unlock()
+
+	require.NoError(t, err)
+	assert.JSONEq(t, walletJSON, receiveEvent(t, subscription))
+}
+
 func TestSubscribeFailsWithoutRedis(t *testing.T) {
 	_, subscriber := startInstances(t)
 	subscriber.dropConnections(true)
