@@ -1,0 +1,44 @@
+import { languages } from '../src/i18n';
+import { expect } from './fixtures';
+import { createApplicant } from './harness/authSteps';
+import { test, TOKEN_PATTERN } from './harness/paymentSteps';
+
+for (const language of languages) {
+  test.describe(language, () => {
+    test.use({ language });
+
+    test('a new user adds money, buys airtime and electricity, and sees the token', async ({
+      app,
+      auth,
+      page,
+      payment,
+      t,
+    }) => {
+      const applicant = createApplicant();
+      await auth.openFlow('createAccount');
+      await auth.verifyPhone(applicant.phone);
+      await auth.submitIdentity(applicant);
+      await auth.choosePin(applicant.pin);
+
+      await payment.openTopupConfirm(5_000);
+      await payment.authorize(5_000, applicant.pin, 'in');
+      await payment.expectSuccess('topup');
+      await payment.closeAndExpectWallet(5_000, 1);
+
+      await payment.openAirtimeConfirm(1_000);
+      await payment.authorize(1_000, applicant.pin);
+      await payment.expectSuccess('airtime');
+      await payment.closeAndExpectWallet(4_000, 2);
+
+      await payment.openElectricityConfirm(2_000);
+      await payment.authorize(2_000, applicant.pin);
+      await expect(payment.getTokens()).toHaveText(TOKEN_PATTERN);
+      const token = await payment.getTokens().innerText();
+      await payment.closeAndExpectWallet(2_000, 3);
+
+      await app.setNetworkConnected(false);
+      await page.getByRole('button', { name: t('home.lastToken') }).click();
+      await expect(payment.getTokens()).toHaveText(token);
+    });
+  });
+}

@@ -1,0 +1,102 @@
+import { act, screen } from '@testing-library/react-native';
+import type { FakeServices } from '../../../dev/testing';
+import {
+  createPaymentServices,
+  createQuote,
+  openAirtimeConfirm,
+  PAYMENTS,
+  pressButton,
+  QUOTES,
+  renderApp,
+  submitPin,
+} from '../../../dev/testing/payment';
+import type { PaymentDetails, Quote } from '../../api';
+
+let services: FakeServices;
+
+beforeEach(() => {
+  services = createPaymentServices();
+});
+
+function setQuote(fee: number, refusal?: Quote['refusal']) {
+  services.fakeApi.setHandler(QUOTES, ({ body }) => ({
+    status: 200,
+    data: { ...createQuote(body as PaymentDetails, fee), refusal },
+  }));
+}
+
+async function renderConfirm() {
+  await renderApp(services);
+  await openAirtimeConfirm();
+}
+
+test('shows the total and the balance after it from one quote', async () => {
+  setQuote(20);
+
+  await renderConfirm();
+
+  expect(
+    await screen.findByRole('button', { name: 'Pay 1,020 RWF' })
+  ).toBeEnabled();
+  expect(screen.getByText('Balance after: 3,980 RWF')).toBeVisible();
+  expect(services.fakeApi.getRequests(QUOTES)).toHaveLength(1);
+});
+
+test('blocks a refused payment before the PIN', async () => {
+  setQuote(0, { code: 'wallet_frozen', message: '', params: {} });
+
+  await renderConfirm();
+
+  expect(await screen.findByText(/Your wallet is frozen/)).toBeVisible();
+  expect(screen.getByRole('button', { name: /^Pay/ })).toBeDisabled();
+});
+
+test('offers at least the minimum top-up for a short balance', async () => {
+  setQuote(0, {
+    code: 'insufficient_balance',
+    message: '',
+    params: { missingAmount: 30 },
+  });
+  await renderConfirm();
+  await screen.findByText(/Add 30 RWF to make this payment/);
+
+  await pressButton('Add money');
+
+  expect(await screen.findByTestId('entered-amount')).toHaveTextContent(
+    '100 RWF'
+  );
+});
+
+test('quotes again when the total changed', async () => {
+  await renderConfirm();
+  await screen.findByRole('button', { name: 'Pay 1,000 RWF' });
+  setQuote(20);
+  services.fakeApi.setError(PAYMENTS, 'total_changed', { totalAmount: 1_020 });
+
+  await submitPin();
+
+  expect(
+    await screen.findByRole('button', { name: 'Pay 1,020 RWF' })
+  ).toBeEnabled();
+  expect(screen.getByText(/The total is now 1,020 RWF/)).toBeVisible();
+});
+
+test('recovers from a failed quote with Try again', async () => {
+  services.fakeApi.setError(QUOTES, 'internal_error', {}, 500);
+  await renderConfirm();
+  await screen.findByText(/Something went wrong on our side/);
+  setQuote(0);
+
+  await pressButton('Try again');
+
+  expect(await screen.findByRole('button', { name: /^Pay/ })).toBeEnabled();
+});
+
+test('disables the payment offline', async () => {
+  await renderConfirm();
+  const button = await screen.findByRole('button', { name: /^Pay/ });
+
+  act(() => services.network.setValue(false));
+
+  expect(button).toBeDisabled();
+});
