@@ -1,11 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import type {
-  Catalog,
-  PaymentDetails,
-  Quote,
-  Transaction,
-  User,
-} from '../../src/api';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import type { Catalog, PaymentDetails, Quote, User } from '../../src/api';
 import { RootNavigator } from '../../src/navigation';
 import {
   createFakeServices,
@@ -14,6 +8,7 @@ import {
   testUser,
   type FakeServices,
 } from '.';
+import { createTransaction } from './createTransaction';
 
 export const PAYMENTS = 'POST /v1/payments';
 export const QUOTES = 'POST /v1/quotes';
@@ -34,19 +29,10 @@ const catalog: Catalog = {
   support: { phone: '+250780000000', email: 'support@agaseke.example' },
 };
 
-export const airtimePurchase: Transaction = {
-  id: 'transaction-1',
-  reference: '7K2M-94QD-X8',
-  type: 'airtime',
-  direction: 'out',
-  status: 'success',
-  counterparty: testUser.phone,
+export const airtimePurchase = createTransaction({
   network: 'netA',
-  amount: 1_000,
-  fee: 0,
-  isDelayed: false,
   createdAt: '2027-01-10T17:00:00Z',
-};
+});
 
 export function createQuote(
   { target, amount }: PaymentDetails,
@@ -76,16 +62,12 @@ export function createPaymentServices(): FakeServices {
     status: 200,
     data: createQuote(body as PaymentDetails),
   }));
-  setPaymentResponse(services, airtimePurchase);
+  fakeApi.setResponse(PAYMENTS, airtimePurchase);
+  fakeApi.setResponse(
+    `GET /v1/transactions/${airtimePurchase.id}`,
+    airtimePurchase
+  );
   return services;
-}
-
-export function setPaymentResponse(
-  { fakeApi }: FakeServices,
-  transaction: Transaction
-) {
-  fakeApi.setResponse(PAYMENTS, transaction);
-  fakeApi.setResponse(`GET /v1/transactions/${transaction.id}`, transaction);
 }
 
 export function renderApp(services: FakeServices, user: User = testUser) {
@@ -97,7 +79,7 @@ export async function pressButton(name: string | RegExp) {
     name,
     disabled: false,
   });
-  fireEvent.press(buttons.at(-1)!);
+  await act(async () => fireEvent.press(buttons.at(-1)!));
 }
 
 export async function typeOnKeypad(digits: string) {

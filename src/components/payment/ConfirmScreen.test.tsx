@@ -12,6 +12,8 @@ import {
 } from '../../../dev/testing/payment';
 import type { PaymentDetails, Quote } from '../../api';
 
+jest.useFakeTimers();
+
 let services: FakeServices;
 
 beforeEach(() => {

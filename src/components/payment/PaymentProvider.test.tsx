@@ -17,6 +17,8 @@ import { signOut } from '../../store';
 const CHECKING = 'Checking your payment. Don’t pay again.';
 const KEY_ITEM = `unresolvedPaymentKey:${testUser.id}`;
 
+jest.useFakeTimers();
+
 let services: FakeServices;
 
 beforeEach(() => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createHome, testUser, type FakeServices } from '../../../dev/testing';
 import {
   airtimePurchase,
@@ -10,6 +10,8 @@ import type { Transaction } from '../../api';
 
 const TRANSACTION = `GET /v1/transactions/${airtimePurchase.id}` as const;
 const TOKEN = '58241093774620813569';
+
+jest.useFakeTimers();
 
 let services: FakeServices;
 
@@ -25,7 +27,8 @@ async function openFromHome(fields: Partial<Transaction>) {
     recentTransactions: [{ ...airtimePurchase, ...fields }],
   });
   await renderApp(services);
-  fireEvent.press(await screen.findByTestId('transaction-row'));
+  const row = await screen.findByTestId('transaction-row');
+  await act(async () => fireEvent.press(row));
 }
 
 function openElectricityReceipt(tokens: string[], resendsLeft = 3) {

@@ -8,6 +8,8 @@ import {
   typeOnKeypad,
 } from '../../../../dev/testing/payment';
 
+jest.useFakeTimers();
+
 let services: FakeServices;
 
 beforeEach(async () => {
