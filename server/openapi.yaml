@@ -445,6 +445,7 @@ components:
         - meter_invalid
         - meter_not_found
         - token_resend_unavailable
+        - note_too_long # maxLength
 
     Amount:
       type: integer
@@ -639,12 +640,19 @@ components:
             topup: the mobile money number to collect from. airtime: the phone number.
             electricity: the meter number.
         network: { $ref: '#/components/schemas/NetworkCode' }
+        destination: { $ref: '#/components/schemas/TransferDestination' }
+        institutionCode: { type: string, description: The bank or partner e-wallet of a transfer. }
+        productCode: { type: string, description: The bundle. }
+    TransferDestination:
+      type: string
+      enum: [user, ewallet, bank, mobile_money]
     PaymentDetails:
       type: object
       required: [target, amount]
       properties:
         target: { $ref: '#/components/schemas/PaymentTarget' }
         amount: { $ref: '#/components/schemas/Amount' }
+        note: { type: string, description: At most 140 characters; never sent to a provider. }
         smsPhone:
           type: string
           description: The number that receives an electricity token; the payer's by default.
@@ -655,6 +663,11 @@ components:
         account: { type: string, description: The normalized account. }
         name: { type: string }
         network: { $ref: '#/components/schemas/NetworkCode' }
+        destination: { $ref: '#/components/schemas/TransferDestination' }
+        description: { type: string, description: 'What is paid for or through, such as a bundle, a tax or a bank.' }
+        minAmount: { $ref: '#/components/schemas/Amount' }
+        maxAmount: { $ref: '#/components/schemas/Amount' }
+      description: minAmount and maxAmount, when present, replace the payment type's range.
     Quote:
       type: object
       required: [recipient, direction, amount, fee, total, balance, balanceAfter]
@@ -707,6 +720,11 @@ components:
         counterparty: { type: string, description: The recipient's or source's account. }
         counterpartyName: { type: string }
         network: { $ref: '#/components/schemas/NetworkCode' }
+        destination: { $ref: '#/components/schemas/TransferDestination' }
+        institutionCode: { type: string }
+        productCode: { type: string }
+        description: { type: string }
+        note: { type: string }
         amount: { $ref: '#/components/schemas/Amount' }
         fee: { $ref: '#/components/schemas/Amount' }
         failureReason: { $ref: '#/components/schemas/FailureReason' }

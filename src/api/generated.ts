@@ -327,7 +327,8 @@ export type ErrorCode =
   | 'provider_unavailable'
   | 'meter_invalid'
   | 'meter_not_found'
-  | 'token_resend_unavailable';
+  | 'token_resend_unavailable'
+  | 'note_too_long';
 export type Error = {
   code: ErrorCode;
   /** Technical English; not for display. */
@@ -442,6 +443,7 @@ export type Wallet = {
 export type TransactionType = 'topup' | 'airtime' | 'electricity';
 export type Direction = 'in' | 'out';
 export type TransactionStatus = 'pending' | 'success' | 'failed' | 'reversed';
+export type TransferDestination = 'user' | 'ewallet' | 'bank' | 'mobile_money';
 export type FailureReason =
   | 'insufficient_funds'
   | 'declined'
@@ -467,6 +469,11 @@ export type Transaction = {
   counterparty: string;
   counterpartyName?: string;
   network?: NetworkCode;
+  destination?: TransferDestination;
+  institutionCode?: string;
+  productCode?: string;
+  description?: string;
+  note?: string;
   amount: Amount;
   fee: Amount;
   failureReason?: FailureReason;
@@ -487,12 +494,22 @@ export type Recipient = {
   account: string;
   name?: string;
   network?: NetworkCode;
+  destination?: TransferDestination;
+  /** What is paid for or through, such as a bundle, a tax or a bank. */
+  description?: string;
+  minAmount?: Amount;
+  maxAmount?: Amount;
 };
 export type PaymentTarget = {
   type: PaymentType;
   /** topup: the mobile money number to collect from. airtime: the phone number. electricity: the meter number. */
   account: string;
   network?: NetworkCode;
+  destination?: TransferDestination;
+  /** The bank or partner e-wallet of a transfer. */
+  institutionCode?: string;
+  /** The bundle. */
+  productCode?: string;
 };
 export type Quote = {
   recipient: Recipient;
@@ -507,6 +524,8 @@ export type Quote = {
 export type PaymentDetails = {
   target: PaymentTarget;
   amount: Amount;
+  /** At most 140 characters; never sent to a provider. */
+  note?: string;
   /** The number that receives an electricity token; the payer's by default. */
   smsPhone?: string;
 };

@@ -17,7 +17,7 @@ func executeAdmin(t *testing.T, databaseURL string, args ...string) (string, err
 	t.Helper()
 	t.Setenv("DATABASE_URL", databaseURL)
 	var output strings.Builder
-	root := newRootCommand()
+	root := newRootCommand(commandFactory{openApp: openReleaseApp})
 	root.SetOut(&output)
 	root.SetErr(&output)
 	root.SetArgs(args)

@@ -12,20 +12,32 @@ import (
 	"gorm.io/gorm"
 
 	"agaseke/server/cmd/internal/release"
+	"agaseke/server/internal/app"
 	"agaseke/server/internal/database"
 )
 
 func main() {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
-	err := newRootCommand().ExecuteContext(ctx)
+	err := newRootCommand(commandFactory{openApp: openReleaseApp}).ExecuteContext(ctx)
 	stop()
 	if err != nil {
 		os.Exit(1)
 	}
 }
 
-func newRootCommand() *cobra.Command {
-	root := newGroupCommand("admin", "Operate an Agaseke deployment", newLedgerCommand())
+func openReleaseApp() (*app.App, func(), error) {
+	settings, err := release.LoadSettings()
+	if err != nil {
+		return nil, nil, err
+	}
+	return release.OpenApp(settings)
+}
+
+func newRootCommand(factory commandFactory) *cobra.Command {
+	root := newGroupCommand("admin", "Operate an Agaseke deployment",
+		factory.newAuditCommand(),
+		newLedgerCommand(),
+	)
 	root.SilenceUsage = true
 	return root
 }

@@ -67,9 +67,12 @@ func parseCredential(credential Credential) auth.Credential {
 
 func parseTarget(target PaymentTarget) payment.Target {
 	return payment.Target{
-		Type:    payment.Type(target.Type),
-		Account: target.Account,
-		Network: phone.Network(target.Network),
+		Type:            payment.Type(target.Type),
+		Account:         target.Account,
+		Network:         phone.Network(target.Network),
+		Destination:     payment.Destination(target.Destination),
+		InstitutionCode: target.InstitutionCode,
+		ProductCode:     target.ProductCode,
 	}
 }
 
@@ -77,14 +80,19 @@ func parseDetails(details PaymentDetails) payment.Details {
 	return payment.Details{
 		Target:   parseTarget(details.Target),
 		Amount:   details.Amount,
+		Note:     details.Note,
 		SMSPhone: details.SmsPhone,
 	}
 }
 
 func convertRecipient(recipient payment.Recipient) Recipient {
 	return Recipient{
-		Account: recipient.Account,
-		Name:    recipient.Name,
-		Network: NetworkCode(recipient.Network),
+		Account:     recipient.Account,
+		Name:        recipient.Name,
+		Network:     NetworkCode(recipient.Network),
+		Destination: TransferDestination(recipient.Destination),
+		Description: recipient.Description,
+		MinAmount:   recipient.MinAmount,
+		MaxAmount:   recipient.MaxAmount,
 	}
 }

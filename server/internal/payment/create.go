@@ -50,7 +50,7 @@ func (s *Service) CreatePayment(ctx context.Context, payer auth.Principal, submi
 }
 
 func (s *Service) authorizeAndPost(ctx context.Context, payer auth.Principal, submission Submission, key paymentKey) (*Transaction, error) {
-	order, err := s.prepareOrder(ctx, payer.User, submission.Details)
+	order, err := s.PrepareOrder(ctx, payer.User, submission.Details)
 	if err != nil {
 		return nil, err
 	}
@@ -67,7 +67,7 @@ func (s *Service) authorizeAndPost(ctx context.Context, payer auth.Principal, su
 		}
 	}
 
-	transaction := s.buildTransaction(payer.User.ID, order)
+	transaction := s.buildTransaction(order)
 	key.TransactionID = uuid.NullUUID{UUID: transaction.ID, Valid: true}
 	key.CreatedAt = transaction.CreatedAt
 	err = database.Transact(ctx, s.deps.DB, func(tx *database.Tx) error {

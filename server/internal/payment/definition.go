@@ -4,6 +4,8 @@ import (
 	"context"
 
 	"agaseke/server/internal/apperror"
+	"agaseke/server/internal/database"
+	"agaseke/server/internal/ledger"
 	"agaseke/server/internal/operation"
 	"agaseke/server/internal/phone"
 	"agaseke/server/internal/provider"
@@ -19,13 +21,17 @@ type Target struct {
 	Type    Type   `json:"type"`
 	Account string `json:"account"`
 	// Network overrides the network of the account's prefix, for a ported number.
-	Network phone.Network `json:"network,omitzero"`
+	Network         phone.Network `json:"network,omitzero"`
+	Destination     Destination   `json:"destination,omitzero"`
+	InstitutionCode string        `json:"institutionCode,omitzero"`
+	ProductCode     string        `json:"productCode,omitzero"`
 }
 
 // Details describes a payment.
 type Details struct {
 	Target Target `json:"target"`
 	Amount int64  `json:"amount"`
+	Note   string `json:"note,omitzero"`
 	// SMSPhone receives the tokens of an electricity purchase; the payer's number by default.
 	SMSPhone string `json:"smsPhone,omitzero"`
 }
@@ -35,6 +41,18 @@ type Recipient struct {
 	Account         string
 	Name            string
 	Network         phone.Network
+	Destination     Destination
+	InstitutionCode string
+	ProductCode     string
+	// Description names what is paid for or through, such as a bundle, a tax or a bank.
+	Description string
+	// MinAmount and MaxAmount, when not 0, replace the type's range for this recipient.
+	MinAmount int64
+	MaxAmount int64
+
+	// A payment to a LedgerAccount succeeds at once. One to a ProviderAccount is pending until
+	// the provider's result. One with neither is pending until CompletePending or FailPending.
+	LedgerAccount   ledger.Account
 	ProviderAccount provider.Account
 }
 
@@ -46,8 +64,12 @@ type Definition struct {
 	MaxAmount int64
 	// FindRecipient validates the target. It runs before any lock, so it may call a provider.
 	FindRecipient func(ctx context.Context, payer user.User, target Target) (Recipient, error)
+	// OperationKind and Product describe the call to a recipient's ProviderAccount.
 	OperationKind operation.Kind
 	Product       provider.Product
+	// OnPost, if set, runs under the wallet locks after the transaction is stored. It checks
+	// and updates the type's own records; an error refuses the payment.
+	OnPost func(ctx context.Context, tx *database.Tx, transaction Transaction) error
 }
 
 // Register adds a payment type. Call it before the server starts.
@@ -60,7 +82,8 @@ func (s *Service) ListDefinitions() []Definition {
 	return s.definitions
 }
 
-func (s *Service) getDefinition(paymentType Type) (Definition, error) {
+// GetDefinition returns the definition of a payment type.
+func (s *Service) GetDefinition(paymentType Type) (Definition, error) {
 	for _, definition := range s.definitions {
 		if definition.Type == paymentType {
 			return definition, nil
@@ -69,15 +92,16 @@ func (s *Service) getDefinition(paymentType Type) (Definition, error) {
 	return Definition{}, apperror.Invalid("invalid_request", "type %q is not a payment type", paymentType)
 }
 
-func (d Definition) checkAmount(amount int64) error {
+// CheckAmount refuses an amount outside the range, and names the range.
+func CheckAmount(amount, minAmount, maxAmount int64) error {
 	var refusal *apperror.Error
 	switch {
-	case amount < d.MinAmount:
-		refusal = apperror.Invalid("amount_below_minimum", "amount %d is below minimum %d", amount, d.MinAmount)
-	case amount > d.MaxAmount:
-		refusal = apperror.Invalid("amount_above_maximum", "amount %d is above maximum %d", amount, d.MaxAmount)
+	case amount < minAmount:
+		refusal = apperror.Invalid("amount_below_minimum", "amount %d is below minimum %d", amount, minAmount)
+	case amount > maxAmount:
+		refusal = apperror.Invalid("amount_above_maximum", "amount %d is above maximum %d", amount, maxAmount)
 	default:
 		return nil
 	}
-	return refusal.With("minAmount", d.MinAmount).With("maxAmount", d.MaxAmount)
+	return refusal.With("minAmount", minAmount).With("maxAmount", maxAmount)
 }

@@ -35,7 +35,7 @@ func (s *Service) findMeter(ctx context.Context, _ user.User, target Target) (Re
 	account := provider.Account{Provider: provider.Electricity, Number: meter}
 	name, err := s.deps.Providers.LookupName(ctx, account)
 	if err != nil {
-		return Recipient{}, convertLookupError(ctx, err, "meter_not_found")
+		return Recipient{}, ConvertLookupError(ctx, err, "meter_not_found")
 	}
 	return Recipient{Account: meter, Name: name, ProviderAccount: account}, nil
 }

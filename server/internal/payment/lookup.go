@@ -17,7 +17,7 @@ var lookupRule = ratelimit.Rule{Name: "lookup", MaxCount: 100, Window: 10 * time
 
 // LookupRecipient validates the target and resolves its holder's name.
 func (s *Service) LookupRecipient(ctx context.Context, payer user.User, target Target) (Recipient, error) {
-	definition, err := s.getDefinition(target.Type)
+	definition, err := s.GetDefinition(target.Type)
 	if err != nil {
 		return Recipient{}, err
 	}
@@ -27,8 +27,8 @@ func (s *Service) LookupRecipient(ctx context.Context, payer user.User, target T
 	return definition.FindRecipient(ctx, payer, target)
 }
 
-// convertLookupError turns the error of a provider lookup into a refusal.
-func convertLookupError(ctx context.Context, err error, notFoundCode string) error {
+// ConvertLookupError turns the error of a provider lookup into a refusal.
+func ConvertLookupError(ctx context.Context, err error, notFoundCode string) error {
 	if errors.Is(err, provider.ErrNotFound) {
 		return apperror.NotFound(notFoundCode, "provider has no such account")
 	}

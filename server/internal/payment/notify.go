@@ -18,12 +18,6 @@ func (s *Service) notifySettlement(ctx context.Context, tx *database.Tx, transac
 		return err
 	}
 	request := describeTransaction(transaction, wallet.Balance)
-	isDelayed := transaction.SettledAt.Sub(transaction.CreatedAt) > delayThreshold
-	isReceived := transaction.Direction == DirectionIn && transaction.Status == StatusSuccess
-	if isDelayed || isReceived {
-		request.SMS = notification.SMSWhenDisconnected
-	}
-
 	if len(transaction.Tokens) > 0 {
 		payer, err := user.Get(ctx, tx.DB, transaction.UserID)
 		if err != nil {
@@ -46,6 +40,12 @@ func describeTransaction(transaction Transaction, balance int64) notification.Re
 	if transaction.Status == StatusFailed {
 		topic = "failed"
 	}
+	smsPolicy := notification.SMSNever
+	isDelayed := transaction.SettledAt.Sub(transaction.CreatedAt) > delayThreshold
+	isReceived := transaction.Direction == DirectionIn && transaction.Status == StatusSuccess
+	if isDelayed || isReceived {
+		smsPolicy = notification.SMSWhenDisconnected
+	}
 	return notification.Request{
 		UserID:    transaction.UserID,
 		Category:  notification.CategoryTransactions,
@@ -56,11 +56,13 @@ func describeTransaction(transaction Transaction, balance int64) notification.Re
 			"Total":        transaction.GetTotal(),
 			"Balance":      balance,
 			"Counterparty": describeCounterparty(transaction),
+			"Description":  transaction.Description,
 			"Reference":    transaction.Reference,
 			"Time":         transaction.CreatedAt,
 		},
 		Subject:     notification.Subject{Type: notification.SubjectTransaction, ID: transaction.ID},
 		ChangedTags: []string{event.TagWallet},
+		SMS:         smsPolicy,
 	}
 }
 

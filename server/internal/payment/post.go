@@ -12,11 +12,18 @@ import (
 	"agaseke/server/internal/operation"
 )
 
-func (s *Service) buildTransaction(payerID uuid.UUID, order Order) *Transaction {
+// PostOrder posts an order that the payer authorized earlier, such as a standing order's.
+// The caller makes it idempotent within tx.
+func (s *Service) PostOrder(ctx context.Context, tx *database.Tx, order Order) (*Transaction, error) {
+	transaction := s.buildTransaction(order)
+	return transaction, s.post(ctx, tx, order, transaction)
+}
+
+func (s *Service) buildTransaction(order Order) *Transaction {
 	transaction := &Transaction{
 		ID:               database.NewID(),
 		Reference:        createReference(),
-		UserID:           payerID,
+		UserID:           order.Payer.ID,
 		Type:             order.Definition.Type,
 		Direction:        order.Definition.Direction,
 		Channel:          ChannelWallet,
@@ -24,6 +31,11 @@ func (s *Service) buildTransaction(payerID uuid.UUID, order Order) *Transaction 
 		Counterparty:     order.Recipient.Account,
 		CounterpartyName: order.Recipient.Name,
 		Network:          order.Recipient.Network,
+		Destination:      order.Recipient.Destination,
+		InstitutionCode:  order.Recipient.InstitutionCode,
+		ProductCode:      order.Recipient.ProductCode,
+		Description:      order.Recipient.Description,
+		Note:             order.Note,
 		Amount:           order.Amount,
 		Fee:              order.Fee,
 		SMSPhone:         order.SMSPhone,
@@ -35,15 +47,32 @@ func (s *Service) buildTransaction(payerID uuid.UUID, order Order) *Transaction 
 	return transaction
 }
 
-// post checks the wallet under its lock, stores the transaction and starts its provider operation.
+// post checks the payer's wallet under its lock, stores the transaction and moves its money.
 func (s *Service) post(ctx context.Context, tx *database.Tx, order Order, transaction *Transaction) error {
-	wallets, err := ledger.LockWallets(ctx, tx, transaction.UserID)
+	userIDs := []uuid.UUID{order.Payer.ID}
+	if account := order.Recipient.LedgerAccount; account.Kind == ledger.KindWallet {
+		userIDs = append(userIDs, account.OwnerID)
+	}
+	wallets, err := ledger.LockWallets(ctx, tx, userIDs...)
 	if err != nil {
 		return err
 	}
-	if err := s.checkWallet(ctx, tx.DB, wallets[transaction.UserID], order); err != nil {
+	if err := s.checkWallet(ctx, tx.DB, wallets[order.Payer.ID], order); err != nil {
 		return err
 	}
+	if order.Recipient.LedgerAccount.Kind == "" {
+		err = s.postPending(ctx, tx, order, transaction)
+	} else {
+		err = s.postInternal(ctx, tx, order, transaction, wallets)
+	}
+	if err != nil || order.Definition.OnPost == nil {
+		return err
+	}
+	return order.Definition.OnPost(ctx, tx, *transaction)
+}
+
+// postPending holds a debit in clearing and starts the provider operation, if there is one.
+func (s *Service) postPending(ctx context.Context, tx *database.Tx, order Order, transaction *Transaction) error {
 	if err := gorm.G[Transaction](tx.DB).Create(ctx, transaction); err != nil {
 		return err
 	}
@@ -57,6 +86,9 @@ func (s *Service) post(ctx context.Context, tx *database.Tx, order Order, transa
 		}
 	}
 	s.deps.Events.PublishChange(tx, transaction.UserID, event.TagWallet)
+	if order.Recipient.ProviderAccount.Provider == "" {
+		return nil
+	}
 	return s.deps.Operations.Create(ctx, tx, operation.Request{
 		TransactionID: transaction.ID,
 		Reference:     transaction.Reference,
@@ -64,7 +96,44 @@ func (s *Service) post(ctx context.Context, tx *database.Tx, order Order, transa
 		Account:       order.Recipient.ProviderAccount,
 		Amount:        order.Amount,
 		Product:       order.Definition.Product,
+		ProductCode:   order.Recipient.ProductCode,
 	})
+}
+
+// postInternal pays a ledger account at once. A payee with a wallet gets a transaction of
+// their own and a notification; the payer has the response.
+func (s *Service) postInternal(ctx context.Context, tx *database.Tx, order Order, debit *Transaction, wallets map[uuid.UUID]ledger.Wallet) error {
+	debit.Status = StatusSuccess
+	debit.SettledAt = &debit.CreatedAt
+	transactions := []Transaction{*debit}
+	payee := order.Recipient.LedgerAccount
+	if payee.Kind == ledger.KindWallet {
+		credit := buildPayeeTransaction(order, *debit)
+		transactions = append(transactions, credit)
+		if err := s.deps.Notifications.Notify(ctx, tx, describeTransaction(credit, wallets[payee.OwnerID].Balance+credit.Amount)); err != nil {
+			return err
+		}
+	}
+	if err := tx.WithContext(ctx).Create(&transactions).Error; err != nil {
+		return err
+	}
+	s.deps.Events.PublishChange(tx, debit.UserID, event.TagWallet)
+	return s.postEntries(ctx, tx, debit.ID,
+		ledger.Entry{Account: ledger.GetWalletAccount(debit.UserID), Amount: -debit.GetTotal()},
+		ledger.Entry{Account: payee, Amount: debit.Amount},
+		ledger.Entry{Account: ledger.FeeAccount, Amount: debit.Fee},
+	)
+}
+
+func buildPayeeTransaction(order Order, debit Transaction) Transaction {
+	credit := debit
+	credit.ID = database.NewID()
+	credit.UserID = order.Recipient.LedgerAccount.OwnerID
+	credit.Direction = DirectionIn
+	credit.Counterparty = order.Payer.Phone
+	credit.CounterpartyName = order.Payer.FullName
+	credit.Fee = 0
+	return credit
 }
 
 func (s *Service) postEntries(ctx context.Context, tx *database.Tx, transactionID uuid.UUID, entries ...ledger.Entry) error {

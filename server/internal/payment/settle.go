@@ -28,6 +28,19 @@ func (s *Service) SettleOperation(ctx context.Context, tx *database.Tx, settled 
 	return s.settle(ctx, tx, transaction, ledger.ProviderAccount)
 }
 
+// CompletePending pays a pending debit that has no provider operation to account.
+func (s *Service) CompletePending(ctx context.Context, tx *database.Tx, transaction Transaction, account ledger.Account) error {
+	transaction.Status = StatusSuccess
+	return s.settle(ctx, tx, transaction, account)
+}
+
+// FailPending returns the amount and fee of a pending debit that has no provider operation.
+func (s *Service) FailPending(ctx context.Context, tx *database.Tx, transaction Transaction, failureReason string) error {
+	transaction.Status = StatusFailed
+	transaction.FailureReason = failureReason
+	return s.settle(ctx, tx, transaction, ledger.Account{})
+}
+
 // settle stores the final status of a pending transaction and moves its money.
 // counterpart is the account that a successful payment pays, or that a top-up comes from.
 func (s *Service) settle(ctx context.Context, tx *database.Tx, transaction Transaction, counterpart ledger.Account) error {

@@ -28,6 +28,17 @@ const (
 	DirectionOut Direction = "out"
 )
 
+// Destination is the kind of account that a transfer pays.
+type Destination string
+
+// The destinations.
+const (
+	DestinationUser        Destination = "user"
+	DestinationEWallet     Destination = "ewallet"
+	DestinationBank        Destination = "bank"
+	DestinationMobileMoney Destination = "mobile_money"
+)
+
 // Channel is where a transaction's money comes from.
 type Channel string
 
@@ -50,7 +61,8 @@ const (
 
 const delayThreshold = 120 * time.Second
 
-// Transaction is a payment as one user's history shows it.
+// Transaction is a payment as one user's history shows it. A debit takes Amount plus Fee
+// from the wallet; a credit adds Amount.
 type Transaction struct {
 	ID               uuid.UUID
 	Reference        string
@@ -62,6 +74,11 @@ type Transaction struct {
 	Counterparty     string
 	CounterpartyName string
 	Network          phone.Network
+	Destination      Destination
+	InstitutionCode  string
+	ProductCode      string
+	Description      string
+	Note             string
 	Amount           int64
 	Fee              int64
 	FailureReason    string

@@ -69,6 +69,8 @@ export const errors = {
       'That isn’t a meter number. Enter the digits on your meter, usually 11.',
     meter_not_found:
       'We couldn’t find this meter. Check the number and try again.',
+    note_too_long:
+      'The note is too long. Use at most {{maxLength}} characters.',
     token_resend_unavailable:
       'The SMS can be resent 3 times, within 24 hours. Copy the token from this receipt instead.',
   } satisfies Record<ApiErrorCode, string>,

@@ -78,6 +78,8 @@ export const errors: Translation<typeof english> = {
       'Ce numéro de compteur n’est pas valide. Saisissez les chiffres du compteur, généralement 11.',
     meter_not_found:
       'Ce compteur est introuvable. Vérifiez le numéro et réessayez.',
+    note_too_long:
+      'La note est trop longue. Utilisez au plus {{maxLength}} caractères.',
     token_resend_unavailable:
       'Le SMS peut être renvoyé 3 fois, pendant 24 heures. Copiez plutôt le code depuis ce reçu.',
   },

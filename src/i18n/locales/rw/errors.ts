@@ -75,6 +75,8 @@ export const errors: Translation<typeof english> = {
     meter_invalid:
       'Iyo si nimero ya cashpower. Andika imibare iri kuri mubazi, akenshi ni 11.',
     meter_not_found: 'Iyi mubazi ntibonetse. Genzura nimero wongere ugerageze.',
+    note_too_long:
+      'Ubutumwa ni burebure cyane. Koresha inyuguti zitarenze {{maxLength}}.',
     token_resend_unavailable:
       'SMS yongera koherezwa inshuro 3 gusa, mu masaha 24. Koporora tokeni iri kuri iyi nyemezabwishyu.',
   },
