@@ -6,12 +6,17 @@ const PAGE_SIZE = 30;
 
 test('Home loads with one request', async ({ page, startSignedIn }) => {
   const paths: string[] = [];
-  page.on('request', (request) => paths.push(new URL(request.url()).pathname));
+  // Every request after sign-in has the token; Welcome's requests do not.
+  page.on('request', (request) => {
+    if (request.headers().authorization) {
+      paths.push(new URL(request.url()).pathname);
+    }
+  });
 
   await startSignedIn({ balance: 5_000 });
 
   await expect(page.getByTestId('wallet-balance')).toHaveText('5,000 RWF');
-  expect(paths.filter((path) => path.startsWith('/v1/'))).toEqual(['/v1/home']);
+  expect(paths).toEqual(['/v1/home']);
 });
 
 test('offline, Home keeps its balance under a banner until the network returns', async ({
