@@ -17,10 +17,10 @@ export function DevPanel() {
       </header>
       <div className="sections">
         <SmsSection />
-        <AccountsSection />
-        <ProviderSection />
         <PhoneSection />
         <ClockSection />
+        <AccountsSection />
+        <ProviderSection />
       </div>
     </aside>
   );
