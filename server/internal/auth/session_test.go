@@ -53,7 +53,7 @@ func TestSignOutEndsTheSessionsEventSubscription(t *testing.T) {
 
 	select {
 	case <-subscription.Events:
-		assert.ErrorIs(t, subscription.Err(), event.ErrSessionRevoked)
+		require.ErrorIs(t, subscription.Err(), event.ErrSessionRevoked)
 	case <-time.After(10 * time.Second):
 		t.Fatal("subscription is still open after 10 seconds")
 	}

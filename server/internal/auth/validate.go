@@ -15,6 +15,8 @@ import (
 const (
 	maxNameLength    = 100
 	nationalIDLength = 16
+	ascendingDigits  = "0123456789"
+	descendingDigits = "9876543210"
 )
 
 var pinPattern = regexp.MustCompile(`^[0-9]{5}$`)
@@ -63,7 +65,7 @@ func validateNewPIN(pin string) error {
 		return err
 	}
 	isRepeated := strings.Count(pin, pin[:1]) == len(pin)
-	if isRepeated || strings.Contains("0123456789", pin) || strings.Contains("9876543210", pin) {
+	if isRepeated || strings.Contains(ascendingDigits, pin) || strings.Contains(descendingDigits, pin) {
 		return apperror.Invalid("pin_too_simple", "PIN is one repeated digit or a sequence")
 	}
 	return nil
