@@ -63,6 +63,10 @@ export function createControlClient(origin: string) {
     async setProviderOutcome(outcome: string, account?: string) {
       await client.put('/provider', { outcome, account });
     },
+    /** Finishes the payments that the outcome `stay_pending` holds. */
+    async releasePayments(outcome?: string) {
+      await client.post('/provider/releases', { outcome });
+    },
     /** Advances the server's clock, and runs its scheduled jobs. */
     async advanceClock(seconds: number) {
       await client.post('/clock', { seconds });

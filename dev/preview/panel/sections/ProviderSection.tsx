@@ -19,6 +19,9 @@ export function ProviderSection() {
           </button>
         ))}
       </div>
+      <button onClick={() => control.releasePayments()}>
+        Finish payments that stay pending
+      </button>
       <ul>
         {provider?.samples.map(({ label, value }) => (
           <li key={label} className="row">
