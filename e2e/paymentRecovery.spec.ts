@@ -58,12 +58,13 @@ test('a request that arrives after its key is voided posts nothing', async ({
 test('a late callback shows the delay, then one token and one debit', async ({
   advanceClock,
   app,
+  control,
   payment,
   setProviderOutcome,
   startSignedIn,
 }) => {
   const { pin } = await startSignedIn({ balance: 5_000 });
-  await setProviderOutcome('delay');
+  await setProviderOutcome('stay_pending');
   await payment.openElectricityConfirm(2_000);
   await payment.authorize(2_000, pin);
   await payment.expectHeading('Processing your payment');
@@ -71,7 +72,7 @@ test('a late callback shows the delay, then one token and one debit', async ({
   await advanceClock(121);
   await payment.expectHeading('Taking longer than usual');
   await expect(app.getText(/we’ll notify you/)).toBeVisible();
-  await advanceClock(180);
+  await control.releasePending();
 
   await expect(payment.getTokens()).toHaveText(TOKEN_PATTERN);
   await payment.closeAndExpectWallet(3_000, 2);

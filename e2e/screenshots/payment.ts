@@ -46,6 +46,7 @@ test('top-up', async ({
 test('electricity', async ({
   advanceClock,
   app,
+  control,
   captureScreen,
   payment,
   setProviderOutcome,
@@ -62,14 +63,14 @@ test('electricity', async ({
   await captureScreen('payment-confirm');
   await payment.getSubmitButton(2_000).click();
   await captureScreen('payment-pin');
-  await setProviderOutcome('delay');
+  await setProviderOutcome('stay_pending');
   await app.typeOnKeypad(pin);
   await payment.expectHeading('Processing your payment');
   await captureScreen('payment-processing');
   await advanceClock(121);
   await payment.expectHeading('Taking longer than usual');
   await captureScreen('payment-delayed');
-  await advanceClock(180);
+  await control.releasePending();
   await payment.expectSuccess('electricity');
   await captureScreen('payment-receipt-token');
 });
