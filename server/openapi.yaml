@@ -316,6 +316,144 @@ paths:
               schema: { $ref: '#/components/schemas/Transaction' }
         default: { $ref: '#/components/responses/Error' }
 
+  # Loans
+  /v1/loan-overview:
+    get:
+      operationId: getLoanOverview
+      summary: Read everything that the Loans tab shows
+      tags: [Loan, Wallet]
+      responses:
+        '200':
+          description: The products and the caller's loans.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/LoanOverview' }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/loan-products/{id}/key-facts:
+    get:
+      operationId: getLoanKeyFacts
+      summary: Calculate the full cost of a loan without applying
+      tags: [LoanKeyFacts]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - { name: amount, in: query, required: true, schema: { $ref: '#/components/schemas/Amount' } }
+        - { name: termMonths, in: query, required: true, schema: { type: integer } }
+      responses:
+        '200':
+          description: The key facts.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/LoanKeyFacts' }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/loans:
+    post:
+      operationId: applyForLoan
+      summary: Submit a loan application
+      description: A repeated request gets loan_application_open, with the first one's loanId.
+      tags: [Loan]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/LoanApplication' }
+      responses:
+        '201':
+          description: The submitted application.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Loan' }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/loans/{id}:
+    get:
+      operationId: getLoan
+      summary: Read an application, or the loan that it became
+      description: To repay, make a loan_repayment payment whose account is the loan's reference.
+      tags: [Loan, Wallet]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The application or loan.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Loan' }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/loans/{id}/cancellation:
+    post:
+      operationId: cancelLoan
+      summary: Cancel an application before its approval
+      tags: [Loan]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The cancelled application.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Loan' }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/loans/{id}/standing-order:
+    put:
+      operationId: saveStandingOrder
+      summary: Enable or change a loan's standing order
+      tags: [Loan]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/StandingOrderUpdate' }
+      responses:
+        '200':
+          description: The loan, with its active standing order.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Loan' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: stopStandingOrder
+      summary: Turn a loan's standing order off; its amount and day are kept
+      tags: [Loan]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The loan.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Loan' }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/partner-dashboard:
+    get:
+      operationId: getPartnerDashboard
+      summary: Read everything that the partner dashboard shows
+      description: A caller who is not a partner gets not_found.
+      tags: [Partner]
+      responses:
+        '200':
+          description: The totals, the fees and the first page of sponsored loans.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PartnerDashboard' }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/sponsored-loans:
+    get:
+      operationId: listSponsoredLoans
+      summary: List the loans that the caller sponsors, newest first
+      description: A caller who is not a partner gets not_found.
+      tags: [Partner]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SponsoredLoanPage' }
+        default: { $ref: '#/components/responses/Error' }
+
   # Notifications
   /v1/notifications:
     get:
@@ -430,6 +568,20 @@ components:
         - pin_too_simple
         - pin_incorrect # attemptsLeft
         - account_locked # retryAfterSeconds
+        # Loans
+        - loan_product_unavailable
+        - loan_term_invalid # terms
+        - loan_terms_changed
+        - loan_purpose_invalid # maxLength
+        - business_name_invalid # maxLength
+        - business_sales_invalid # minAmount, maxAmount
+        - tin_invalid
+        - loan_application_open # loanId
+        - loan_installment_late # loanId
+        - loan_blocked_by_pin_reset
+        - loan_already_decided
+        - loan_not_active
+        - standing_order_day_invalid # maxDay
         # Payments
         - amount_below_minimum # minAmount, maxAmount
         - amount_above_maximum # minAmount, maxAmount
@@ -582,12 +734,13 @@ components:
     # Account
     User:
       type: object
-      required: [id, phone, fullName, nationalIdLastDigits, language]
+      required: [id, phone, fullName, nationalIdLastDigits, isPartner, language]
       properties:
         id: { type: string, format: uuid }
         phone: { type: string }
         fullName: { type: string }
         nationalIdLastDigits: { type: string }
+        isPartner: { type: boolean }
         language: { $ref: '#/components/schemas/Language' }
     ProfileUpdate:
       type: object
@@ -623,12 +776,14 @@ components:
         recentTransactions:
           type: array
           items: { $ref: '#/components/schemas/Transaction' }
+        # The loan with the oldest installment that is late or due within 7 days.
+        dueLoan: { $ref: '#/components/schemas/LoanSummary' }
         lastElectricityPurchase: { $ref: '#/components/schemas/Transaction' }
 
     # Payments
     PaymentType:
       type: string
-      enum: [topup, airtime, electricity]
+      enum: [topup, airtime, electricity, loan_repayment]
     PaymentTarget:
       type: object
       required: [type, account]
@@ -638,7 +793,7 @@ components:
           type: string
           description: >-
             topup: the mobile money number to collect from. airtime: the phone number.
-            electricity: the meter number.
+            electricity: the meter number. loan_repayment: the loan's reference.
         network: { $ref: '#/components/schemas/NetworkCode' }
         destination: { $ref: '#/components/schemas/TransferDestination' }
         institutionCode: { type: string, description: The bank or partner e-wallet of a transfer. }
@@ -696,7 +851,7 @@ components:
     # Transactions
     TransactionType:
       type: string
-      enum: [topup, airtime, electricity]
+      enum: [topup, airtime, electricity, loan_disbursement, loan_repayment, partner_fee]
     TransactionStatus:
       type: string
       enum: [pending, success, failed, reversed]
@@ -752,6 +907,313 @@ components:
           items: { $ref: '#/components/schemas/Transaction' }
         nextCursor: { type: string }
 
+    # Loans
+    LoanProductName:
+      type: object
+      description: The name in each language.
+      required: [en, fr, rw]
+      properties:
+        en: { type: string }
+        fr: { type: string }
+        rw: { type: string }
+    LoanProduct:
+      type: object
+      description: >-
+        A rate in basis points is in hundredths of a percent. refusal says why the caller cannot apply now.
+      required: [id, name, isBusiness, minAmount, maxAmount, termsMonths, monthlyRateBasisPoints, feeBasisPoints]
+      properties:
+        id: { type: string, format: uuid }
+        name: { $ref: '#/components/schemas/LoanProductName' }
+        isBusiness: { type: boolean }
+        minAmount: { $ref: '#/components/schemas/Amount' }
+        maxAmount: { $ref: '#/components/schemas/Amount' }
+        termsMonths:
+          type: array
+          description: In ascending order.
+          items: { type: integer }
+        monthlyRateBasisPoints: { type: integer }
+        feeBasisPoints: { type: integer }
+        refusal: { $ref: '#/components/schemas/Error' }
+    LoanOverview:
+      type: object
+      required: [products, applications, activeLoans, closedLoans]
+      properties:
+        products:
+          type: array
+          items: { $ref: '#/components/schemas/LoanProduct' }
+        applications:
+          type: array
+          description: The undecided ones, and the newest 20 rejected or cancelled; newest first.
+          items: { $ref: '#/components/schemas/LoanSummary' }
+        activeLoans:
+          type: array
+          description: Newest first.
+          items: { $ref: '#/components/schemas/LoanSummary' }
+        closedLoans:
+          type: array
+          description: The newest 20.
+          items: { $ref: '#/components/schemas/LoanSummary' }
+    LoanKeyFacts:
+      type: object
+      description: >-
+        The full cost of a loan. Early repayment has no penalty, and there is no late fee.
+      required: [amount, termMonths, monthlyRateBasisPoints, fee, receivedAmount, installmentAmount, lastInstallmentAmount, totalInterest, totalAmount, aprBasisPoints]
+      properties:
+        amount: { $ref: '#/components/schemas/Amount' }
+        termMonths: { type: integer }
+        monthlyRateBasisPoints: { type: integer }
+        fee:
+          type: integer
+          format: int64
+          description: Deducted at disbursement; 0 once a sponsor has paid it.
+        receivedAmount: { $ref: '#/components/schemas/Amount' }
+        installmentAmount: { $ref: '#/components/schemas/Amount' }
+        lastInstallmentAmount:
+          type: integer
+          format: int64
+          description: Includes the rounding remainders.
+        totalInterest: { $ref: '#/components/schemas/Amount' }
+        totalAmount:
+          type: integer
+          format: int64
+          description: The total to repay.
+        aprBasisPoints:
+          type: integer
+          description: The nominal APR, fee included; 4005 is 40.05%.
+    BusinessSector:
+      type: string
+      enum: [agriculture, trade, services, transport, manufacturing, hospitality, construction, other]
+    District:
+      type: string
+      enum: [Bugesera, Burera, Gakenke, Gasabo, Gatsibo, Gicumbi, Gisagara, Huye, Kamonyi, Karongi,
+        Kayonza, Kicukiro, Kirehe, Muhanga, Musanze, Ngoma, Ngororero, Nyabihu, Nyagatare, Nyamagabe,
+        Nyamasheke, Nyanza, Nyarugenge, Nyaruguru, Rubavu, Ruhango, Rulindo, Rusizi, Rutsiro, Rwamagana]
+    BusinessDetails:
+      type: object
+      required: [name, sector, district, monthlySales]
+      properties:
+        name:
+          type: string
+          description: At most 100 characters.
+        sector: { $ref: '#/components/schemas/BusinessSector' }
+        district: { $ref: '#/components/schemas/District' }
+        monthlySales: { $ref: '#/components/schemas/Amount' }
+        tin:
+          type: string
+          description: 9 digits.
+    LoanApplication:
+      type: object
+      description: >-
+        The expected values are those of the key facts that the borrower saw. A business product requires business.
+      required: [productId, amount, termMonths, purpose, expectedFee, expectedTotalAmount, credential]
+      properties:
+        productId: { type: string, format: uuid }
+        amount: { $ref: '#/components/schemas/Amount' }
+        termMonths: { type: integer }
+        purpose:
+          type: string
+          description: 1 to 140 characters.
+        business: { $ref: '#/components/schemas/BusinessDetails' }
+        expectedFee: { $ref: '#/components/schemas/Amount' }
+        expectedTotalAmount: { $ref: '#/components/schemas/Amount' }
+        credential: { $ref: '#/components/schemas/Credential' }
+    LoanStatus:
+      type: string
+      description: Approval disburses at once, so approved appears only in a timeline.
+      enum: [submitted, under_review, approved, rejected, cancelled, disbursed, closed]
+    LoanStatusChange:
+      type: object
+      required: [status, at]
+      properties:
+        status: { $ref: '#/components/schemas/LoanStatus' }
+        at: { type: string, format: date-time }
+    InstallmentStatus:
+      type: string
+      enum: [due, paid, late]
+    Installment:
+      type: object
+      required: [number, dueDate, principal, interest, amount, paidAmount, status]
+      properties:
+        number:
+          type: integer
+          description: From 1.
+        dueDate: { type: string, format: date }
+        principal: { $ref: '#/components/schemas/Amount' }
+        interest: { $ref: '#/components/schemas/Amount' }
+        amount:
+          type: integer
+          format: int64
+          description: Principal plus interest.
+        paidAmount: { $ref: '#/components/schemas/Amount' }
+        status: { $ref: '#/components/schemas/InstallmentStatus' }
+    LoanDue:
+      type: object
+      description: >-
+        What to pay next: the rest of all late installments, or else the rest of the next one.
+      required: [amount, number, dueDate, daysUntilDue, isLate]
+      properties:
+        amount: { $ref: '#/components/schemas/Amount' }
+        number:
+          type: integer
+          description: The oldest unpaid installment.
+        dueDate: { type: string, format: date }
+        daysUntilDue:
+          type: integer
+          description: 0 on the due date; negative when late.
+        isLate: { type: boolean }
+    LoanSummary:
+      type: object
+      description: nextDue is present while the status is disbursed.
+      required: [id, reference, productName, status, amount, termMonths, totalAmount, outstandingAmount, paidInstallmentCount, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        reference:
+          type: string
+          description: The account of a loan_repayment payment.
+        productName: { $ref: '#/components/schemas/LoanProductName' }
+        status: { $ref: '#/components/schemas/LoanStatus' }
+        amount: { $ref: '#/components/schemas/Amount' }
+        termMonths: { type: integer }
+        totalAmount:
+          type: integer
+          format: int64
+          description: The total to repay.
+        outstandingAmount:
+          type: integer
+          format: int64
+          description: 0 unless the status is disbursed.
+        paidInstallmentCount: { type: integer }
+        nextDue: { $ref: '#/components/schemas/LoanDue' }
+        createdAt: { type: string, format: date-time }
+    Loan:
+      type: object
+      description: standingOrder is absent until one is first saved.
+      required: [summary, keyFacts, purpose, timeline, installments]
+      properties:
+        summary: { $ref: '#/components/schemas/LoanSummary' }
+        keyFacts: { $ref: '#/components/schemas/LoanKeyFacts' }
+        purpose: { type: string }
+        business: { $ref: '#/components/schemas/BusinessDetails' }
+        timeline:
+          type: array
+          description: Oldest first.
+          items: { $ref: '#/components/schemas/LoanStatusChange' }
+        rejectionReason: { type: string }
+        sponsoredFee:
+          type: integer
+          format: int64
+          description: The loan fee, if a sponsor paid it.
+        installments:
+          type: array
+          description: Empty before disbursement.
+          items: { $ref: '#/components/schemas/Installment' }
+        dueDayOfMonth:
+          type: integer
+          description: Warn about a standing order on a later day. Absent before disbursement.
+        standingOrder: { $ref: '#/components/schemas/StandingOrder' }
+    StandingOrder:
+      type: object
+      required: [amount, dayOfMonth, isActive, isRetrying]
+      properties:
+        amount: { $ref: '#/components/schemas/Amount' }
+        dayOfMonth: { type: integer }
+        isActive: { type: boolean }
+        nextRunAt:
+          type: string
+          format: date-time
+          description: Absent when off. Within the hour while isRetrying.
+        isRetrying:
+          type: boolean
+          description: The current run could not pay yet and is retried hourly today.
+        lastRun: { $ref: '#/components/schemas/StandingOrderRun' }
+    StandingOrderResult:
+      type: string
+      enum: [paid, insufficient_balance, daily_limit_exceeded, wallet_frozen]
+    StandingOrderRun:
+      type: object
+      required: [result, amount, at]
+      properties:
+        result: { $ref: '#/components/schemas/StandingOrderResult' }
+        amount: { $ref: '#/components/schemas/Amount' }
+        at: { type: string, format: date-time }
+    StandingOrderUpdate:
+      type: object
+      required: [amount, dayOfMonth, credential]
+      properties:
+        amount:
+          type: integer
+          format: int64
+          description: From 100 to the total to repay.
+        dayOfMonth:
+          type: integer
+          description: From 1 to 28.
+        credential: { $ref: '#/components/schemas/Credential' }
+    SponsoredLoan:
+      type: object
+      required: [reference, borrowerInitials, productName, status, isLate, amount, outstandingAmount, disbursedAt]
+      properties:
+        reference: { type: string }
+        borrowerInitials:
+          type: string
+          description: One or two letters.
+        productName: { $ref: '#/components/schemas/LoanProductName' }
+        status: { $ref: '#/components/schemas/LoanStatus' }
+        isLate: { type: boolean }
+        amount: { $ref: '#/components/schemas/Amount' }
+        outstandingAmount: { $ref: '#/components/schemas/Amount' }
+        disbursedAt: { type: string, format: date-time }
+    SponsoredLoanPage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/SponsoredLoan' }
+        nextCursor: { type: string }
+    PartnerFeeSums:
+      type: object
+      required: [earnedAmount, paidOutAmount, paidAmount]
+      properties:
+        earnedAmount:
+          type: integer
+          format: int64
+          description: The share of the interest that borrowers repaid.
+        paidOutAmount:
+          type: integer
+          format: int64
+          description: The part of earnedAmount that has reached the wallet.
+        paidAmount:
+          type: integer
+          format: int64
+          description: The loan fees that the partner paid for borrowers.
+    PartnerFeeMonth:
+      type: object
+      required: [month, fees]
+      properties:
+        month:
+          type: string
+          description: YYYY-MM.
+        fees: { $ref: '#/components/schemas/PartnerFeeSums' }
+    PartnerDashboard:
+      type: object
+      required: [loanCount, activeLoanCount, lateLoanCount, disbursedAmount, outstandingAmount, totalFees, months, nextPayoutDate, loans]
+      properties:
+        loanCount: { type: integer }
+        activeLoanCount: { type: integer }
+        lateLoanCount: { type: integer }
+        disbursedAmount: { $ref: '#/components/schemas/Amount' }
+        outstandingAmount: { $ref: '#/components/schemas/Amount' }
+        totalFees: { $ref: '#/components/schemas/PartnerFeeSums' }
+        months:
+          type: array
+          description: The last 12 months, oldest first, empty ones included.
+          items: { $ref: '#/components/schemas/PartnerFeeMonth' }
+        nextPayoutDate:
+          type: string
+          format: date
+          description: When the earned fees that are not paid out reach the wallet.
+        loans: { $ref: '#/components/schemas/SponsoredLoanPage' }
+
     # Notifications
     NotificationCategory:
       type: string
@@ -761,7 +1223,7 @@ components:
       description: The record that a tap opens.
       required: [type, id]
       properties:
-        type: { type: string, enum: [transaction] }
+        type: { type: string, enum: [transaction, loan] }
         id: { type: string, format: uuid }
     Notification:
       type: object

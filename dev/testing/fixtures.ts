@@ -7,6 +7,7 @@ export const testUser: User = {
   phone: '+250780000123',
   fullName: 'Aline Uwase',
   nationalIdLastDigits: '0123',
+  isPartner: false,
   language: 'en',
 };
 

@@ -6,6 +6,9 @@ export const addTagTypes = [
   'Profile',
   'Wallet',
   'Quote',
+  'Loan',
+  'LoanKeyFacts',
+  'Partner',
   'Notification',
   'Event',
 ] as const;
@@ -174,6 +177,90 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Wallet'],
       }),
+      getLoanOverview: build.query<
+        GetLoanOverviewApiResponse,
+        GetLoanOverviewApiArg
+      >({
+        query: () => ({ url: `/v1/loan-overview` }),
+        providesTags: ['Loan', 'Wallet'],
+      }),
+      getLoanKeyFacts: build.query<
+        GetLoanKeyFactsApiResponse,
+        GetLoanKeyFactsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/loan-products/${encodeURIComponent(String(queryArg.id))}/key-facts`,
+          params: {
+            amount: queryArg.amount,
+            termMonths: queryArg.termMonths,
+          },
+        }),
+        providesTags: ['LoanKeyFacts'],
+      }),
+      applyForLoan: build.mutation<ApplyForLoanApiResponse, ApplyForLoanApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/v1/loans`,
+            method: 'POST',
+            body: queryArg.loanApplication,
+          }),
+          invalidatesTags: ['Loan'],
+        }
+      ),
+      getLoan: build.query<GetLoanApiResponse, GetLoanApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/loans/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['Loan', 'Wallet'],
+      }),
+      cancelLoan: build.mutation<CancelLoanApiResponse, CancelLoanApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/loans/${encodeURIComponent(String(queryArg.id))}/cancellation`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Loan'],
+      }),
+      saveStandingOrder: build.mutation<
+        SaveStandingOrderApiResponse,
+        SaveStandingOrderApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/loans/${encodeURIComponent(String(queryArg.id))}/standing-order`,
+          method: 'PUT',
+          body: queryArg.standingOrderUpdate,
+        }),
+        invalidatesTags: ['Loan'],
+      }),
+      stopStandingOrder: build.mutation<
+        StopStandingOrderApiResponse,
+        StopStandingOrderApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/loans/${encodeURIComponent(String(queryArg.id))}/standing-order`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Loan'],
+      }),
+      getPartnerDashboard: build.query<
+        GetPartnerDashboardApiResponse,
+        GetPartnerDashboardApiArg
+      >({
+        query: () => ({ url: `/v1/partner-dashboard` }),
+        providesTags: ['Partner'],
+      }),
+      listSponsoredLoans: build.query<
+        ListSponsoredLoansApiResponse,
+        ListSponsoredLoansApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/sponsored-loans`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Partner'],
+      }),
       listNotifications: build.query<
         ListNotificationsApiResponse,
         ListNotificationsApiArg
@@ -275,6 +362,52 @@ export type ResendTokenApiResponse =
 export type ResendTokenApiArg = {
   id: string;
 };
+export type GetLoanOverviewApiResponse =
+  /** status 200 The products and the caller's loans. */ LoanOverview;
+export type GetLoanOverviewApiArg = void;
+export type GetLoanKeyFactsApiResponse =
+  /** status 200 The key facts. */ LoanKeyFacts;
+export type GetLoanKeyFactsApiArg = {
+  id: string;
+  amount: Amount;
+  termMonths: number;
+};
+export type ApplyForLoanApiResponse =
+  /** status 201 The submitted application. */ Loan;
+export type ApplyForLoanApiArg = {
+  loanApplication: LoanApplication;
+};
+export type GetLoanApiResponse =
+  /** status 200 The application or loan. */ Loan;
+export type GetLoanApiArg = {
+  id: string;
+};
+export type CancelLoanApiResponse =
+  /** status 200 The cancelled application. */ Loan;
+export type CancelLoanApiArg = {
+  id: string;
+};
+export type SaveStandingOrderApiResponse =
+  /** status 200 The loan, with its active standing order. */ Loan;
+export type SaveStandingOrderApiArg = {
+  id: string;
+  standingOrderUpdate: StandingOrderUpdate;
+};
+export type StopStandingOrderApiResponse = /** status 200 The loan. */ Loan;
+export type StopStandingOrderApiArg = {
+  id: string;
+};
+export type GetPartnerDashboardApiResponse =
+  /** status 200 The totals, the fees and the first page of sponsored loans. */ PartnerDashboard;
+export type GetPartnerDashboardApiArg = void;
+export type ListSponsoredLoansApiResponse =
+  /** status 200 One page. */ SponsoredLoanPage;
+export type ListSponsoredLoansApiArg = {
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  /** Rows in the page; 30 by default. */
+  limit?: number;
+};
 export type ListNotificationsApiResponse =
   /** status 200 One page. */ NotificationPage;
 export type ListNotificationsApiArg = {
@@ -314,6 +447,19 @@ export type ErrorCode =
   | 'pin_too_simple'
   | 'pin_incorrect'
   | 'account_locked'
+  | 'loan_product_unavailable'
+  | 'loan_term_invalid'
+  | 'loan_terms_changed'
+  | 'loan_purpose_invalid'
+  | 'business_name_invalid'
+  | 'business_sales_invalid'
+  | 'tin_invalid'
+  | 'loan_application_open'
+  | 'loan_installment_late'
+  | 'loan_blocked_by_pin_reset'
+  | 'loan_already_decided'
+  | 'loan_not_active'
+  | 'standing_order_day_invalid'
   | 'amount_below_minimum'
   | 'amount_above_maximum'
   | 'insufficient_balance'
@@ -344,7 +490,8 @@ export type Network = {
   label: string;
   prefixes: string[];
 };
-export type PaymentType = 'topup' | 'airtime' | 'electricity';
+export type PaymentType =
+  'topup' | 'airtime' | 'electricity' | 'loan_repayment';
 export type Amount = number;
 export type AmountRange = {
   type: PaymentType;
@@ -386,6 +533,7 @@ export type User = {
   phone: string;
   fullName: string;
   nationalIdLastDigits: string;
+  isPartner: boolean;
   language: Language;
 };
 export type Session = {
@@ -440,7 +588,13 @@ export type Wallet = {
   status: WalletStatus;
   pinResetCap?: PinResetCap;
 };
-export type TransactionType = 'topup' | 'airtime' | 'electricity';
+export type TransactionType =
+  | 'topup'
+  | 'airtime'
+  | 'electricity'
+  | 'loan_disbursement'
+  | 'loan_repayment'
+  | 'partner_fee';
 export type Direction = 'in' | 'out';
 export type TransactionStatus = 'pending' | 'success' | 'failed' | 'reversed';
 export type TransferDestination = 'user' | 'ewallet' | 'bank' | 'mobile_money';
@@ -483,10 +637,49 @@ export type Transaction = {
   createdAt: string;
   settledAt?: string;
 };
+export type LoanProductName = {
+  en: string;
+  fr: string;
+  rw: string;
+};
+export type LoanStatus =
+  | 'submitted'
+  | 'under_review'
+  | 'approved'
+  | 'rejected'
+  | 'cancelled'
+  | 'disbursed'
+  | 'closed';
+export type LoanDue = {
+  amount: Amount;
+  /** The oldest unpaid installment. */
+  number: number;
+  dueDate: string;
+  /** 0 on the due date; negative when late. */
+  daysUntilDue: number;
+  isLate: boolean;
+};
+export type LoanSummary = {
+  id: string;
+  /** The account of a loan_repayment payment. */
+  reference: string;
+  productName: LoanProductName;
+  status: LoanStatus;
+  amount: Amount;
+  termMonths: number;
+  /** The total to repay. */
+  totalAmount: number;
+  /** 0 unless the status is disbursed. */
+  outstandingAmount: number;
+  paidInstallmentCount: number;
+  nextDue?: LoanDue;
+  createdAt: string;
+};
 export type Home = {
   user: User;
   wallet: Wallet;
   recentTransactions: Transaction[];
+  dueLoan?: LoanSummary;
   lastElectricityPurchase?: Transaction;
 };
 export type Recipient = {
@@ -502,7 +695,7 @@ export type Recipient = {
 };
 export type PaymentTarget = {
   type: PaymentType;
-  /** topup: the mobile money number to collect from. airtime: the phone number. electricity: the meter number. */
+  /** topup: the mobile money number to collect from. airtime: the phone number. electricity: the meter number. loan_repayment: the loan's reference. */
   account: string;
   network?: NetworkCode;
   destination?: TransferDestination;
@@ -541,10 +734,204 @@ export type TransactionPage = {
   items: Transaction[];
   nextCursor?: string;
 };
+export type LoanProduct = {
+  id: string;
+  name: LoanProductName;
+  isBusiness: boolean;
+  minAmount: Amount;
+  maxAmount: Amount;
+  /** In ascending order. */
+  termsMonths: number[];
+  monthlyRateBasisPoints: number;
+  feeBasisPoints: number;
+  refusal?: Error;
+};
+export type LoanOverview = {
+  products: LoanProduct[];
+  /** The undecided ones, and the newest 20 rejected or cancelled; newest first. */
+  applications: LoanSummary[];
+  /** Newest first. */
+  activeLoans: LoanSummary[];
+  /** The newest 20. */
+  closedLoans: LoanSummary[];
+};
+export type LoanKeyFacts = {
+  amount: Amount;
+  termMonths: number;
+  monthlyRateBasisPoints: number;
+  /** Deducted at disbursement; 0 once a sponsor has paid it. */
+  fee: number;
+  receivedAmount: Amount;
+  installmentAmount: Amount;
+  /** Includes the rounding remainders. */
+  lastInstallmentAmount: number;
+  totalInterest: Amount;
+  /** The total to repay. */
+  totalAmount: number;
+  /** The nominal APR, fee included; 4005 is 40.05%. */
+  aprBasisPoints: number;
+};
+export type BusinessSector =
+  | 'agriculture'
+  | 'trade'
+  | 'services'
+  | 'transport'
+  | 'manufacturing'
+  | 'hospitality'
+  | 'construction'
+  | 'other';
+export type District =
+  | 'Bugesera'
+  | 'Burera'
+  | 'Gakenke'
+  | 'Gasabo'
+  | 'Gatsibo'
+  | 'Gicumbi'
+  | 'Gisagara'
+  | 'Huye'
+  | 'Kamonyi'
+  | 'Karongi'
+  | 'Kayonza'
+  | 'Kicukiro'
+  | 'Kirehe'
+  | 'Muhanga'
+  | 'Musanze'
+  | 'Ngoma'
+  | 'Ngororero'
+  | 'Nyabihu'
+  | 'Nyagatare'
+  | 'Nyamagabe'
+  | 'Nyamasheke'
+  | 'Nyanza'
+  | 'Nyarugenge'
+  | 'Nyaruguru'
+  | 'Rubavu'
+  | 'Ruhango'
+  | 'Rulindo'
+  | 'Rusizi'
+  | 'Rutsiro'
+  | 'Rwamagana';
+export type BusinessDetails = {
+  /** At most 100 characters. */
+  name: string;
+  sector: BusinessSector;
+  district: District;
+  monthlySales: Amount;
+  /** 9 digits. */
+  tin?: string;
+};
+export type LoanStatusChange = {
+  status: LoanStatus;
+  at: string;
+};
+export type InstallmentStatus = 'due' | 'paid' | 'late';
+export type Installment = {
+  /** From 1. */
+  number: number;
+  dueDate: string;
+  principal: Amount;
+  interest: Amount;
+  /** Principal plus interest. */
+  amount: number;
+  paidAmount: Amount;
+  status: InstallmentStatus;
+};
+export type StandingOrderResult =
+  'paid' | 'insufficient_balance' | 'daily_limit_exceeded' | 'wallet_frozen';
+export type StandingOrderRun = {
+  result: StandingOrderResult;
+  amount: Amount;
+  at: string;
+};
+export type StandingOrder = {
+  amount: Amount;
+  dayOfMonth: number;
+  isActive: boolean;
+  /** Absent when off. Within the hour while isRetrying. */
+  nextRunAt?: string;
+  /** The current run could not pay yet and is retried hourly today. */
+  isRetrying: boolean;
+  lastRun?: StandingOrderRun;
+};
+export type Loan = {
+  summary: LoanSummary;
+  keyFacts: LoanKeyFacts;
+  purpose: string;
+  business?: BusinessDetails;
+  /** Oldest first. */
+  timeline: LoanStatusChange[];
+  rejectionReason?: string;
+  /** The loan fee, if a sponsor paid it. */
+  sponsoredFee?: number;
+  /** Empty before disbursement. */
+  installments: Installment[];
+  /** Warn about a standing order on a later day. Absent before disbursement. */
+  dueDayOfMonth?: number;
+  standingOrder?: StandingOrder;
+};
+export type LoanApplication = {
+  productId: string;
+  amount: Amount;
+  termMonths: number;
+  /** 1 to 140 characters. */
+  purpose: string;
+  business?: BusinessDetails;
+  expectedFee: Amount;
+  expectedTotalAmount: Amount;
+  credential: Credential;
+};
+export type StandingOrderUpdate = {
+  /** From 100 to the total to repay. */
+  amount: number;
+  /** From 1 to 28. */
+  dayOfMonth: number;
+  credential: Credential;
+};
+export type PartnerFeeSums = {
+  /** The share of the interest that borrowers repaid. */
+  earnedAmount: number;
+  /** The part of earnedAmount that has reached the wallet. */
+  paidOutAmount: number;
+  /** The loan fees that the partner paid for borrowers. */
+  paidAmount: number;
+};
+export type PartnerFeeMonth = {
+  /** YYYY-MM. */
+  month: string;
+  fees: PartnerFeeSums;
+};
+export type SponsoredLoan = {
+  reference: string;
+  /** One or two letters. */
+  borrowerInitials: string;
+  productName: LoanProductName;
+  status: LoanStatus;
+  isLate: boolean;
+  amount: Amount;
+  outstandingAmount: Amount;
+  disbursedAt: string;
+};
+export type SponsoredLoanPage = {
+  items: SponsoredLoan[];
+  nextCursor?: string;
+};
+export type PartnerDashboard = {
+  loanCount: number;
+  activeLoanCount: number;
+  lateLoanCount: number;
+  disbursedAmount: Amount;
+  outstandingAmount: Amount;
+  totalFees: PartnerFeeSums;
+  /** The last 12 months, oldest first, empty ones included. */
+  months: PartnerFeeMonth[];
+  /** When the earned fees that are not paid out reach the wallet. */
+  nextPayoutDate: string;
+  loans: SponsoredLoanPage;
+};
 export type NotificationCategory =
   'transactions' | 'loans' | 'requests' | 'promotions' | 'account';
 export type NotificationSubject = {
-  type: 'transaction';
+  type: 'transaction' | 'loan';
   id: string;
 };
 export type Notification = {
@@ -589,6 +976,20 @@ export const {
   useGetTransactionQuery,
   useLazyGetTransactionQuery,
   useResendTokenMutation,
+  useGetLoanOverviewQuery,
+  useLazyGetLoanOverviewQuery,
+  useGetLoanKeyFactsQuery,
+  useLazyGetLoanKeyFactsQuery,
+  useApplyForLoanMutation,
+  useGetLoanQuery,
+  useLazyGetLoanQuery,
+  useCancelLoanMutation,
+  useSaveStandingOrderMutation,
+  useStopStandingOrderMutation,
+  useGetPartnerDashboardQuery,
+  useLazyGetPartnerDashboardQuery,
+  useListSponsoredLoansQuery,
+  useLazyListSponsoredLoansQuery,
   useListNotificationsQuery,
   useLazyListNotificationsQuery,
   useStreamEventsQuery,

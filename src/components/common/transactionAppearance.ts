@@ -1,4 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Handshake from 'lucide-react-native/icons/handshake';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Plus from 'lucide-react-native/icons/plus';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Zap from 'lucide-react-native/icons/zap';
@@ -12,6 +14,9 @@ export const transactionIcons: Record<
   { icon: LucideIcon; color: ColorName }
 > = {
   topup: { icon: Plus, color: 'success' },
+  loan_disbursement: { icon: HandCoins, color: 'success' },
+  loan_repayment: { icon: HandCoins, color: 'accent' },
+  partner_fee: { icon: Handshake, color: 'brandGold' },
   airtime: { icon: Smartphone, color: 'accent' },
   electricity: { icon: Zap, color: 'brandGold' },
 };
@@ -19,6 +24,9 @@ export const transactionIcons: Record<
 const accountFormatters: Record<TransactionType, (account: string) => string> =
   {
     topup: formatPhoneNumber,
+    loan_disbursement: String,
+    loan_repayment: String,
+    partner_fee: String,
     airtime: formatPhoneNumber,
     electricity: groupDigits,
   };

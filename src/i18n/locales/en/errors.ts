@@ -44,6 +44,29 @@ export const errors = {
     pin_incorrect: 'Wrong PIN. {{attemptsLeft}}',
     account_locked:
       'Your account is locked after too many wrong PINs. Try again in {{retryAfter}}.',
+    loan_product_unavailable:
+      'This loan is no longer offered. Go back and choose another.',
+    loan_term_invalid:
+      'This term isn’t offered. Choose one of these, in months: {{terms}}.',
+    loan_terms_changed:
+      'The cost of this loan has changed. Check the key facts and confirm again.',
+    loan_purpose_invalid:
+      'Say what the loan is for, in at most {{maxLength}} characters.',
+    business_name_invalid:
+      'Enter your business name, in at most {{maxLength}} characters.',
+    business_sales_invalid:
+      'Enter monthly sales between {{minAmount}} and {{maxAmount}}.',
+    tin_invalid: 'A TIN has 9 digits. Check it, or leave it empty.',
+    loan_application_open:
+      'You already have an application or a loan of this kind.',
+    loan_installment_late:
+      'Pay your late installment before you apply for another loan.',
+    loan_blocked_by_pin_reset:
+      'After a PIN reset, you can’t apply for a loan until the limit on your wallet ends.',
+    loan_already_decided:
+      'This application is no longer waiting for a decision.',
+    loan_not_active: 'There is nothing to repay on this loan.',
+    standing_order_day_invalid: 'Choose a day from 1 to {{maxDay}}.',
     amount_below_minimum:
       'This amount is too low. Enter between {{minAmount}} and {{maxAmount}}.',
     amount_above_maximum:

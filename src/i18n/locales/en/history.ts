@@ -4,6 +4,9 @@ export const history = {
   showMore: 'Show earlier transactions',
   types: {
     topup: 'Deposit',
+    loan_disbursement: 'Loan received',
+    loan_repayment: 'Loan repayment',
+    partner_fee: 'Partner fee',
     airtime: 'Airtime',
     electricity: 'Electricity',
   },

@@ -6,6 +6,24 @@ export const payment = {
       nameLabel: 'Paid by',
       successTitle: 'Money added',
     },
+    loan_disbursement: {
+      title: 'Loan received',
+      accountLabel: 'Loan',
+      nameLabel: 'Product',
+      successTitle: 'Loan received',
+    },
+    loan_repayment: {
+      title: 'Loan repayment',
+      accountLabel: 'Loan',
+      nameLabel: 'Product',
+      successTitle: 'Repayment made',
+    },
+    partner_fee: {
+      title: 'Partner fee',
+      accountLabel: 'Reference',
+      nameLabel: 'Details',
+      successTitle: 'Partner fee paid',
+    },
     airtime: {
       title: 'Airtime',
       accountLabel: 'Phone number',

@@ -53,6 +53,28 @@ export const errors: Translation<typeof english> = {
     pin_incorrect: 'PIN incorrect. {{attemptsLeft}}',
     account_locked:
       'Votre compte est verrouillé après trop de PIN incorrects. Réessayez dans {{retryAfter}}.',
+    loan_product_unavailable:
+      'Ce prêt n’est plus proposé. Revenez en arrière et choisissez-en un autre.',
+    loan_term_invalid:
+      'Cette durée n’est pas proposée. Durées possibles, en mois : {{terms}}.',
+    loan_terms_changed:
+      'Le coût de ce prêt a changé. Relisez les informations clés et confirmez à nouveau.',
+    loan_purpose_invalid:
+      'Indiquez l’objet du prêt, en {{maxLength}} caractères au plus.',
+    business_name_invalid:
+      'Saisissez le nom de votre activité, en {{maxLength}} caractères au plus.',
+    business_sales_invalid:
+      'Saisissez des ventes mensuelles entre {{minAmount}} et {{maxAmount}}.',
+    tin_invalid:
+      'Un TIN compte 9 chiffres. Vérifiez-le ou laissez le champ vide.',
+    loan_application_open: 'Vous avez déjà une demande ou un prêt de ce type.',
+    loan_installment_late:
+      'Réglez votre échéance en retard avant de demander un autre prêt.',
+    loan_blocked_by_pin_reset:
+      'Après une réinitialisation du PIN, attendez la fin du plafond pour demander un prêt.',
+    loan_already_decided: 'Cette demande n’est plus en attente de décision.',
+    loan_not_active: 'Il n’y a rien à rembourser sur ce prêt.',
+    standing_order_day_invalid: 'Choisissez un jour du 1 au {{maxDay}}.',
     amount_below_minimum:
       'Ce montant est trop bas. Saisissez entre {{minAmount}} et {{maxAmount}}.',
     amount_above_maximum:

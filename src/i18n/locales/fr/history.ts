@@ -7,6 +7,9 @@ export const history: Translation<typeof english> = {
   showMore: 'Voir les transactions précédentes',
   types: {
     topup: 'Dépôt',
+    loan_disbursement: 'Prêt versé',
+    loan_repayment: 'Remboursement',
+    partner_fee: 'Frais de partenaire',
     airtime: 'Crédit',
     electricity: 'Électricité',
   },

@@ -9,6 +9,24 @@ export const payment: Translation<typeof english> = {
       nameLabel: 'Payé par',
       successTitle: 'Argent ajouté',
     },
+    loan_disbursement: {
+      title: 'Prêt versé',
+      accountLabel: 'Prêt',
+      nameLabel: 'Produit',
+      successTitle: 'Prêt versé',
+    },
+    loan_repayment: {
+      title: 'Remboursement',
+      accountLabel: 'Prêt',
+      nameLabel: 'Produit',
+      successTitle: 'Remboursement effectué',
+    },
+    partner_fee: {
+      title: 'Frais de partenaire',
+      accountLabel: 'Référence',
+      nameLabel: 'Détails',
+      successTitle: 'Frais de partenaire payés',
+    },
     airtime: {
       title: 'Crédit téléphonique',
       accountLabel: 'Numéro',

@@ -51,6 +51,28 @@ export const errors: Translation<typeof english> = {
     pin_incorrect: 'PIN si yo. {{attemptsLeft}}',
     account_locked:
       'Konti yafunzwe kuko wibeshye PIN inshuro nyinshi. Tegereza {{retryAfter}} wongere ugerageze.',
+    loan_product_unavailable:
+      'Iyi nguzanyo ntigitangwa. Subira inyuma uhitemo indi.',
+    loan_term_invalid: 'Iki gihe ntigitangwa. Hitamo muri aya mezi: {{terms}}.',
+    loan_terms_changed:
+      'Ikiguzi cy’iyi nguzanyo cyahindutse. Reba amakuru y’ingenzi wongere wemeze.',
+    loan_purpose_invalid:
+      'Andika icyo inguzanyo igenewe, mu nyuguti zitarenze {{maxLength}}.',
+    business_name_invalid:
+      'Andika izina ry’ubucuruzi bwawe, mu nyuguti zitarenze {{maxLength}}.',
+    business_sales_invalid:
+      'Andika ayo ucuruza ku kwezi, hagati ya {{minAmount}} na {{maxAmount}}.',
+    tin_invalid: 'TIN igizwe n’imibare 9. Yisuzume cyangwa uyireke.',
+    loan_application_open:
+      'Usanzwe ufite ubusabe cyangwa inguzanyo y’ubu bwoko.',
+    loan_installment_late:
+      'Banza wishyure ibirarane mbere yo gusaba indi nguzanyo.',
+    loan_blocked_by_pin_reset:
+      'Nyuma yo gusimbuza PIN, ntushobora gusaba inguzanyo kugeza igihe imbibi ku ikofi yawe zizaviraho.',
+    loan_already_decided: 'Ubu busabe ntibugitegereje icyemezo.',
+    loan_not_active: 'Nta cyo kwishyura kiri kuri iyi nguzanyo.',
+    standing_order_day_invalid:
+      'Hitamo itariki kuva kuri 1 kugeza kuri {{maxDay}}.',
     amount_below_minimum:
       'Aya mafaranga ni make cyane. Andika hagati ya {{minAmount}} na {{maxAmount}}.',
     amount_above_maximum:

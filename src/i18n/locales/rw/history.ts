@@ -7,6 +7,9 @@ export const history: Translation<typeof english> = {
   showMore: 'Erekana ibikorwa byabanje',
   types: {
     topup: 'Kubitsa',
+    loan_disbursement: 'Inguzanyo yakiriwe',
+    loan_repayment: 'Kwishyura inguzanyo',
+    partner_fee: 'Ikiguzi cy’umuterankunga',
     airtime: 'Amayinite',
     electricity: 'Umuriro',
   },

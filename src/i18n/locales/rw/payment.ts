@@ -9,6 +9,24 @@ export const payment: Translation<typeof english> = {
       nameLabel: 'Uwishyuye',
       successTitle: 'Amafaranga yabikijwe',
     },
+    loan_disbursement: {
+      title: 'Inguzanyo yakiriwe',
+      accountLabel: 'Inguzanyo',
+      nameLabel: 'Ubwoko',
+      successTitle: 'Inguzanyo yakiriwe',
+    },
+    loan_repayment: {
+      title: 'Kwishyura inguzanyo',
+      accountLabel: 'Inguzanyo',
+      nameLabel: 'Ubwoko',
+      successTitle: 'Ubwishyu bwakiriwe',
+    },
+    partner_fee: {
+      title: 'Ikiguzi cy’umuterankunga',
+      accountLabel: 'Nimero',
+      nameLabel: 'Ibisobanuro',
+      successTitle: 'Ikiguzi cyishyuwe',
+    },
     airtime: {
       title: 'Kugura amayinite',
       accountLabel: 'Nimero ya telefoni',
