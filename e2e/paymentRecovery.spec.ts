@@ -72,7 +72,7 @@ test('a late callback shows the delay, then one token and one debit', async ({
   await advanceClock(121);
   await payment.expectHeading('Taking longer than usual');
   await expect(app.getText(/we’ll notify you/)).toBeVisible();
-  await control.releasePending();
+  await control.releasePayments();
 
   await expect(payment.getTokens()).toHaveText(TOKEN_PATTERN);
   await payment.closeAndExpectWallet(3_000, 2);

@@ -70,7 +70,7 @@ test('electricity', async ({
   await advanceClock(121);
   await payment.expectHeading('Taking longer than usual');
   await captureScreen('payment-delayed');
-  await control.releasePending();
+  await control.releasePayments();
   await payment.expectSuccess('electricity');
   await captureScreen('payment-receipt-token');
 });
