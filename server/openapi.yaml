@@ -271,6 +271,93 @@ paths:
         '204': { description: The callback was received. }
         default: { $ref: '#/components/responses/Error' }
 
+  # Payment requests
+  /v1/requests:
+    get:
+      operationId: listPaymentRequests
+      summary: List the requests that the caller received or sent, newest first
+      tags: [Wallet]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - name: role
+          in: query
+          required: true
+          schema: { $ref: '#/components/schemas/PaymentRequestRole' }
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PaymentRequestPage' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createPaymentRequest
+      summary: Ask another user for money, at most once per key
+      description: The payer approves with createPayment and the type request_pay.
+      tags: [Wallet]
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PaymentRequestDraft' }
+      responses:
+        '201':
+          description: The request.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PaymentRequest' }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/requests/{id}:
+    get:
+      operationId: getPaymentRequest
+      summary: Read a request that the caller received or sent
+      tags: [Wallet]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The request.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PaymentRequest' }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/requests/{id}/decline:
+    post:
+      operationId: declinePaymentRequest
+      summary: Decline a pending request that the caller received
+      tags: [Wallet]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PaymentRequestDecline' }
+      responses:
+        '200':
+          description: The declined request.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PaymentRequest' }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/requests/{id}/cancellation:
+    post:
+      operationId: cancelPaymentRequest
+      summary: Cancel a pending request that the caller sent
+      tags: [Wallet]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The cancelled request.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PaymentRequest' }
+        default: { $ref: '#/components/responses/Error' }
+
   # Transactions
   /v1/transactions:
     get:
@@ -598,6 +685,17 @@ components:
         - meter_not_found
         - token_resend_unavailable
         - note_too_long # maxLength
+        # Transfers and payment requests
+        - recipient_is_self
+        - recipient_has_no_wallet
+        - recipient_not_found
+        - account_number_invalid # minLength, maxLength
+        - institution_unavailable
+        - request_reason_required
+        - request_limit_reached # maxCount
+        - request_expired
+        - request_not_pending
+        - requester_unavailable
 
     Amount:
       type: integer
@@ -622,6 +720,7 @@ components:
           type: array
           items: { $ref: '#/components/schemas/AmountRange' }
         support: { $ref: '#/components/schemas/SupportContact' }
+        transfers: { $ref: '#/components/schemas/TransferCatalog' }
     Network:
       type: object
       required: [code, label, prefixes]
@@ -779,11 +878,12 @@ components:
         # The loan with the oldest installment that is late or due within 7 days.
         dueLoan: { $ref: '#/components/schemas/LoanSummary' }
         lastElectricityPurchase: { $ref: '#/components/schemas/Transaction' }
+        pendingRequestCount: { type: integer, description: The requests that await the caller's answer; absent when 0. }
 
     # Payments
     PaymentType:
       type: string
-      enum: [topup, airtime, electricity, loan_repayment]
+      enum: [topup, airtime, electricity, loan_repayment, transfer, request_pay]
     PaymentTarget:
       type: object
       required: [type, account]
@@ -793,11 +893,12 @@ components:
           type: string
           description: >-
             topup: the mobile money number to collect from. airtime: the phone number.
-            electricity: the meter number. loan_repayment: the loan's reference.
+            electricity: the meter number. transfer: the phone or account number.
+            request_pay: unused. loan_repayment: the loan's reference.
         network: { $ref: '#/components/schemas/NetworkCode' }
         destination: { $ref: '#/components/schemas/TransferDestination' }
         institutionCode: { type: string, description: The bank or partner e-wallet of a transfer. }
-        productCode: { type: string, description: The bundle. }
+        productCode: { type: string, description: The bundle's code or the payment request's ID. }
     TransferDestination:
       type: string
       enum: [user, ewallet, bank, mobile_money]
@@ -848,10 +949,91 @@ components:
         transaction: { $ref: '#/components/schemas/Transaction' }
       description: Without a transaction, the key is void and no money moved.
 
+    # Transfers
+    TransferCatalog:
+      type: object
+      required: [institutions, fees]
+      properties:
+        institutions:
+          type: array
+          items: { $ref: '#/components/schemas/Institution' }
+        fees:
+          type: array
+          description: In ascending order of minAmount. The quote has the binding fee.
+          items: { $ref: '#/components/schemas/TransferFee' }
+    Institution:
+      type: object
+      description: A bank or partner e-wallet that accepts transfers.
+      required: [code, name, destination]
+      properties:
+        code: { type: string, example: BKIGRWRW }
+        name: { type: string }
+        destination: { $ref: '#/components/schemas/TransferDestination' }
+    TransferFee:
+      type: object
+      description: The fee from minAmount up to the destination's next tier.
+      required: [destination, minAmount, fee]
+      properties:
+        destination: { $ref: '#/components/schemas/TransferDestination' }
+        minAmount: { $ref: '#/components/schemas/Amount' }
+        fee: { $ref: '#/components/schemas/Amount' }
+
+    # Payment requests
+    PaymentRequestRole:
+      type: string
+      description: The caller's side of a request.
+      enum: [payer, requester]
+    PaymentRequestStatus:
+      type: string
+      description: pending changes once, to one of the others.
+      enum: [pending, approved, declined, cancelled, expired]
+    DeclineReason:
+      type: string
+      enum: [unknown_requester, wrong_amount, already_paid, cannot_pay_now, not_owed]
+    PaymentRequestDraft:
+      type: object
+      required: [payerPhone, amount, reason]
+      properties:
+        payerPhone: { type: string }
+        amount: { $ref: '#/components/schemas/Amount' }
+        reason: { type: string, description: 1 to 140 characters. }
+        lifetimeSeconds: { type: integer, minimum: 60, maximum: 2592000, description: 72 hours by default. }
+    PaymentRequestDecline:
+      type: object
+      required: [reason]
+      properties:
+        reason: { $ref: '#/components/schemas/DeclineReason' }
+    PaymentRequest:
+      type: object
+      required:
+        [id, role, status, counterparty, counterpartyName, isFromMerchant, amount, reason, expiresInSeconds, expiresAt, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        role: { $ref: '#/components/schemas/PaymentRequestRole' }
+        status: { $ref: '#/components/schemas/PaymentRequestStatus' }
+        counterparty: { type: string, description: The other side's phone number or merchant code. }
+        counterpartyName: { type: string }
+        isFromMerchant: { type: boolean }
+        amount: { $ref: '#/components/schemas/Amount' }
+        reason: { type: string }
+        declineReason: { $ref: '#/components/schemas/DeclineReason' }
+        transactionReference: { type: string, description: The reference of the payment that approved it. }
+        expiresInSeconds: { type: integer, description: 0 unless pending. }
+        expiresAt: { type: string, format: date-time }
+        createdAt: { type: string, format: date-time }
+    PaymentRequestPage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/PaymentRequest' }
+        nextCursor: { type: string }
+
     # Transactions
     TransactionType:
       type: string
-      enum: [topup, airtime, electricity, loan_disbursement, loan_repayment, partner_fee]
+      enum: [topup, airtime, electricity, loan_disbursement, loan_repayment, partner_fee, transfer, request_pay]
     TransactionStatus:
       type: string
       enum: [pending, success, failed, reversed]
@@ -1223,7 +1405,7 @@ components:
       description: The record that a tap opens.
       required: [type, id]
       properties:
-        type: { type: string, enum: [transaction, loan] }
+        type: { type: string, enum: [transaction, loan, request] }
         id: { type: string, format: uuid }
     Notification:
       type: object

@@ -148,6 +148,64 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Wallet'],
       }),
+      listPaymentRequests: build.query<
+        ListPaymentRequestsApiResponse,
+        ListPaymentRequestsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/requests`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            role: queryArg.role,
+          },
+        }),
+        providesTags: ['Wallet'],
+      }),
+      createPaymentRequest: build.mutation<
+        CreatePaymentRequestApiResponse,
+        CreatePaymentRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/requests`,
+          method: 'POST',
+          body: queryArg.paymentRequestDraft,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['Wallet'],
+      }),
+      getPaymentRequest: build.query<
+        GetPaymentRequestApiResponse,
+        GetPaymentRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/requests/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['Wallet'],
+      }),
+      declinePaymentRequest: build.mutation<
+        DeclinePaymentRequestApiResponse,
+        DeclinePaymentRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/requests/${encodeURIComponent(String(queryArg.id))}/decline`,
+          method: 'POST',
+          body: queryArg.paymentRequestDecline,
+        }),
+        invalidatesTags: ['Wallet'],
+      }),
+      cancelPaymentRequest: build.mutation<
+        CancelPaymentRequestApiResponse,
+        CancelPaymentRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/requests/${encodeURIComponent(String(queryArg.id))}/cancellation`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Wallet'],
+      }),
       listTransactions: build.query<
         ListTransactionsApiResponse,
         ListTransactionsApiArg
@@ -344,6 +402,38 @@ export type GetPaymentOrVoidKeyApiArg = {
   /** A random UUID, stored by the client before it sends the payment. */
   'Idempotency-Key': string;
 };
+export type ListPaymentRequestsApiResponse =
+  /** status 200 One page. */ PaymentRequestPage;
+export type ListPaymentRequestsApiArg = {
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  /** Rows in the page; 30 by default. */
+  limit?: number;
+  role: PaymentRequestRole;
+};
+export type CreatePaymentRequestApiResponse =
+  /** status 201 The request. */ PaymentRequest;
+export type CreatePaymentRequestApiArg = {
+  /** A random UUID, stored by the client before it sends the payment. */
+  'Idempotency-Key': string;
+  paymentRequestDraft: PaymentRequestDraft;
+};
+export type GetPaymentRequestApiResponse =
+  /** status 200 The request. */ PaymentRequest;
+export type GetPaymentRequestApiArg = {
+  id: string;
+};
+export type DeclinePaymentRequestApiResponse =
+  /** status 200 The declined request. */ PaymentRequest;
+export type DeclinePaymentRequestApiArg = {
+  id: string;
+  paymentRequestDecline: PaymentRequestDecline;
+};
+export type CancelPaymentRequestApiResponse =
+  /** status 200 The cancelled request. */ PaymentRequest;
+export type CancelPaymentRequestApiArg = {
+  id: string;
+};
 export type ListTransactionsApiResponse =
   /** status 200 One page. */ TransactionPage;
 export type ListTransactionsApiArg = {
@@ -474,7 +564,17 @@ export type ErrorCode =
   | 'meter_invalid'
   | 'meter_not_found'
   | 'token_resend_unavailable'
-  | 'note_too_long';
+  | 'note_too_long'
+  | 'recipient_is_self'
+  | 'recipient_has_no_wallet'
+  | 'recipient_not_found'
+  | 'account_number_invalid'
+  | 'institution_unavailable'
+  | 'request_reason_required'
+  | 'request_limit_reached'
+  | 'request_expired'
+  | 'request_not_pending'
+  | 'requester_unavailable';
 export type Error = {
   code: ErrorCode;
   /** Technical English; not for display. */
@@ -491,7 +591,12 @@ export type Network = {
   prefixes: string[];
 };
 export type PaymentType =
-  'topup' | 'airtime' | 'electricity' | 'loan_repayment';
+  | 'topup'
+  | 'airtime'
+  | 'electricity'
+  | 'loan_repayment'
+  | 'transfer'
+  | 'request_pay';
 export type Amount = number;
 export type AmountRange = {
   type: PaymentType;
@@ -502,10 +607,27 @@ export type SupportContact = {
   phone: string;
   email: string;
 };
+export type TransferDestination = 'user' | 'ewallet' | 'bank' | 'mobile_money';
+export type Institution = {
+  code: string;
+  name: string;
+  destination: TransferDestination;
+};
+export type TransferFee = {
+  destination: TransferDestination;
+  minAmount: Amount;
+  fee: Amount;
+};
+export type TransferCatalog = {
+  institutions: Institution[];
+  /** In ascending order of minAmount. The quote has the binding fee. */
+  fees: TransferFee[];
+};
 export type Catalog = {
   networks: Network[];
   amountRanges: AmountRange[];
   support: SupportContact;
+  transfers?: TransferCatalog;
 };
 export type CodeDelivery = {
   resendAfterSeconds: number;
@@ -594,10 +716,11 @@ export type TransactionType =
   | 'electricity'
   | 'loan_disbursement'
   | 'loan_repayment'
-  | 'partner_fee';
+  | 'partner_fee'
+  | 'transfer'
+  | 'request_pay';
 export type Direction = 'in' | 'out';
 export type TransactionStatus = 'pending' | 'success' | 'failed' | 'reversed';
-export type TransferDestination = 'user' | 'ewallet' | 'bank' | 'mobile_money';
 export type FailureReason =
   | 'insufficient_funds'
   | 'declined'
@@ -681,6 +804,8 @@ export type Home = {
   recentTransactions: Transaction[];
   dueLoan?: LoanSummary;
   lastElectricityPurchase?: Transaction;
+  /** The requests that await the caller's answer; absent when 0. */
+  pendingRequestCount?: number;
 };
 export type Recipient = {
   /** The normalized account. */
@@ -695,13 +820,13 @@ export type Recipient = {
 };
 export type PaymentTarget = {
   type: PaymentType;
-  /** topup: the mobile money number to collect from. airtime: the phone number. electricity: the meter number. loan_repayment: the loan's reference. */
+  /** topup: the mobile money number to collect from. airtime: the phone number. electricity: the meter number. transfer: the phone or account number. request_pay: unused. loan_repayment: the loan's reference. */
   account: string;
   network?: NetworkCode;
   destination?: TransferDestination;
   /** The bank or partner e-wallet of a transfer. */
   institutionCode?: string;
-  /** The bundle. */
+  /** The bundle's code or the payment request's ID. */
   productCode?: string;
 };
 export type Quote = {
@@ -729,6 +854,48 @@ export type PaymentSubmission = {
 };
 export type KeyResolution = {
   transaction?: Transaction;
+};
+export type PaymentRequestRole = 'payer' | 'requester';
+export type PaymentRequestStatus =
+  'pending' | 'approved' | 'declined' | 'cancelled' | 'expired';
+export type DeclineReason =
+  | 'unknown_requester'
+  | 'wrong_amount'
+  | 'already_paid'
+  | 'cannot_pay_now'
+  | 'not_owed';
+export type PaymentRequest = {
+  id: string;
+  role: PaymentRequestRole;
+  status: PaymentRequestStatus;
+  /** The other side's phone number or merchant code. */
+  counterparty: string;
+  counterpartyName: string;
+  isFromMerchant: boolean;
+  amount: Amount;
+  reason: string;
+  declineReason?: DeclineReason;
+  /** The reference of the payment that approved it. */
+  transactionReference?: string;
+  /** 0 unless pending. */
+  expiresInSeconds: number;
+  expiresAt: string;
+  createdAt: string;
+};
+export type PaymentRequestPage = {
+  items: PaymentRequest[];
+  nextCursor?: string;
+};
+export type PaymentRequestDraft = {
+  payerPhone: string;
+  amount: Amount;
+  /** 1 to 140 characters. */
+  reason: string;
+  /** 72 hours by default. */
+  lifetimeSeconds?: number;
+};
+export type PaymentRequestDecline = {
+  reason: DeclineReason;
 };
 export type TransactionPage = {
   items: Transaction[];
@@ -931,7 +1098,7 @@ export type PartnerDashboard = {
 export type NotificationCategory =
   'transactions' | 'loans' | 'requests' | 'promotions' | 'account';
 export type NotificationSubject = {
-  type: 'transaction' | 'loan';
+  type: 'transaction' | 'loan' | 'request';
   id: string;
 };
 export type Notification = {
@@ -971,6 +1138,13 @@ export const {
   useCreateQuoteMutation,
   useCreatePaymentMutation,
   useGetPaymentOrVoidKeyMutation,
+  useListPaymentRequestsQuery,
+  useLazyListPaymentRequestsQuery,
+  useCreatePaymentRequestMutation,
+  useGetPaymentRequestQuery,
+  useLazyGetPaymentRequestQuery,
+  useDeclinePaymentRequestMutation,
+  useCancelPaymentRequestMutation,
   useListTransactionsQuery,
   useLazyListTransactionsQuery,
   useGetTransactionQuery,

@@ -1,7 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Handshake from 'lucide-react-native/icons/handshake';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Inbox from 'lucide-react-native/icons/inbox';
 import Plus from 'lucide-react-native/icons/plus';
+import Send from 'lucide-react-native/icons/send';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Zap from 'lucide-react-native/icons/zap';
 import type { TransactionType } from '../../api';
@@ -17,6 +19,8 @@ export const transactionIcons: Record<
   loan_disbursement: { icon: HandCoins, color: 'success' },
   loan_repayment: { icon: HandCoins, color: 'accent' },
   partner_fee: { icon: Handshake, color: 'brandGold' },
+  transfer: { icon: Send, color: 'warning' },
+  request_pay: { icon: Inbox, color: 'warning' },
   airtime: { icon: Smartphone, color: 'accent' },
   electricity: { icon: Zap, color: 'brandGold' },
 };
@@ -27,6 +31,12 @@ const accountFormatters: Record<TransactionType, (account: string) => string> =
     loan_disbursement: String,
     loan_repayment: String,
     partner_fee: String,
+    transfer: (account) =>
+      account.startsWith('+')
+        ? formatPhoneNumber(account)
+        : groupDigits(account),
+    request_pay: (account) =>
+      account.startsWith('+') ? formatPhoneNumber(account) : account,
     airtime: formatPhoneNumber,
     electricity: groupDigits,
   };

@@ -92,6 +92,23 @@ export const errors = {
       'That isn’t a meter number. Enter the digits on your meter, usually 11.',
     meter_not_found:
       'We couldn’t find this meter. Check the number and try again.',
+    recipient_is_self: 'That’s your own number. Enter someone else’s.',
+    recipient_has_no_wallet: 'This number has no Agaseke wallet.',
+    recipient_not_found:
+      'We couldn’t find this account. Check the number and try again.',
+    account_number_invalid:
+      'An account number has {{minLength}} to {{maxLength}} digits. Check it and try again.',
+    institution_unavailable:
+      'This bank or e-wallet isn’t available. Choose another.',
+    request_reason_required: 'Say what the money is for.',
+    request_limit_reached:
+      'You already have {{maxCount}} open requests to this person. Wait for an answer, or cancel one.',
+    request_expired:
+      'This request has expired, and no money moved. Ask for a new one.',
+    request_not_pending:
+      'This request was already paid, declined or cancelled.',
+    requester_unavailable:
+      'The sender of this request can no longer be paid. No money moved.',
     note_too_long:
       'The note is too long. Use at most {{maxLength}} characters.',
     token_resend_unavailable:

@@ -7,6 +7,8 @@ export const history = {
     loan_disbursement: 'Loan received',
     loan_repayment: 'Loan repayment',
     partner_fee: 'Partner fee',
+    transfer: 'Transfer',
+    request_pay: 'Request',
     airtime: 'Airtime',
     electricity: 'Electricity',
   },

@@ -24,6 +24,18 @@ export const payment = {
       nameLabel: 'Details',
       successTitle: 'Partner fee paid',
     },
+    transfer: {
+      title: 'Send money',
+      accountLabel: 'Account',
+      nameLabel: 'Recipient',
+      successTitle: 'Money sent',
+    },
+    request_pay: {
+      title: 'Payment request',
+      accountLabel: 'Account',
+      nameLabel: 'Requested by',
+      successTitle: 'Request paid',
+    },
     airtime: {
       title: 'Airtime',
       accountLabel: 'Phone number',

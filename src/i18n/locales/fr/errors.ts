@@ -100,6 +100,23 @@ export const errors: Translation<typeof english> = {
       'Ce numéro de compteur n’est pas valide. Saisissez les chiffres du compteur, généralement 11.',
     meter_not_found:
       'Ce compteur est introuvable. Vérifiez le numéro et réessayez.',
+    recipient_is_self:
+      'C’est votre propre numéro. Saisissez celui d’une autre personne.',
+    recipient_has_no_wallet: 'Ce numéro n’a pas de portefeuille Agaseke.',
+    recipient_not_found:
+      'Ce compte est introuvable. Vérifiez le numéro et réessayez.',
+    account_number_invalid:
+      'Un numéro de compte a de {{minLength}} à {{maxLength}} chiffres. Vérifiez-le et réessayez.',
+    institution_unavailable:
+      'Cette banque ou ce portefeuille n’est pas disponible. Faites un autre choix.',
+    request_reason_required: 'Indiquez le motif de la demande.',
+    request_limit_reached:
+      'Vous avez déjà {{maxCount}} demandes en attente auprès de cette personne. Attendez sa réponse ou annulez-en une.',
+    request_expired:
+      'Cette demande a expiré et rien n’a été débité. Demandez-en une nouvelle.',
+    request_not_pending: 'Cette demande a déjà été payée, refusée ou annulée.',
+    requester_unavailable:
+      'L’auteur de cette demande ne peut plus être payé. Rien n’a été débité.',
     note_too_long:
       'La note est trop longue. Utilisez au plus {{maxLength}} caractères.',
     token_resend_unavailable:

@@ -10,6 +10,8 @@ export const history: Translation<typeof english> = {
     loan_disbursement: 'Prêt versé',
     loan_repayment: 'Remboursement',
     partner_fee: 'Frais de partenaire',
+    transfer: 'Transfert',
+    request_pay: 'Demande',
     airtime: 'Crédit',
     electricity: 'Électricité',
   },

@@ -27,6 +27,18 @@ export const payment: Translation<typeof english> = {
       nameLabel: 'Détails',
       successTitle: 'Frais de partenaire payés',
     },
+    transfer: {
+      title: 'Envoyer de l’argent',
+      accountLabel: 'Compte',
+      nameLabel: 'Bénéficiaire',
+      successTitle: 'Argent envoyé',
+    },
+    request_pay: {
+      title: 'Demande de paiement',
+      accountLabel: 'Compte',
+      nameLabel: 'Demandé par',
+      successTitle: 'Demande payée',
+    },
     airtime: {
       title: 'Crédit téléphonique',
       accountLabel: 'Numéro',

@@ -97,6 +97,22 @@ export const errors: Translation<typeof english> = {
     meter_invalid:
       'Iyo si nimero ya cashpower. Andika imibare iri kuri mubazi, akenshi ni 11.',
     meter_not_found: 'Iyi mubazi ntibonetse. Genzura nimero wongere ugerageze.',
+    recipient_is_self: 'Iyi ni nimero yawe. Andika iy’undi muntu.',
+    recipient_has_no_wallet: 'Iyi nimero nta kofi ya Agaseke ifite.',
+    recipient_not_found:
+      'Ntitubonye iyi konti. Genzura nimero wongere ugerageze.',
+    account_number_invalid:
+      'Nimero ya konti igira imibare {{minLength}} kugeza kuri {{maxLength}}. Yigenzure wongere ugerageze.',
+    institution_unavailable: 'Iyi banki cyangwa ikofi ntiboneka. Hitamo indi.',
+    request_reason_required: 'Andika impamvu usaba aya mafaranga.',
+    request_limit_reached:
+      'Usanzwe ufite ubusabe {{maxCount}} butegereje kuri uyu muntu. Tegereza igisubizo cyangwa uhagarike bumwe.',
+    request_expired:
+      'Igihe cy’ubu busabe cyarangiye, nta mafaranga yakuweho. Saba ubundi.',
+    request_not_pending:
+      'Ubu busabe bwamaze kwishyurwa, kwangwa cyangwa guhagarikwa.',
+    requester_unavailable:
+      'Uwohereje ubu busabe ntagishobora kwishyurwa. Nta mafaranga yakuweho.',
     note_too_long:
       'Ubutumwa ni burebure cyane. Koresha inyuguti zitarenze {{maxLength}}.',
     token_resend_unavailable:

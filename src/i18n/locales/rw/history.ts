@@ -10,6 +10,8 @@ export const history: Translation<typeof english> = {
     loan_disbursement: 'Inguzanyo yakiriwe',
     loan_repayment: 'Kwishyura inguzanyo',
     partner_fee: 'Ikiguzi cy’umuterankunga',
+    transfer: 'Kohereza',
+    request_pay: 'Ubusabe',
     airtime: 'Amayinite',
     electricity: 'Umuriro',
   },

@@ -27,6 +27,18 @@ export const payment: Translation<typeof english> = {
       nameLabel: 'Ibisobanuro',
       successTitle: 'Ikiguzi cyishyuwe',
     },
+    transfer: {
+      title: 'Kohereza amafaranga',
+      accountLabel: 'Konti',
+      nameLabel: 'Uwakira',
+      successTitle: 'Amafaranga yoherejwe',
+    },
+    request_pay: {
+      title: 'Ubusabe bwo kwishyura',
+      accountLabel: 'Konti',
+      nameLabel: 'Uwasabye',
+      successTitle: 'Ubusabe bwishyuwe',
+    },
     airtime: {
       title: 'Kugura amayinite',
       accountLabel: 'Nimero ya telefoni',
