@@ -37,6 +37,7 @@ test('top-up', async ({
   await captureScreen('payment-confirm-short-balance');
   await setProviderOutcome('stay_pending');
   await app.pressButton('Add money');
+  await captureScreen('payment-add-money');
   await app.pressButton('Continue');
   await payment.authorize(700, pin, 'in');
   await payment.expectHeading('Approve on your phone');
@@ -58,6 +59,8 @@ test('electricity', async ({
   await app.getText(/couldn’t find this meter/).waitFor();
   await captureScreen('payment-meter-error');
   await payment.submitMeter(meters.oneToken);
+  await app.getButton('Change').waitFor();
+  await captureScreen('payment-amount-meter');
   await payment.enterAmount(2_000);
   await payment.getSubmitButton(2_000).waitFor();
   await captureScreen('payment-confirm');

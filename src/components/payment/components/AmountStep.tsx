@@ -52,6 +52,8 @@ export function AmountStep({
   const isBalanceHidden = useAppSelector(selectIsBalanceHidden);
   const [isPasteOffered, setIsPasteOffered] = useState(false);
   const { amount, errorMessage } = input;
+  // The offline banner and the button's reason take their space.
+  const hasRoomForChips = !(isCompact && isOffline);
   useAnnouncement(errorMessage);
 
   const balanceText =
@@ -123,7 +125,7 @@ export function AmountStep({
             {errorMessage ?? balanceText}
           </AppText>
         </View>
-        <View style={styles.chips}>
+        <View style={[styles.chips, !hasRoomForChips && styles.hidden]}>
           {isPasteOffered ? (
             <>
               <Chip
@@ -157,6 +159,7 @@ const styles = StyleSheet.create({
   amount: { flexGrow: 1, justifyContent: 'center' },
   spaciousAmount: { gap: spacing.md },
   spaciousFooter: { gap: spacing.md },
+  hidden: { display: 'none' },
   chips: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -37,6 +37,10 @@ export function QuoteSummary({ details, quote, isLoading }: QuoteSummaryProps) {
   return (
     <>
       <Card>
+        <DetailRow
+          label={t('payment.confirm.purpose')}
+          value={t(`payment.types.${details.target.type}.title`)}
+        />
         {details.smsPhone ? (
           <DetailRow
             label={t('payment.confirm.smsPhone')}

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useResendTokenMutation, type ElectricityDelivery } from '../../../api';
 import { useServices } from '../../../services';
 import { useIsOffline } from '../../../store';
@@ -16,6 +16,11 @@ import {
   useErrorMessage,
   useLanguage,
 } from '../../common';
+
+const MAX_TOKEN_FONT_SIZE = 22;
+// Five groups of four tabular digits in Inter Bold, with a margin.
+const TOKEN_WIDTH_EM = 14.8;
+const HORIZONTAL_INSET = 2 * (spacing.screen + spacing.lg);
 
 interface TokenCardProps {
   transactionId: string;
@@ -32,6 +37,11 @@ export function TokenCard({ transactionId, delivery }: TokenCardProps) {
   const [resendToken, resend] = useResendTokenMutation();
   const { tokens, units, smsPhone, resendsLeft } = delivery;
   const hasSeveralTokens = tokens.length > 1;
+  // One line at the default font scale; a larger scale wraps between groups.
+  const fontSize = Math.min(
+    MAX_TOKEN_FONT_SIZE,
+    (useWindowDimensions().width - HORIZONTAL_INSET) / TOKEN_WIDTH_EM
+  );
   useAnnouncement(copiedToken && t('common.copied'));
 
   function copyToken(token: string) {
@@ -70,7 +80,7 @@ export function TokenCard({ transactionId, delivery }: TokenCardProps) {
               selectable
               weight="bold"
               color="brandGold"
-              style={styles.token}
+              style={[styles.token, { fontSize }]}
               testID="electricity-token"
             >
               {groupDigits(token)}
@@ -126,5 +136,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   label: { flex: 1 },
-  token: { fontSize: 22, lineHeight: 28, fontVariant: ['tabular-nums'] },
+  token: { lineHeight: 28, fontVariant: ['tabular-nums'] },
 });

@@ -69,6 +69,7 @@ export const payment = {
     pasteHint: 'Press and hold to paste an amount',
   },
   confirm: {
+    purpose: 'For',
     smsPhone: 'Token SMS to',
     balanceAfter: 'Balance after: {{balance}}',
     submit: {

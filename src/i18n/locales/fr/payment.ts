@@ -72,6 +72,7 @@ export const payment: Translation<typeof english> = {
     pasteHint: 'Appuyez longuement pour coller un montant',
   },
   confirm: {
+    purpose: 'Objet',
     smsPhone: 'Code par SMS au',
     balanceAfter: 'Solde après\u00a0: {{balance}}',
     submit: {

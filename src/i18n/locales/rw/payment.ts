@@ -41,7 +41,7 @@ export const payment: Translation<typeof english> = {
     },
     airtime: {
       title: 'Kugura amayinite',
-      accountLabel: 'Nimero ya telefoni',
+      accountLabel: 'Telefoni',
       nameLabel: 'Uwakira',
       successTitle: 'Amayinite yoherejwe',
     },
@@ -72,6 +72,7 @@ export const payment: Translation<typeof english> = {
     pasteHint: 'Kanda ugumeho kugira ngo womeke amafaranga',
   },
   confirm: {
+    purpose: 'Igikorwa',
     smsPhone: 'SMS ijya kuri',
     balanceAfter: 'Hazasigara: {{balance}}',
     submit: {
