@@ -10,38 +10,43 @@ import type { TransactionType } from '../../api';
 import type { ColorName } from '../../theme';
 import { formatPhoneNumber, groupDigits } from '../../utils';
 
-/** The icon of each transaction type, to spread into an IconBadge. */
-export const transactionIcons: Record<
-  TransactionType,
-  { icon: LucideIcon; color: ColorName }
-> = {
-  topup: { icon: Plus, color: 'success' },
-  loan_disbursement: { icon: HandCoins, color: 'success' },
-  loan_repayment: { icon: HandCoins, color: 'accent' },
-  partner_fee: { icon: Handshake, color: 'brandGold' },
-  transfer: { icon: Send, color: 'warning' },
-  request_pay: { icon: Inbox, color: 'warning' },
-  airtime: { icon: Smartphone, color: 'accent' },
-  electricity: { icon: Zap, color: 'brandGold' },
-};
+interface TransactionIcon {
+  icon: LucideIcon;
+  color: ColorName;
+}
 
-const accountFormatters: Record<TransactionType, (account: string) => string> =
-  {
-    topup: formatPhoneNumber,
-    loan_disbursement: String,
-    loan_repayment: String,
-    partner_fee: String,
-    transfer: (account) =>
+/** A type's wording is in `history.types` and `payment.types`. */
+const appearances: Record<
+  TransactionType,
+  TransactionIcon & { format: (account: string) => string }
+> = {
+  topup: { icon: Plus, color: 'success', format: formatPhoneNumber },
+  loan_disbursement: { icon: HandCoins, color: 'success', format: String },
+  loan_repayment: { icon: HandCoins, color: 'accent', format: String },
+  partner_fee: { icon: Handshake, color: 'brandGold', format: String },
+  transfer: {
+    icon: Send,
+    color: 'warning',
+    format: (account) =>
       account.startsWith('+')
         ? formatPhoneNumber(account)
         : groupDigits(account),
-    request_pay: (account) =>
+  },
+  request_pay: {
+    icon: Inbox,
+    color: 'warning',
+    format: (account) =>
       account.startsWith('+') ? formatPhoneNumber(account) : account,
-    airtime: formatPhoneNumber,
-    electricity: groupDigits,
-  };
+  },
+  airtime: { icon: Smartphone, color: 'accent', format: formatPhoneNumber },
+  electricity: { icon: Zap, color: 'brandGold', format: groupDigits },
+};
+
+/** The icon of each transaction type, to spread into an IconBadge. */
+export const transactionIcons: Record<TransactionType, TransactionIcon> =
+  appearances;
 
 /** Formats a transaction's counterparty or a payment's account. */
 export function formatAccount(type: TransactionType, account: string): string {
-  return accountFormatters[type](account);
+  return appearances[type].format(account);
 }
