@@ -13,5 +13,7 @@ await generateEndpoints({
   encodePathParams: true,
   useUnknown: true,
   filterEndpoints: (_name, { operation }) =>
-    !operation.tags?.includes('Provider'),
+    !operation.tags?.some((tag) =>
+      ['Provider', 'Merchant', 'Agent'].includes(tag)
+    ),
 });

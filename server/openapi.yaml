@@ -358,6 +358,94 @@ paths:
               schema: { $ref: '#/components/schemas/PaymentRequest' }
         default: { $ref: '#/components/responses/Error' }
 
+  # Cash-out
+  /v1/cash-out:
+    get:
+      operationId: getCashOutStatus
+      summary: Read whether cash-out is available, and the caller's active code
+      tags: [Wallet]
+      responses:
+        '200':
+          description: The status.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CashOutStatus' }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/cash-outs/{id}/cancellation:
+    post:
+      operationId: cancelCashOut
+      summary: Cancel a cash-out and return its amount and fee
+      tags: [Wallet]
+      description: The id is the transaction's. Safe to repeat. A redeemed cash-out gets cashout_not_active.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The failed transaction.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Transaction' }
+        default: { $ref: '#/components/responses/Error' }
+
+  # Merchants and agents
+  /v1/merchant/payments:
+    get:
+      operationId: listMerchantPayments
+      summary: List the payments received, newest first
+      tags: [Merchant]
+      security:
+        - merchantKey: []
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ReceivedPaymentPage' }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/agent/redemptions:
+    get:
+      operationId: listRedemptions
+      summary: List the cash-outs redeemed, newest first
+      tags: [Agent]
+      security:
+        - agentKey: []
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ReceivedPaymentPage' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: redeemCashOut
+      summary: Redeem a customer's withdrawal code, at most once
+      tags: [Agent]
+      description: >-
+        After no response or a 5xx, repeat the request with the same key: it returns
+        the original redemption. A refusal does not consume the key.
+      security:
+        - agentKey: []
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RedemptionRequest' }
+      responses:
+        '201':
+          description: The agent is credited and hands over the amount.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ReceivedPayment' }
+        default: { $ref: '#/components/responses/Error' }
+
   # Transactions
   /v1/transactions:
     get:
@@ -579,6 +667,14 @@ components:
       type: http
       scheme: bearer
       bearerFormat: JWT
+    merchantKey:
+      type: http
+      scheme: bearer
+      description: A merchant's API key.
+    agentKey:
+      type: http
+      scheme: bearer
+      description: An agent's API key.
 
   parameters:
     Id:
@@ -685,6 +781,14 @@ components:
         - meter_not_found
         - token_resend_unavailable
         - note_too_long # maxLength
+        # Merchants, agents and cash-out
+        - api_key_invalid
+        - merchant_not_found
+        - agent_not_found
+        - cashout_already_active
+        - cashout_not_found
+        - cashout_not_active # status
+        - cashout_code_incorrect # attemptsLeft
         # Transfers and payment requests
         - recipient_is_self
         - recipient_has_no_wallet
@@ -878,12 +982,13 @@ components:
         # The loan with the oldest installment that is late or due within 7 days.
         dueLoan: { $ref: '#/components/schemas/LoanSummary' }
         lastElectricityPurchase: { $ref: '#/components/schemas/Transaction' }
+        activeCashOut: { $ref: '#/components/schemas/CashOut' }
         pendingRequestCount: { type: integer, description: The requests that await the caller's answer; absent when 0. }
 
     # Payments
     PaymentType:
       type: string
-      enum: [topup, airtime, electricity, loan_repayment, transfer, request_pay]
+      enum: [topup, airtime, electricity, loan_repayment, transfer, request_pay, merchant, cashout]
     PaymentTarget:
       type: object
       required: [type, account]
@@ -893,7 +998,8 @@ components:
           type: string
           description: >-
             topup: the mobile money number to collect from. airtime: the phone number.
-            electricity: the meter number. transfer: the phone or account number.
+            electricity: the meter number.
+            merchant: the merchant code. cashout: the agent code. transfer: the phone or account number.
             request_pay: unused. loan_repayment: the loan's reference.
         network: { $ref: '#/components/schemas/NetworkCode' }
         destination: { $ref: '#/components/schemas/TransferDestination' }
@@ -1030,10 +1136,54 @@ components:
           items: { $ref: '#/components/schemas/PaymentRequest' }
         nextCursor: { type: string }
 
+    # Cash-out
+    CashOutStatus:
+      type: object
+      required: [isAvailable]
+      properties:
+        isAvailable: { type: boolean, description: At least one agent is active. }
+        activeCashOut: { $ref: '#/components/schemas/CashOut' }
+    CashOut:
+      type: object
+      required: [transactionId, code, agentName, amount, expiresInSeconds]
+      properties:
+        transactionId: { type: string, format: uuid }
+        code: { type: string, description: The 6-digit withdrawal code. }
+        agentName: { type: string }
+        amount: { $ref: '#/components/schemas/Amount' }
+        expiresInSeconds: { type: integer, description: 0 between the expiry and the refund. }
+
+    # Merchants and agents
+    RedemptionRequest:
+      type: object
+      required: [phone, code]
+      properties:
+        phone: { type: string, description: The customer's phone number. }
+        code: { type: string, description: The customer's 6-digit withdrawal code. }
+    ReceivedPayment:
+      type: object
+      required: [id, reference, status, amount, payerName, receivedAt]
+      properties:
+        id: { type: string, format: uuid }
+        reference: { type: string, description: As on the customer's receipt. }
+        status: { $ref: '#/components/schemas/TransactionStatus' }
+        amount: { $ref: '#/components/schemas/Amount' }
+        payerName: { type: string }
+        note: { type: string }
+        receivedAt: { type: string, format: date-time }
+    ReceivedPaymentPage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/ReceivedPayment' }
+        nextCursor: { type: string }
+
     # Transactions
     TransactionType:
       type: string
-      enum: [topup, airtime, electricity, loan_disbursement, loan_repayment, partner_fee, transfer, request_pay]
+      enum: [topup, airtime, electricity, loan_disbursement, loan_repayment, partner_fee, transfer, request_pay, merchant, cashout]
     TransactionStatus:
       type: string
       enum: [pending, success, failed, reversed]
@@ -1044,7 +1194,7 @@ components:
     FailureReason:
       type: string
       description: insufficient_funds and payer_timeout concern the mobile money account.
-      enum: [insufficient_funds, declined, payer_timeout, account_not_found, provider_refused]
+      enum: [insufficient_funds, declined, payer_timeout, account_not_found, provider_refused, cashout_cancelled, cashout_expired, cashout_blocked]
     Transaction:
       type: object
       required: [id, reference, type, direction, status, counterparty, amount, fee, isDelayed, createdAt]

@@ -206,6 +206,23 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Wallet'],
       }),
+      getCashOutStatus: build.query<
+        GetCashOutStatusApiResponse,
+        GetCashOutStatusApiArg
+      >({
+        query: () => ({ url: `/v1/cash-out` }),
+        providesTags: ['Wallet'],
+      }),
+      cancelCashOut: build.mutation<
+        CancelCashOutApiResponse,
+        CancelCashOutApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/cash-outs/${encodeURIComponent(String(queryArg.id))}/cancellation`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Wallet'],
+      }),
       listTransactions: build.query<
         ListTransactionsApiResponse,
         ListTransactionsApiArg
@@ -434,6 +451,14 @@ export type CancelPaymentRequestApiResponse =
 export type CancelPaymentRequestApiArg = {
   id: string;
 };
+export type GetCashOutStatusApiResponse =
+  /** status 200 The status. */ CashOutStatus;
+export type GetCashOutStatusApiArg = void;
+export type CancelCashOutApiResponse =
+  /** status 200 The failed transaction. */ Transaction;
+export type CancelCashOutApiArg = {
+  id: string;
+};
 export type ListTransactionsApiResponse =
   /** status 200 One page. */ TransactionPage;
 export type ListTransactionsApiArg = {
@@ -565,6 +590,13 @@ export type ErrorCode =
   | 'meter_not_found'
   | 'token_resend_unavailable'
   | 'note_too_long'
+  | 'api_key_invalid'
+  | 'merchant_not_found'
+  | 'agent_not_found'
+  | 'cashout_already_active'
+  | 'cashout_not_found'
+  | 'cashout_not_active'
+  | 'cashout_code_incorrect'
   | 'recipient_is_self'
   | 'recipient_has_no_wallet'
   | 'recipient_not_found'
@@ -596,7 +628,9 @@ export type PaymentType =
   | 'electricity'
   | 'loan_repayment'
   | 'transfer'
-  | 'request_pay';
+  | 'request_pay'
+  | 'merchant'
+  | 'cashout';
 export type Amount = number;
 export type AmountRange = {
   type: PaymentType;
@@ -718,7 +752,9 @@ export type TransactionType =
   | 'loan_repayment'
   | 'partner_fee'
   | 'transfer'
-  | 'request_pay';
+  | 'request_pay'
+  | 'merchant'
+  | 'cashout';
 export type Direction = 'in' | 'out';
 export type TransactionStatus = 'pending' | 'success' | 'failed' | 'reversed';
 export type FailureReason =
@@ -726,7 +762,10 @@ export type FailureReason =
   | 'declined'
   | 'payer_timeout'
   | 'account_not_found'
-  | 'provider_refused';
+  | 'provider_refused'
+  | 'cashout_cancelled'
+  | 'cashout_expired'
+  | 'cashout_blocked';
 export type ElectricityDelivery = {
   /** One to three tokens of 20 digits, in entry order. */
   tokens: string[];
@@ -798,12 +837,22 @@ export type LoanSummary = {
   nextDue?: LoanDue;
   createdAt: string;
 };
+export type CashOut = {
+  transactionId: string;
+  /** The 6-digit withdrawal code. */
+  code: string;
+  agentName: string;
+  amount: Amount;
+  /** 0 between the expiry and the refund. */
+  expiresInSeconds: number;
+};
 export type Home = {
   user: User;
   wallet: Wallet;
   recentTransactions: Transaction[];
   dueLoan?: LoanSummary;
   lastElectricityPurchase?: Transaction;
+  activeCashOut?: CashOut;
   /** The requests that await the caller's answer; absent when 0. */
   pendingRequestCount?: number;
 };
@@ -820,7 +869,7 @@ export type Recipient = {
 };
 export type PaymentTarget = {
   type: PaymentType;
-  /** topup: the mobile money number to collect from. airtime: the phone number. electricity: the meter number. transfer: the phone or account number. request_pay: unused. loan_repayment: the loan's reference. */
+  /** topup: the mobile money number to collect from. airtime: the phone number. electricity: the meter number. merchant: the merchant code. cashout: the agent code. transfer: the phone or account number. request_pay: unused. loan_repayment: the loan's reference. */
   account: string;
   network?: NetworkCode;
   destination?: TransferDestination;
@@ -896,6 +945,11 @@ export type PaymentRequestDraft = {
 };
 export type PaymentRequestDecline = {
   reason: DeclineReason;
+};
+export type CashOutStatus = {
+  /** At least one agent is active. */
+  isAvailable: boolean;
+  activeCashOut?: CashOut;
 };
 export type TransactionPage = {
   items: Transaction[];
@@ -1145,6 +1199,9 @@ export const {
   useLazyGetPaymentRequestQuery,
   useDeclinePaymentRequestMutation,
   useCancelPaymentRequestMutation,
+  useGetCashOutStatusQuery,
+  useLazyGetCashOutStatusQuery,
+  useCancelCashOutMutation,
   useListTransactionsQuery,
   useLazyListTransactionsQuery,
   useGetTransactionQuery,

@@ -3,8 +3,10 @@ package app
 
 import (
 	"agaseke/server/internal/auth"
+	"agaseke/server/internal/cashout"
 	"agaseke/server/internal/event"
 	"agaseke/server/internal/httpapi"
+	"agaseke/server/internal/merchant"
 	"agaseke/server/internal/notification"
 	"agaseke/server/internal/operation"
 	"agaseke/server/internal/payment"
@@ -44,6 +46,8 @@ func New(config Config, deps Dependencies) *App {
 		Providers:     deps.Providers,
 		SMSOutbox:     a.smsOutbox,
 	})
+	a.Merchants = merchant.NewService(merchant.Dependencies{DB: deps.DB, Limiter: a.Limiter, Payments: a.Payments, Providers: deps.Providers})
+	a.CashOuts = cashout.NewService(deps.DB, deps.Clock, a.Payments, config.Auth.HashSecret)
 	return a
 }
 

@@ -28,6 +28,7 @@ func (a *App) ListJobs() []job.Job {
 		{Name: "enqueue notification SMS", Schedule: "@every 15s", Run: a.Notifications.EnqueueOverdue},
 		{Name: "enqueue SMS", Schedule: "@every 15s", Run: a.smsOutbox.EnqueueOverdue},
 		{Name: "delete expired credentials", Schedule: "@hourly", Run: a.Auth.DeleteExpired},
+		{Name: "refund expired cash-outs", Schedule: "@every 5s", Run: a.CashOuts.RefundExpired},
 	}
 }
 

@@ -9,6 +9,7 @@ import (
 	"github.com/gofiber/fiber/v3"
 
 	"agaseke/server/internal/auth"
+	"agaseke/server/internal/merchant"
 )
 
 type principalKey struct{}
@@ -20,6 +21,8 @@ func (h *handlers) getAuthenticator(security openapi3.SecurityRequirements) (fib
 	}
 	authenticators := map[string]fiber.Handler{
 		"sessionToken": h.authenticateSession,
+		"merchantKey":  h.createBusinessAuthenticator(merchant.KindMerchant),
+		"agentKey":     h.createBusinessAuthenticator(merchant.KindAgent),
 	}
 	for scheme := range security[0] {
 		if authenticate, ok := authenticators[scheme]; ok {

@@ -23,11 +23,16 @@ func (h *handlers) GetHome(ctx context.Context, _ GetHomeRequestObject) (GetHome
 	if err != nil {
 		return nil, err
 	}
+	activeCashOut, err := h.findActiveCashOut(ctx)
+	if err != nil {
+		return nil, err
+	}
 	return GetHome200JSONResponse{
 		User:                    convertUser(caller),
 		Wallet:                  h.convertWallet(wallet),
 		RecentTransactions:      convertAll(recent.Items, h.convertTransaction),
 		LastElectricityPurchase: h.convertOptionalTransaction(lastPurchase),
+		ActiveCashOut:           activeCashOut,
 	}, nil
 }
 

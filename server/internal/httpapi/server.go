@@ -9,8 +9,10 @@ import (
 	"gorm.io/gorm"
 
 	"agaseke/server/internal/auth"
+	"agaseke/server/internal/cashout"
 	"agaseke/server/internal/clock"
 	"agaseke/server/internal/event"
+	"agaseke/server/internal/merchant"
 	"agaseke/server/internal/notification"
 	"agaseke/server/internal/operation"
 	"agaseke/server/internal/payment"
@@ -43,6 +45,8 @@ type Services struct {
 	Notifications *notification.Service
 	Operations    *operation.Service
 	Payments      *payment.Service
+	Merchants     *merchant.Service
+	CashOuts      *cashout.Service
 }
 
 // handlers implements the generated StrictServerInterface, one file per resource.

@@ -15,6 +15,11 @@ var networkProviders = map[phone.Network]provider.Name{
 	phone.NetworkB: provider.NetworkB,
 }
 
+// GetNetworkProvider returns the provider of a mobile network.
+func GetNetworkProvider(network phone.Network) provider.Name {
+	return networkProviders[network]
+}
+
 func defineTopUp() Definition {
 	return Definition{
 		Type:          TypeTopUp,

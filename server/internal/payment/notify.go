@@ -35,10 +35,14 @@ func (s *Service) notifySettlement(ctx context.Context, tx *database.Tx, transac
 
 // describeTransaction returns the notification of a final transaction. Its message is
 // payment.<type>.<direction> after a success, and payment.failed.<direction> after a failure.
+// A refunded cash-out has a message for each failure reason.
 func describeTransaction(transaction Transaction, balance int64) notification.Request {
 	topic := string(transaction.Type)
 	if transaction.Status == StatusFailed {
 		topic = "failed"
+		if transaction.Type == TypeCashOut {
+			topic = transaction.FailureReason
+		}
 	}
 	smsPolicy := notification.SMSNever
 	isDelayed := transaction.SettledAt.Sub(transaction.CreatedAt) > delayThreshold

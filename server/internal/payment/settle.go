@@ -55,6 +55,9 @@ func (s *Service) settle(ctx context.Context, tx *database.Tx, transaction Trans
 	if rowCount != 1 {
 		return fmt.Errorf("transaction %s is not pending", transaction.ID)
 	}
+	if transaction.Type == TypePayout {
+		return s.releasePayout(ctx, tx, transaction)
+	}
 	if entries := listSettlementEntries(transaction, counterpart); len(entries) > 0 {
 		if err := s.postEntries(ctx, tx, transaction.ID, entries...); err != nil {
 			return err

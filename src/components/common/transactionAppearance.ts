@@ -2,9 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import Handshake from 'lucide-react-native/icons/handshake';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Inbox from 'lucide-react-native/icons/inbox';
+import Banknote from 'lucide-react-native/icons/banknote';
 import Plus from 'lucide-react-native/icons/plus';
 import Send from 'lucide-react-native/icons/send';
 import Smartphone from 'lucide-react-native/icons/smartphone';
+import Store from 'lucide-react-native/icons/store';
 import Zap from 'lucide-react-native/icons/zap';
 import type { TransactionType } from '../../api';
 import type { ColorName } from '../../theme';
@@ -40,6 +42,8 @@ const appearances: Record<
   },
   airtime: { icon: Smartphone, color: 'accent', format: formatPhoneNumber },
   electricity: { icon: Zap, color: 'brandGold', format: groupDigits },
+  merchant: { icon: Store, color: 'accent', format: String },
+  cashout: { icon: Banknote, color: 'brandGold', format: String },
 };
 
 /** The icon of each transaction type, to spread into an IconBadge. */

@@ -113,6 +113,17 @@ export const errors = {
       'The note is too long. Use at most {{maxLength}} characters.',
     token_resend_unavailable:
       'The SMS can be resent 3 times, within 24 hours. Copy the token from this receipt instead.',
+    api_key_invalid: 'This API key isn’t valid. Contact support for a new one.',
+    merchant_not_found:
+      'No merchant has this code. Check it with the merchant.',
+    agent_not_found: 'No agent has this code. Check it with the agent.',
+    cashout_already_active:
+      'You already have a withdrawal code. Use it or cancel it first.',
+    cashout_not_found:
+      'There is no withdrawal for this number with this agent.',
+    cashout_not_active:
+      'This withdrawal code is no longer active. Check History for the result.',
+    cashout_code_incorrect: 'Wrong withdrawal code. {{attemptsLeft}}',
   } satisfies Record<ApiErrorCode, string>,
   attemptsLeft_one: '{{count}} attempt left.',
   attemptsLeft_other: '{{count}} attempts left.',

@@ -11,5 +11,7 @@ export const history = {
     request_pay: 'Request',
     airtime: 'Airtime',
     electricity: 'Electricity',
+    merchant: 'Merchant payment',
+    cashout: 'Cash out',
   },
 };

@@ -48,6 +48,18 @@ export const payment = {
       nameLabel: 'Owner',
       successTitle: 'Electricity paid',
     },
+    merchant: {
+      title: 'Pay a merchant',
+      accountLabel: 'Merchant code',
+      nameLabel: 'Merchant',
+      successTitle: 'Merchant paid',
+    },
+    cashout: {
+      title: 'Cash out',
+      accountLabel: 'Agent code',
+      nameLabel: 'Agent',
+      successTitle: 'Cash withdrawn',
+    },
   },
   amountLabel: 'Amount',
   fee: 'Fee',
@@ -154,6 +166,10 @@ export const payment = {
     payer_timeout: 'The request wasn’t approved in time.',
     account_not_found: 'The provider doesn’t know this number.',
     provider_refused: 'The provider couldn’t complete this payment.',
+    cashout_cancelled: 'You cancelled this withdrawal.',
+    cashout_expired: 'The withdrawal code wasn’t used within 15 minutes.',
+    cashout_blocked:
+      'The agent entered a wrong code 5 times, so we cancelled the withdrawal.',
   },
   token: {
     single: 'Your token',

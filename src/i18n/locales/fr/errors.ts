@@ -121,6 +121,17 @@ export const errors: Translation<typeof english> = {
       'La note est trop longue. Utilisez au plus {{maxLength}} caractères.',
     token_resend_unavailable:
       'Le SMS peut être renvoyé 3 fois, pendant 24 heures. Copiez plutôt le code depuis ce reçu.',
+    api_key_invalid:
+      'Cette clé d’API n’est pas valide. Demandez-en une autre à l’assistance.',
+    merchant_not_found:
+      'Aucun commerçant n’a ce code. Vérifiez-le auprès du commerçant.',
+    agent_not_found: 'Aucun agent n’a ce code. Vérifiez-le auprès de l’agent.',
+    cashout_already_active:
+      'Vous avez déjà un code de retrait. Utilisez-le ou annulez-le d’abord.',
+    cashout_not_found: 'Ce numéro n’a aucun retrait chez cet agent.',
+    cashout_not_active:
+      'Ce code de retrait n’est plus actif. Consultez le résultat dans l’historique.',
+    cashout_code_incorrect: 'Code de retrait incorrect. {{attemptsLeft}}',
   },
   attemptsLeft_one: 'Il reste {{count}} essai.',
   attemptsLeft_other: 'Il reste {{count}} essais.',

@@ -14,5 +14,7 @@ export const history: Translation<typeof english> = {
     request_pay: 'Demande',
     airtime: 'Crédit',
     electricity: 'Électricité',
+    merchant: 'Paiement marchand',
+    cashout: 'Retrait',
   },
 };

@@ -51,6 +51,18 @@ export const payment: Translation<typeof english> = {
       nameLabel: 'Titulaire',
       successTitle: 'Électricité payée',
     },
+    merchant: {
+      title: 'Payer un commerçant',
+      accountLabel: 'Code marchand',
+      nameLabel: 'Commerçant',
+      successTitle: 'Commerçant payé',
+    },
+    cashout: {
+      title: 'Retrait',
+      accountLabel: 'Code agent',
+      nameLabel: 'Agent',
+      successTitle: 'Retrait effectué',
+    },
   },
   amountLabel: 'Montant',
   fee: 'Frais',
@@ -157,6 +169,11 @@ export const payment: Translation<typeof english> = {
     payer_timeout: 'La demande n’a pas été validée à temps.',
     account_not_found: 'Le fournisseur ne connaît pas ce numéro.',
     provider_refused: 'Le fournisseur n’a pas pu effectuer ce paiement.',
+    cashout_cancelled: 'Vous avez annulé ce retrait.',
+    cashout_expired:
+      'Le code de retrait n’a pas été utilisé dans les 15 minutes.',
+    cashout_blocked:
+      'L’agent a saisi 5 fois un code incorrect. Nous avons donc annulé le retrait.',
   },
   token: {
     single: 'Votre code de recharge',

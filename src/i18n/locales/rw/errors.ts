@@ -117,6 +117,16 @@ export const errors: Translation<typeof english> = {
       'Ubutumwa ni burebure cyane. Koresha inyuguti zitarenze {{maxLength}}.',
     token_resend_unavailable:
       'SMS yongera koherezwa inshuro 3 gusa, mu masaha 24. Koporora tokeni iri kuri iyi nyemezabwishyu.',
+    api_key_invalid:
+      'Uru rufunguzo rwa API ntirwemewe. Saba urundi mu bufasha.',
+    merchant_not_found: 'Nta mucuruzi ufite iyi kode. Yibaze umucuruzi.',
+    agent_not_found: 'Nta mu-agent ufite iyi kode. Yibaze umu-agent.',
+    cashout_already_active:
+      'Usanzwe ufite kode yo kubikuza. Banza uyikoreshe cyangwa uyihagarike.',
+    cashout_not_found: 'Iyi nimero nta kubikuza ifite kuri uyu mu-agent.',
+    cashout_not_active:
+      'Iyi kode yo kubikuza ntigikora. Reba uko byagenze mu bikorwa.',
+    cashout_code_incorrect: 'Kode yo kubikuza si yo. {{attemptsLeft}}',
   },
   attemptsLeft_one: 'Usigaje kugerageza inshuro {{count}}.',
   attemptsLeft_other: 'Usigaje kugerageza inshuro {{count}}.',

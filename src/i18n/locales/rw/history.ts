@@ -14,5 +14,7 @@ export const history: Translation<typeof english> = {
     request_pay: 'Ubusabe',
     airtime: 'Amayinite',
     electricity: 'Umuriro',
+    merchant: 'Kwishyura umucuruzi',
+    cashout: 'Kubikuza',
   },
 };

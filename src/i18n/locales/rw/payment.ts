@@ -51,6 +51,18 @@ export const payment: Translation<typeof english> = {
       nameLabel: 'Nyirayo',
       successTitle: 'Umuriro wishyuwe',
     },
+    merchant: {
+      title: 'Kwishyura umucuruzi',
+      accountLabel: 'Kode y’umucuruzi',
+      nameLabel: 'Umucuruzi',
+      successTitle: 'Umucuruzi yishyuwe',
+    },
+    cashout: {
+      title: 'Kubikuza',
+      accountLabel: 'Kode y’umu-agent',
+      nameLabel: 'Umu-agent',
+      successTitle: 'Amafaranga yabikujwe',
+    },
   },
   amountLabel: 'Amafaranga',
   fee: 'Ikiguzi',
@@ -156,6 +168,10 @@ export const payment: Translation<typeof english> = {
     payer_timeout: 'Ubusabe ntibwemejwe ku gihe.',
     account_not_found: 'Utanga serivisi ntazi iyi nimero.',
     provider_refused: 'Utanga serivisi ntiyabashije kurangiza ubu bwishyu.',
+    cashout_cancelled: 'Wahagaritse uku kubikuza.',
+    cashout_expired: 'Kode yo kubikuza ntiyakoreshejwe mu minota 15.',
+    cashout_blocked:
+      'Umu-agent yanditse kode itari yo inshuro 5, bituma duhagarika kubikuza.',
   },
   token: {
     single: 'Tokeni yawe',
