@@ -446,6 +446,125 @@ paths:
               schema: { $ref: '#/components/schemas/ReceivedPayment' }
         default: { $ref: '#/components/responses/Error' }
 
+  # Bundles
+  /v1/bundles:
+    get:
+      operationId: listBundles
+      summary: List the bundles on sale, cheapest first
+      tags: [Catalog]
+      responses:
+        '200':
+          description: The bundles of both networks.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/BundleList' }
+        default: { $ref: '#/components/responses/Error' }
+
+  # Guest purchases
+  /v1/guest/recipient-lookups:
+    post:
+      operationId: lookupGuestRecipient
+      summary: Validate a phone or meter number without an account
+      tags: [Guest]
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PaymentTarget' }
+      responses:
+        '200':
+          description: The recipient, with a masked name.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Recipient' }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/guest/quotes:
+    post:
+      operationId: createGuestQuote
+      summary: Price an airtime or electricity purchase without an account
+      tags: [Guest]
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/GuestOrder' }
+      responses:
+        '200':
+          description: The quote.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/GuestQuote' }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/guest/purchase:
+    post:
+      operationId: createGuestPurchase
+      summary: Collect from a mobile money number and then vend, at most once per key
+      description: >-
+        A 4xx response sent no prompt and did not consume the key. After no response
+        or a 5xx, call getGuestPurchaseOrVoidKey.
+      tags: [Guest]
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/GuestKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/GuestSubmission' }
+      responses:
+        '201':
+          description: The purchase.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/GuestPurchase' }
+        default: { $ref: '#/components/responses/Error' }
+    get:
+      operationId: getGuestPurchase
+      summary: Read the key's purchase
+      tags: [GuestResult]
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/GuestKey'
+      responses:
+        '200':
+          description: The purchase.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/GuestPurchase' }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/guest/key-resolutions:
+    post:
+      operationId: getGuestPurchaseOrVoidKey
+      summary: Return the key's purchase, or void the key so that it never prompts
+      tags: [Guest]
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/GuestKey'
+      responses:
+        '200':
+          description: The key's final outcome.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/GuestKeyResolution' }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/guest/purchase/token-sms:
+    post:
+      operationId: resendGuestToken
+      summary: Send an electricity token's SMS again, three times within 24 hours
+      tags: [Guest, GuestResult]
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/GuestKey'
+      responses:
+        '200':
+          description: The purchase, with its remaining resends.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/GuestPurchase' }
+        default: { $ref: '#/components/responses/Error' }
+
   # Transactions
   /v1/transactions:
     get:
@@ -688,6 +807,14 @@ components:
       required: true
       description: A random UUID, stored by the client before it sends the payment.
       schema: { type: string, format: uuid }
+    GuestKey:
+      name: Idempotency-Key
+      in: header
+      required: true
+      description: >-
+        128 random bits in UUID notation, stored by the client before it sends the purchase.
+        It is also the only credential that reads the result.
+      schema: { type: string, format: uuid }
     Cursor:
       name: cursor
       in: query
@@ -781,6 +908,16 @@ components:
         - meter_not_found
         - token_resend_unavailable
         - note_too_long # maxLength
+        # Bundles and tax
+        - bundle_unavailable
+        - bundle_price_changed # priceAmount
+        - bundle_network_mismatch
+        - tax_reference_invalid
+        - tax_reference_not_found
+        - tax_already_paid
+        - tax_above_limit # maxAmount
+        - tax_payment_pending
+        - tax_bill_changed
         # Merchants, agents and cash-out
         - api_key_invalid
         - merchant_not_found
@@ -988,7 +1125,7 @@ components:
     # Payments
     PaymentType:
       type: string
-      enum: [topup, airtime, electricity, loan_repayment, transfer, request_pay, merchant, cashout]
+      enum: [topup, airtime, electricity, bundle, tax, loan_repayment, transfer, request_pay, merchant, cashout]
     PaymentTarget:
       type: object
       required: [type, account]
@@ -997,7 +1134,8 @@ components:
         account:
           type: string
           description: >-
-            topup: the mobile money number to collect from. airtime: the phone number.
+            topup: the mobile money number to collect from. airtime and bundle: the phone number.
+            tax: the declaration's reference.
             electricity: the meter number.
             merchant: the merchant code. cashout: the agent code. transfer: the phone or account number.
             request_pay: unused. loan_repayment: the loan's reference.
@@ -1054,6 +1192,73 @@ components:
       properties:
         transaction: { $ref: '#/components/schemas/Transaction' }
       description: Without a transaction, the key is void and no money moved.
+
+    # Bundles
+    BundleKind:
+      type: string
+      enum: [voice, data]
+    Bundle:
+      type: object
+      description: To buy one, make a bundle payment with its code as productCode and its price as amount.
+      required: [code, network, kind, name, validityDays, price]
+      properties:
+        code: { type: string }
+        network: { $ref: '#/components/schemas/NetworkCode' }
+        kind: { $ref: '#/components/schemas/BundleKind' }
+        name: { type: string, example: 3 GB }
+        validityDays: { type: integer }
+        price: { $ref: '#/components/schemas/Amount' }
+    BundleList:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/Bundle' }
+
+    # Guest purchases
+    GuestOrder:
+      type: object
+      description: The type is airtime or electricity, and the amount at most 100,000.
+      required: [details, payerPhone]
+      properties:
+        details: { $ref: '#/components/schemas/PaymentDetails' }
+        payerPhone: { type: string, description: The mobile money number that gets the prompt. }
+        payerNetwork: { $ref: '#/components/schemas/NetworkCode' }
+    GuestQuote:
+      type: object
+      required: [recipient, amount, fee, total]
+      properties:
+        recipient: { $ref: '#/components/schemas/Recipient' }
+        amount: { $ref: '#/components/schemas/Amount' }
+        fee: { $ref: '#/components/schemas/Amount' }
+        total: { $ref: '#/components/schemas/Amount' }
+    GuestSubmission:
+      type: object
+      required: [order, expectedTotal, language]
+      properties:
+        order: { $ref: '#/components/schemas/GuestOrder' }
+        expectedTotal: { $ref: '#/components/schemas/Amount' }
+        language: { $ref: '#/components/schemas/Language' }
+    GuestStage:
+      type: string
+      description: >-
+        collecting leads to not_collected or vending, and vending to delivered or refunding.
+        A purchase stays refunding until the provider confirms the refund.
+      enum: [collecting, not_collected, vending, delivered, refunding, refunded]
+    GuestPurchase:
+      type: object
+      description: The transaction's counterpartyName is masked.
+      required: [stage, payerPhone, transaction]
+      properties:
+        stage: { $ref: '#/components/schemas/GuestStage' }
+        payerPhone: { type: string }
+        transaction: { $ref: '#/components/schemas/Transaction' }
+    GuestKeyResolution:
+      type: object
+      description: Without a purchase, the key is void and no prompt was sent.
+      properties:
+        purchase: { $ref: '#/components/schemas/GuestPurchase' }
 
     # Transfers
     TransferCatalog:
@@ -1183,7 +1388,7 @@ components:
     # Transactions
     TransactionType:
       type: string
-      enum: [topup, airtime, electricity, loan_disbursement, loan_repayment, partner_fee, transfer, request_pay, merchant, cashout]
+      enum: [topup, airtime, electricity, bundle, tax, loan_disbursement, loan_repayment, partner_fee, transfer, request_pay, merchant, cashout]
     TransactionStatus:
       type: string
       enum: [pending, success, failed, reversed]

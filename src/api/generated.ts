@@ -6,6 +6,8 @@ export const addTagTypes = [
   'Profile',
   'Wallet',
   'Quote',
+  'Guest',
+  'GuestResult',
   'Loan',
   'LoanKeyFacts',
   'Partner',
@@ -222,6 +224,84 @@ const injectedRtkApi = api
           method: 'POST',
         }),
         invalidatesTags: ['Wallet'],
+      }),
+      listBundles: build.query<ListBundlesApiResponse, ListBundlesApiArg>({
+        query: () => ({ url: `/v1/bundles` }),
+        providesTags: ['Catalog'],
+      }),
+      lookupGuestRecipient: build.mutation<
+        LookupGuestRecipientApiResponse,
+        LookupGuestRecipientApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/guest/recipient-lookups`,
+          method: 'POST',
+          body: queryArg.paymentTarget,
+        }),
+        invalidatesTags: ['Guest'],
+      }),
+      createGuestQuote: build.mutation<
+        CreateGuestQuoteApiResponse,
+        CreateGuestQuoteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/guest/quotes`,
+          method: 'POST',
+          body: queryArg.guestOrder,
+        }),
+        invalidatesTags: ['Guest'],
+      }),
+      createGuestPurchase: build.mutation<
+        CreateGuestPurchaseApiResponse,
+        CreateGuestPurchaseApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/guest/purchase`,
+          method: 'POST',
+          body: queryArg.guestSubmission,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['Guest'],
+      }),
+      getGuestPurchase: build.query<
+        GetGuestPurchaseApiResponse,
+        GetGuestPurchaseApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/guest/purchase`,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        providesTags: ['GuestResult'],
+      }),
+      getGuestPurchaseOrVoidKey: build.mutation<
+        GetGuestPurchaseOrVoidKeyApiResponse,
+        GetGuestPurchaseOrVoidKeyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/guest/key-resolutions`,
+          method: 'POST',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['Guest'],
+      }),
+      resendGuestToken: build.mutation<
+        ResendGuestTokenApiResponse,
+        ResendGuestTokenApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/guest/purchase/token-sms`,
+          method: 'POST',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['Guest', 'GuestResult'],
       }),
       listTransactions: build.query<
         ListTransactionsApiResponse,
@@ -459,6 +539,44 @@ export type CancelCashOutApiResponse =
 export type CancelCashOutApiArg = {
   id: string;
 };
+export type ListBundlesApiResponse =
+  /** status 200 The bundles of both networks. */ BundleList;
+export type ListBundlesApiArg = void;
+export type LookupGuestRecipientApiResponse =
+  /** status 200 The recipient, with a masked name. */ Recipient;
+export type LookupGuestRecipientApiArg = {
+  paymentTarget: PaymentTarget;
+};
+export type CreateGuestQuoteApiResponse =
+  /** status 200 The quote. */ GuestQuote;
+export type CreateGuestQuoteApiArg = {
+  guestOrder: GuestOrder;
+};
+export type CreateGuestPurchaseApiResponse =
+  /** status 201 The purchase. */ GuestPurchase;
+export type CreateGuestPurchaseApiArg = {
+  /** 128 random bits in UUID notation, stored by the client before it sends the purchase. It is also the only credential that reads the result. */
+  'Idempotency-Key': string;
+  guestSubmission: GuestSubmission;
+};
+export type GetGuestPurchaseApiResponse =
+  /** status 200 The purchase. */ GuestPurchase;
+export type GetGuestPurchaseApiArg = {
+  /** 128 random bits in UUID notation, stored by the client before it sends the purchase. It is also the only credential that reads the result. */
+  'Idempotency-Key': string;
+};
+export type GetGuestPurchaseOrVoidKeyApiResponse =
+  /** status 200 The key's final outcome. */ GuestKeyResolution;
+export type GetGuestPurchaseOrVoidKeyApiArg = {
+  /** 128 random bits in UUID notation, stored by the client before it sends the purchase. It is also the only credential that reads the result. */
+  'Idempotency-Key': string;
+};
+export type ResendGuestTokenApiResponse =
+  /** status 200 The purchase, with its remaining resends. */ GuestPurchase;
+export type ResendGuestTokenApiArg = {
+  /** 128 random bits in UUID notation, stored by the client before it sends the purchase. It is also the only credential that reads the result. */
+  'Idempotency-Key': string;
+};
 export type ListTransactionsApiResponse =
   /** status 200 One page. */ TransactionPage;
 export type ListTransactionsApiArg = {
@@ -590,6 +708,15 @@ export type ErrorCode =
   | 'meter_not_found'
   | 'token_resend_unavailable'
   | 'note_too_long'
+  | 'bundle_unavailable'
+  | 'bundle_price_changed'
+  | 'bundle_network_mismatch'
+  | 'tax_reference_invalid'
+  | 'tax_reference_not_found'
+  | 'tax_already_paid'
+  | 'tax_above_limit'
+  | 'tax_payment_pending'
+  | 'tax_bill_changed'
   | 'api_key_invalid'
   | 'merchant_not_found'
   | 'agent_not_found'
@@ -626,6 +753,8 @@ export type PaymentType =
   | 'topup'
   | 'airtime'
   | 'electricity'
+  | 'bundle'
+  | 'tax'
   | 'loan_repayment'
   | 'transfer'
   | 'request_pay'
@@ -748,6 +877,8 @@ export type TransactionType =
   | 'topup'
   | 'airtime'
   | 'electricity'
+  | 'bundle'
+  | 'tax'
   | 'loan_disbursement'
   | 'loan_repayment'
   | 'partner_fee'
@@ -869,7 +1000,7 @@ export type Recipient = {
 };
 export type PaymentTarget = {
   type: PaymentType;
-  /** topup: the mobile money number to collect from. airtime: the phone number. electricity: the meter number. merchant: the merchant code. cashout: the agent code. transfer: the phone or account number. request_pay: unused. loan_repayment: the loan's reference. */
+  /** topup: the mobile money number to collect from. airtime and bundle: the phone number. tax: the declaration's reference. electricity: the meter number. merchant: the merchant code. cashout: the agent code. transfer: the phone or account number. request_pay: unused. loan_repayment: the loan's reference. */
   account: string;
   network?: NetworkCode;
   destination?: TransferDestination;
@@ -950,6 +1081,50 @@ export type CashOutStatus = {
   /** At least one agent is active. */
   isAvailable: boolean;
   activeCashOut?: CashOut;
+};
+export type BundleKind = 'voice' | 'data';
+export type Bundle = {
+  code: string;
+  network: NetworkCode;
+  kind: BundleKind;
+  name: string;
+  validityDays: number;
+  price: Amount;
+};
+export type BundleList = {
+  items: Bundle[];
+};
+export type GuestQuote = {
+  recipient: Recipient;
+  amount: Amount;
+  fee: Amount;
+  total: Amount;
+};
+export type GuestOrder = {
+  details: PaymentDetails;
+  /** The mobile money number that gets the prompt. */
+  payerPhone: string;
+  payerNetwork?: NetworkCode;
+};
+export type GuestStage =
+  | 'collecting'
+  | 'not_collected'
+  | 'vending'
+  | 'delivered'
+  | 'refunding'
+  | 'refunded';
+export type GuestPurchase = {
+  stage: GuestStage;
+  payerPhone: string;
+  transaction: Transaction;
+};
+export type GuestSubmission = {
+  order: GuestOrder;
+  expectedTotal: Amount;
+  language: Language;
+};
+export type GuestKeyResolution = {
+  purchase?: GuestPurchase;
 };
 export type TransactionPage = {
   items: Transaction[];
@@ -1202,6 +1377,15 @@ export const {
   useGetCashOutStatusQuery,
   useLazyGetCashOutStatusQuery,
   useCancelCashOutMutation,
+  useListBundlesQuery,
+  useLazyListBundlesQuery,
+  useLookupGuestRecipientMutation,
+  useCreateGuestQuoteMutation,
+  useCreateGuestPurchaseMutation,
+  useGetGuestPurchaseQuery,
+  useLazyGetGuestPurchaseQuery,
+  useGetGuestPurchaseOrVoidKeyMutation,
+  useResendGuestTokenMutation,
   useListTransactionsQuery,
   useLazyListTransactionsQuery,
   useGetTransactionQuery,

@@ -3,10 +3,12 @@ import Handshake from 'lucide-react-native/icons/handshake';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Banknote from 'lucide-react-native/icons/banknote';
+import Landmark from 'lucide-react-native/icons/landmark';
 import Plus from 'lucide-react-native/icons/plus';
 import Send from 'lucide-react-native/icons/send';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Store from 'lucide-react-native/icons/store';
+import Wifi from 'lucide-react-native/icons/wifi';
 import Zap from 'lucide-react-native/icons/zap';
 import type { TransactionType } from '../../api';
 import type { ColorName } from '../../theme';
@@ -41,6 +43,8 @@ const appearances: Record<
       account.startsWith('+') ? formatPhoneNumber(account) : account,
   },
   airtime: { icon: Smartphone, color: 'accent', format: formatPhoneNumber },
+  bundle: { icon: Wifi, color: 'accent', format: formatPhoneNumber },
+  tax: { icon: Landmark, color: 'brandGold', format: String },
   electricity: { icon: Zap, color: 'brandGold', format: groupDigits },
   merchant: { icon: Store, color: 'accent', format: String },
   cashout: { icon: Banknote, color: 'brandGold', format: String },

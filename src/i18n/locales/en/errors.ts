@@ -88,6 +88,22 @@ export const errors = {
       'This payment was cancelled and no money moved. You can start it again.',
     provider_unavailable:
       'The provider isn’t answering. No money moved. Try again in a few minutes.',
+    bundle_unavailable: 'This bundle is no longer on sale. Choose another one.',
+    bundle_price_changed:
+      'This bundle now costs {{priceAmount}}. Choose it again to buy it at the new price.',
+    bundle_network_mismatch:
+      'This bundle is for the other network. Choose one for this number’s network.',
+    tax_reference_invalid:
+      'A tax reference has only digits. Enter the Doc ID from your declaration.',
+    tax_reference_not_found:
+      'We couldn’t find this reference. Enter the Doc ID from your declaration, not your TIN.',
+    tax_already_paid: 'This tax is already paid. Nothing is due.',
+    tax_above_limit:
+      'This tax can’t be paid here: one payment is at most {{maxAmount}}. Pay it at a bank.',
+    tax_payment_pending:
+      'A payment for this reference is still being processed. Wait for its result before paying again.',
+    tax_bill_changed:
+      'Another payment was just made for this reference, so yours wasn’t sent. Check what is still due.',
     meter_invalid:
       'That isn’t a meter number. Enter the digits on your meter, usually 11.',
     meter_not_found:

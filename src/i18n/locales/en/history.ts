@@ -10,6 +10,8 @@ export const history = {
     transfer: 'Transfer',
     request_pay: 'Request',
     airtime: 'Airtime',
+    bundle: 'Bundle',
+    tax: 'Tax',
     electricity: 'Electricity',
     merchant: 'Merchant payment',
     cashout: 'Cash out',

@@ -42,6 +42,18 @@ export const payment = {
       nameLabel: 'Recipient',
       successTitle: 'Airtime sent',
     },
+    bundle: {
+      title: 'Bundles',
+      accountLabel: 'Phone number',
+      nameLabel: 'Recipient',
+      successTitle: 'Bundle sent',
+    },
+    tax: {
+      title: 'Tax',
+      accountLabel: 'Tax reference',
+      nameLabel: 'Taxpayer',
+      successTitle: 'Tax paid',
+    },
     electricity: {
       title: 'Electricity',
       accountLabel: 'Meter',

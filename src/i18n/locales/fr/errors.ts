@@ -96,6 +96,23 @@ export const errors: Translation<typeof english> = {
       'Ce paiement a été annulé et aucun argent n’a été débité. Vous pouvez le recommencer.',
     provider_unavailable:
       'Le fournisseur ne répond pas. Aucun argent n’a été débité. Réessayez dans quelques minutes.',
+    bundle_unavailable:
+      'Ce forfait n’est plus en vente. Choisissez-en un autre.',
+    bundle_price_changed:
+      'Ce forfait coûte maintenant {{priceAmount}}. Choisissez-le à nouveau pour l’acheter au nouveau prix.',
+    bundle_network_mismatch:
+      'Ce forfait est destiné à l’autre réseau. Choisissez-en un pour le réseau de ce numéro.',
+    tax_reference_invalid:
+      'Une référence fiscale ne contient que des chiffres. Saisissez le Doc ID de votre déclaration.',
+    tax_reference_not_found:
+      'Référence introuvable. Saisissez le Doc ID de votre déclaration, et non votre TIN.',
+    tax_already_paid: 'Cet impôt est déjà payé. Rien n’est dû.',
+    tax_above_limit:
+      'Cet impôt ne peut pas être payé ici\u00a0: un paiement est limité à {{maxAmount}}. Payez-le à la banque.',
+    tax_payment_pending:
+      'Un paiement est en cours pour cette référence. Attendez son résultat avant de payer à nouveau.',
+    tax_bill_changed:
+      'Un autre paiement vient d’être fait pour cette référence, le vôtre n’a donc pas été envoyé. Vérifiez le solde dû.',
     meter_invalid:
       'Ce numéro de compteur n’est pas valide. Saisissez les chiffres du compteur, généralement 11.',
     meter_not_found:

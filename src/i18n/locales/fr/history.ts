@@ -13,6 +13,8 @@ export const history: Translation<typeof english> = {
     transfer: 'Transfert',
     request_pay: 'Demande',
     airtime: 'Crédit',
+    bundle: 'Forfait',
+    tax: 'Impôt',
     electricity: 'Électricité',
     merchant: 'Paiement marchand',
     cashout: 'Retrait',

@@ -45,6 +45,18 @@ export const payment: Translation<typeof english> = {
       nameLabel: 'Bénéficiaire',
       successTitle: 'Crédit envoyé',
     },
+    bundle: {
+      title: 'Forfaits',
+      accountLabel: 'Numéro de téléphone',
+      nameLabel: 'Bénéficiaire',
+      successTitle: 'Forfait envoyé',
+    },
+    tax: {
+      title: 'Impôts',
+      accountLabel: 'Référence fiscale',
+      nameLabel: 'Contribuable',
+      successTitle: 'Impôt payé',
+    },
     electricity: {
       title: 'Électricité',
       accountLabel: 'Compteur',

@@ -94,6 +94,22 @@ export const errors: Translation<typeof english> = {
       'Ubu bwishyu bwahagaritswe kandi nta mafaranga yavuyeho. Ushobora kongera kubutangira.',
     provider_unavailable:
       'Utanga serivisi ntari gusubiza. Nta mafaranga yavuyeho. Ongera ugerageze mu minota mike.',
+    bundle_unavailable: 'Iyi paki ntikigurishwa. Hitamo indi.',
+    bundle_price_changed:
+      'Iyi paki ubu igura {{priceAmount}}. Ongera uyihitemo uyigure ku giciro gishya.',
+    bundle_network_mismatch:
+      'Iyi paki ni iy’undi muyoboro. Hitamo iy’umuyoboro w’iyi nimero.',
+    tax_reference_invalid:
+      'Nimero ya RRA igizwe n’imibare gusa. Andika Doc ID iri ku imenyekanisha ryawe.',
+    tax_reference_not_found:
+      'Iyi nimero ntiyabonetse. Andika Doc ID iri ku imenyekanisha ryawe, si TIN.',
+    tax_already_paid: 'Uyu musoro wamaze kwishyurwa. Nta gisigaye.',
+    tax_above_limit:
+      'Uyu musoro ntiwakwishyurirwa hano: ubwishyu bumwe ntiburenza {{maxAmount}}. Wishyurire kuri banki.',
+    tax_payment_pending:
+      'Hari ubwishyu bw’iyi nimero bugitunganywa. Tegereza igisubizo mbere yo kongera kwishyura.',
+    tax_bill_changed:
+      'Hari ubundi bwishyu bumaze gukorwa kuri iyi nimero, ubwawe ntibwoherejwe. Reba asigaye kwishyurwa.',
     meter_invalid:
       'Iyo si nimero ya cashpower. Andika imibare iri kuri mubazi, akenshi ni 11.',
     meter_not_found: 'Iyi mubazi ntibonetse. Genzura nimero wongere ugerageze.',

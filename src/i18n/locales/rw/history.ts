@@ -13,6 +13,8 @@ export const history: Translation<typeof english> = {
     transfer: 'Kohereza',
     request_pay: 'Ubusabe',
     airtime: 'Amayinite',
+    bundle: 'Ipaki',
+    tax: 'Umusoro',
     electricity: 'Umuriro',
     merchant: 'Kwishyura umucuruzi',
     cashout: 'Kubikuza',

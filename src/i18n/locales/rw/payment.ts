@@ -45,6 +45,18 @@ export const payment: Translation<typeof english> = {
       nameLabel: 'Uwakira',
       successTitle: 'Amayinite yoherejwe',
     },
+    bundle: {
+      title: 'Amapaki',
+      accountLabel: 'Nimero ya telefoni',
+      nameLabel: 'Uwakira',
+      successTitle: 'Ipaki yoherejwe',
+    },
+    tax: {
+      title: 'Imisoro',
+      accountLabel: 'Nimero ya RRA',
+      nameLabel: 'Usora',
+      successTitle: 'Umusoro wishyuwe',
+    },
     electricity: {
       title: 'Kugura umuriro',
       accountLabel: 'Mubazi',
