@@ -1,17 +1,14 @@
 import { expect } from './fixtures';
-import { NEW_PIN, test } from './harness/authSteps';
-
-const CODE_RESEND_SECONDS = 60;
+import { NEW_PIN } from './harness/authSteps';
+import { test } from './harness/paymentSteps';
 
 test('a reset from the lock of a trusted device caps payments until a date', async ({
-  advanceClock,
   app,
   auth,
   createAccount,
 }) => {
   const account = await createAccount();
   await auth.signIn(account);
-  await advanceClock(CODE_RESEND_SECONDS);
   await app.launch();
 
   await auth.resetPin(account);
@@ -23,7 +20,6 @@ test('a reset from the lock of a trusted device caps payments until a date', asy
 });
 
 test('a reset from sign-in on a new device caps payments until verification', async ({
-  advanceClock,
   app,
   auth,
   createAccount,
@@ -31,7 +27,6 @@ test('a reset from sign-in on a new device caps payments until verification', as
   const account = await createAccount();
   await auth.openFlow('signIn');
   await auth.verifyPhone(account.phone);
-  await advanceClock(CODE_RESEND_SECONDS);
 
   await auth.resetPin(account);
 
@@ -43,14 +38,12 @@ test('a reset from sign-in on a new device caps payments until verification', as
 });
 
 test('a wrong national ID shows the attempts left', async ({
-  advanceClock,
   app,
   auth,
   page,
   startSignedIn,
 }) => {
   const { phone } = await startSignedIn();
-  await advanceClock(CODE_RESEND_SECONDS);
   await app.launch();
 
   await auth.resetPin({ phone, nationalId: '1199080000000000' });
@@ -59,14 +52,12 @@ test('a wrong national ID shows the attempts left', async ({
 });
 
 test('a reset does not shorten an account lock', async ({
-  advanceClock,
   app,
   auth,
   page,
   startSignedIn,
 }) => {
   const account = await startSignedIn();
-  await advanceClock(CODE_RESEND_SECONDS);
   await app.launch();
   await auth.lockAccount();
 
@@ -76,4 +67,23 @@ test('a reset does not shorten an account lock', async ({
   await expect(page.getByRole('alert')).toContainText(
     'Try again in 30 minutes'
   );
+});
+
+test('a reset from the payment PIN sheet leads to a payment with the new PIN', async ({
+  app,
+  auth,
+  payment,
+  startSignedIn,
+}) => {
+  const account = await startSignedIn({ balance: 5_000 });
+  await payment.openAirtimeConfirm(1_000);
+  await payment.getSubmitButton(1_000).click();
+
+  await auth.resetPin(account);
+  await app.getText('Your PIN is changed').waitFor();
+  await app.pressButton('Continue');
+  await app.typeOnKeypad(NEW_PIN);
+
+  await payment.expectSuccess('airtime');
+  await payment.closeAndExpectWallet(4_000, 2);
 });

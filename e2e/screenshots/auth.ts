@@ -1,9 +1,5 @@
-import {
-  createApplicant,
-  NEW_PIN,
-  test,
-  WRONG_PIN,
-} from '../harness/authSteps';
+import { createApplicant, NEW_PIN, WRONG_PIN } from '../harness/authSteps';
+import { test } from '../harness/paymentSteps';
 
 const LONG_NAME = 'Nyirahabimana-Mukarugwiza Marie-Immaculée';
 
@@ -55,7 +51,6 @@ test('sign-in', async ({ auth, captureScreen, createAccount, page }) => {
 });
 
 test('app lock and Forgot PIN', async ({
-  advanceClock,
   app,
   auth,
   captureScreen,
@@ -63,7 +58,6 @@ test('app lock and Forgot PIN', async ({
   startSignedIn,
 }) => {
   const account = await startSignedIn({ fullName: LONG_NAME });
-  await advanceClock(60);
   await app.launch();
   await app.typeOnKeypad(WRONG_PIN);
   await page.getByRole('alert').waitFor();
@@ -85,4 +79,19 @@ test('app lock and Forgot PIN', async ({
   await auth.choosePin(NEW_PIN);
   await app.getText('Your PIN is changed').waitFor();
   await captureScreen('auth-reset-done');
+});
+
+test('account lock in the PIN sheet', async ({
+  auth,
+  captureScreen,
+  page,
+  payment,
+  startSignedIn,
+}) => {
+  await startSignedIn({ balance: 5_000 });
+  await payment.openAirtimeConfirm(1_000);
+  await payment.getSubmitButton(1_000).click();
+  await auth.lockAccount();
+  await page.getByRole('timer').waitFor();
+  await captureScreen('auth-sheet-locked');
 });
