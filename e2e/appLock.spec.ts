@@ -4,7 +4,7 @@ import { test } from './harness/authSteps';
 test('a restart asks for the PIN', async ({ app, auth, startSignedIn }) => {
   const { pin } = await startSignedIn();
 
-  await app.launch();
+  await auth.restartToLock();
   await expect(app.getText('Enter your PIN to unlock.')).toBeVisible();
   await expect(app.getButton('Add money')).toBeHidden();
   await app.typeOnKeypad(pin);
@@ -36,7 +36,7 @@ test('offline, the phone’s screen lock unlocks the app', async ({
 }) => {
   await startSignedIn();
   await app.setNetworkConnected(false);
-  await app.launch();
+  await auth.restartToLock();
 
   await app.pressButton('Unlock with screen lock');
 
@@ -51,7 +51,7 @@ test('a phone without a screen lock stays locked until it is online', async ({
 }) => {
   const { pin } = await startSignedIn();
   await app.setNetworkConnected(false);
-  await app.launch();
+  await auth.restartToLock();
   await app.callControl('setScreenLockResult', 'unavailable');
 
   await app.pressButton('Unlock with screen lock');

@@ -9,12 +9,12 @@ test('a reset from the lock of a trusted device caps payments until a date', asy
 }) => {
   const account = await createAccount();
   await auth.signIn(account);
-  await app.launch();
+  await auth.restartToLock();
 
   await auth.resetPin(account);
 
   await expect(app.getText(/^Until .+ up to 20,000.RWF a day/)).toBeVisible();
-  await app.launch();
+  await auth.restartToLock();
   await app.typeOnKeypad(NEW_PIN);
   await auth.expectHome();
 });
@@ -38,13 +38,12 @@ test('a reset from sign-in on a new device caps payments until verification', as
 });
 
 test('a wrong national ID shows the attempts left', async ({
-  app,
   auth,
   page,
   startSignedIn,
 }) => {
   const { phone } = await startSignedIn();
-  await app.launch();
+  await auth.restartToLock();
 
   await auth.resetPin({ phone, nationalId: '1199080000000000' });
 
@@ -58,7 +57,7 @@ test('a reset does not shorten an account lock', async ({
   startSignedIn,
 }) => {
   const account = await startSignedIn();
-  await app.launch();
+  await auth.restartToLock();
   await auth.lockAccount();
 
   await auth.resetPin(account);

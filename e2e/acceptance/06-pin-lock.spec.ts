@@ -10,7 +10,7 @@ test('acceptance 06: five wrong PINs lock the account for 30 minutes', async ({
 }) => {
   const account = await createAccount();
   await auth.signIn(account);
-  await app.launch();
+  await auth.restartToLock();
   await auth.confirmSignOut();
   await app.pressButton('Sign in');
 

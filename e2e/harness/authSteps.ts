@@ -85,6 +85,15 @@ class AuthSteps {
     await this.expectHome();
   }
 
+  /** Restarts the signed-in app, which then shows the app lock. */
+  async restartToLock() {
+    // redux-persist writes the user on a timer, after the sign-in.
+    await this.page.waitForFunction(() =>
+      localStorage.getItem('storage:persist:session')?.includes('fullName')
+    );
+    await this.app.launch();
+  }
+
   async confirmSignOut() {
     await this.app.pressButton(this.t('auth.signOut.action'));
     await this.page

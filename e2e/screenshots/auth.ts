@@ -58,7 +58,7 @@ test('app lock and Forgot PIN', async ({
   startSignedIn,
 }) => {
   const account = await startSignedIn({ fullName: LONG_NAME });
-  await app.launch();
+  await auth.restartToLock();
   await app.typeOnKeypad(WRONG_PIN);
   await page.getByRole('alert').waitFor();
   await captureScreen('auth-lock-wrong-pin');
