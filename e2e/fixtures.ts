@@ -74,7 +74,7 @@ export const test = baseTest.extend<TestFixtures, { server: TestServer }>({
       control.createAccount({ balance: 0, language, ...options })
     ),
 
-  startSignedIn: ({ app, createAccount, readCode, request }, provide) =>
+  startSignedIn: ({ app, createAccount, page, readCode, request }, provide) =>
     provide(async (options) => {
       const [account] = await Promise.all([
         createAccount(options),
@@ -82,6 +82,12 @@ export const test = baseTest.extend<TestFixtures, { server: TestServer }>({
       ]);
       const session = await createSession(request, account, readCode);
       await app.callControl('startSession', session);
+      // The user is stored asynchronously, and a restart before that signs out.
+      await page.waitForFunction(
+        (userId) =>
+          localStorage.getItem('storage:persist:session')?.includes(userId),
+        account.id
+      );
       return { ...account, sessionToken: session.sessionToken };
     }),
 
