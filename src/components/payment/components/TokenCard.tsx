@@ -19,7 +19,7 @@ import {
 
 const MAX_TOKEN_FONT_SIZE = 22;
 // Five groups of four tabular digits in Inter Bold, with a margin.
-const TOKEN_WIDTH_EM = 14.8;
+const TOKEN_WIDTH_EM = 15.1;
 const HORIZONTAL_INSET = 2 * (spacing.screen + spacing.lg);
 
 interface TokenCardProps {

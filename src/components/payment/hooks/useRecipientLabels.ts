@@ -10,7 +10,10 @@ export function useRecipientLabels({ details, recipientName }: PaymentDraft) {
   const { type, account, network } = details.target;
   const networkLabel = useCatalog().findNetworkLabel(network);
   const isOwnNumber = useAppSelector(selectUser)?.phone === account;
-  const name = isOwnNumber ? t('payment.phone.own') : recipientName;
+  const ownLabel = t(
+    type === 'topup' ? 'payment.phone.ownMobileMoney' : 'payment.phone.own'
+  );
+  const name = isOwnNumber ? ownLabel : recipientName;
   const accountKind = networkLabel ?? t(`payment.types.${type}.accountLabel`);
   const accountText = formatAccount(type, account);
 

@@ -80,6 +80,7 @@ export const payment = {
   backToHome: 'Back to Home',
   resume: 'Continue your payment',
   phone: {
+    ownMobileMoney: 'From my mobile money',
     owner: 'Whose number',
     own: 'My number',
     other: 'Another number',

@@ -83,6 +83,7 @@ export const payment: Translation<typeof english> = {
   backToHome: 'Retour à l’accueil',
   resume: 'Reprendre le paiement',
   phone: {
+    ownMobileMoney: 'De mon mobile money',
     owner: 'Choix du numéro',
     own: 'Mon numéro',
     other: 'Autre numéro',

@@ -83,6 +83,7 @@ export const payment: Translation<typeof english> = {
   backToHome: 'Subira Ahabanza',
   resume: 'Komeza kwishyura',
   phone: {
+    ownMobileMoney: 'Mobile money yanjye',
     owner: 'Nyiri nimero',
     own: 'Nimero yanjye',
     other: 'Indi nimero',
