@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 
 	"agaseke/server/internal/database"
+	"agaseke/server/internal/input"
 	"agaseke/server/internal/ledger"
 )
 
@@ -57,8 +58,8 @@ func (s *Service) trustDevice(ctx context.Context, tx *database.Tx, userID uuid.
 	newDevice := &device{
 		ID:            database.NewID(),
 		UserID:        userID,
-		Name:          fmt.Sprintf("%.*s", maxNameLength, normalizeName(description.Name)),
-		Platform:      normalizeName(description.Platform),
+		Name:          fmt.Sprintf("%.*s", maxNameLength, input.NormalizeText(description.Name)),
+		Platform:      input.NormalizeText(description.Platform),
 		IsProvisional: wallet.IsCappedUntilVerification,
 		CreatedAt:     now,
 		LastSeenAt:    now,

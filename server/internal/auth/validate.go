@@ -6,8 +6,6 @@ import (
 	"unicode"
 	"unicode/utf8"
 
-	"golang.org/x/text/unicode/norm"
-
 	"agaseke/server/internal/apperror"
 	"agaseke/server/internal/input"
 )
@@ -22,7 +20,7 @@ const (
 var pinPattern = regexp.MustCompile(`^[0-9]{5}$`)
 
 func parseFullName(text string) (string, error) {
-	name := normalizeName(text)
+	name := input.NormalizeText(text)
 	if !strings.ContainsFunc(name, unicode.IsLetter) {
 		return "", apperror.Invalid("name_invalid", "fullName has no letter")
 	}
@@ -31,17 +29,6 @@ func parseFullName(text string) (string, error) {
 			With("maxLength", maxNameLength)
 	}
 	return name, nil
-}
-
-// normalizeName composes accents, removes invisible characters and collapses white space.
-func normalizeName(text string) string {
-	visibleText := strings.Map(func(character rune) rune {
-		if unicode.In(character, unicode.Cc, unicode.Cf) && !unicode.IsSpace(character) {
-			return -1
-		}
-		return character
-	}, text)
-	return norm.NFC.String(strings.Join(strings.Fields(visibleText), " "))
 }
 
 func parseNationalID(text string) (string, error) {

@@ -12,6 +12,8 @@ import (
 
 // The OpenAPI tags of the operations whose responses can change.
 const (
+	TagLoan         = "Loan"
+	TagPartner      = "Partner"
 	TagNotification = "Notification"
 	TagProfile      = "Profile"
 	TagWallet       = "Wallet"

@@ -5,7 +5,20 @@ import (
 	"slices"
 	"strings"
 	"unicode"
+
+	"golang.org/x/text/unicode/norm"
 )
+
+// NormalizeText composes accents, removes invisible characters and collapses white space.
+func NormalizeText(text string) string {
+	visibleText := strings.Map(func(character rune) rune {
+		if unicode.In(character, unicode.Cc, unicode.Cf) && !unicode.IsSpace(character) {
+			return -1
+		}
+		return character
+	}, text)
+	return norm.NFC.String(strings.Join(strings.Fields(visibleText), " "))
+}
 
 // ParseDigits removes the spaces, hyphens, dots, parentheses and invisible marks that group
 // digits. ok is false if anything but digits remains, or nothing does.

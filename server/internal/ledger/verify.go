@@ -30,10 +30,14 @@ var invariantQueries = []string{
 	     WHERE status = 'pending' AND direction = 'out' AND channel = 'wallet'
 	 ) owed USING (id)
 	 WHERE coalesce(actual, 0) <> coalesce(expected, 0)`,
+
+	loanInvariantQuery,
+	partnerInvariantQuery,
 }
 
 // Verify returns the ledger's violations: postings that do not sum to zero, wallet balances
-// that differ from their entries, and clearing amounts that differ from the pending payments.
+// that differ from their entries, clearing amounts that differ from the pending payments, and
+// loan and partner accounts that differ from their schedules and fees.
 func Verify(ctx context.Context, db *gorm.DB) ([]string, error) {
 	var violations []string
 	for _, query := range invariantQueries {

@@ -31,7 +31,7 @@ func (s *Service) PostCredit(ctx context.Context, tx *database.Tx, credit Credit
 	now := s.deps.Clock.Now()
 	transaction := &Transaction{
 		ID:               database.NewID(),
-		Reference:        createReference(),
+		Reference:        CreateReference(),
 		UserID:           credit.UserID,
 		Type:             credit.Type,
 		Direction:        DirectionIn,

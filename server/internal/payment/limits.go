@@ -24,16 +24,16 @@ func (s *Service) checkWallet(ctx context.Context, db *gorm.DB, wallet ledger.Wa
 		return apperror.Refused("wallet_frozen", "wallet %s is frozen", wallet.UserID)
 	}
 	total := order.GetTotal()
-	spentAmount, err := s.sumTodayDebits(ctx, db, wallet.UserID)
+	debits, err := s.sumTodayDebits(ctx, db, wallet.UserID)
 	if err != nil {
 		return err
 	}
-	if wallet.IsCapped(s.deps.Clock.Now()) {
-		if err := checkLimit("pin_reset_cap_exceeded", ledger.PINResetDailyLimit, spentAmount, total); err != nil {
+	if wallet.IsCapped(s.deps.Clock.Now()) && order.Definition.Type != TypeLoanRepayment {
+		if err := checkLimit("pin_reset_cap_exceeded", ledger.PINResetDailyLimit, debits.CappedAmount, total); err != nil {
 			return err
 		}
 	}
-	if err := checkLimit("daily_limit_exceeded", wallet.DailyOutLimit, spentAmount, total); err != nil {
+	if err := checkLimit("daily_limit_exceeded", wallet.DailyOutLimit, debits.TotalAmount, total); err != nil {
 		return err
 	}
 	if total > wallet.Balance {
@@ -53,12 +53,21 @@ func checkLimit(code string, limitAmount, spentAmount, total int64) error {
 		With("remainingAmount", remainingAmount)
 }
 
-func (s *Service) sumTodayDebits(ctx context.Context, db *gorm.DB, userID uuid.UUID) (int64, error) {
-	var sum int64
+// debitSums is what a wallet has spent today.
+type debitSums struct {
+	TotalAmount int64
+	// CappedAmount counts towards the PIN reset cap, from which loan repayments are exempt.
+	CappedAmount int64
+}
+
+func (s *Service) sumTodayDebits(ctx context.Context, db *gorm.DB, userID uuid.UUID) (debitSums, error) {
+	var sums debitSums
 	err := db.WithContext(ctx).Raw(`
-		SELECT coalesce(sum(amount + fee), 0) FROM transactions
+		SELECT coalesce(sum(amount + fee), 0) AS total_amount,
+		       coalesce(sum(amount + fee) FILTER (WHERE type <> ?), 0) AS capped_amount
+		FROM transactions
 		WHERE user_id = ? AND direction = 'out' AND created_at >= ? AND status IN ('pending', 'success')`,
-		userID, clock.GetDayStart(s.deps.Clock.Now()),
-	).Scan(&sum).Error
-	return sum, err
+		TypeLoanRepayment, userID, clock.GetDayStart(s.deps.Clock.Now()),
+	).Scan(&sums).Error
+	return sums, err
 }

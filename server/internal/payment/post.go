@@ -22,7 +22,7 @@ func (s *Service) PostOrder(ctx context.Context, tx *database.Tx, order Order) (
 func (s *Service) buildTransaction(order Order) *Transaction {
 	transaction := &Transaction{
 		ID:               database.NewID(),
-		Reference:        createReference(),
+		Reference:        CreateReference(),
 		UserID:           order.Payer.ID,
 		Type:             order.Definition.Type,
 		Direction:        order.Definition.Direction,

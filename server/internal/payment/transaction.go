@@ -19,6 +19,13 @@ const (
 	TypeElectricity Type = "electricity"
 )
 
+// The transaction types of lending.
+const (
+	TypeLoanDisbursement Type = "loan_disbursement"
+	TypeLoanRepayment    Type = "loan_repayment"
+	TypePartnerFee       Type = "partner_fee"
+)
+
 // Direction says whether a transaction credits or debits its user's wallet.
 type Direction string
 
@@ -105,9 +112,9 @@ func (t Transaction) GetPageKey() (time.Time, uuid.UUID) {
 	return t.CreatedAt, t.ID
 }
 
-// createReference returns 50 random bits as "7K2M-94QD-X8". Crockford's alphabet
+// CreateReference returns 50 random bits as "7K2M-94QD-X8". Crockford's alphabet
 // omits I, L, O and U, which are mistaken for other characters.
-func createReference() string {
+func CreateReference() string {
 	const alphabet = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
 	characters := make([]byte, 10)
 	rand.Read(characters)

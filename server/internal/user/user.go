@@ -29,6 +29,7 @@ type User struct {
 	FullName   string
 	NationalID string
 	Language   Language
+	IsPartner  bool
 	CreatedAt  time.Time
 	ClosedAt   *time.Time
 }
