@@ -1,6 +1,7 @@
 package fakeprovider
 
 import (
+	"cmp"
 	"hash/crc32"
 	"net/http"
 	"regexp"
@@ -69,7 +70,8 @@ func parseAccount(name provider.Name, identifiers gsma.Pairs) provider.Account {
 	case provider.Electricity, provider.Tax:
 		key = gsma.KeyConsumerNumber
 	}
-	return provider.Account{Provider: name, Number: identifiers.Get(key), InstitutionCode: identifiers.Get(gsma.KeyBIC)}
+	institutionCode := cmp.Or(identifiers.Get(gsma.KeyBIC), identifiers.Get(gsma.KeyServiceProvider))
+	return provider.Account{Provider: name, Number: identifiers.Get(key), InstitutionCode: institutionCode}
 }
 
 // findHolderName returns "" for an account that does not exist.
@@ -85,8 +87,7 @@ func findHolderName(account provider.Account) string {
 	case provider.Tax:
 		exists = taxReferencePattern.MatchString(number)
 	case provider.Bank, provider.EWallet:
-		hasInstitution := account.Provider == provider.EWallet || account.InstitutionCode != ""
-		exists = hasInstitution && accountNumberPattern.MatchString(number) && number != UnknownAccountNumber
+		exists = account.InstitutionCode != "" && accountNumberPattern.MatchString(number) && number != UnknownAccountNumber
 	default:
 		exists = phoneNumberPattern.MatchString(number) && number != UnknownPhoneNumber
 	}

@@ -13,6 +13,7 @@ import (
 	"agaseke/server/internal/queue"
 	"agaseke/server/internal/ratelimit"
 	"agaseke/server/internal/sms"
+	"agaseke/server/internal/transfer"
 )
 
 // App is one server instance.
@@ -46,6 +47,7 @@ func New(config Config, deps Dependencies) *App {
 		Providers:     deps.Providers,
 		SMSOutbox:     a.smsOutbox,
 	})
+	a.Payments.Register(transfer.Define(deps.DB, deps.Providers))
 	a.Merchants = merchant.NewService(merchant.Dependencies{DB: deps.DB, Limiter: a.Limiter, Payments: a.Payments, Providers: deps.Providers})
 	a.CashOuts = cashout.NewService(deps.DB, deps.Clock, a.Payments, config.Auth.HashSecret)
 	return a

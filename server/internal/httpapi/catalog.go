@@ -13,7 +13,12 @@ func (h *handlers) GetCatalog(ctx context.Context, _ GetCatalogRequestObject) (G
 	if err != nil {
 		return nil, err
 	}
+	transfers, err := h.getTransferCatalog(ctx)
+	if err != nil {
+		return nil, err
+	}
 	return GetCatalog200JSONResponse{
+		Transfers:    transfers,
 		Networks:     convertAll(networks, convertNetwork),
 		AmountRanges: convertAll(h.Payments.ListDefinitions(), convertAmountRange),
 		Support:      SupportContact{Phone: h.config.SupportPhone, Email: h.config.SupportEmail},

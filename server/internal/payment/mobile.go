@@ -26,7 +26,7 @@ func defineTopUp() Definition {
 		Direction:     DirectionIn,
 		MinAmount:     100,
 		MaxAmount:     MaxAmount,
-		FindRecipient: findSubscriber,
+		FindRecipient: FindSubscriber,
 		OperationKind: operation.KindCollection,
 	}
 }
@@ -37,13 +37,14 @@ func defineAirtime() Definition {
 		Direction:     DirectionOut,
 		MinAmount:     100,
 		MaxAmount:     100_000,
-		FindRecipient: findSubscriber,
+		FindRecipient: FindSubscriber,
 		OperationKind: operation.KindVending,
 		Product:       provider.ProductAirtime,
 	}
 }
 
-func findSubscriber(_ context.Context, _ user.User, target Target) (Recipient, error) {
+// FindSubscriber returns the account of a phone number at its network, without a lookup.
+func FindSubscriber(_ context.Context, _ user.User, target Target) (Recipient, error) {
 	number, err := phone.Parse(target.Account)
 	if err != nil {
 		return Recipient{}, err

@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"agaseke/server/internal/apperror"
 	"agaseke/server/internal/database"
 	"agaseke/server/internal/event"
 	"agaseke/server/internal/ledger"
@@ -108,6 +109,9 @@ func (s *Service) postInternal(ctx context.Context, tx *database.Tx, order Order
 	transactions := []Transaction{*debit}
 	payee := order.Recipient.LedgerAccount
 	if payee.Kind == ledger.KindWallet {
+		if wallets[payee.OwnerID].Status == ledger.WalletClosed {
+			return apperror.NotFound("recipient_has_no_wallet", "wallet %s is closed", payee.OwnerID)
+		}
 		credit := buildPayeeTransaction(order, *debit)
 		transactions = append(transactions, credit)
 		if err := s.deps.Notifications.Notify(ctx, tx, describeTransaction(credit, wallets[payee.OwnerID].Balance+credit.Amount)); err != nil {

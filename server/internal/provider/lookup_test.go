@@ -27,7 +27,7 @@ func TestLookupNameSupportsEachAccountType(t *testing.T) {
 		phoneAccount,
 		bankAccount,
 		{Provider: provider.NetworkB, Number: "+250728123456"},
-		{Provider: provider.EWallet, Number: "100023456789"},
+		{Provider: provider.EWallet, Number: "100023456789", InstitutionCode: "PARTNER"},
 		{Provider: provider.Electricity, Number: "0421556677801"},
 	} {
 		actual, err := client.LookupName(t.Context(), account)

@@ -39,7 +39,7 @@ type Account struct {
 	// Number is an E.164 phone number, a meter number, a tax reference, or a
 	// bank or e-wallet account number.
 	Number string
-	// InstitutionCode is the BIC of a bank account, and otherwise empty.
+	// InstitutionCode is a bank's BIC or a partner e-wallet's code, and otherwise empty.
 	InstitutionCode string
 }
 
@@ -51,7 +51,10 @@ func (account Account) listIdentifiers() gsma.Pairs {
 			{Key: gsma.KeyBIC, Value: account.InstitutionCode},
 		}
 	case EWallet:
-		return gsma.Pairs{{Key: gsma.KeyWalletID, Value: account.Number}}
+		return gsma.Pairs{
+			{Key: gsma.KeyWalletID, Value: account.Number},
+			{Key: gsma.KeyServiceProvider, Value: account.InstitutionCode},
+		}
 	case Electricity, Tax:
 		return gsma.Pairs{{Key: gsma.KeyConsumerNumber, Value: account.Number}}
 	default:

@@ -22,12 +22,13 @@ const (
 
 // Account identifier keys.
 const (
-	KeyAccountID      = "accountid"
-	KeyPhoneNumber    = "msisdn"
-	KeyBankAccount    = "bankaccountno"
-	KeyBIC            = "swiftbic"
-	KeyWalletID       = "walletid"
-	KeyConsumerNumber = "consumerno"
+	KeyAccountID       = "accountid"
+	KeyPhoneNumber     = "msisdn"
+	KeyBankAccount     = "bankaccountno"
+	KeyBIC             = "swiftbic"
+	KeyWalletID        = "walletid"
+	KeyServiceProvider = "serviceprovider"
+	KeyConsumerNumber  = "consumerno"
 )
 
 // Metadata and error parameter keys of the profile.
