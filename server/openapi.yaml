@@ -565,6 +565,57 @@ paths:
               schema: { $ref: '#/components/schemas/GuestPurchase' }
         default: { $ref: '#/components/responses/Error' }
 
+  # Saved recipients
+  /v1/saved-recipients:
+    get:
+      operationId: listSavedRecipients
+      summary: List the caller's saved recipients, most recently used first
+      tags: [Wallet]
+      responses:
+        '200':
+          description: All saved recipients, at most 100.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SavedRecipientList' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: saveRecipient
+      summary: Save the other party of one of the caller's transactions
+      description: Saving the same account again replaces its nickname.
+      tags: [Wallet]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SavedRecipientDraft' }
+      responses:
+        '204': { description: The recipient is saved. }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/saved-recipients/{id}:
+    patch:
+      operationId: renameSavedRecipient
+      summary: Change a saved recipient's nickname
+      tags: [Wallet]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SavedRecipientUpdate' }
+      responses:
+        '204': { description: The nickname is changed. }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: removeSavedRecipient
+      summary: Remove a saved recipient
+      tags: [Wallet]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': { description: The recipient is removed. }
+        default: { $ref: '#/components/responses/Error' }
+
   # Transactions
   /v1/transactions:
     get:
@@ -908,6 +959,9 @@ components:
         - meter_not_found
         - token_resend_unavailable
         - note_too_long # maxLength
+        # Saved recipients
+        - nickname_invalid # maxLength
+        - saved_recipient_limit # maxCount
         # Bundles and tax
         - bundle_unavailable
         - bundle_price_changed # priceAmount
@@ -1180,6 +1234,10 @@ components:
         balance: { $ref: '#/components/schemas/Amount' }
         balanceAfter: { $ref: '#/components/schemas/Amount' }
         refusal: { $ref: '#/components/schemas/Error' }
+        isFirstPayment: { type: boolean, description: The payer has never paid this recipient. }
+        isPossibleDuplicate:
+          type: boolean
+          description: A payment of this amount to this recipient, from the last 5 minutes, is pending or successful.
     PaymentSubmission:
       type: object
       required: [details, expectedTotal, credential]
@@ -1388,7 +1446,7 @@ components:
     # Transactions
     TransactionType:
       type: string
-      enum: [topup, airtime, electricity, bundle, tax, loan_disbursement, loan_repayment, partner_fee, transfer, request_pay, merchant, cashout]
+      enum: [topup, airtime, electricity, bundle, tax, loan_disbursement, loan_repayment, partner_fee, transfer, request_pay, merchant, cashout, reversal]
     TransactionStatus:
       type: string
       enum: [pending, success, failed, reversed]
@@ -1409,7 +1467,9 @@ components:
         type: { $ref: '#/components/schemas/TransactionType' }
         direction: { $ref: '#/components/schemas/Direction' }
         status: { $ref: '#/components/schemas/TransactionStatus' }
-        counterparty: { type: string, description: The recipient's or source's account. }
+        counterparty: { type: string, description: "The recipient's or source's account, or the reference that a reversal reverses." }
+        nickname: { type: string, description: The caller's name for the counterparty as a saved recipient. }
+        smsPhone: { type: string, description: The number that receives an electricity token. }
         counterpartyName: { type: string }
         network: { $ref: '#/components/schemas/NetworkCode' }
         destination: { $ref: '#/components/schemas/TransferDestination' }
@@ -1435,6 +1495,43 @@ components:
         units: { type: string, description: Decimal kWh., example: '19.0' }
         smsPhone: { type: string }
         resendsLeft: { type: integer, description: 0 after 24 hours. }
+    SavedRecipient:
+      type: object
+      required: [id, kind, account, nickname]
+      properties:
+        id: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/SavedRecipientKind' }
+        account: { type: string }
+        nickname: { type: string }
+        name: { type: string, description: The holder's name when the recipient was saved. }
+        network: { $ref: '#/components/schemas/NetworkCode' }
+        destination: { $ref: '#/components/schemas/TransferDestination' }
+        institutionCode: { type: string }
+        institutionName: { type: string }
+        # A meter's newest purchase with a token.
+        lastPurchase: { $ref: '#/components/schemas/Transaction' }
+    SavedRecipientKind:
+      type: string
+      description: An account is at a bank or a partner e-wallet.
+      enum: [phone, meter, account]
+    SavedRecipientList:
+      type: object
+      required: [savedRecipients]
+      properties:
+        savedRecipients:
+          type: array
+          items: { $ref: '#/components/schemas/SavedRecipient' }
+    SavedRecipientDraft:
+      type: object
+      required: [transactionId, nickname]
+      properties:
+        transactionId: { type: string, format: uuid }
+        nickname: { type: string, description: 1 to 40 characters. }
+    SavedRecipientUpdate:
+      type: object
+      required: [nickname]
+      properties:
+        nickname: { type: string, description: 1 to 40 characters. }
     TransactionPage:
       type: object
       required: [items]

@@ -303,6 +303,45 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Guest', 'GuestResult'],
       }),
+      listSavedRecipients: build.query<
+        ListSavedRecipientsApiResponse,
+        ListSavedRecipientsApiArg
+      >({
+        query: () => ({ url: `/v1/saved-recipients` }),
+        providesTags: ['Wallet'],
+      }),
+      saveRecipient: build.mutation<
+        SaveRecipientApiResponse,
+        SaveRecipientApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/saved-recipients`,
+          method: 'POST',
+          body: queryArg.savedRecipientDraft,
+        }),
+        invalidatesTags: ['Wallet'],
+      }),
+      renameSavedRecipient: build.mutation<
+        RenameSavedRecipientApiResponse,
+        RenameSavedRecipientApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/saved-recipients/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.savedRecipientUpdate,
+        }),
+        invalidatesTags: ['Wallet'],
+      }),
+      removeSavedRecipient: build.mutation<
+        RemoveSavedRecipientApiResponse,
+        RemoveSavedRecipientApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/saved-recipients/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Wallet'],
+      }),
       listTransactions: build.query<
         ListTransactionsApiResponse,
         ListTransactionsApiArg
@@ -577,6 +616,22 @@ export type ResendGuestTokenApiArg = {
   /** 128 random bits in UUID notation, stored by the client before it sends the purchase. It is also the only credential that reads the result. */
   'Idempotency-Key': string;
 };
+export type ListSavedRecipientsApiResponse =
+  /** status 200 All saved recipients, at most 100. */ SavedRecipientList;
+export type ListSavedRecipientsApiArg = void;
+export type SaveRecipientApiResponse = unknown;
+export type SaveRecipientApiArg = {
+  savedRecipientDraft: SavedRecipientDraft;
+};
+export type RenameSavedRecipientApiResponse = unknown;
+export type RenameSavedRecipientApiArg = {
+  id: string;
+  savedRecipientUpdate: SavedRecipientUpdate;
+};
+export type RemoveSavedRecipientApiResponse = unknown;
+export type RemoveSavedRecipientApiArg = {
+  id: string;
+};
 export type ListTransactionsApiResponse =
   /** status 200 One page. */ TransactionPage;
 export type ListTransactionsApiArg = {
@@ -708,6 +763,8 @@ export type ErrorCode =
   | 'meter_not_found'
   | 'token_resend_unavailable'
   | 'note_too_long'
+  | 'nickname_invalid'
+  | 'saved_recipient_limit'
   | 'bundle_unavailable'
   | 'bundle_price_changed'
   | 'bundle_network_mismatch'
@@ -885,7 +942,8 @@ export type TransactionType =
   | 'transfer'
   | 'request_pay'
   | 'merchant'
-  | 'cashout';
+  | 'cashout'
+  | 'reversal';
 export type Direction = 'in' | 'out';
 export type TransactionStatus = 'pending' | 'success' | 'failed' | 'reversed';
 export type FailureReason =
@@ -912,8 +970,12 @@ export type Transaction = {
   type: TransactionType;
   direction: Direction;
   status: TransactionStatus;
-  /** The recipient's or source's account. */
+  /** The recipient's or source's account, or the reference that a reversal reverses. */
   counterparty: string;
+  /** The caller's name for the counterparty as a saved recipient. */
+  nickname?: string;
+  /** The number that receives an electricity token. */
+  smsPhone?: string;
   counterpartyName?: string;
   network?: NetworkCode;
   destination?: TransferDestination;
@@ -1018,6 +1080,10 @@ export type Quote = {
   balance: Amount;
   balanceAfter: Amount;
   refusal?: Error;
+  /** The payer has never paid this recipient. */
+  isFirstPayment?: boolean;
+  /** A payment of this amount to this recipient, from the last 5 minutes, is pending or successful. */
+  isPossibleDuplicate?: boolean;
 };
 export type PaymentDetails = {
   target: PaymentTarget;
@@ -1125,6 +1191,32 @@ export type GuestSubmission = {
 };
 export type GuestKeyResolution = {
   purchase?: GuestPurchase;
+};
+export type SavedRecipientKind = 'phone' | 'meter' | 'account';
+export type SavedRecipient = {
+  id: string;
+  kind: SavedRecipientKind;
+  account: string;
+  nickname: string;
+  /** The holder's name when the recipient was saved. */
+  name?: string;
+  network?: NetworkCode;
+  destination?: TransferDestination;
+  institutionCode?: string;
+  institutionName?: string;
+  lastPurchase?: Transaction;
+};
+export type SavedRecipientList = {
+  savedRecipients: SavedRecipient[];
+};
+export type SavedRecipientDraft = {
+  transactionId: string;
+  /** 1 to 40 characters. */
+  nickname: string;
+};
+export type SavedRecipientUpdate = {
+  /** 1 to 40 characters. */
+  nickname: string;
 };
 export type TransactionPage = {
   items: Transaction[];
@@ -1386,6 +1478,11 @@ export const {
   useLazyGetGuestPurchaseQuery,
   useGetGuestPurchaseOrVoidKeyMutation,
   useResendGuestTokenMutation,
+  useListSavedRecipientsQuery,
+  useLazyListSavedRecipientsQuery,
+  useSaveRecipientMutation,
+  useRenameSavedRecipientMutation,
+  useRemoveSavedRecipientMutation,
   useListTransactionsQuery,
   useLazyListTransactionsQuery,
   useGetTransactionQuery,

@@ -8,6 +8,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Send from 'lucide-react-native/icons/send';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Store from 'lucide-react-native/icons/store';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import Wifi from 'lucide-react-native/icons/wifi';
 import Zap from 'lucide-react-native/icons/zap';
 import type { TransactionType } from '../../api';
@@ -47,6 +48,7 @@ const appearances: Record<
   tax: { icon: Landmark, color: 'brandGold', format: String },
   electricity: { icon: Zap, color: 'brandGold', format: groupDigits },
   merchant: { icon: Store, color: 'accent', format: String },
+  reversal: { icon: Undo2, color: 'accent', format: String },
   cashout: { icon: Banknote, color: 'brandGold', format: String },
 };
 

@@ -127,6 +127,9 @@ export const errors = {
       'The sender of this request can no longer be paid. No money moved.',
     note_too_long:
       'The note is too long. Use at most {{maxLength}} characters.',
+    nickname_invalid: 'Enter a nickname of 1 to {{maxLength}} characters.',
+    saved_recipient_limit:
+      'You can save up to {{maxCount}} recipients. Remove one in Profile first.',
     token_resend_unavailable:
       'The SMS can be resent 3 times, within 24 hours. Copy the token from this receipt instead.',
     api_key_invalid: 'This API key isn’t valid. Contact support for a new one.',

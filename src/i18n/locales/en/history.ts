@@ -14,6 +14,7 @@ export const history = {
     tax: 'Tax',
     electricity: 'Electricity',
     merchant: 'Merchant payment',
+    reversal: 'Reversal',
     cashout: 'Cash out',
   },
 };

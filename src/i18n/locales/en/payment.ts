@@ -66,6 +66,12 @@ export const payment = {
       nameLabel: 'Merchant',
       successTitle: 'Merchant paid',
     },
+    reversal: {
+      title: 'Reversal',
+      accountLabel: 'Original reference',
+      nameLabel: 'Other party',
+      successTitle: 'Payment reversed',
+    },
     cashout: {
       title: 'Cash out',
       accountLabel: 'Agent code',

@@ -136,6 +136,9 @@ export const errors: Translation<typeof english> = {
       'L’auteur de cette demande ne peut plus être payé. Rien n’a été débité.',
     note_too_long:
       'La note est trop longue. Utilisez au plus {{maxLength}} caractères.',
+    nickname_invalid: 'Saisissez un surnom de 1 à {{maxLength}} caractères.',
+    saved_recipient_limit:
+      'Vous pouvez enregistrer {{maxCount}} bénéficiaires au plus. Supprimez-en un dans Profil.',
     token_resend_unavailable:
       'Le SMS peut être renvoyé 3 fois, pendant 24 heures. Copiez plutôt le code depuis ce reçu.',
     api_key_invalid:

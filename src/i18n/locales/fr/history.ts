@@ -17,6 +17,7 @@ export const history: Translation<typeof english> = {
     tax: 'Impôt',
     electricity: 'Électricité',
     merchant: 'Paiement marchand',
+    reversal: 'Contre-passation',
     cashout: 'Retrait',
   },
 };

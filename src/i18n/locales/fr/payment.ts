@@ -69,6 +69,12 @@ export const payment: Translation<typeof english> = {
       nameLabel: 'Commerçant',
       successTitle: 'Commerçant payé',
     },
+    reversal: {
+      title: 'Contre-passation',
+      accountLabel: 'Référence d’origine',
+      nameLabel: 'Autre partie',
+      successTitle: 'Paiement contre-passé',
+    },
     cashout: {
       title: 'Retrait',
       accountLabel: 'Code agent',

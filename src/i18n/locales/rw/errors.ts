@@ -131,6 +131,10 @@ export const errors: Translation<typeof english> = {
       'Uwohereje ubu busabe ntagishobora kwishyurwa. Nta mafaranga yakuweho.',
     note_too_long:
       'Ubutumwa ni burebure cyane. Koresha inyuguti zitarenze {{maxLength}}.',
+    nickname_invalid:
+      'Andika izina rifite inyuguti 1 kugeza kuri {{maxLength}}.',
+    saved_recipient_limit:
+      'Ushobora kubika abakira {{maxCount}} gusa. Banza usibe umwe mu Mwirondoro.',
     token_resend_unavailable:
       'SMS yongera koherezwa inshuro 3 gusa, mu masaha 24. Koporora tokeni iri kuri iyi nyemezabwishyu.',
     api_key_invalid:

@@ -17,6 +17,7 @@ export const history: Translation<typeof english> = {
     tax: 'Umusoro',
     electricity: 'Umuriro',
     merchant: 'Kwishyura umucuruzi',
+    reversal: 'Isubizwa',
     cashout: 'Kubikuza',
   },
 };

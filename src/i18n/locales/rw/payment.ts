@@ -69,6 +69,12 @@ export const payment: Translation<typeof english> = {
       nameLabel: 'Umucuruzi',
       successTitle: 'Umucuruzi yishyuwe',
     },
+    reversal: {
+      title: 'Isubizwa',
+      accountLabel: 'Igikorwa cyasubijwe',
+      nameLabel: 'Urundi ruhande',
+      successTitle: 'Ubwishyu bwasubijwe',
+    },
     cashout: {
       title: 'Kubikuza',
       accountLabel: 'Kode y’umu-agent',
