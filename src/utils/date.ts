@@ -50,6 +50,21 @@ export function formatDate(instant: Instant, language: Language): string {
   return `${day} ${shortMonth} ${year}`;
 }
 
+/** Formats as `5 February`. */
+export function formatDayAndMonth(
+  instant: Instant,
+  language: Language
+): string {
+  const { day, month } = getDateParts(instant, language);
+  return `${day} ${month}`;
+}
+
+/** Formats the month `2027-01` as `January 2027` and as `Jan`. */
+export function getMonthLabels(monthKey: string, language: Language) {
+  const { month, shortMonth, year } = getDateParts(`${monthKey}-01`, language);
+  return { label: `${month} ${year}`, shortLabel: shortMonth ?? '' };
+}
+
 /** Formats as `10 Jan 2027, 08:12`. */
 export function formatDateTime(instant: Instant, language: Language): string {
   return `${formatDate(instant, language)}, ${formatTime(instant)}`;

@@ -1,5 +1,6 @@
 export * from './AmountText';
 export * from './AppText';
+export * from './BarChart';
 export * from './BottomSheet';
 export * from './BrandCard';
 export * from './Button';
@@ -26,6 +27,7 @@ export * from './Shimmer';
 export * from './StatusBadge';
 export * from './TextField';
 export * from './Timeline';
+export * from './Toggle';
 export * from './Touchable';
 export * from './hooks/useAnnouncement';
 export * from './hooks/useCountdown';
