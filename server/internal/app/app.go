@@ -3,6 +3,7 @@ package app
 
 import (
 	"agaseke/server/internal/auth"
+	"agaseke/server/internal/bill"
 	"agaseke/server/internal/cashout"
 	"agaseke/server/internal/event"
 	"agaseke/server/internal/httpapi"
@@ -50,6 +51,8 @@ func New(config Config, deps Dependencies) *App {
 	a.Payments.Register(transfer.Define(deps.DB, deps.Providers))
 	a.Merchants = merchant.NewService(merchant.Dependencies{DB: deps.DB, Limiter: a.Limiter, Payments: a.Payments, Providers: deps.Providers})
 	a.CashOuts = cashout.NewService(deps.DB, deps.Clock, a.Payments, config.Auth.HashSecret)
+	a.Payments.Register(bill.DefineBundle(deps.DB))
+	a.Payments.Register(bill.DefineTax(deps.DB, deps.Providers))
 	return a
 }
 

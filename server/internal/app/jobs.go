@@ -27,6 +27,7 @@ func (a *App) ListJobs() []job.Job {
 		{Name: "enqueue provider operations", Schedule: "@every 5s", Run: a.Operations.EnqueueOverdue},
 		{Name: "enqueue notification SMS", Schedule: "@every 15s", Run: a.Notifications.EnqueueOverdue},
 		{Name: "enqueue SMS", Schedule: "@every 15s", Run: a.smsOutbox.EnqueueOverdue},
+		{Name: "retry guest refunds", Schedule: "@every 1m", Run: a.Payments.RetryDueRefunds},
 		{Name: "delete expired credentials", Schedule: "@hourly", Run: a.Auth.DeleteExpired},
 		{Name: "refund expired cash-outs", Schedule: "@every 5s", Run: a.CashOuts.RefundExpired},
 	}

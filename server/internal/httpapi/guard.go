@@ -46,7 +46,7 @@ func (h *handlers) registerGuards(router fiber.Router) error {
 			if err != nil {
 				return err
 			}
-			if len(security) == 0 && slices.Contains(operation.Tags, "Auth") {
+			if len(security) == 0 && (slices.Contains(operation.Tags, "Auth") || slices.Contains(operation.Tags, "Guest")) {
 				authenticate = h.limitByIP
 			}
 			route := &routers.Route{Spec: document, Path: path, PathItem: pathItem, Method: method, Operation: operation}

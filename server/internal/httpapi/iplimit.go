@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"context"
 	"time"
 
 	"github.com/gofiber/fiber/v3"
@@ -12,10 +13,18 @@ import (
 // The limits that guard a credential are per phone number, in package auth.
 var ipRule = ratelimit.Rule{Name: "ip", MaxCount: 600, Window: time.Minute}
 
-// limitByIP guards the operations that run bcrypt or send an SMS for a caller without a session.
+type clientIPKey struct{}
+
+// limitByIP guards the operations that run bcrypt, send an SMS or call a provider for a caller without a session.
 func (h *handlers) limitByIP(c fiber.Ctx) error {
 	if err := h.Limiter.Consume(c.Context(), ipRule, c.IP()); err != nil {
 		return err
 	}
+	c.SetContext(context.WithValue(c.Context(), clientIPKey{}, c.IP()))
 	return c.Next()
+}
+
+// getClientIP returns the caller's address in an operation that limitByIP guards.
+func getClientIP(ctx context.Context) string {
+	return ctx.Value(clientIPKey{}).(string)
 }

@@ -28,16 +28,23 @@ type Submission struct {
 // CreatePayment posts the submission at most once per key. A repeated submission returns
 // the original transaction. A refusal moves no money and leaves the key unused.
 func (s *Service) CreatePayment(ctx context.Context, payer auth.Principal, submission Submission) (*Transaction, error) {
-	requestHash, err := hashRequest(submission)
+	return s.postOnce(ctx, payer.User.ID, submission.Key, submission, func(key paymentKey) (*Transaction, error) {
+		return s.authorizeAndPost(ctx, payer, submission, key)
+	})
+}
+
+// postOnce calls post unless the key already has a transaction. post must insert the key.
+func (s *Service) postOnce(ctx context.Context, userID, keyValue uuid.UUID, request any, post func(paymentKey) (*Transaction, error)) (*Transaction, error) {
+	requestHash, err := hashRequest(request)
 	if err != nil {
 		return nil, err
 	}
-	key := paymentKey{UserID: payer.User.ID, Key: submission.Key, RequestHash: requestHash}
+	key := paymentKey{UserID: userID, Key: keyValue, RequestHash: requestHash}
 	if original, err := s.findReplay(ctx, key); original != nil || err != nil {
 		return original, err
 	}
 
-	transaction, err := s.authorizeAndPost(ctx, payer, submission, key)
+	transaction, err := post(key)
 
 	// A concurrent request with this key may have posted since the first lookup, and may
 	// itself be the cause of the refusal. Its result is the answer.
@@ -54,9 +61,8 @@ func (s *Service) authorizeAndPost(ctx context.Context, payer auth.Principal, su
 	if err != nil {
 		return nil, err
 	}
-	if order.GetTotal() != submission.ExpectedTotal {
-		return nil, apperror.Conflict("total_changed", "total is %d, but expectedTotal is %d", order.GetTotal(), submission.ExpectedTotal).
-			With("totalAmount", order.GetTotal())
+	if err := order.checkTotal(submission.ExpectedTotal); err != nil {
+		return nil, err
 	}
 	if err := s.deps.Auth.VerifyCredential(ctx, payer, submission.Credential); err != nil {
 		return nil, err
@@ -68,10 +74,8 @@ func (s *Service) authorizeAndPost(ctx context.Context, payer auth.Principal, su
 	}
 
 	transaction := s.buildTransaction(order)
-	key.TransactionID = uuid.NullUUID{UUID: transaction.ID, Valid: true}
-	key.CreatedAt = transaction.CreatedAt
 	err = database.Transact(ctx, s.deps.DB, func(tx *database.Tx) error {
-		if err := insertKey(ctx, tx.DB, key); err != nil {
+		if err := insertKey(ctx, tx.DB, key.bind(*transaction)); err != nil {
 			return err
 		}
 		return s.post(ctx, tx, order, transaction)

@@ -49,6 +49,10 @@ type Recipient struct {
 	// MinAmount and MaxAmount, when not 0, replace the type's range for this recipient.
 	MinAmount int64
 	MaxAmount int64
+	// AmountRefusal, if set, replaces the error for an amount outside that range.
+	AmountRefusal error
+	// OnPost, if set, replaces the type's OnPost, for a check that needs what the lookup read.
+	OnPost func(ctx context.Context, tx *database.Tx, transaction Transaction) error
 
 	// A payment to a LedgerAccount succeeds at once. One to a ProviderAccount is pending until
 	// the provider's result. One with neither is pending until CompletePending or FailPending.

@@ -27,6 +27,13 @@ type paymentKey struct {
 	CreatedAt     time.Time
 }
 
+// bind returns the key as it is stored with transaction.
+func (k paymentKey) bind(transaction Transaction) paymentKey {
+	k.TransactionID = uuid.NullUUID{UUID: transaction.ID, Valid: true}
+	k.CreatedAt = transaction.CreatedAt
+	return k
+}
+
 // GetPaymentOrVoidKey returns the key's transaction. If there is none, it voids the key,
 // so that a delayed request can no longer post, and returns nil.
 func (s *Service) GetPaymentOrVoidKey(ctx context.Context, userID, key uuid.UUID) (*Transaction, error) {
@@ -38,7 +45,7 @@ func (s *Service) GetPaymentOrVoidKey(ctx context.Context, userID, key uuid.UUID
 	if err != nil || !stored.TransactionID.Valid {
 		return nil, err
 	}
-	transaction, err := s.GetTransaction(ctx, userID, stored.TransactionID.UUID)
+	transaction, err := getTransactionByID(ctx, s.deps.DB, stored.TransactionID.UUID)
 	return &transaction, err
 }
 
@@ -55,7 +62,7 @@ func (s *Service) findReplay(ctx context.Context, key paymentKey) (*Transaction,
 	case !bytes.Equal(stored.RequestHash, key.RequestHash):
 		return nil, apperror.Conflict("idempotency_key_reused", "Idempotency-Key %s belongs to a different request", key.Key)
 	}
-	transaction, err := s.GetTransaction(ctx, key.UserID, stored.TransactionID.UUID)
+	transaction, err := getTransactionByID(ctx, s.deps.DB, stored.TransactionID.UUID)
 	return &transaction, err
 }
 

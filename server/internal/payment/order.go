@@ -30,6 +30,15 @@ func (o Order) GetTotal() int64 {
 	return o.Amount + o.Fee
 }
 
+// checkTotal refuses an order whose total is not the one that the payer approved.
+func (o Order) checkTotal(expectedTotal int64) error {
+	if o.GetTotal() == expectedTotal {
+		return nil
+	}
+	return apperror.Conflict("total_changed", "total is %d, but expectedTotal is %d", o.GetTotal(), expectedTotal).
+		With("totalAmount", o.GetTotal())
+}
+
 // PrepareOrder validates and prices a payment. It may call a provider, so never call it
 // inside a database transaction.
 func (s *Service) PrepareOrder(ctx context.Context, payer user.User, details Details) (Order, error) {
@@ -52,7 +61,10 @@ func (s *Service) PrepareOrder(ctx context.Context, payer user.User, details Det
 	minAmount := cmp.Or(order.Recipient.MinAmount, definition.MinAmount)
 	maxAmount := min(cmp.Or(order.Recipient.MaxAmount, definition.MaxAmount), MaxAmount)
 	if err := CheckAmount(order.Amount, minAmount, maxAmount); err != nil {
-		return Order{}, err
+		return Order{}, cmp.Or(order.Recipient.AmountRefusal, err)
+	}
+	if order.Recipient.OnPost != nil {
+		order.Definition.OnPost = order.Recipient.OnPost
 	}
 	if definition.Direction == DirectionOut {
 		order.Fee, err = catalog.CalculateFee(ctx, s.deps.DB, getFeeType(order), order.Amount)

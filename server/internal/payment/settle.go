@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"agaseke/server/internal/database"
@@ -14,18 +15,29 @@ import (
 // SettleOperation applies a provider's final result to its transaction. It is the
 // operation.SettleFunc of every payment type.
 func (s *Service) SettleOperation(ctx context.Context, tx *database.Tx, settled operation.Operation, result operation.Result) error {
-	transaction, err := gorm.G[Transaction](tx.DB).Where("id = ?", settled.TransactionID).Take(ctx)
+	transaction, err := getTransactionByID(ctx, tx.DB, settled.TransactionID)
 	if err != nil {
 		return err
 	}
-	transaction.Status = StatusFailed
-	if result.IsSuccess {
-		transaction.Status = StatusSuccess
+	if transaction.IsGuest() {
+		return s.settleGuestOperation(ctx, tx, settled, result)
 	}
-	transaction.FailureReason = string(result.FailureReason)
-	transaction.Tokens = result.Tokens
-	transaction.Units = result.Units
+	transaction.applyResult(result)
 	return s.settle(ctx, tx, transaction, ledger.ProviderAccount)
+}
+
+func getTransactionByID(ctx context.Context, db *gorm.DB, id uuid.UUID) (Transaction, error) {
+	return gorm.G[Transaction](db).Where("id = ?", id).Take(ctx)
+}
+
+func (t *Transaction) applyResult(result operation.Result) {
+	t.Status = StatusFailed
+	if result.IsSuccess {
+		t.Status = StatusSuccess
+	}
+	t.FailureReason = string(result.FailureReason)
+	t.Tokens = result.Tokens
+	t.Units = result.Units
 }
 
 // CompletePending pays a pending debit that has no provider operation to account.
@@ -44,16 +56,8 @@ func (s *Service) FailPending(ctx context.Context, tx *database.Tx, transaction 
 // settle stores the final status of a pending transaction and moves its money.
 // counterpart is the account that a successful payment pays, or that a top-up comes from.
 func (s *Service) settle(ctx context.Context, tx *database.Tx, transaction Transaction, counterpart ledger.Account) error {
-	transaction.SettledAt = new(s.deps.Clock.Now())
-	rowCount, err := gorm.G[Transaction](tx.DB).
-		Where("id = ? AND status = ?", transaction.ID, StatusPending).
-		Select("status", "failure_reason", "tokens", "units", "settled_at").
-		Updates(ctx, transaction)
-	if err != nil {
+	if err := s.storeFinalStatus(ctx, tx, &transaction); err != nil {
 		return err
-	}
-	if rowCount != 1 {
-		return fmt.Errorf("transaction %s is not pending", transaction.ID)
 	}
 	if transaction.Type == TypePayout {
 		return s.releasePayout(ctx, tx, transaction)
@@ -64,6 +68,22 @@ func (s *Service) settle(ctx context.Context, tx *database.Tx, transaction Trans
 		}
 	}
 	return s.notifySettlement(ctx, tx, transaction)
+}
+
+// storeFinalStatus fails unless the stored transaction is pending.
+func (s *Service) storeFinalStatus(ctx context.Context, tx *database.Tx, transaction *Transaction) error {
+	transaction.SettledAt = new(s.deps.Clock.Now())
+	rowCount, err := gorm.G[Transaction](tx.DB).
+		Where("id = ? AND status = ?", transaction.ID, StatusPending).
+		Select("status", "failure_reason", "tokens", "units", "settled_at").
+		Updates(ctx, *transaction)
+	if err != nil {
+		return err
+	}
+	if rowCount != 1 {
+		return fmt.Errorf("transaction %s is not pending", transaction.ID)
+	}
+	return nil
 }
 
 func listSettlementEntries(transaction Transaction, counterpart ledger.Account) []ledger.Entry {

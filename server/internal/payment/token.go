@@ -31,9 +31,16 @@ func (t Transaction) CountResendsLeft(now time.Time) int {
 
 // ResendToken sends the token SMS of one of the payer's electricity purchases again.
 func (s *Service) ResendToken(ctx context.Context, payer user.User, id uuid.UUID) (Transaction, error) {
+	if _, err := s.GetTransaction(ctx, payer.ID, id); err != nil {
+		return Transaction{}, err
+	}
+	return s.resendToken(ctx, payer.Language, id)
+}
+
+func (s *Service) resendToken(ctx context.Context, language user.Language, id uuid.UUID) (Transaction, error) {
 	var transaction Transaction
 	err := database.Transact(ctx, s.deps.DB, func(tx *database.Tx) (err error) {
-		transaction, err = gorm.G[Transaction](tx.DB, database.RowLock).Where("id = ? AND user_id = ?", id, payer.ID).Take(ctx)
+		transaction, err = gorm.G[Transaction](tx.DB, database.RowLock).Where("id = ?", id).Take(ctx)
 		if err != nil {
 			return err
 		}
@@ -44,7 +51,7 @@ func (s *Service) ResendToken(ctx context.Context, payer user.User, id uuid.UUID
 		if _, err := gorm.G[Transaction](tx.DB).Where("id = ?", id).Update(ctx, "token_resend_count", transaction.TokenResendCount); err != nil {
 			return err
 		}
-		return s.sendTokenSMS(ctx, tx, payer.Language, transaction)
+		return s.sendTokenSMS(ctx, tx, language, transaction)
 	})
 	return transaction, err
 }

@@ -1,0 +1,112 @@
+package payment
+
+import (
+	"context"
+	"errors"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"agaseke/server/internal/apperror"
+	"agaseke/server/internal/database"
+	"agaseke/server/internal/ledger"
+	"agaseke/server/internal/operation"
+)
+
+const (
+	// OwedRefundPageSize is the most rows that ListOwedRefunds returns.
+	OwedRefundPageSize = 100
+	refundBatchSize    = 100
+)
+
+// refundRetryDelays follow the first failed refunds. After the last one, only an operator retries.
+var refundRetryDelays = []time.Duration{10 * time.Minute, time.Hour, 6 * time.Hour, 24 * time.Hour}
+
+// ListOwedRefunds returns the guest purchases whose refund the provider has not confirmed,
+// oldest first. afterID is the previous page's last TransactionID, or uuid.Nil.
+func (s *Service) ListOwedRefunds(ctx context.Context, afterID uuid.UUID) ([]GuestPurchase, error) {
+	purchases, err := gorm.G[GuestPurchase](s.deps.DB).
+		Where("transaction_id > ? AND stage IN ('refunding', 'refund_failed')", afterID).
+		Order("transaction_id").Limit(OwedRefundPageSize).Find(ctx)
+	if err != nil {
+		return nil, err
+	}
+	for index, purchase := range purchases {
+		if purchases[index].Transaction, err = getTransactionByID(ctx, s.deps.DB, purchase.TransactionID); err != nil {
+			return nil, err
+		}
+	}
+	return purchases, nil
+}
+
+// RetryRefund sends a failed refund again, in the caller's tx. It refuses a refund that is in progress or paid.
+func (s *Service) RetryRefund(ctx context.Context, tx *database.Tx, transactionID uuid.UUID) error {
+	purchase, err := gorm.G[GuestPurchase](tx.DB, database.RowLock).Where("transaction_id = ?", transactionID).Take(ctx)
+	if err != nil {
+		return err
+	}
+	if purchase.Stage != GuestRefundFailed {
+		return apperror.Conflict("invalid_request", "guest purchase %s is at stage %s, expected %s", transactionID, purchase.Stage, GuestRefundFailed)
+	}
+	if purchase.Transaction, err = getTransactionByID(ctx, tx.DB, transactionID); err != nil {
+		return err
+	}
+	return s.startRefund(ctx, tx, &purchase, GuestRefundFailed)
+}
+
+// RetryDueRefunds retries at most refundBatchSize failed refunds. It skips a purchase with an
+// operation that awaits review, because the provider may have paid it after all.
+func (s *Service) RetryDueRefunds(ctx context.Context) error {
+	for range refundBatchSize {
+		err := database.Transact(ctx, s.deps.DB, func(tx *database.Tx) error {
+			due, err := gorm.G[GuestPurchase](tx.DB, clause.Locking{Strength: "NO KEY UPDATE", Options: clause.LockingOptionsSkipLocked}).
+				Where("next_refund_at <= ?", s.deps.Clock.Now()).
+				Where("NOT EXISTS (SELECT FROM provider_operations o WHERE o.transaction_id = guest_purchases.transaction_id AND flag <> '')").
+				Order("next_refund_at").Take(ctx)
+			if err != nil {
+				return err
+			}
+			return s.RetryRefund(ctx, tx, due.TransactionID)
+		})
+		if errors.Is(err, gorm.ErrRecordNotFound) {
+			return nil
+		}
+		if err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func (s *Service) startRefund(ctx context.Context, tx *database.Tx, purchase *GuestPurchase, expectedStage GuestStage) error {
+	purchase.RefundAttemptCount++
+	purchase.NextRefundAt = nil
+	if err := purchase.changeStage(ctx, tx, expectedStage, GuestRefunding); err != nil {
+		return err
+	}
+	return s.deps.Operations.Create(ctx, tx, purchase.buildPayerRequest(operation.KindPayout))
+}
+
+func (s *Service) completeRefund(ctx context.Context, tx *database.Tx, purchase *GuestPurchase) error {
+	if err := purchase.changeStage(ctx, tx, GuestRefunding, GuestRefunded); err != nil {
+		return err
+	}
+	entries := listTransferEntries(ledger.ClearingAccount, ledger.ProviderAccount, purchase.Transaction.GetTotal())
+	if err := s.postEntries(ctx, tx, purchase.TransactionID, entries...); err != nil {
+		return err
+	}
+	return s.sendGuestSMS(ctx, tx, purchase, "guest.refunded")
+}
+
+// failRefund leaves the money in clearing. The payer is told once that it is owed.
+func (s *Service) failRefund(ctx context.Context, tx *database.Tx, purchase *GuestPurchase) error {
+	if purchase.RefundAttemptCount <= len(refundRetryDelays) {
+		purchase.NextRefundAt = new(s.deps.Clock.Now().Add(refundRetryDelays[purchase.RefundAttemptCount-1]))
+	}
+	if err := purchase.changeStage(ctx, tx, GuestRefunding, GuestRefundFailed); err != nil || purchase.RefundAttemptCount > 1 {
+		return err
+	}
+	return s.sendGuestSMS(ctx, tx, purchase, "guest.refund_owed")
+}
