@@ -623,6 +623,14 @@ paths:
       summary: List the caller's transactions, newest first
       tags: [Wallet]
       parameters:
+        - { name: type, in: query, schema: { $ref: '#/components/schemas/TransactionType' } }
+        - { name: status, in: query, schema: { $ref: '#/components/schemas/TransactionStatus' } }
+        - { name: from, in: query, description: The first day., schema: { type: string, format: date } }
+        - { name: to, in: query, description: The last day., schema: { type: string, format: date } }
+        - name: search
+          in: query
+          description: The first four or more characters of a reference, or the start of words of a name.
+          schema: { type: string, maxLength: 100 }
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:
@@ -831,6 +839,50 @@ paths:
               schema: { $ref: '#/components/schemas/Event' }
         default: { $ref: '#/components/responses/Error' }
 
+  # Records
+  /v1/monthly-summary:
+    get:
+      operationId: getMonthlySummary
+      summary: Total the money in and out of the last six months, by type
+      tags: [Wallet]
+      responses:
+        '200':
+          description: The summary.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MonthlySummary' }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/statement:
+    get:
+      operationId: getStatement
+      summary: Read a statement of at most 12 months and 20,000 rows
+      tags: [Statement]
+      parameters:
+        - $ref: '#/components/parameters/FirstDay'
+        - $ref: '#/components/parameters/LastDay'
+      responses:
+        '200':
+          description: The statement.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Statement' }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/statement/csv:
+    get:
+      operationId: downloadStatementCsv
+      summary: Download a statement of at most 12 months, in the caller's language
+      tags: [Statement]
+      parameters:
+        - $ref: '#/components/parameters/FirstDay'
+        - $ref: '#/components/parameters/LastDay'
+      responses:
+        '200':
+          description: UTF-8 with a byte order mark. A body shorter than Content-Length is incomplete.
+          content:
+            text/csv:
+              schema: { type: string }
+        default: { $ref: '#/components/responses/Error' }
+
 components:
   securitySchemes:
     sessionToken:
@@ -847,6 +899,8 @@ components:
       description: An agent's API key.
 
   parameters:
+    FirstDay: { name: from, in: query, required: true, schema: { type: string, format: date } }
+    LastDay: { name: to, in: query, required: true, description: Inclusive., schema: { type: string, format: date } }
     Id:
       name: id
       in: path
@@ -962,6 +1016,10 @@ components:
         # Saved recipients
         - nickname_invalid # maxLength
         - saved_recipient_limit # maxCount
+        # Records
+        - date_range_invalid
+        - statement_range_too_long # maxMonths
+        - statement_too_large # maxRows
         # Bundles and tax
         - bundle_unavailable
         - bundle_price_changed # priceAmount
@@ -1886,3 +1944,66 @@ components:
           description: The tags of the operations whose responses changed, such as Wallet.
           items: { type: string }
         notification: { $ref: '#/components/schemas/Notification' }
+
+    # Records
+    MonthlySummary:
+      type: object
+      required: [months]
+      properties:
+        months:
+          type: array
+          description: Oldest first, empty months included.
+          items: { $ref: '#/components/schemas/MonthTotals' }
+    MonthTotals:
+      type: object
+      required: [month, moneyIn, moneyOut]
+      properties:
+        month: { type: string, example: 2027-01 }
+        moneyIn: { $ref: '#/components/schemas/DirectionTotals' }
+        moneyOut: { $ref: '#/components/schemas/DirectionTotals' }
+    DirectionTotals:
+      type: object
+      required: [total, types]
+      properties:
+        total: { type: integer, format: int64 }
+        types:
+          type: array
+          description: Largest first.
+          items: { $ref: '#/components/schemas/TypeTotal' }
+    TypeTotal:
+      type: object
+      required: [type, total, count]
+      properties:
+        type: { $ref: '#/components/schemas/TransactionType' }
+        total: { type: integer, format: int64 }
+        count: { type: integer }
+    Statement:
+      type: object
+      required: [fullName, phone, openingBalance, closingBalance, totalIn, totalOut, rows, createdAt]
+      properties:
+        fullName: { type: string }
+        phone: { type: string }
+        openingBalance: { type: integer, format: int64 }
+        closingBalance: { type: integer, format: int64 }
+        totalIn: { type: integer, format: int64 }
+        totalOut: { type: integer, format: int64 }
+        rows:
+          type: array
+          description: Oldest first.
+          items: { $ref: '#/components/schemas/StatementRow' }
+        createdAt: { type: string, format: date-time }
+    StatementRow:
+      type: object
+      required: [reference, type, status, counterparty, amount, fee, balanceChange, balance, createdAt]
+      properties:
+        reference: { type: string }
+        type: { $ref: '#/components/schemas/TransactionType' }
+        status: { $ref: '#/components/schemas/TransactionStatus' }
+        counterparty: { type: string }
+        counterpartyName: { type: string }
+        note: { type: string }
+        amount: { $ref: '#/components/schemas/Amount' }
+        fee: { $ref: '#/components/schemas/Amount' }
+        balanceChange: { type: integer, format: int64, description: Negative for a debit; 0 for a row without effect. }
+        balance: { type: integer, format: int64 }
+        createdAt: { type: string, format: date-time }

@@ -13,6 +13,7 @@ export const addTagTypes = [
   'Partner',
   'Notification',
   'Event',
+  'Statement',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -349,6 +350,11 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/v1/transactions`,
           params: {
+            type: queryArg['type'],
+            status: queryArg.status,
+            from: queryArg['from'],
+            to: queryArg.to,
+            search: queryArg.search,
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
@@ -471,6 +477,36 @@ const injectedRtkApi = api
       streamEvents: build.query<StreamEventsApiResponse, StreamEventsApiArg>({
         query: () => ({ url: `/v1/events` }),
         providesTags: ['Event'],
+      }),
+      getMonthlySummary: build.query<
+        GetMonthlySummaryApiResponse,
+        GetMonthlySummaryApiArg
+      >({
+        query: () => ({ url: `/v1/monthly-summary` }),
+        providesTags: ['Wallet'],
+      }),
+      getStatement: build.query<GetStatementApiResponse, GetStatementApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/statement`,
+          params: {
+            from: queryArg['from'],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ['Statement'],
+      }),
+      downloadStatementCsv: build.query<
+        DownloadStatementCsvApiResponse,
+        DownloadStatementCsvApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/statement/csv`,
+          params: {
+            from: queryArg['from'],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ['Statement'],
       }),
     }),
     overrideExisting: false,
@@ -635,6 +671,14 @@ export type RemoveSavedRecipientApiArg = {
 export type ListTransactionsApiResponse =
   /** status 200 One page. */ TransactionPage;
 export type ListTransactionsApiArg = {
+  type?: TransactionType;
+  status?: TransactionStatus;
+  /** The first day. */
+  from?: string;
+  /** The last day. */
+  to?: string;
+  /** The first four or more characters of a reference, or the start of words of a name. */
+  search?: string;
   /** The nextCursor of the previous page. */
   cursor?: string;
   /** Rows in the page; 30 by default. */
@@ -706,6 +750,23 @@ export type ListNotificationsApiArg = {
 };
 export type StreamEventsApiResponse = unknown;
 export type StreamEventsApiArg = void;
+export type GetMonthlySummaryApiResponse =
+  /** status 200 The summary. */ MonthlySummary;
+export type GetMonthlySummaryApiArg = void;
+export type GetStatementApiResponse =
+  /** status 200 The statement. */ Statement;
+export type GetStatementApiArg = {
+  from: string;
+  /** Inclusive. */
+  to: string;
+};
+export type DownloadStatementCsvApiResponse =
+  /** status 200 UTF-8 with a byte order mark. A body shorter than Content-Length is incomplete. */ string;
+export type DownloadStatementCsvApiArg = {
+  from: string;
+  /** Inclusive. */
+  to: string;
+};
 export type ErrorCode =
   | 'invalid_request'
   | 'body_too_large'
@@ -765,6 +826,9 @@ export type ErrorCode =
   | 'note_too_long'
   | 'nickname_invalid'
   | 'saved_recipient_limit'
+  | 'date_range_invalid'
+  | 'statement_range_too_long'
+  | 'statement_too_large'
   | 'bundle_unavailable'
   | 'bundle_price_changed'
   | 'bundle_network_mismatch'
@@ -1440,6 +1504,50 @@ export type Event = {
   changedTags: string[];
   notification?: Notification;
 };
+export type TypeTotal = {
+  type: TransactionType;
+  total: number;
+  count: number;
+};
+export type DirectionTotals = {
+  total: number;
+  /** Largest first. */
+  types: TypeTotal[];
+};
+export type MonthTotals = {
+  month: string;
+  moneyIn: DirectionTotals;
+  moneyOut: DirectionTotals;
+};
+export type MonthlySummary = {
+  /** Oldest first, empty months included. */
+  months: MonthTotals[];
+};
+export type StatementRow = {
+  reference: string;
+  type: TransactionType;
+  status: TransactionStatus;
+  counterparty: string;
+  counterpartyName?: string;
+  note?: string;
+  amount: Amount;
+  fee: Amount;
+  /** Negative for a debit; 0 for a row without effect. */
+  balanceChange: number;
+  balance: number;
+  createdAt: string;
+};
+export type Statement = {
+  fullName: string;
+  phone: string;
+  openingBalance: number;
+  closingBalance: number;
+  totalIn: number;
+  totalOut: number;
+  /** Oldest first. */
+  rows: StatementRow[];
+  createdAt: string;
+};
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
@@ -1506,4 +1614,10 @@ export const {
   useLazyListNotificationsQuery,
   useStreamEventsQuery,
   useLazyStreamEventsQuery,
+  useGetMonthlySummaryQuery,
+  useLazyGetMonthlySummaryQuery,
+  useGetStatementQuery,
+  useLazyGetStatementQuery,
+  useDownloadStatementCsvQuery,
+  useLazyDownloadStatementCsvQuery,
 } = injectedRtkApi;

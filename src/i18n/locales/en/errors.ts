@@ -88,6 +88,11 @@ export const errors = {
       'This payment was cancelled and no money moved. You can start it again.',
     provider_unavailable:
       'The provider isn’t answering. No money moved. Try again in a few minutes.',
+    date_range_invalid: 'The start date must not be after the end date.',
+    statement_range_too_long:
+      'A statement covers at most {{maxMonths}} months. Choose a shorter period.',
+    statement_too_large:
+      'A PDF holds at most {{maxRows}} transactions. Choose a shorter period, or CSV.',
     bundle_unavailable: 'This bundle is no longer on sale. Choose another one.',
     bundle_price_changed:
       'This bundle now costs {{priceAmount}}. Choose it again to buy it at the new price.',

@@ -96,6 +96,11 @@ export const errors: Translation<typeof english> = {
       'Ce paiement a été annulé et aucun argent n’a été débité. Vous pouvez le recommencer.',
     provider_unavailable:
       'Le fournisseur ne répond pas. Aucun argent n’a été débité. Réessayez dans quelques minutes.',
+    date_range_invalid: 'La date de début ne doit pas dépasser la date de fin.',
+    statement_range_too_long:
+      'Un relevé couvre au plus {{maxMonths}} mois. Choisissez une période plus courte.',
+    statement_too_large:
+      'Un PDF contient au plus {{maxRows}} transactions. Choisissez une période plus courte, ou le format CSV.',
     bundle_unavailable:
       'Ce forfait n’est plus en vente. Choisissez-en un autre.',
     bundle_price_changed:

@@ -94,6 +94,11 @@ export const errors: Translation<typeof english> = {
       'Ubu bwishyu bwahagaritswe kandi nta mafaranga yavuyeho. Ushobora kongera kubutangira.',
     provider_unavailable:
       'Utanga serivisi ntari gusubiza. Nta mafaranga yavuyeho. Ongera ugerageze mu minota mike.',
+    date_range_invalid: 'Itariki yo gutangira ntigomba kurenga iyo kurangiza.',
+    statement_range_too_long:
+      'Raporo ya konti ntirenza amezi {{maxMonths}}. Hitamo igihe kigufi.',
+    statement_too_large:
+      'PDF ntirenza ibikorwa {{maxRows}}. Hitamo igihe kigufi, cyangwa CSV.',
     bundle_unavailable: 'Iyi paki ntikigurishwa. Hitamo indi.',
     bundle_price_changed:
       'Iyi paki ubu igura {{priceAmount}}. Ongera uyihitemo uyigure ku giciro gishya.',
