@@ -22,6 +22,7 @@ func newControlHandler(stack *fixture.Stack) http.Handler {
 	c := &controls{ServeMux: http.NewServeMux(), stack: stack}
 	c.addAccountRoutes()
 	c.addClockRoutes()
+	c.addLoanRoutes()
 	c.addProviderRoutes()
 	c.addSMSRoutes()
 	// Loopback does not keep out a web page that is open in the developer's browser.

@@ -44,4 +44,7 @@ var seeds = []seedAccount{
 		AccountOptions: fixture.AccountOptions{Phone: claudinePhone, FullName: "Claudine Mukamana", NationalID: "1200170078901047", Language: user.French},
 		description:    "French; a new, empty wallet",
 	},
+	// seedLoans creates these two, with their longer history.
+	{AccountOptions: borrowerSeed, description: "English; a loan with 2 of 6 installments paid"},
+	{AccountOptions: sponsorSeed, description: "English; a partner with sponsored loans and months of fees"},
 }

@@ -7,9 +7,11 @@ import (
 	"agaseke/server/internal/cashout"
 	"agaseke/server/internal/event"
 	"agaseke/server/internal/httpapi"
+	"agaseke/server/internal/loan"
 	"agaseke/server/internal/merchant"
 	"agaseke/server/internal/notification"
 	"agaseke/server/internal/operation"
+	"agaseke/server/internal/partner"
 	"agaseke/server/internal/payment"
 	"agaseke/server/internal/queue"
 	"agaseke/server/internal/ratelimit"
@@ -53,6 +55,17 @@ func New(config Config, deps Dependencies) *App {
 	a.CashOuts = cashout.NewService(deps.DB, deps.Clock, a.Payments, config.Auth.HashSecret)
 	a.Payments.Register(bill.DefineBundle(deps.DB))
 	a.Payments.Register(bill.DefineTax(deps.DB, deps.Providers))
+	a.Partners = partner.NewService(deps.DB, deps.Clock, a.Events, a.Notifications, a.Payments)
+	a.Loans = loan.NewService(loan.Dependencies{
+		DB:            deps.DB,
+		Clock:         deps.Clock,
+		Auth:          a.Auth,
+		Events:        a.Events,
+		Notifications: a.Notifications,
+		Partners:      a.Partners,
+		Payments:      a.Payments,
+		Queue:         tasks,
+	})
 	return a
 }
 

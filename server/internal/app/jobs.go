@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 
 	"agaseke/server/internal/job"
+	"agaseke/server/internal/loan"
 	"agaseke/server/internal/notification"
 	"agaseke/server/internal/operation"
 	"agaseke/server/internal/queue"
@@ -15,9 +16,10 @@ import (
 // StartWorker handles queued tasks until stop is called.
 func (a *App) StartWorker() (stop func(), err error) {
 	return queue.StartWorker(a.deps.Redis, a.config.RedisNamespace, map[string]queue.Handler{
-		notification.TaskSendSMS: a.Notifications.SendSMS,
-		operation.TaskProcess:    a.processOperation,
-		sms.TaskDeliver:          a.smsOutbox.Deliver,
+		loan.TaskRunStandingOrders: a.Loans.RunStandingOrders,
+		notification.TaskSendSMS:   a.Notifications.SendSMS,
+		operation.TaskProcess:      a.processOperation,
+		sms.TaskDeliver:            a.smsOutbox.Deliver,
 	})
 }
 
@@ -28,6 +30,9 @@ func (a *App) ListJobs() []job.Job {
 		{Name: "enqueue notification SMS", Schedule: "@every 15s", Run: a.Notifications.EnqueueOverdue},
 		{Name: "enqueue SMS", Schedule: "@every 15s", Run: a.smsOutbox.EnqueueOverdue},
 		{Name: "retry guest refunds", Schedule: "@every 1m", Run: a.Payments.RetryDueRefunds},
+		{Name: "enqueue standing orders", Schedule: "*/5 * * * *", Run: a.Loans.EnqueueStandingOrders},
+		{Name: "send installment notices", Schedule: "*/5 * * * *", Run: a.Loans.SendNotices},
+		{Name: "pay out partner fees", Schedule: "@hourly", Run: a.Partners.PayOutFees},
 		{Name: "delete expired credentials", Schedule: "@hourly", Run: a.Auth.DeleteExpired},
 		{Name: "refund expired cash-outs", Schedule: "@every 5s", Run: a.CashOuts.RefundExpired},
 	}

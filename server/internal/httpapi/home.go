@@ -27,9 +27,14 @@ func (h *handlers) GetHome(ctx context.Context, _ GetHomeRequestObject) (GetHome
 	if err != nil {
 		return nil, err
 	}
+	dueLoan, err := h.readDueLoan(ctx)
+	if err != nil {
+		return nil, err
+	}
 	return GetHome200JSONResponse{
 		User:                    convertUser(caller),
 		Wallet:                  h.convertWallet(wallet),
+		DueLoan:                 dueLoan,
 		RecentTransactions:      convertAll(recent.Items, h.convertTransaction),
 		LastElectricityPurchase: h.convertOptionalTransaction(lastPurchase),
 		ActiveCashOut:           activeCashOut,

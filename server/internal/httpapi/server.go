@@ -12,9 +12,11 @@ import (
 	"agaseke/server/internal/cashout"
 	"agaseke/server/internal/clock"
 	"agaseke/server/internal/event"
+	"agaseke/server/internal/loan"
 	"agaseke/server/internal/merchant"
 	"agaseke/server/internal/notification"
 	"agaseke/server/internal/operation"
+	"agaseke/server/internal/partner"
 	"agaseke/server/internal/payment"
 	"agaseke/server/internal/ratelimit"
 )
@@ -45,6 +47,8 @@ type Services struct {
 	Notifications *notification.Service
 	Operations    *operation.Service
 	Payments      *payment.Service
+	Loans         *loan.Service
+	Partners      *partner.Service
 	Merchants     *merchant.Service
 	CashOuts      *cashout.Service
 }
