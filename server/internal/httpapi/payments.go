@@ -22,13 +22,15 @@ func (h *handlers) CreateQuote(ctx context.Context, request CreateQuoteRequestOb
 		return nil, err
 	}
 	response := CreateQuote200JSONResponse{
-		Recipient:    convertRecipient(quote.Recipient),
-		Direction:    Direction(quote.Definition.Direction),
-		Amount:       quote.Amount,
-		Fee:          quote.Fee,
-		Total:        quote.GetTotal(),
-		Balance:      quote.Balance,
-		BalanceAfter: quote.BalanceAfter,
+		Recipient:           convertRecipient(quote.Recipient),
+		Direction:           Direction(quote.Definition.Direction),
+		Amount:              quote.Amount,
+		Fee:                 quote.Fee,
+		Total:               quote.GetTotal(),
+		Balance:             quote.Balance,
+		BalanceAfter:        quote.BalanceAfter,
+		IsFirstPayment:      quote.IsFirstPayment,
+		IsPossibleDuplicate: quote.IsPossibleDuplicate,
 	}
 	if quote.Refusal != nil {
 		response.Refusal = convertError(quote.Refusal)

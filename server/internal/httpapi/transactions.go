@@ -41,6 +41,8 @@ func (h *handlers) convertTransaction(transaction payment.Transaction) Transacti
 		Status:           TransactionStatus(transaction.Status),
 		Counterparty:     transaction.Counterparty,
 		CounterpartyName: transaction.CounterpartyName,
+		Nickname:         transaction.Nickname,
+		SmsPhone:         transaction.SMSPhone,
 		Network:          NetworkCode(transaction.Network),
 		Destination:      TransferDestination(transaction.Destination),
 		InstitutionCode:  transaction.InstitutionCode,

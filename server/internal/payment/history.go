@@ -11,18 +11,19 @@ import (
 
 // GetTransaction returns one of the user's transactions.
 func (s *Service) GetTransaction(ctx context.Context, userID, id uuid.UUID) (Transaction, error) {
-	return gorm.G[Transaction](s.deps.DB).Where("id = ? AND user_id = ?", id, userID).Take(ctx)
+	return gorm.G[Transaction](s.deps.DB).Select(columnsWithNickname).Where("id = ? AND user_id = ?", id, userID).Take(ctx)
 }
 
 // ListTransactions returns a page of the user's transactions, newest first.
 func (s *Service) ListTransactions(ctx context.Context, userID uuid.UUID, request page.Request) (page.Page[Transaction], error) {
-	return page.Find[Transaction](s.deps.DB.WithContext(ctx).Where("user_id = ?", userID), request)
+	return page.Find[Transaction](s.deps.DB.WithContext(ctx).Select(columnsWithNickname).Where("user_id = ?", userID), request)
 }
 
 // FindLastElectricityPurchase returns the user's newest transaction with a token, or nil.
 func (s *Service) FindLastElectricityPurchase(ctx context.Context, userID uuid.UUID) (*Transaction, error) {
 	rows, err := gorm.G[Transaction](s.deps.DB).
-		Where("user_id = ? AND tokens IS NOT NULL", userID).
+		Select(columnsWithNickname).
+		Where("user_id = ? AND tokens IS NOT NULL AND status = ?", userID, StatusSuccess).
 		Order("created_at DESC").
 		Limit(1).
 		Find(ctx)

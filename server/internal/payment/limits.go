@@ -66,8 +66,8 @@ func (s *Service) sumTodayDebits(ctx context.Context, db *gorm.DB, userID uuid.U
 		SELECT coalesce(sum(amount + fee), 0) AS total_amount,
 		       coalesce(sum(amount + fee) FILTER (WHERE type <> ?), 0) AS capped_amount
 		FROM transactions
-		WHERE user_id = ? AND direction = 'out' AND created_at >= ? AND status IN ('pending', 'success')`,
-		TypeLoanRepayment, userID, clock.GetDayStart(s.deps.Clock.Now()),
+		WHERE user_id = ? AND direction = 'out' AND created_at >= ? AND status IN ('pending', 'success') AND type <> ?`,
+		TypeLoanRepayment, userID, clock.GetDayStart(s.deps.Clock.Now()), TypeReversal,
 	).Scan(&sums).Error
 	return sums, err
 }

@@ -12,6 +12,7 @@ import (
 // Quote is an order with its effect on the payer's wallet.
 type Quote struct {
 	Order
+	Warnings
 	Balance      int64
 	BalanceAfter int64
 	// Refusal is why the wallet cannot pay now, or nil.
@@ -38,5 +39,6 @@ func (s *Service) CreateQuote(ctx context.Context, payer user.User, details Deta
 	if err := s.checkWallet(ctx, s.deps.DB, wallet, order); err != nil && !errors.As(err, &quote.Refusal) {
 		return Quote{}, err
 	}
-	return quote, nil
+	quote.Warnings, err = s.findWarnings(ctx, order)
+	return quote, err
 }

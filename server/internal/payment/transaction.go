@@ -95,6 +95,8 @@ type Transaction struct {
 	TokenResendCount int
 	CreatedAt        time.Time
 	SettledAt        *time.Time
+	// Nickname is the user's name for the counterparty. Only a query of columnsWithNickname sets it.
+	Nickname string `gorm:"->"`
 }
 
 // GetTotal returns the amount plus the fee.
@@ -116,10 +118,10 @@ func (t Transaction) GetPageKey() (time.Time, uuid.UUID) {
 // omits I, L, O and U, which are mistaken for other characters.
 func CreateReference() string {
 	const alphabet = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
-	characters := make([]byte, 10)
+	characters := make([]byte, referenceLength)
 	rand.Read(characters)
 	for index, value := range characters {
 		characters[index] = alphabet[int(value)%len(alphabet)]
 	}
-	return string(characters[:4]) + "-" + string(characters[4:8]) + "-" + string(characters[8:])
+	return formatReference(string(characters))
 }
