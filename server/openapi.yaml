@@ -388,6 +388,75 @@ paths:
         default: { $ref: '#/components/responses/Error' }
 
   # Merchants and agents
+  /v1/merchant/requests:
+    get:
+      operationId: listMerchantRequests
+      summary: List the merchant's payment requests, newest first
+      tags: [Merchant]
+      security:
+        - merchantKey: []
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MerchantRequestPage' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createMerchantRequest
+      summary: Ask a customer for a payment, at most once per key
+      tags: [Merchant]
+      security:
+        - merchantKey: []
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PaymentRequestDraft' }
+      responses:
+        '201':
+          description: The request.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MerchantRequest' }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/merchant/requests/{id}:
+    get:
+      operationId: getMerchantRequest
+      summary: Read one of the merchant's payment requests
+      tags: [Merchant]
+      security:
+        - merchantKey: []
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The request.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MerchantRequest' }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/merchant/requests/{id}/cancellation:
+    post:
+      operationId: cancelMerchantRequest
+      summary: Cancel a pending payment request
+      tags: [Merchant]
+      security:
+        - merchantKey: []
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The cancelled request.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MerchantRequest' }
+        default: { $ref: '#/components/responses/Error' }
   /v1/merchant/payments:
     get:
       operationId: listMerchantPayments
@@ -1232,7 +1301,7 @@ components:
         dueLoan: { $ref: '#/components/schemas/LoanSummary' }
         lastElectricityPurchase: { $ref: '#/components/schemas/Transaction' }
         activeCashOut: { $ref: '#/components/schemas/CashOut' }
-        pendingRequestCount: { type: integer, description: The requests that await the caller's answer; absent when 0. }
+        pendingRequestCount: { type: integer, format: int64, description: The requests that await the caller's answer; absent when 0. }
 
     # Payments
     PaymentType:
@@ -1448,6 +1517,27 @@ components:
         expiresInSeconds: { type: integer, description: 0 unless pending. }
         expiresAt: { type: string, format: date-time }
         createdAt: { type: string, format: date-time }
+    MerchantRequest:
+      type: object
+      required: [id, status, payerPhone, amount, reason, expiresAt, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        status: { $ref: '#/components/schemas/PaymentRequestStatus' }
+        payerPhone: { type: string }
+        amount: { $ref: '#/components/schemas/Amount' }
+        reason: { type: string }
+        declineReason: { $ref: '#/components/schemas/DeclineReason' }
+        transactionReference: { type: string, description: The reference of the payment that approved it. }
+        expiresAt: { type: string, format: date-time }
+        createdAt: { type: string, format: date-time }
+    MerchantRequestPage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/MerchantRequest' }
+        nextCursor: { type: string }
     PaymentRequestPage:
       type: object
       required: [items]

@@ -38,6 +38,7 @@ func newRootCommand(factory commandFactory) *cobra.Command {
 		factory.newAuditCommand(),
 		factory.newBundleCommand(),
 		factory.newNetworkCommand(),
+		factory.newInstitutionCommand(),
 		newLedgerCommand(),
 	)
 	root.SilenceUsage = true

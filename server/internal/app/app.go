@@ -13,6 +13,7 @@ import (
 	"agaseke/server/internal/operation"
 	"agaseke/server/internal/partner"
 	"agaseke/server/internal/payment"
+	"agaseke/server/internal/paymentrequest"
 	"agaseke/server/internal/queue"
 	"agaseke/server/internal/ratelimit"
 	"agaseke/server/internal/sms"
@@ -51,6 +52,14 @@ func New(config Config, deps Dependencies) *App {
 		SMSOutbox:     a.smsOutbox,
 	})
 	a.Payments.Register(transfer.Define(deps.DB, deps.Providers))
+	a.PaymentRequests = paymentrequest.NewService(paymentrequest.Dependencies{
+		DB:            deps.DB,
+		Clock:         deps.Clock,
+		Events:        a.Events,
+		Limiter:       a.Limiter,
+		Notifications: a.Notifications,
+		Payments:      a.Payments,
+	})
 	a.Merchants = merchant.NewService(merchant.Dependencies{DB: deps.DB, Limiter: a.Limiter, Payments: a.Payments, Providers: deps.Providers})
 	a.CashOuts = cashout.NewService(deps.DB, deps.Clock, a.Payments, config.Auth.HashSecret)
 	a.Payments.Register(bill.DefineBundle(deps.DB))

@@ -31,12 +31,17 @@ func (h *handlers) GetHome(ctx context.Context, _ GetHomeRequestObject) (GetHome
 	if err != nil {
 		return nil, err
 	}
+	pendingRequestCount, err := h.PaymentRequests.CountPending(ctx, caller.ID)
+	if err != nil {
+		return nil, err
+	}
 	return GetHome200JSONResponse{
 		User:                    convertUser(caller),
 		Wallet:                  h.convertWallet(wallet),
 		DueLoan:                 dueLoan,
 		RecentTransactions:      convertAll(recent.Items, h.convertTransaction),
 		LastElectricityPurchase: h.convertOptionalTransaction(lastPurchase),
+		PendingRequestCount:     pendingRequestCount,
 		ActiveCashOut:           activeCashOut,
 	}, nil
 }

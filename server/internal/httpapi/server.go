@@ -18,6 +18,7 @@ import (
 	"agaseke/server/internal/operation"
 	"agaseke/server/internal/partner"
 	"agaseke/server/internal/payment"
+	"agaseke/server/internal/paymentrequest"
 	"agaseke/server/internal/ratelimit"
 )
 
@@ -39,18 +40,19 @@ type Config struct {
 
 // Services are the domain services that handlers, jobs and commands call.
 type Services struct {
-	DB            *gorm.DB
-	Clock         clock.Clock
-	Auth          *auth.Service
-	Events        *event.Bus
-	Limiter       *ratelimit.Limiter
-	Notifications *notification.Service
-	Operations    *operation.Service
-	Payments      *payment.Service
-	Loans         *loan.Service
-	Partners      *partner.Service
-	Merchants     *merchant.Service
-	CashOuts      *cashout.Service
+	DB              *gorm.DB
+	Clock           clock.Clock
+	Auth            *auth.Service
+	Events          *event.Bus
+	Limiter         *ratelimit.Limiter
+	Notifications   *notification.Service
+	Operations      *operation.Service
+	Payments        *payment.Service
+	PaymentRequests *paymentrequest.Service
+	Loans           *loan.Service
+	Partners        *partner.Service
+	Merchants       *merchant.Service
+	CashOuts        *cashout.Service
 }
 
 // handlers implements the generated StrictServerInterface, one file per resource.
