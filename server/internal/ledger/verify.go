@@ -28,6 +28,9 @@ var invariantQueries = []string{
 	 ) held FULL JOIN (
 	     SELECT id, amount + fee AS expected FROM transactions
 	     WHERE status = 'pending' AND direction = 'out' AND channel = 'wallet'
+	     UNION ALL
+	     SELECT id, amount + fee FROM guest_purchases JOIN transactions ON id = transaction_id
+	     WHERE stage IN ('vending', 'refunding', 'refund_failed')
 	 ) owed USING (id)
 	 WHERE coalesce(actual, 0) <> coalesce(expected, 0)`,
 
