@@ -17,6 +17,15 @@ paths:
       responses:
         '204': { description: The process is serving requests. }
         default: { $ref: '#/components/responses/Error' }
+  /v1/readiness:
+    get:
+      operationId: getReadiness
+      summary: Report that the instance reaches PostgreSQL, for a load balancer
+      tags: [System]
+      security: []
+      responses:
+        '204': { description: The instance can take requests. }
+        default: { $ref: '#/components/responses/Error' }
   /v1/catalog:
     get:
       operationId: getCatalog

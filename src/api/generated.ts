@@ -25,6 +25,10 @@ const injectedRtkApi = api
         query: () => ({ url: `/v1/health` }),
         providesTags: ['System'],
       }),
+      getReadiness: build.query<GetReadinessApiResponse, GetReadinessApiArg>({
+        query: () => ({ url: `/v1/readiness` }),
+        providesTags: ['System'],
+      }),
       getCatalog: build.query<GetCatalogApiResponse, GetCatalogApiArg>({
         query: () => ({ url: `/v1/catalog` }),
         providesTags: ['Catalog'],
@@ -514,6 +518,8 @@ const injectedRtkApi = api
 export { injectedRtkApi as api };
 export type GetHealthApiResponse = unknown;
 export type GetHealthApiArg = void;
+export type GetReadinessApiResponse = unknown;
+export type GetReadinessApiArg = void;
 export type GetCatalogApiResponse = /** status 200 The catalog. */ Catalog;
 export type GetCatalogApiArg = void;
 export type RequestCodeApiResponse =
@@ -1551,6 +1557,8 @@ export type Statement = {
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
+  useGetReadinessQuery,
+  useLazyGetReadinessQuery,
   useGetCatalogQuery,
   useLazyGetCatalogQuery,
   useRequestCodeMutation,

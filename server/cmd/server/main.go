@@ -3,20 +3,24 @@ package main
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"log/slog"
 	"net"
+	"net/http"
 	"os"
 	"os/signal"
 	"syscall"
+	"time"
 
 	"agaseke/server/cmd/internal/release"
 	"agaseke/server/internal/database"
 	"agaseke/server/internal/job"
+	"agaseke/server/internal/logging"
 )
 
 func main() {
-	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stdout, nil)))
+	slog.SetDefault(logging.New(os.Stdout))
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	err := run(ctx)
 	stop()
@@ -46,6 +50,11 @@ func run(ctx context.Context) error {
 		return fmt.Errorf("listen on LISTEN_ADDRESS: %w", err)
 	}
 	defer listener.Close()
+	stopMetrics, err := serveMetrics(ctx, settings.MetricsAddress, application.Metrics.NewHandler())
+	if err != nil {
+		return err
+	}
+	defer stopMetrics()
 	stopWorker, err := application.StartWorker()
 	if err != nil {
 		return err
@@ -59,4 +68,18 @@ func run(ctx context.Context) error {
 
 	slog.Info("listening", "address", listener.Addr().String())
 	return application.Serve(ctx, listener)
+}
+
+func serveMetrics(ctx context.Context, address string, handler http.Handler) (stop func(), err error) {
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", address)
+	if err != nil {
+		return nil, fmt.Errorf("listen on METRICS_ADDRESS: %w", err)
+	}
+	server := &http.Server{Handler: handler, ReadHeaderTimeout: 10 * time.Second}
+	go func() {
+		if err := server.Serve(listener); !errors.Is(err, http.ErrServerClosed) {
+			slog.Error("serve metrics", "error", err)
+		}
+	}()
+	return func() { server.Close() }, nil
 }

@@ -52,6 +52,7 @@ func setValidSettings(t *testing.T) *fakesms.Server {
 		"REDIS_URL":       localdb.GetRedisURL(),
 		"REDIS_NAMESPACE": name,
 		"LISTEN_ADDRESS":  findFreeAddress(t),
+		"METRICS_ADDRESS": "127.0.0.1:0",
 		"JWT_SECRET":      rand.Text() + rand.Text(),
 		"HASH_SECRET":     rand.Text() + rand.Text(),
 		"KANNEL_URL":      kannel.URL,

@@ -9,6 +9,7 @@ import (
 	"agaseke/server/internal/httpapi"
 	"agaseke/server/internal/loan"
 	"agaseke/server/internal/merchant"
+	"agaseke/server/internal/metrics"
 	"agaseke/server/internal/notification"
 	"agaseke/server/internal/operation"
 	"agaseke/server/internal/partner"
@@ -36,6 +37,7 @@ func New(config Config, deps Dependencies) *App {
 	a.Clock = deps.Clock
 	a.Events = event.NewBus(deps.Redis, config.RedisNamespace)
 	a.Limiter = ratelimit.New(deps.Redis, config.RedisNamespace, deps.Clock)
+	a.Metrics = metrics.New(deps.DB, deps.Clock)
 	a.smsOutbox = sms.NewOutbox(deps.DB, deps.Clock, tasks, deps.SMSGateway)
 	a.Notifications = notification.NewService(deps.DB, deps.Clock, tasks, a.Events, a.smsOutbox)
 	a.Operations = operation.NewService(deps.DB, deps.Clock, tasks, deps.Providers, config.PublicURL)

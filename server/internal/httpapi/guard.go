@@ -50,7 +50,7 @@ func (h *handlers) registerGuards(router fiber.Router) error {
 				authenticate = h.limitByIP
 			}
 			route := &routers.Route{Spec: document, Path: path, PathItem: pathItem, Method: method, Operation: operation}
-			router.Add([]string{method}, pathTemplateReplacer.Replace(path), authenticate, createValidator(route))
+			router.Add([]string{method}, pathTemplateReplacer.Replace(path), createOperationLabeler(operation.OperationID), authenticate, createValidator(route))
 		}
 	}
 	return nil

@@ -14,6 +14,7 @@ import (
 	"agaseke/server/internal/event"
 	"agaseke/server/internal/loan"
 	"agaseke/server/internal/merchant"
+	"agaseke/server/internal/metrics"
 	"agaseke/server/internal/notification"
 	"agaseke/server/internal/operation"
 	"agaseke/server/internal/partner"
@@ -33,9 +34,10 @@ const (
 // Config holds the HTTP layer's settings.
 type Config struct {
 	// TrustedProxies are the addresses or CIDR ranges whose X-Forwarded-For header is believed.
-	TrustedProxies []string `env:"TRUSTED_PROXIES"`
-	SupportPhone   string   `env:"SUPPORT_PHONE,notEmpty"`
-	SupportEmail   string   `env:"SUPPORT_EMAIL,notEmpty"`
+	TrustedProxies     []string `env:"TRUSTED_PROXIES"`
+	SupportPhone       string   `env:"SUPPORT_PHONE,notEmpty"`
+	SupportEmail       string   `env:"SUPPORT_EMAIL,notEmpty"`
+	IsAccessLogEnabled bool     `env:"ACCESS_LOG" envDefault:"true"`
 }
 
 // Services are the domain services that handlers, jobs and commands call.
@@ -45,6 +47,7 @@ type Services struct {
 	Auth            *auth.Service
 	Events          *event.Bus
 	Limiter         *ratelimit.Limiter
+	Metrics         *metrics.Registry
 	Notifications   *notification.Service
 	Operations      *operation.Service
 	Payments        *payment.Service
@@ -80,9 +83,8 @@ func New(config Config, services Services) (*fiber.App, error) {
 		EnableIPValidation: true,
 		ErrorHandler:       sendError,
 	})
-	router.Use(recover.New(recover.Config{EnableStackTrace: true}), setDeadline)
-
 	h := &handlers{Services: services, config: config}
+	router.Use(h.observeRequest, recover.New(recover.Config{EnableStackTrace: true}), setDeadline)
 	if err := h.registerGuards(router); err != nil {
 		return nil, fmt.Errorf("load openapi.yaml: %w", err)
 	}

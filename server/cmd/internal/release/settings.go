@@ -33,6 +33,7 @@ type Settings struct {
 	RedisURL       string `env:"REDIS_URL,notEmpty"`
 	RedisNamespace string `env:"REDIS_NAMESPACE" envDefault:"agaseke"`
 	ListenAddress  string `env:"LISTEN_ADDRESS" envDefault:"127.0.0.1:8080"`
+	MetricsAddress string `env:"METRICS_ADDRESS" envDefault:"127.0.0.1:9090"`
 	PublicURL      string `env:"PUBLIC_URL,notEmpty"`
 	JWTSecret      string `env:"JWT_SECRET,notEmpty"`
 	HashSecret     string `env:"HASH_SECRET,notEmpty"`
