@@ -21,6 +21,7 @@ type controls struct {
 func newControlHandler(stack *fixture.Stack) http.Handler {
 	c := &controls{ServeMux: http.NewServeMux(), stack: stack}
 	c.addAccountRoutes()
+	c.addBusinessRoutes()
 	c.addClockRoutes()
 	c.addLoanRoutes()
 	c.addProviderRoutes()

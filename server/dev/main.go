@@ -102,6 +102,9 @@ func run(ctx context.Context, config settings, controlListener net.Listener) (er
 	}
 	defer func() { err = errors.Join(err, stack.Close()) }()
 
+	if err := seedBusinesses(ctx, stack); err != nil {
+		return err
+	}
 	// An interrupted seed would leave an account with part of its history.
 	if err := seedLoans(context.WithoutCancel(ctx), stack); err != nil {
 		return err

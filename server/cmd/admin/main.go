@@ -36,6 +36,8 @@ func openReleaseApp() (*app.App, func(), error) {
 func newRootCommand(factory commandFactory) *cobra.Command {
 	root := newGroupCommand("admin", "Operate an Agaseke deployment",
 		factory.newAuditCommand(),
+		factory.newAgentCommand(),
+		factory.newMerchantCommand(),
 		factory.newBundleCommand(),
 		factory.newNetworkCommand(),
 		factory.newInstitutionCommand(),
