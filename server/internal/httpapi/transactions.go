@@ -5,10 +5,17 @@ import (
 
 	"agaseke/server/internal/page"
 	"agaseke/server/internal/payment"
+	"agaseke/server/internal/statement"
 )
 
 func (h *handlers) ListTransactions(ctx context.Context, request ListTransactionsRequestObject) (ListTransactionsResponseObject, error) {
-	result, err := h.Payments.ListTransactions(ctx, getPrincipal(ctx).User.ID, page.Request{Cursor: request.Params.Cursor, Limit: request.Params.Limit})
+	params := request.Params
+	period, err := statement.NewPeriod(params.From.Time, params.To.Time)
+	if err != nil {
+		return nil, err
+	}
+	filter := statement.Filter{Type: payment.Type(params.Type), Status: payment.Status(params.Status), Period: period, Search: params.Search}
+	result, err := statement.ListTransactions(ctx, h.DB, getPrincipal(ctx).User.ID, filter, page.Request{Cursor: params.Cursor, Limit: params.Limit})
 	if err != nil {
 		return nil, err
 	}

@@ -22,6 +22,10 @@ type Request struct {
 	Limit  int
 }
 
+func (r Request) getLimit() int {
+	return cmp.Or(r.Limit, defaultLimit)
+}
+
 // Page is a slice of a list. NextCursor is empty on the last page.
 type Page[Row any] struct {
 	Items      []Row
@@ -33,20 +37,29 @@ type Keyed interface {
 	GetPageKey() (createdAt time.Time, id uuid.UUID)
 }
 
-// Find returns the requested page of query's rows.
-func Find[Row Keyed](query *gorm.DB, request Request) (Page[Row], error) {
+// Apply orders query and restricts it to the requested page, plus one row that reveals a next page.
+func Apply(query *gorm.DB, request Request) (*gorm.DB, error) {
 	if request.Cursor != "" {
 		createdAt, id, err := parseCursor(request.Cursor)
 		if err != nil {
-			return Page[Row]{}, err
+			return nil, err
 		}
 		query = query.Where("(created_at, id) < (?, ?)", createdAt, id)
 	}
-	limit := cmp.Or(request.Limit, defaultLimit)
-	var rows []Row
-	if err := query.Order("created_at DESC, id DESC").Limit(limit + 1).Find(&rows).Error; err != nil {
+	return query.Order("created_at DESC, id DESC").Limit(request.getLimit() + 1), nil
+}
+
+// Find returns the requested page of query's rows.
+func Find[Row Keyed](query *gorm.DB, request Request) (Page[Row], error) {
+	query, err := Apply(query, request)
+	if err != nil {
 		return Page[Row]{}, err
 	}
+	var rows []Row
+	if err := query.Find(&rows).Error; err != nil {
+		return Page[Row]{}, err
+	}
+	limit := request.getLimit()
 	if len(rows) <= limit {
 		return Page[Row]{Items: rows}, nil
 	}

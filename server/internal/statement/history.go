@@ -1,0 +1,92 @@
+package statement
+
+import (
+	"context"
+	"regexp"
+	"strings"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"agaseke/server/internal/input"
+	"agaseke/server/internal/page"
+	"agaseke/server/internal/payment"
+)
+
+// Filter narrows a history. The zero value matches every transaction.
+type Filter struct {
+	Type   payment.Type
+	Status payment.Status
+	Period Period
+	// Search is the start of a reference, or the start of words of the counterparty's name.
+	Search string
+}
+
+// Each status is a literal, so that a cached query plan can use the partial index that holds it.
+var statusConditions = map[payment.Status]string{
+	payment.StatusPending:  "status = 'pending'",
+	payment.StatusSuccess:  "status = 'success'",
+	payment.StatusFailed:   "status = 'failed'",
+	payment.StatusReversed: "status = 'reversed'",
+}
+
+// A name matches if each search word starts one of its words. A prefix is a range and not
+// a LIKE pattern, so % and _ have no special meaning.
+const matchingNamesSQL = `
+	SELECT name FROM unnest(split_search_words(@search)) AS prefix
+	CROSS JOIN LATERAL (
+		SELECT DISTINCT name FROM counterparty_words
+		WHERE user_id = @user AND word >= prefix AND word < prefix || chr(1114111)
+	) AS names
+	GROUP BY name HAVING count(*) = cardinality(split_search_words(@search))`
+
+var (
+	referencePrefixPattern = regexp.MustCompile(`^([0-9A-Z]{4})([0-9A-Z]{0,4})([0-9A-Z]{0,2})$`)
+	// A reference has no O, I or L: they are misread digits.
+	misreadDigitReplacer = strings.NewReplacer("O", "0", "I", "1", "L", "1")
+)
+
+// ListTransactions returns a page of the user's transactions that match filter, newest first.
+func ListTransactions(ctx context.Context, db *gorm.DB, userID uuid.UUID, filter Filter, request page.Request) (page.Page[payment.Transaction], error) {
+	db = db.WithContext(ctx)
+	filtered := filter.Period.apply(db.Table("transactions").Where("user_id = ?", userID))
+	if filter.Type != "" {
+		filtered = filtered.Where("type = ?", filter.Type)
+	}
+	if filter.Status != "" {
+		filtered = filtered.Where(statusConditions[filter.Status])
+	}
+	search := input.NormalizeText(filter.Search)
+	if search == "" {
+		return page.Find[payment.Transaction](filtered, request)
+	}
+
+	// A search merges one page per matching name with the matching references,
+	// so it never reads a transaction that does not match.
+	filtered = filtered.Session(&gorm.Session{})
+	namePage, err := page.Apply(filtered.Select("id, created_at").Where("counterparty_name = matching.name AND counterparty_name <> ''"), request)
+	if err != nil {
+		return page.Page[payment.Transaction]{}, err
+	}
+	names := db.Raw(matchingNamesSQL, map[string]any{"user": userID, "search": search})
+	matches := db.Raw("SELECT named.* FROM (?) AS matching CROSS JOIN LATERAL (?) AS named", names, namePage)
+	if prefix, isReference := parseReferencePrefix(search); isReference {
+		// OFFSET 0 makes PostgreSQL read the reference range first, instead of the user's history.
+		referenced := db.Raw("SELECT * FROM transactions WHERE reference >= ? AND reference < ? OFFSET 0", prefix, prefix+"~")
+		matches = db.Raw("? UNION ?", matches, filtered.Table("(?) AS referenced", referenced).Select("id, created_at"))
+	}
+	pageIDs, err := page.Apply(db.Table("(?) AS matches", matches).Select("id"), request)
+	if err != nil {
+		return page.Page[payment.Transaction]{}, err
+	}
+	return page.Find[payment.Transaction](db.Where("id = ANY (ARRAY(?))", pageIDs), request)
+}
+
+// parseReferencePrefix returns search in the stored form of a reference, such as "7K2M-94".
+func parseReferencePrefix(search string) (prefix string, isReference bool) {
+	groups := referencePrefixPattern.FindStringSubmatch(misreadDigitReplacer.Replace(strings.ToUpper(input.RemoveSeparators(search))))
+	if groups == nil {
+		return "", false
+	}
+	return strings.TrimRight(strings.Join(groups[1:], "-"), "-"), true
+}
