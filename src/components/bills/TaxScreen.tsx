@@ -1,0 +1,84 @@
+import { Form } from 'react-final-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { toApiError, useLookupRecipientMutation } from '../../api';
+import type { RootScreenProps } from '../../navigation/stack';
+import { useIsOffline } from '../../store';
+import {
+  Button,
+  FormDigitsField,
+  Notice,
+  Screen,
+  useErrorMessage,
+} from '../common';
+
+interface TaxValues {
+  account?: string;
+}
+
+/** Refusals that describe a bill, and not a mistake in its reference. */
+const BILL_STATE_TONES: Partial<Record<string, 'success' | 'warning'>> = {
+  tax_already_paid: 'success',
+  tax_payment_pending: 'warning',
+  tax_above_limit: 'warning',
+};
+
+export function TaxScreen({ navigation }: RootScreenProps<'Tax'>) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const isOffline = useIsOffline();
+  const [lookupRecipient, lookup] = useLookupRecipientMutation();
+  const billStateTone = BILL_STATE_TONES[toApiError(lookup.error).code];
+
+  async function lookupBill({ account = '' }: TaxValues) {
+    const { data: bill, error } = await lookupRecipient({
+      paymentTarget: { type: 'tax', account },
+    });
+    if (error && !BILL_STATE_TONES[toApiError(error).code]) {
+      return { account: getErrorMessage(error) };
+    }
+    Keyboard.dismiss();
+    if (bill) {
+      navigation.navigate('TaxBill', { bill });
+    }
+    return undefined;
+  }
+
+  return (
+    <Form<TaxValues> onSubmit={lookupBill}>
+      {({ form, submitting, modifiedSinceLastSubmit }) => (
+        <Screen
+          title={t('payment.types.tax.title')}
+          onBack={navigation.goBack}
+          footer={
+            <Button
+              label={t('bills.tax.lookup')}
+              onPress={form.submit}
+              isLoading={submitting}
+              disabledReason={
+                isOffline ? t('common.offline.disabledReason') : undefined
+              }
+            />
+          }
+        >
+          <FormDigitsField
+            name="account"
+            label={t('payment.types.tax.accountLabel')}
+            hint={t('bills.tax.referenceHint')}
+            autoFocus
+            onSubmitEditing={form.submit}
+            validate={(reference) =>
+              reference ? undefined : t('bills.tax.referenceRequired')
+            }
+          />
+          {billStateTone && !modifiedSinceLastSubmit && (
+            <Notice
+              tone={billStateTone}
+              message={getErrorMessage(lookup.error)}
+            />
+          )}
+        </Screen>
+      )}
+    </Form>
+  );
+}

@@ -1,0 +1,125 @@
+import { useFocusEffect } from '@react-navigation/native';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { Fragment, useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  useListBundlesQuery,
+  type Bundle,
+  type BundleKind,
+} from '../../../api';
+import { useRootNavigation } from '../../../navigation/stack';
+import { spacing } from '../../../theme';
+import { formatAmount } from '../../../utils';
+import {
+  AppText,
+  Card,
+  Divider,
+  EmptyState,
+  ErrorState,
+  ListRow,
+  RefreshError,
+  Screen,
+  SegmentedControl,
+  ShimmerRows,
+  useErrorMessage,
+  useLanguage,
+} from '../../common';
+import { RecipientCard, type EntryStep } from '../../payment';
+
+const KINDS: BundleKind[] = ['data', 'voice'];
+
+/** The catalog of the recipient's network. A bundle's price is the amount. */
+export function BundleStep({ draft, onChangeRecipient, ...header }: EntryStep) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const getErrorMessage = useErrorMessage();
+  const navigation = useRootNavigation();
+  const [kind, setKind] = useState<BundleKind>('data');
+  const { data, error, isFetching, fulfilledTimeStamp, refetch } =
+    useListBundlesQuery();
+  const { target } = draft.details;
+  const bundles = data?.items.filter(
+    (bundle) => bundle.network === target.network && bundle.kind === kind
+  );
+
+  // Confirm may have reported a new price or a withdrawn bundle.
+  useFocusEffect(
+    useCallback(() => {
+      refetch();
+    }, [refetch])
+  );
+
+  function openConfirm({ code, price }: Bundle) {
+    navigation.navigate('Confirm', {
+      details: { target: { ...target, productCode: code }, amount: price },
+    });
+  }
+
+  function renderCatalog() {
+    if (!bundles) {
+      return error ? (
+        <ErrorState
+          message={getErrorMessage(error)}
+          onRetry={refetch}
+          isRetrying={isFetching}
+        />
+      ) : (
+        <ShimmerRows rowCount={4} />
+      );
+    }
+    if (bundles.length === 0) {
+      return (
+        <EmptyState
+          icon={WifiOff}
+          message={t(`bills.bundles.empty.${kind}`)}
+          action={{
+            label: t('bills.bundles.buyAirtime'),
+            onPress: () => navigation.replace('Airtime'),
+          }}
+        />
+      );
+    }
+    return (
+      <Card style={styles.list}>
+        {bundles.map((bundle, index) => (
+          <Fragment key={bundle.code}>
+            {index > 0 && <Divider />}
+            <ListRow
+              title={bundle.name}
+              subtitle={t('bills.bundles.validity', {
+                count: bundle.validityDays,
+              })}
+              trailing={
+                <AppText weight="semibold" color="accent">
+                  {formatAmount(bundle.price, language)}
+                </AppText>
+              }
+              hasChevron
+              onPress={() => openConfirm(bundle)}
+            />
+          </Fragment>
+        ))}
+      </Card>
+    );
+  }
+
+  return (
+    <Screen {...header} cachedAtMs={fulfilledTimeStamp}>
+      <RecipientCard draft={draft} onChange={onChangeRecipient} />
+      <SegmentedControl
+        label={t('bills.bundles.kind')}
+        options={KINDS.map((value) => ({
+          value,
+          label: t(`bills.bundles.kinds.${value}`),
+        }))}
+        value={kind}
+        onChange={setKind}
+      />
+      {data && <RefreshError error={error} onRetry={refetch} />}
+      {renderCatalog()}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ list: { paddingVertical: spacing.xs } });

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import type { RootScreenProps } from '../../navigation/stack';
+import { formatAmount, formatPhoneNumber } from '../../utils';
+import { Notice, RefreshError, useLanguage } from '../common';
+import {
+  CheckingScreen,
+  NotPaidOutcome,
+  OutcomeScreen,
+  Receipt,
+} from '../payment';
+import { GuestProgress } from './components/GuestProgress';
+import { useGuestPurchase } from './hooks/useGuestPurchase';
+
+export function GuestResultScreen({ route }: RootScreenProps<'GuestResult'>) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { purchaseKey } = route.params;
+  const { purchase, isVoided, error, fetchedAtMs, refetch } =
+    useGuestPurchase(purchaseKey);
+
+  if (!purchase) {
+    return isVoided ? <NotPaidOutcome /> : <CheckingScreen />;
+  }
+
+  const { stage, transaction } = purchase;
+  const labels = {
+    total: formatAmount(transaction.amount + transaction.fee, language),
+    payer: formatPhoneNumber(purchase.payerPhone).replaceAll(' ', '\u00a0'),
+  };
+  if (stage === 'collecting' || stage === 'vending') {
+    return (
+      <OutcomeScreen isFinal={false} isCentered cachedAtMs={fetchedAtMs}>
+        <GuestProgress
+          stage={stage}
+          transaction={transaction}
+          labels={labels}
+        />
+        <RefreshError error={error} onRetry={refetch} />
+      </OutcomeScreen>
+    );
+  }
+
+  const isDelivered = stage === 'delivered';
+  return (
+    <OutcomeScreen isFinal cachedAtMs={fetchedAtMs}>
+      <Receipt
+        transaction={transaction}
+        status={isDelivered ? 'success' : 'failed'}
+        guestKey={purchaseKey}
+        refundMessage={
+          isDelivered ? undefined : t(`guest.failed.${stage}`, labels)
+        }
+      />
+      {isDelivered && !transaction.electricity && (
+        <Notice message={t('guest.confirmationSms', labels)} />
+      )}
+    </OutcomeScreen>
+  );
+}

@@ -1,0 +1,2 @@
+export { GuestRecovery } from './GuestRecovery';
+export { guestScreens, type GuestParamList } from './screens';
