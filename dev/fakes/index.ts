@@ -52,7 +52,7 @@ export function createFakeServices() {
     locale: { getLanguageCodes: () => ['en'] },
     network: createFakeFlag(true),
     push: createFakePushGateway(),
-    random: { createUuid: () => uuid.v4() },
+    random: { createUuid: () => uuid.v4(), createSecretKey: () => uuid.v4() },
     screenLock: createFakeScreenLock(),
     secureStorage: createFakeStorage(),
     storage: createFakeStorage(),

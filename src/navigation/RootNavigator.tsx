@@ -2,12 +2,20 @@ import { NavigationContainer } from '@react-navigation/native';
 import { AppLock, authScreens } from '../components/auth';
 import { billsScreens } from '../components/bills';
 import { SheetHost, useReducedMotion } from '../components/common';
+import { GuestRecovery, guestScreens } from '../components/guest';
 import { paymentScreens, renderPaymentLayout } from '../components/payment';
 import { selectSessionStatus, useAppSelector } from '../store';
 import { LaunchScreen } from './LaunchScreen';
 import { navigationTheme } from './navigationTheme';
 import { Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
+
+const signedOutScreens = (
+  <>
+    {authScreens}
+    {guestScreens}
+  </>
+);
 
 const signedInScreens = (
   <>
@@ -33,8 +41,9 @@ export function RootNavigator() {
             layout={renderPaymentLayout}
             screenOptions={{ headerShown: false, animation }}
           >
-            {status === 'signedOut' ? authScreens : signedInScreens}
+            {status === 'signedOut' ? signedOutScreens : signedInScreens}
           </Stack.Navigator>
+          {status === 'signedOut' && <GuestRecovery />}
         </NavigationContainer>
       </SheetHost>
     </AppLock>

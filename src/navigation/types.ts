@@ -5,6 +5,7 @@ import type {
 } from '@react-navigation/native-stack';
 import type { AuthParamList } from '../components/auth';
 import type { BillsParamList } from '../components/bills';
+import type { GuestParamList } from '../components/guest';
 import type { PaymentParamList } from '../components/payment';
 
 export type TabParamList = {
@@ -18,6 +19,7 @@ export type RootParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 } & AuthParamList &
   BillsParamList &
+  GuestParamList &
   PaymentParamList;
 
 export type RootNavigation = NativeStackNavigationProp<RootParamList>;

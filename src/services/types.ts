@@ -37,6 +37,8 @@ export interface DeviceLocale {
 export interface RandomSource {
   /** A version 4 UUID from a cryptographically secure generator. */
   createUuid(): string;
+  /** 128 bits from the same generator, in UUID notation; a version 4 UUID has 122. */
+  createSecretKey(): string;
 }
 
 export interface ScreenLockLabels {

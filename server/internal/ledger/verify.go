@@ -39,7 +39,8 @@ var invariantQueries = []string{
 }
 
 // Verify returns the ledger's violations: postings that do not sum to zero, wallet balances
-// that differ from their entries, clearing amounts that differ from the pending payments, and
+// that differ from their entries, clearing amounts that differ from the pending payments and
+// the guest funds that were collected but neither vended nor refunded, and
 // loan and partner accounts that differ from their schedules and fees.
 func Verify(ctx context.Context, db *gorm.DB) ([]string, error) {
 	var violations []string

@@ -40,6 +40,11 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
             label={t('auth.welcome.signIn')}
             onPress={() => navigation.navigate('SignIn')}
           />
+          <Button
+            variant="text"
+            label={t('guest.title')}
+            onPress={() => navigation.navigate('Guest')}
+          />
         </>
       }
     >

@@ -1,7 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { selectUser, useAppSelector } from '../../store';
 import { parsePhoneNumber } from '../../utils';
 import { FormDigitsField, FormPhoneField } from '../common';
-import { PaymentEntry, type PaymentDraft } from '../payment';
+import {
+  PaymentEntry,
+  type EntryOverrides,
+  type PaymentDraft,
+} from '../payment';
 
 interface MeterValues {
   account?: string;
@@ -22,10 +27,16 @@ function createDetails({
 }
 
 export function ElectricityScreen() {
+  return <ElectricityEntry />;
+}
+
+export function ElectricityEntry(overrides: EntryOverrides) {
   const { t } = useTranslation();
+  const isGuest = !useAppSelector(selectUser);
 
   return (
     <PaymentEntry
+      {...overrides}
       type="electricity"
       initialValues={INITIAL_VALUES}
       createDetails={createDetails}
@@ -43,7 +54,7 @@ export function ElectricityScreen() {
       <FormPhoneField
         name="smsPhone"
         label={t('bills.smsPhone')}
-        hint={t('bills.smsPhoneHint')}
+        hint={t(isGuest ? 'guest.smsPhoneHint' : 'bills.smsPhoneHint')}
         isOptional
       />
     </PaymentEntry>

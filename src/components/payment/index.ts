@@ -1,5 +1,19 @@
+export { CheckingScreen } from './CheckingScreen';
+export { AmountStep } from './components/AmountStep';
+export { OutcomeScreen } from './components/OutcomeScreen';
 export { PaymentEntry } from './components/PaymentEntry';
-export { PhonePaymentEntry } from './components/PhonePaymentEntry';
+export {
+  PhoneFields,
+  PhonePaymentEntry,
+  resolvePhone,
+  type PhoneValues,
+} from './components/PhonePaymentEntry';
+export { QuoteSummary } from './components/QuoteSummary';
+export { Receipt } from './components/Receipt';
+export { RecipientCard } from './components/RecipientCard';
+export { StatusMessage } from './components/StatusMessage';
+export { useAmountInput } from './hooks/useAmountInput';
+export { NotPaidOutcome } from './NotPaidScreen';
 export { renderPaymentLayout } from './PaymentProvider';
 export { paymentScreens, type PaymentParamList } from './screens';
-export type { PaymentDraft } from './types';
+export type { EntryOverrides, EntryStep, PaymentDraft } from './types';

@@ -7,10 +7,12 @@ declare const crypto: { getRandomValues(bytes: Uint8Array): Uint8Array };
 
 const UUID_BYTE_COUNT = 16;
 
+function createRandomBytes(): number[] {
+  return [...crypto.getRandomValues(new Uint8Array(UUID_BYTE_COUNT))];
+}
+
 export const random: RandomSource = {
   // Without `random`, the library uses Math.random.
-  createUuid: () =>
-    uuid.v4({
-      random: [...crypto.getRandomValues(new Uint8Array(UUID_BYTE_COUNT))],
-    }),
+  createUuid: () => uuid.v4({ random: createRandomBytes() }),
+  createSecretKey: () => uuid.unparse(createRandomBytes()),
 };

@@ -16,6 +16,8 @@ const quickActions = [
     route: 'Electricity',
     ...transactionIcons.electricity,
   },
+  { name: 'bundles', route: 'Bundles', ...transactionIcons.bundle },
+  { name: 'tax', route: 'Tax', ...transactionIcons.tax },
 ] as const;
 
 export function QuickActions() {

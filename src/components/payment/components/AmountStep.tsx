@@ -22,18 +22,15 @@ import {
 } from '../../common';
 import type { AmountInput } from '../hooks/useAmountInput';
 import { useCachedBalance } from '../hooks/useCachedBalance';
-import type { PaymentDraft } from '../types';
+import type { EntryOverrides, EntryStep } from '../types';
 import { RecipientCard } from './RecipientCard';
 
 const COMPACT_WINDOW_HEIGHT = 640;
 
-interface AmountStepProps {
-  title: string;
-  onBack: () => void;
-  draft: PaymentDraft;
+interface AmountStepProps extends EntryStep {
   input: AmountInput;
   quickAmounts: readonly number[];
-  onChangeRecipient: () => void;
+  onContinue?: EntryOverrides['onContinue'];
 }
 
 export function AmountStep({
@@ -41,6 +38,7 @@ export function AmountStep({
   input,
   quickAmounts,
   onChangeRecipient,
+  onContinue,
   ...header
 }: AmountStepProps) {
   const { t } = useTranslation();
@@ -69,11 +67,14 @@ export function AmountStep({
   }
 
   function openConfirm() {
-    if (input.validateAmount()) {
-      navigation.navigate('Confirm', {
-        ...draft,
-        details: { ...draft.details, amount },
-      });
+    if (!input.validateAmount()) {
+      return;
+    }
+    const payment = { ...draft, details: { ...draft.details, amount } };
+    if (onContinue) {
+      onContinue(payment);
+    } else {
+      navigation.navigate('Confirm', payment);
     }
   }
 

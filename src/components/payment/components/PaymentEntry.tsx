@@ -3,15 +3,19 @@ import { useState, type ReactNode } from 'react';
 import { Form } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { useLookupRecipientMutation, type PaymentType } from '../../../api';
+import {
+  useLookupRecipientMutation,
+  type PaymentType,
+  type Recipient,
+} from '../../../api';
 import { useRootNavigation } from '../../../navigation/stack';
 import { useIsOffline } from '../../../store';
 import { Button, Screen, useErrorMessage, useHardwareBack } from '../../common';
 import { useAmountInput } from '../hooks/useAmountInput';
-import type { PaymentDraft } from '../types';
+import type { EntryOverrides, EntryStep, PaymentDraft } from '../types';
 import { AmountStep } from './AmountStep';
 
-interface PaymentEntryProps<Values> {
+interface PaymentEntryProps<Values> extends EntryOverrides {
   type: PaymentType;
   /** The recipient form's fields. A lookup error appears under `account`. */
   children: ReactNode;
@@ -22,7 +26,9 @@ interface PaymentEntryProps<Values> {
   /** Resolves the holder's name before the amount. */
   requiresLookup?: boolean;
   initialAmount?: number;
-  quickAmounts: readonly number[];
+  quickAmounts?: readonly number[];
+  /** Replaces the keypad, for a type whose amount comes from a catalog. */
+  renderAmountStep?: (step: EntryStep) => ReactNode;
 }
 
 /** The steps of every payment type before Confirm: recipient, then amount. */
@@ -34,14 +40,19 @@ export function PaymentEntry<Values extends { account?: string }>({
   hasDefaultRecipient = false,
   requiresLookup = false,
   initialAmount,
-  quickAmounts,
+  quickAmounts = [],
+  renderAmountStep,
+  onContinue,
+  lookupRecipient: lookupOverride,
 }: PaymentEntryProps<Values>) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const navigation = useRootNavigation();
   const isOffline = useIsOffline();
-  const [lookupRecipient] = useLookupRecipientMutation();
-  const amountInput = useAmountInput(type, initialAmount);
+  const [lookupAsUser] = useLookupRecipientMutation();
+  const lookupRecipient = lookupOverride ?? lookupAsUser;
+  const [recipient, setRecipient] = useState<Recipient>();
+  const amountInput = useAmountInput(type, initialAmount, recipient);
   const [draft, setDraft] = useState<PaymentDraft | undefined>(() =>
     hasDefaultRecipient ? { details: createDetails(initialValues) } : undefined
   );
@@ -64,9 +75,21 @@ export function PaymentEntry<Values extends { account?: string }>({
       return { account: getErrorMessage(lookup.error) };
     }
     Keyboard.dismiss();
-    setDraft({ details, recipientName: lookup?.data.name });
+    setRecipient(lookup?.data);
+    setDraft({ details, recipientName: lookup?.data?.name });
     setIsFormShown(false);
     return undefined;
+  }
+
+  function renderKeypad(step: EntryStep) {
+    return (
+      <AmountStep
+        {...step}
+        input={amountInput}
+        quickAmounts={quickAmounts}
+        onContinue={onContinue}
+      />
+    );
   }
 
   return (
@@ -77,13 +100,11 @@ export function PaymentEntry<Values extends { account?: string }>({
     >
       {({ form, submitting }) =>
         draft && !isFormShown ? (
-          <AmountStep
-            {...header}
-            draft={draft}
-            input={amountInput}
-            quickAmounts={quickAmounts}
-            onChangeRecipient={toggleStep}
-          />
+          (renderAmountStep ?? renderKeypad)({
+            ...header,
+            draft,
+            onChangeRecipient: toggleStep,
+          })
         ) : (
           <Screen
             {...header}

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useForm, useFormState } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import type { NetworkCode, PaymentType } from '../../../api';
@@ -8,10 +9,11 @@ import {
   parsePhoneNumber,
 } from '../../../utils';
 import { FormPhoneField, SegmentedControl, TextField } from '../../common';
+import type { EntryOverrides, EntryStep } from '../types';
 import { NetworkPicker } from './NetworkPicker';
 import { PaymentEntry } from './PaymentEntry';
 
-interface PhoneValues {
+export interface PhoneValues {
   owner: 'own' | 'other';
   account?: string;
   /** Applies only to the number for which it was chosen. */
@@ -19,8 +21,9 @@ interface PhoneValues {
 }
 
 const INITIAL_VALUES: PhoneValues = { owner: 'own' };
+const GUEST_INITIAL_VALUES: PhoneValues = { owner: 'other' };
 
-function resolvePhone(values: PhoneValues, ownPhone: string) {
+export function resolvePhone(values: PhoneValues, ownPhone = '') {
   const { owner, account = '', networkOverride } = values;
   const text = owner === 'own' ? ownPhone : account;
   const phone = parsePhoneNumber(text).phone ?? text;
@@ -31,7 +34,14 @@ function resolvePhone(values: PhoneValues, ownPhone: string) {
   return { phone, network };
 }
 
-function PhoneFields({ ownPhone }: { ownPhone: string }) {
+interface PhoneFieldsProps {
+  /** Without it, the number is always typed. */
+  ownPhone?: string;
+  label?: string;
+  hint?: string;
+}
+
+export function PhoneFields({ ownPhone, ...fieldProps }: PhoneFieldsProps) {
   const { t } = useTranslation();
   const form = useForm<PhoneValues>();
   const { values = INITIAL_VALUES } = useFormState<PhoneValues>();
@@ -39,16 +49,18 @@ function PhoneFields({ ownPhone }: { ownPhone: string }) {
 
   return (
     <>
-      <SegmentedControl
-        label={t('payment.phone.owner')}
-        options={[
-          { value: 'own', label: t('payment.phone.own') },
-          { value: 'other', label: t('payment.phone.other') },
-        ]}
-        value={values.owner}
-        onChange={(owner) => form.change('owner', owner)}
-      />
-      {values.owner === 'own' ? (
+      {ownPhone ? (
+        <SegmentedControl
+          label={t('payment.phone.owner')}
+          options={[
+            { value: 'own', label: t('payment.phone.own') },
+            { value: 'other', label: t('payment.phone.other') },
+          ]}
+          value={values.owner}
+          onChange={(owner) => form.change('owner', owner)}
+        />
+      ) : null}
+      {ownPhone && values.owner === 'own' ? (
         <TextField
           label={t('common.phoneNumber')}
           value={formatPhoneNumber(ownPhone)}
@@ -56,6 +68,7 @@ function PhoneFields({ ownPhone }: { ownPhone: string }) {
         />
       ) : (
         <FormPhoneField
+          {...fieldProps}
           name="account"
           autoComplete="off"
           autoFocus
@@ -74,15 +87,16 @@ function PhoneFields({ ownPhone }: { ownPhone: string }) {
   );
 }
 
-interface PhonePaymentEntryProps {
+interface PhonePaymentEntryProps extends EntryOverrides {
   type: PaymentType;
   initialAmount?: number;
-  quickAmounts: readonly number[];
+  quickAmounts?: readonly number[];
+  renderAmountStep?: (step: EntryStep) => ReactNode;
 }
 
 /** The entry of a type whose account is a phone number, the user's by default. */
 export function PhonePaymentEntry(props: PhonePaymentEntryProps) {
-  const ownPhone = useAppSelector(selectUser)?.phone ?? '';
+  const ownPhone = useAppSelector(selectUser)?.phone;
 
   function createDetails(values: PhoneValues) {
     const { phone, network } = resolvePhone(values, ownPhone);
@@ -92,9 +106,9 @@ export function PhonePaymentEntry(props: PhonePaymentEntryProps) {
   return (
     <PaymentEntry
       {...props}
-      initialValues={INITIAL_VALUES}
+      initialValues={ownPhone ? INITIAL_VALUES : GUEST_INITIAL_VALUES}
       createDetails={createDetails}
-      hasDefaultRecipient
+      hasDefaultRecipient={Boolean(ownPhone)}
     >
       <PhoneFields ownPhone={ownPhone} />
     </PaymentEntry>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { PaymentDetails, Quote } from '../../../api';
+import type { GuestQuote, PaymentDetails, Quote } from '../../../api';
 import { selectIsBalanceHidden, useAppSelector } from '../../../store';
 import { spacing } from '../../../theme';
 import { formatAmount, formatPhoneNumber } from '../../../utils';
@@ -16,7 +16,7 @@ import { FeeRow } from './FeeRow';
 
 interface QuoteSummaryProps {
   details: PaymentDetails;
-  quote: Quote | undefined;
+  quote: (GuestQuote & Partial<Quote>) | undefined;
   isLoading: boolean;
 }
 
@@ -71,13 +71,15 @@ export function QuoteSummary({ details, quote, isLoading }: QuoteSummaryProps) {
           </View>
         )}
       </Card>
-      {quote && !quote.refusal && !isBalanceHidden && (
-        <AppText variant="secondary" color="textSecondary" align="center">
-          {t('payment.confirm.balanceAfter', {
-            balance: formatAmount(quote.balanceAfter, language),
-          })}
-        </AppText>
-      )}
+      {quote?.balanceAfter !== undefined &&
+        !quote.refusal &&
+        !isBalanceHidden && (
+          <AppText variant="secondary" color="textSecondary" align="center">
+            {t('payment.confirm.balanceAfter', {
+              balance: formatAmount(quote.balanceAfter, language),
+            })}
+          </AppText>
+        )}
     </>
   );
 }

@@ -20,9 +20,18 @@ import { TokenCard } from './TokenCard';
 interface ReceiptProps {
   transaction: Transaction;
   status: FinalStatus;
+  /** Where a failed payment's money is, if not in the wallet. */
+  refundMessage?: string;
+  /** The key of a guest's purchase, which authorizes Resend. */
+  guestKey?: string;
 }
 
-export function Receipt({ transaction, status }: ReceiptProps) {
+export function Receipt({
+  transaction,
+  status,
+  refundMessage,
+  guestKey,
+}: ReceiptProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const networkLabel = useCatalog().findNetworkLabel(transaction.network);
@@ -55,7 +64,8 @@ export function Receipt({ transaction, status }: ReceiptProps) {
             t(
               `payment.failureReasons.${transaction.failureReason ?? 'provider_refused'}`
             ),
-            t(`payment.receipt.failed.${direction}`, { total }),
+            refundMessage ??
+              t(`payment.receipt.failed.${direction}`, { total }),
           ].join(' ')}
         />
       )}
@@ -63,7 +73,11 @@ export function Receipt({ transaction, status }: ReceiptProps) {
         <Notice message={t(`payment.receipt.reversed.${direction}`)} />
       )}
       {electricity && (
-        <TokenCard transactionId={transaction.id} delivery={electricity} />
+        <TokenCard
+          transactionId={transaction.id}
+          delivery={electricity}
+          guestKey={guestKey}
+        />
       )}
       <Card>
         <DetailRow

@@ -14,7 +14,7 @@ import type { PaymentDraft } from '../types';
 interface RecipientCardProps {
   draft: PaymentDraft;
   /** Omits the icon, so that the account stays on one line. */
-  isCompact: boolean;
+  isCompact?: boolean;
   onChange: () => void;
 }
 

@@ -3,7 +3,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useResendTokenMutation, type ElectricityDelivery } from '../../../api';
+import type { ElectricityDelivery } from '../../../api';
 import { useServices } from '../../../services';
 import { useIsOffline } from '../../../store';
 import { colors, radii, spacing } from '../../../theme';
@@ -16,6 +16,7 @@ import {
   useErrorMessage,
   useLanguage,
 } from '../../common';
+import { useTokenResend } from '../hooks/useTokenResend';
 
 const MAX_TOKEN_FONT_SIZE = 22;
 // Five groups of four tabular digits in Inter Bold, with a margin.
@@ -25,16 +26,21 @@ const HORIZONTAL_INSET = 2 * (spacing.screen + spacing.lg);
 interface TokenCardProps {
   transactionId: string;
   delivery: ElectricityDelivery;
+  guestKey?: string;
 }
 
-export function TokenCard({ transactionId, delivery }: TokenCardProps) {
+export function TokenCard({
+  transactionId,
+  delivery,
+  guestKey,
+}: TokenCardProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
   const { clipboard } = useServices();
   const [copiedToken, setCopiedToken] = useState<string>();
-  const [resendToken, resend] = useResendTokenMutation();
+  const { resendToken, resend } = useTokenResend(transactionId, guestKey);
   const { tokens, units, smsPhone, resendsLeft } = delivery;
   const hasSeveralTokens = tokens.length > 1;
   // One line at the default font scale; a larger scale wraps between groups.
@@ -101,7 +107,7 @@ export function TokenCard({ transactionId, delivery }: TokenCardProps) {
             <LinkButton
               label={t('payment.token.resend')}
               disabled={isOffline || resend.isLoading}
-              onPress={() => resendToken({ id: transactionId })}
+              onPress={resendToken}
             />
           )}
         </View>

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PaymentType } from '../../../api';
+import type { PaymentType, Recipient } from '../../../api';
 import { useServices } from '../../../services';
 import {
   formatAmount,
@@ -19,12 +19,19 @@ interface AmountState {
 
 export type AmountInput = ReturnType<typeof useAmountInput>;
 
-export function useAmountInput(type: PaymentType, initialAmount = 0) {
+/** A recipient's own range replaces the type's. */
+export function useAmountInput(
+  type: PaymentType,
+  initialAmount = 0,
+  recipientRange?: Pick<Recipient, 'minAmount' | 'maxAmount'>
+) {
   const { t } = useTranslation();
   const language = useLanguage();
   const { clipboard } = useServices();
-  const { minAmount = 1, maxAmount = MAX_AMOUNT } =
-    useCatalog().findAmountRange(type) ?? {};
+  const typeRange = useCatalog().findAmountRange(type);
+  const minAmount = recipientRange?.minAmount ?? typeRange?.minAmount ?? 1;
+  const maxAmount =
+    recipientRange?.maxAmount ?? typeRange?.maxAmount ?? MAX_AMOUNT;
   const [{ amount, error }, setState] = useState<AmountState>({
     amount: initialAmount,
   });

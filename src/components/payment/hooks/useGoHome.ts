@@ -1,7 +1,12 @@
 import { useRootNavigation } from '../../../navigation/stack';
+import { selectUser, useAppSelector } from '../../../store';
 
-/** Returns a function that closes every screen above the Home tab. */
+/** Returns a function that closes every screen above Home, or a guest's Welcome. */
 export function useGoHome(): () => void {
   const navigation = useRootNavigation();
-  return () => navigation.popTo('Tabs', { screen: 'Home' });
+  const isGuest = !useAppSelector(selectUser);
+  return () =>
+    isGuest
+      ? navigation.popTo('Welcome')
+      : navigation.popTo('Tabs', { screen: 'Home' });
 }

@@ -5,8 +5,26 @@ export const bills = {
   smsPhone: 'Send the token to (optional)',
   smsPhoneHint: 'Leave this empty to get the SMS on your own number.',
   bundles: {
- kind: 'Bundle type', kinds: { data: 'Internet', voice: 'Voice calls' }, validity_one: 'Valid for {{count}} day', validity_other: 'Valid for {{count}} days', empty: {
- data: 'No internet bundles are on sale for this network.', voice: 'No voice bundles are on sale for this network.' }, buyAirtime: 'Buy airtime' },
+    kind: 'Bundle type',
+    kinds: { data: 'Internet', voice: 'Voice calls' },
+    validity_one: 'Valid for {{count}} day',
+    validity_other: 'Valid for {{count}} days',
+    empty: {
+      data: 'No internet bundles are on sale for this network.',
+      voice: 'No voice bundles are on sale for this network.',
+    },
+    buyAirtime: 'Buy airtime',
+  },
   tax: {
- lookup: 'Find my tax', referenceHint: 'The Doc ID on your declaration, not your TIN. You’ll see the amount due before you pay.', referenceRequired: 'Enter the tax reference.', amountDue: 'Amount due', type: 'Tax type', payInFull: 'Pay in full', payPart: 'Pay part of it', partAllowed: 'You can pay in parts, from {{min}}.', fullOnly: 'This tax must be paid in full.' },
+    lookup: 'Find my tax',
+    referenceHint:
+      'The Doc ID on your declaration, not your TIN. You’ll see the amount due before you pay.',
+    referenceRequired: 'Enter the tax reference.',
+    amountDue: 'Amount due',
+    type: 'Tax type',
+    payInFull: 'Pay in full',
+    payPart: 'Pay part of it',
+    partAllowed: 'You can pay in parts, from {{min}}.',
+    fullOnly: 'This tax must be paid in full.',
+  },
 };

@@ -12,6 +12,8 @@ export const home = {
   actions: {
     airtime: 'Airtime',
     electricity: 'Electricity',
+    bundles: 'Bundles',
+    tax: 'Tax',
   },
   lastToken: 'Last electricity token',
   recent: 'Recent',

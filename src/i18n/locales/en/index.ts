@@ -3,6 +3,7 @@ import { bills } from './bills';
 import { common } from './common';
 import { dates } from './dates';
 import { errors } from './errors';
+import { guest } from './guest';
 import { history } from './history';
 import { home } from './home';
 import { loans } from './loans';
@@ -15,6 +16,7 @@ export const en = {
   common,
   dates,
   errors,
+  guest,
   history,
   home,
   loans,

@@ -9,8 +9,26 @@ export const bills: Translation<typeof english> = {
   smsPhone: 'Envoyer le code au (facultatif)',
   smsPhoneHint: 'Laissez vide pour recevoir le SMS sur votre numéro.',
   bundles: {
- kind: 'Type de forfait', kinds: { data: 'Internet', voice: 'Appels' }, validity_one: 'Valable {{count}} jour', validity_other: 'Valable {{count}} jours', empty: {
- data: 'Aucun forfait internet n’est en vente pour ce réseau.', voice: 'Aucun forfait d’appels n’est en vente pour ce réseau.' }, buyAirtime: 'Acheter du crédit' },
+    kind: 'Type de forfait',
+    kinds: { data: 'Internet', voice: 'Appels' },
+    validity_one: 'Valable {{count}} jour',
+    validity_other: 'Valable {{count}} jours',
+    empty: {
+      data: 'Aucun forfait internet n’est en vente pour ce réseau.',
+      voice: 'Aucun forfait d’appels n’est en vente pour ce réseau.',
+    },
+    buyAirtime: 'Acheter du crédit',
+  },
   tax: {
- lookup: 'Rechercher', referenceHint: 'Le Doc ID de votre déclaration, et non votre TIN. Vous verrez le montant dû avant de payer.', referenceRequired: 'Saisissez la référence fiscale.', amountDue: 'Montant dû', type: 'Type d’impôt', payInFull: 'Payer la totalité', payPart: 'Payer une partie', partAllowed: 'Vous pouvez payer en plusieurs fois, à partir de {{min}}.', fullOnly: 'Cet impôt doit être payé en totalité.' },
+    lookup: 'Rechercher',
+    referenceHint:
+      'Le Doc ID de votre déclaration, et non votre TIN. Vous verrez le montant dû avant de payer.',
+    referenceRequired: 'Saisissez la référence fiscale.',
+    amountDue: 'Montant dû',
+    type: 'Type d’impôt',
+    payInFull: 'Payer la totalité',
+    payPart: 'Payer une partie',
+    partAllowed: 'Vous pouvez payer en plusieurs fois, à partir de {{min}}.',
+    fullOnly: 'Cet impôt doit être payé en totalité.',
+  },
 };

@@ -15,6 +15,8 @@ export const home: Translation<typeof english> = {
   actions: {
     airtime: 'Crédit',
     electricity: 'Électricité',
+    bundles: 'Forfaits',
+    tax: 'Impôts',
   },
   lastToken: 'Dernier code de recharge',
   recent: 'Activité récente',

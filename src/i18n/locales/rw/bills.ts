@@ -9,8 +9,26 @@ export const bills: Translation<typeof english> = {
   smsPhone: 'Ohereza tokeni kuri (si ngombwa)',
   smsPhoneHint: 'Nutayuzuza, SMS iraza kuri nimero yawe.',
   bundles: {
- kind: 'Ubwoko bw’ipaki', kinds: { data: 'Interineti', voice: 'Guhamagara' }, validity_one: 'Imara umunsi {{count}}', validity_other: 'Imara iminsi {{count}}', empty: {
- data: 'Nta mapaki ya interineti agurishwa kuri uyu muyoboro.', voice: 'Nta mapaki yo guhamagara agurishwa kuri uyu muyoboro.' }, buyAirtime: 'Gura amayinite' },
+    kind: 'Ubwoko bw’ipaki',
+    kinds: { data: 'Interineti', voice: 'Guhamagara' },
+    validity_one: 'Imara umunsi {{count}}',
+    validity_other: 'Imara iminsi {{count}}',
+    empty: {
+      data: 'Nta mapaki ya interineti agurishwa kuri uyu muyoboro.',
+      voice: 'Nta mapaki yo guhamagara agurishwa kuri uyu muyoboro.',
+    },
+    buyAirtime: 'Gura amayinite',
+  },
   tax: {
- lookup: 'Shakisha', referenceHint: 'Doc ID iri ku imenyekanisha ryawe, si TIN. Urabona ayo ugomba mbere yo kwishyura.', referenceRequired: 'Andika nimero ya RRA.', amountDue: 'Ayo kwishyura', type: 'Ubwoko bw’umusoro', payInFull: 'Ishyura yose', payPart: 'Ishyura igice', partAllowed: 'Ushobora kwishyura mu bice, uhereye kuri {{min}}.', fullOnly: 'Uyu musoro wishyurirwa rimwe wose.' },
+    lookup: 'Shakisha',
+    referenceHint:
+      'Doc ID iri ku imenyekanisha ryawe, si TIN. Urabona ayo ugomba mbere yo kwishyura.',
+    referenceRequired: 'Andika nimero ya RRA.',
+    amountDue: 'Ayo kwishyura',
+    type: 'Ubwoko bw’umusoro',
+    payInFull: 'Ishyura yose',
+    payPart: 'Ishyura igice',
+    partAllowed: 'Ushobora kwishyura mu bice, uhereye kuri {{min}}.',
+    fullOnly: 'Uyu musoro wishyurirwa rimwe wose.',
+  },
 };

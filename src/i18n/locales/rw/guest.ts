@@ -16,23 +16,29 @@ export const guest: Translation<typeof english> = {
     hint: 'Iyi telefoni irabona ubusabe bwo kwemeza ubwishyu.',
   },
   confirm: {
-    prompt: 'Turasaba {{payer}} kwemeza akoresheje PIN ya mobile money. Nta mafaranga akurwaho mbere yaho.',
+    prompt:
+      'Turasaba {{payer}} kwemeza akoresheje PIN ya mobile money. Nta mafaranga akurwaho mbere yaho.',
   },
   progress: {
     payment: 'Ubwishyu bwa mobile money',
     collecting: {
-      processing: 'Twasabye {{total}} kuri {{payer}}. Emeza ukoresheje PIN ya mobile money mu minota 5.',
-      delayed: 'Reba ubusabe kuri {{payer}}. Niba wabwemeje, ntiwongere kwishyura: igisubizo kiraza kuri SMS.',
+      processing:
+        'Twasabye {{total}} kuri {{payer}}. Emeza ukoresheje PIN ya mobile money mu minota 5.',
+      delayed:
+        'Reba ubusabe kuri {{payer}}. Niba wabwemeje, ntiwongere kwishyura: igisubizo kiraza kuri SMS.',
     },
     vending: {
-      processing: 'Twakiriye {{total}} yawe. Ubusanzwe bitwara amasegonda make.',
-      delayed: 'Twakiriye {{total}} yawe. Ntiwongere kwishyura: igisubizo kiraza kuri SMS, nibyanga turayagusubiza.',
+      processing:
+        'Twakiriye {{total}} yawe. Ubusanzwe bitwara amasegonda make.',
+      delayed:
+        'Twakiriye {{total}} yawe. Ntiwongere kwishyura: igisubizo kiraza kuri SMS, nibyanga turayagusubiza.',
     },
   },
   confirmationSms: 'Twohereje SMS ibyemeza kuri {{payer}}.',
   failed: {
     not_collected: 'Nta mafaranga yakuwe kuri {{payer}}.',
-    refunding: 'Turi gusubiza {{total}} kuri {{payer}}. Urabona SMS namara kugerayo.',
+    refunding:
+      'Turi gusubiza {{total}} kuri {{payer}}. Urabona SMS namara kugerayo.',
     refunded: 'Twasubije {{total}} kuri {{payer}}.',
   },
 };

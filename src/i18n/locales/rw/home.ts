@@ -15,6 +15,8 @@ export const home: Translation<typeof english> = {
   actions: {
     airtime: 'Amayinite',
     electricity: 'Umuriro',
+    bundles: 'Amapaki',
+    tax: 'Imisoro',
   },
   lastToken: 'Tokeni y’umuriro iheruka',
   recent: 'Ibiheruka',
