@@ -34,6 +34,28 @@ export interface ProviderState {
   samples: { label: string; value: string }[];
 }
 
+export interface LoanApplicationRow {
+  id: string;
+  reference: string;
+  borrowerName: string;
+  phone: string;
+  productName: string;
+  amount: number;
+  termMonths: number;
+  status: 'submitted' | 'under_review';
+}
+
+export type LoanDecision =
+  | { decision: 'review' }
+  | { decision: 'approve'; programCode?: string }
+  | { decision: 'reject'; reason: string };
+
+interface ProgramOptions {
+  phone: string;
+  interestShareBasisPoints: number;
+  paysLoanFee: boolean;
+}
+
 export const ONE_TIME_CODE_PATTERN = /\b\d{6}\b/;
 
 export function findOneTimeCode(text: string): string | undefined {
@@ -54,6 +76,8 @@ export function createControlClient(origin: string) {
     listSms: (to?: string) => get<SmsMessage[]>('/sms', { to }),
     listAccounts: () => get<SeedAccount[]>('/accounts'),
     getProvider: () => get<ProviderState>('/provider'),
+    listLoanApplications: () => get<LoanApplicationRow[]>('/loans'),
+    listProgramCodes: () => get<string[]>('/programs'),
     getClock: () => get<{ now: string }>('/clock'),
 
     async createAccount(options: AccountOptions) {
@@ -66,6 +90,17 @@ export function createControlClient(origin: string) {
     /** Finishes the payments that the outcome `stay_pending` holds. */
     async releasePayments(outcome?: string) {
       await client.post('/provider/releases', { outcome });
+    },
+    async decideLoan(id: string, decision: LoanDecision) {
+      await client.post('/loan-decisions', { id, ...decision });
+    },
+    /** Makes an account a partner, and returns the code of its program. */
+    async createProgram(options: ProgramOptions) {
+      const response = await client.post<{ programCode: string }>(
+        '/programs',
+        options
+      );
+      return response.data.programCode;
     },
     /** Advances the server's clock, and runs its scheduled jobs. */
     async advanceClock(seconds: number) {

@@ -3,6 +3,8 @@ import { AppLock, authScreens } from '../components/auth';
 import { billsScreens } from '../components/bills';
 import { SheetHost, useReducedMotion } from '../components/common';
 import { GuestRecovery, guestScreens } from '../components/guest';
+import { loansScreens } from '../components/loans';
+import { partnerScreens } from '../components/partner';
 import { paymentScreens, renderPaymentLayout } from '../components/payment';
 import { selectSessionStatus, useAppSelector } from '../store';
 import { LaunchScreen } from './LaunchScreen';
@@ -21,6 +23,8 @@ const signedInScreens = (
   <>
     <Stack.Screen name="Tabs" component={TabNavigator} />
     {billsScreens}
+    {loansScreens}
+    {partnerScreens}
     {paymentScreens}
   </>
 );

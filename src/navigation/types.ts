@@ -6,6 +6,8 @@ import type {
 import type { AuthParamList } from '../components/auth';
 import type { BillsParamList } from '../components/bills';
 import type { GuestParamList } from '../components/guest';
+import type { LoansParamList } from '../components/loans';
+import type { PartnerParamList } from '../components/partner';
 import type { PaymentParamList } from '../components/payment';
 
 export type TabParamList = {
@@ -20,6 +22,8 @@ export type RootParamList = {
 } & AuthParamList &
   BillsParamList &
   GuestParamList &
+  LoansParamList &
+  PartnerParamList &
   PaymentParamList;
 
 export type RootNavigation = NativeStackNavigationProp<RootParamList>;

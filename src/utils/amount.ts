@@ -27,7 +27,10 @@ export function formatAmount(amount: number, language: Language): string {
  * Parses typed or pasted whole francs. A comma, period or space is a thousands
  * separator only between groups of three digits, so `500,50` is never 50050.
  */
-export function parseAmount(input: string): AmountParseResult {
+export function parseAmount(
+  input: string,
+  maxAmount = MAX_AMOUNT
+): AmountParseResult {
   const text = input
     .replace(/\b(rwf|frw|rf)|(rwf|frw|rf)\b/i, '')
     .replace(/\s+/g, ' ')
@@ -43,5 +46,5 @@ export function parseAmount(input: string): AmountParseResult {
     return { error: hasFraction ? 'fractional' : 'invalidFormat' };
   }
   const amount = Number(text.replace(/\D/g, ''));
-  return amount > MAX_AMOUNT ? { error: 'tooLarge' } : { amount };
+  return amount > maxAmount ? { error: 'tooLarge' } : { amount };
 }

@@ -1,6 +1,7 @@
 import logoUrl from '../../../assets/logo.svg';
 import { AccountsSection } from './sections/AccountsSection';
 import { ClockSection } from './sections/ClockSection';
+import { LoansSection } from './sections/LoansSection';
 import { PhoneSection } from './sections/PhoneSection';
 import { ProviderSection } from './sections/ProviderSection';
 import { SmsSection } from './sections/SmsSection';
@@ -21,6 +22,7 @@ export function DevPanel() {
         <ClockSection />
         <AccountsSection />
         <ProviderSection />
+        <LoansSection />
       </div>
     </aside>
   );

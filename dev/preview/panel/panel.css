@@ -130,6 +130,13 @@ li .buttons {
   color: #aab3c5;
 }
 
+label {
+  display: grid;
+  gap: 4px;
+}
+
+input,
+select,
 button {
   padding: 8px 12px;
   border: 0;

@@ -13,6 +13,7 @@ import {
   useErrorMessage,
   usePullToRefresh,
 } from '../common';
+import { DueLoanCard } from '../loans';
 import { BalanceCard } from './components/BalanceCard';
 import { Greeting } from './components/Greeting';
 import { LastTokenCard } from './components/LastTokenCard';
@@ -67,6 +68,7 @@ export function HomeScreen() {
       <BalanceCard balance={home?.wallet.balance} hasError={Boolean(error)} />
       {home && <RefreshError error={error} onRetry={refetch} />}
       {home && <WalletNotices wallet={home.wallet} />}
+      {home?.dueLoan && <DueLoanCard loan={home.dueLoan} />}
       <QuickActions />
       {home?.lastElectricityPurchase && (
         <LastTokenCard purchase={home.lastElectricityPurchase} />

@@ -1,35 +1,24 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { signOut, useAppDispatch } from '../../../store';
-import { spacing } from '../../../theme';
-import { AppText, BottomSheet, Button } from '../../common';
+import { ConfirmSheet } from '../../common';
 
 interface SignOutSheetProps {
   isOpen: boolean;
   onClose: () => void;
 }
 
-export function SignOutSheet({ isOpen, onClose }: SignOutSheetProps) {
+export function SignOutSheet(sheetProps: SignOutSheetProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
 
   return (
-    <BottomSheet
-      isOpen={isOpen}
-      onClose={onClose}
+    <ConfirmSheet
+      {...sheetProps}
+      onConfirm={() => dispatch(signOut())}
       title={t('auth.signOut.title')}
-    >
-      <AppText color="textSecondary" align="center" style={styles.message}>
-        {t('auth.signOut.message')}
-      </AppText>
-      <Button
-        variant="danger"
-        label={t('auth.signOut.action')}
-        onPress={() => dispatch(signOut())}
-      />
-      <Button variant="text" label={t('common.cancel')} onPress={onClose} />
-    </BottomSheet>
+      message={t('auth.signOut.message')}
+      confirmLabel={t('auth.signOut.action')}
+      closeLabel={t('common.cancel')}
+    />
   );
 }
-
-const styles = StyleSheet.create({ message: { marginBottom: spacing.md } });

@@ -18,6 +18,7 @@ const quickActions = [
   },
   { name: 'bundles', route: 'Bundles', ...transactionIcons.bundle },
   { name: 'tax', route: 'Tax', ...transactionIcons.tax },
+  { name: 'loans', route: 'Loans', ...transactionIcons.loan_disbursement },
 ] as const;
 
 export function QuickActions() {
@@ -31,7 +32,11 @@ export function QuickActions() {
       {quickActions.map(({ name, route, icon: Icon, color }) => (
         <Touchable
           key={name}
-          onPress={() => navigation.navigate(route)}
+          onPress={() =>
+            route === 'Loans'
+              ? navigation.navigate('Tabs', { screen: route })
+              : navigation.navigate(route)
+          }
           style={[styles.action, { width: `${100 / columnCount}%` }]}
         >
           <View style={styles.tile}>

@@ -14,6 +14,7 @@ export const home = {
     electricity: 'Electricity',
     bundles: 'Bundles',
     tax: 'Tax',
+    loans: 'Loans',
   },
   lastToken: 'Last electricity token',
   recent: 'Recent',

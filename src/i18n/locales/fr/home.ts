@@ -17,6 +17,7 @@ export const home: Translation<typeof english> = {
     electricity: 'Électricité',
     bundles: 'Forfaits',
     tax: 'Impôts',
+    loans: 'Prêts',
   },
   lastToken: 'Dernier code de recharge',
   recent: 'Activité récente',

@@ -17,6 +17,7 @@ export const home: Translation<typeof english> = {
     electricity: 'Umuriro',
     bundles: 'Amapaki',
     tax: 'Imisoro',
+    loans: 'Inguzanyo',
   },
   lastToken: 'Tokeni y’umuriro iheruka',
   recent: 'Ibiheruka',

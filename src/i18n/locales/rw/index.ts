@@ -7,6 +7,7 @@ import { guest } from './guest';
 import { history } from './history';
 import { home } from './home';
 import { loans } from './loans';
+import { partner } from './partner';
 import { payment } from './payment';
 import { profile } from './profile';
 
@@ -20,6 +21,7 @@ export const rw = {
   history,
   home,
   loans,
+  partner,
   payment,
   profile,
 };

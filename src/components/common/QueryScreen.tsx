@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { ErrorState } from './EmptyState';
+import { useErrorMessage } from './hooks/useErrorMessage';
+import { usePullToRefresh } from './hooks/usePullToRefresh';
+import { RefreshError } from './RefreshError';
+import { Screen } from './Screen';
+import type { ScreenHeaderProps } from './ScreenHeader';
+import { ShimmerRows } from './Shimmer';
+
+interface QueryScreenProps<Data> extends ScreenHeaderProps {
+  /** The result of an RTK Query hook. */
+  query: {
+    currentData?: Data;
+    error?: unknown;
+    isFetching: boolean;
+    fulfilledTimeStamp?: number;
+    refetch: () => PromiseLike<unknown>;
+  };
+  children?: (data: Data) => ReactNode;
+  footer?: ReactNode;
+  testID?: string;
+}
+
+/** A screen of one query, with its loading, error, offline and refresh states. */
+export function QueryScreen<Data>({
+  query: { currentData, error, isFetching, fulfilledTimeStamp, refetch },
+  children,
+  ...screenProps
+}: QueryScreenProps<Data>) {
+  const getErrorMessage = useErrorMessage();
+  const refreshControl = usePullToRefresh(refetch);
+
+  function renderContent() {
+    if (currentData !== undefined) {
+      return (
+        <>
+          <RefreshError error={error} onRetry={refetch} />
+          {children?.(currentData)}
+        </>
+      );
+    }
+    return error ? (
+      <ErrorState
+        message={getErrorMessage(error)}
+        onRetry={refetch}
+        isRetrying={isFetching}
+      />
+    ) : (
+      <ShimmerRows rowCount={5} />
+    );
+  }
+
+  return (
+    <Screen
+      {...screenProps}
+      cachedAtMs={fulfilledTimeStamp}
+      refreshControl={refreshControl}
+    >
+      {renderContent()}
+    </Screen>
+  );
+}

@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useCancelLoanMutation, type Loan } from '../../../api';
+import { useIsOffline } from '../../../store';
+import { spacing } from '../../../theme';
+import {
+  Button,
+  ConfirmSheet,
+  LargeAmount,
+  Notice,
+  useErrorMessage,
+} from '../../common';
+import { LoanRecord } from './LoanRecord';
+import { LoanStatusBadge } from './LoanStatusBadge';
+import { LoanTimeline } from './LoanTimeline';
+
+export function ApplicationDetail({ loan }: { loan: Loan }) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const isOffline = useIsOffline();
+  const [cancelLoan, { error, isLoading }] = useCancelLoanMutation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { id, status, amount } = loan.summary;
+  const isUndecided = status === 'submitted' || status === 'under_review';
+
+  function cancelApplication() {
+    setIsSheetOpen(false);
+    cancelLoan({ id });
+  }
+
+  return (
+    <>
+      <View>
+        <LargeAmount
+          amount={amount}
+          color={isUndecided ? 'text' : 'textSecondary'}
+        />
+        <View style={styles.status} testID="application-status">
+          <LoanStatusBadge status={status} />
+        </View>
+      </View>
+      {isUndecided && <Notice message={t('loans.application.waiting')} />}
+      {status === 'cancelled' && (
+        <Notice message={t('loans.application.cancelled')} />
+      )}
+      {loan.rejectionReason ? (
+        <Notice
+          tone="error"
+          message={t('loans.application.rejected', {
+            reason: loan.rejectionReason,
+          })}
+        />
+      ) : null}
+      <LoanTimeline loan={loan} />
+      {isUndecided && (
+        <>
+          {error && <Notice tone="error" message={getErrorMessage(error)} />}
+          <Button
+            variant="secondary"
+            label={t('loans.application.cancel')}
+            onPress={() => setIsSheetOpen(true)}
+            isLoading={isLoading}
+            disabledReason={
+              isOffline ? t('common.offline.disabledReason') : undefined
+            }
+          />
+        </>
+      )}
+      <LoanRecord loan={loan} />
+      <ConfirmSheet
+        isOpen={isSheetOpen && isUndecided}
+        onClose={() => setIsSheetOpen(false)}
+        onConfirm={cancelApplication}
+        title={t('loans.cancel.title')}
+        message={t('loans.cancel.message')}
+        confirmLabel={t('loans.cancel.confirm')}
+        closeLabel={t('loans.cancel.close')}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    paddingTop: spacing.xs,
+  },
+});

@@ -1,0 +1,88 @@
+import { useTranslation } from 'react-i18next';
+import { FormDigitsField, FormTextField } from '../../common';
+import { MAX_MONTHLY_SALES } from '../utils/application';
+import { districts, sectors } from '../utils/businessOptions';
+import { FormAmountField } from './FormAmountField';
+import { FormSelectField } from './FormSelectField';
+
+const MAX_PURPOSE_LENGTH = 140;
+const MAX_BUSINESS_NAME_LENGTH = 100;
+const TIN_LENGTH = 9;
+
+export function DetailsFields({ isBusiness }: { isBusiness: boolean }) {
+  const { t } = useTranslation();
+
+  function createTextValidator(
+    code: 'loan_purpose_invalid' | 'business_name_invalid',
+    maxLength: number
+  ) {
+    return (text: string) => {
+      const { length } = Array.from(text.trim());
+      return length > 0 && length <= maxLength
+        ? undefined
+        : t(`errors.codes.${code}`, { maxLength });
+    };
+  }
+
+  return (
+    <>
+      <FormTextField
+        name="purpose"
+        label={t('loans.details.purposeQuestion')}
+        hint={t(
+          isBusiness
+            ? 'loans.details.businessPurposeHint'
+            : 'loans.details.purposeHint'
+        )}
+        validate={createTextValidator(
+          'loan_purpose_invalid',
+          MAX_PURPOSE_LENGTH
+        )}
+      />
+      {isBusiness && (
+        <>
+          <FormTextField
+            name="businessName"
+            label={t('loans.details.businessName')}
+            autoCapitalize="words"
+            autoCorrect={false}
+            validate={createTextValidator(
+              'business_name_invalid',
+              MAX_BUSINESS_NAME_LENGTH
+            )}
+          />
+          <FormSelectField
+            name="sector"
+            label={t('loans.details.sector')}
+            options={sectors}
+            formatOption={(sector) => t(`loans.sectors.${sector}`)}
+          />
+          <FormSelectField
+            name="district"
+            label={t('loans.details.district')}
+            options={districts}
+            formatOption={String}
+          />
+          <FormAmountField
+            name="monthlySales"
+            label={t('loans.details.monthlySales')}
+            hint={t('loans.details.monthlySalesHint')}
+            minAmount={1}
+            maxAmount={MAX_MONTHLY_SALES}
+          />
+          <FormDigitsField
+            name="tin"
+            label={t('loans.details.tin')}
+            hint={t('common.optional')}
+            groupSizes={[3]}
+            validate={(tin) =>
+              tin === '' || tin.length === TIN_LENGTH
+                ? undefined
+                : t('errors.codes.tin_invalid')
+            }
+          />
+        </>
+      )}
+    </>
+  );
+}

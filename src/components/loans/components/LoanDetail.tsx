@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Loan } from '../../../api';
+import { formatDayAndMonth } from '../../../utils';
+import { Notice, SectionHeader } from '../../common';
+import { useLoanFormat } from '../hooks/useLoanFormat';
+import { LoanProgressCard } from './LoanProgressCard';
+import { LoanRecord } from './LoanRecord';
+import { LoanTimeline } from './LoanTimeline';
+import { Schedule } from './Schedule';
+import { StandingOrderCard } from './StandingOrderCard';
+
+export function LoanDetail({ loan }: { loan: Loan }) {
+  const { t } = useTranslation();
+  const { language, formatFrancs } = useLoanFormat();
+  const { nextDue } = loan.summary;
+
+  return (
+    <>
+      <LoanProgressCard loan={loan.summary} />
+      {nextDue?.isLate && (
+        <Notice
+          tone="error"
+          message={t('loans.detail.late', {
+            amount: formatFrancs(nextDue.amount),
+            date: formatDayAndMonth(nextDue.dueDate, language),
+          })}
+        />
+      )}
+      {nextDue ? (
+        <StandingOrderCard loan={loan} />
+      ) : (
+        <Notice tone="success" message={t('loans.detail.closed')} />
+      )}
+      <Schedule installments={loan.installments} />
+      <LoanRecord loan={loan} />
+      <View>
+        <SectionHeader title={t('loans.timeline.title')} />
+        <LoanTimeline loan={loan} />
+      </View>
+    </>
+  );
+}

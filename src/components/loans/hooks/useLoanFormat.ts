@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import type { LoanDue } from '../../../api';
+import { formatAmount, formatDayAndMonth } from '../../../utils';
+import { useLanguage } from '../../common';
+import { formatPercent } from '../utils/percent';
+
+/** Formatters in the current language. */
+export function useLoanFormat() {
+  const { t } = useTranslation();
+  const language = useLanguage();
+
+  return {
+    language,
+    formatFrancs: (amount: number) => formatAmount(amount, language),
+    formatRate: (basisPoints: number) => formatPercent(basisPoints, language),
+    formatTerm: (count: number) => t('loans.months', { count }),
+    // A date, unlike "tomorrow", stays true in a cached response.
+    formatDue: ({ isLate, dueDate }: LoanDue) =>
+      t(isLate ? 'loans.due.lateSince' : 'loans.due.dueOn', {
+        date: formatDayAndMonth(dueDate, language),
+      }),
+  };
+}

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { SponsoredLoanPage } from '../../../api';
+import { useIsOffline } from '../../../store';
+import {
+  AmountText,
+  Avatar,
+  Button,
+  ListRow,
+  RefreshError,
+  SectionHeader,
+  useLanguage,
+} from '../../common';
+import { LoanStatusBadge } from '../../loans';
+import { useSponsoredLoans } from '../hooks/useSponsoredLoans';
+
+interface SponsoredLoansProps {
+  firstPage: SponsoredLoanPage;
+}
+
+export function SponsoredLoans({ firstPage }: SponsoredLoansProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const isOffline = useIsOffline();
+  const { loans, hasNextPage, error, isFetching, loadNextPage } =
+    useSponsoredLoans(firstPage);
+
+  return (
+    <>
+      <View>
+        <SectionHeader title={t('partner.sponsoredLoans')} />
+        {loans.map((loan) => (
+          <ListRow
+            key={loan.reference}
+            title={loan.reference}
+            subtitle={`${loan.borrowerInitials} · ${loan.productName[language]}`}
+            // Avatar takes the first letter of each word.
+            leading={
+              <Avatar name={Array.from(loan.borrowerInitials).join(' ')} />
+            }
+            trailing={
+              <>
+                <AmountText amount={loan.outstandingAmount} />
+                <LoanStatusBadge status={loan.status} isLate={loan.isLate} />
+              </>
+            }
+            testID="sponsored-loan"
+          />
+        ))}
+      </View>
+      <RefreshError error={error} onRetry={loadNextPage} />
+      {hasNextPage && (
+        <Button
+          variant="secondary"
+          label={t('partner.showMore')}
+          onPress={loadNextPage}
+          isLoading={isFetching}
+          disabledReason={
+            isOffline ? t('common.offline.disabledReason') : undefined
+          }
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useState } from 'react';
+import { api, type SponsoredLoanPage } from '../../../api';
+
+// The generator emits no infinite queries. This one's argument is the cursor
+// that follows the dashboard's own page.
+const { useListSponsoredLoanPagesInfiniteQuery } = api.injectEndpoints({
+  endpoints: (build) => ({
+    listSponsoredLoanPages: build.infiniteQuery<
+      SponsoredLoanPage,
+      string,
+      string | null
+    >({
+      query: ({ queryArg, pageParam }) => ({
+        url: '/v1/sponsored-loans',
+        params: { cursor: pageParam ?? queryArg },
+      }),
+      infiniteQueryOptions: {
+        initialPageParam: null,
+        getNextPageParam: (lastPage) => lastPage.nextCursor,
+      },
+      providesTags: ['Partner'],
+      keepUnusedDataFor: 0,
+    }),
+  }),
+});
+
+export function useSponsoredLoans(firstPage: SponsoredLoanPage) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { currentData, error, isFetching, fetchNextPage, refetch } =
+    useListSponsoredLoanPagesInfiniteQuery(
+      isExpanded ? (firstPage.nextCursor ?? skipToken) : skipToken
+    );
+  const pages = [firstPage, ...(currentData?.pages ?? [])];
+
+  function loadNextPage() {
+    if (!isExpanded) {
+      setIsExpanded(true);
+    } else if (currentData) {
+      fetchNextPage();
+    } else {
+      refetch();
+    }
+  }
+
+  return {
+    loans: pages.flatMap((page) => page.items),
+    hasNextPage: Boolean(pages.at(-1)?.nextCursor),
+    error,
+    isFetching,
+    loadNextPage,
+  };
+}

@@ -1,0 +1,1 @@
+export { partnerScreens, type PartnerParamList } from './screens';

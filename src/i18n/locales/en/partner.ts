@@ -1,0 +1,20 @@
+export const partner = {
+  title: 'Partner dashboard',
+  subtitle: 'Your sponsored loans and fees',
+  emptyTitle: 'No sponsored loans yet',
+  emptyMessage:
+    'Loans approved under your program will appear here, with their fees.',
+  outstanding: 'Outstanding balance',
+  disbursed: '{{amount}} lent in total',
+  loanCount: 'Loans',
+  activeLoanCount: 'Active',
+  lateLoanCount: 'Late',
+  fees: 'Fees',
+  earned: 'Earned',
+  paidOut: 'Paid to your wallet',
+  nextPayout: 'Coming on {{date}}',
+  paid: 'Paid for borrowers',
+  feesByMonth: 'Fees by month',
+  sponsoredLoans: 'Sponsored loans',
+  showMore: 'Show more',
+};

@@ -1,0 +1,23 @@
+import type { Translation } from '../../types';
+import type { partner as english } from '../en/partner';
+
+export const partner: Translation<typeof english> = {
+  title: 'Espace partenaire',
+  subtitle: 'Vos prêts parrainés et vos frais',
+  emptyTitle: 'Aucun prêt parrainé',
+  emptyMessage:
+    'Les prêts approuvés dans votre programme apparaîtront ici, avec leurs frais.',
+  outstanding: 'Solde restant dû',
+  disbursed: '{{amount}} prêtés au total',
+  loanCount: 'Prêts',
+  activeLoanCount: 'En cours',
+  lateLoanCount: 'En retard',
+  fees: 'Frais',
+  earned: 'Gagnés',
+  paidOut: 'Déjà versés',
+  nextPayout: 'À verser le {{date}}',
+  paid: 'Pris en charge',
+  feesByMonth: 'Frais par mois',
+  sponsoredLoans: 'Prêts parrainés',
+  showMore: 'Afficher plus',
+};

@@ -1,0 +1,23 @@
+import type { Translation } from '../../types';
+import type { partner as english } from '../en/partner';
+
+export const partner: Translation<typeof english> = {
+  title: 'Urubuga rw’umuterankunga',
+  subtitle: 'Inguzanyo utera inkunga n’inyungu',
+  emptyTitle: 'Nta nguzanyo uratera inkunga',
+  emptyMessage:
+    'Inguzanyo zemewe muri gahunda yawe zizagaragara hano, hamwe n’inyungu zazo.',
+  outstanding: 'Ideni risigaye',
+  disbursed: 'Hatanzwe {{amount}} yose hamwe',
+  loanCount: 'Zose',
+  activeLoanCount: 'Izishyurwa',
+  lateLoanCount: 'Izakerewe',
+  fees: 'Inyungu n’ikiguzi',
+  earned: 'Ayo wungutse',
+  paidOut: 'Ayageze mu ikofi',
+  nextPayout: 'Azaza ku wa {{date}}',
+  paid: 'Ayo wishyuriye abandi',
+  feesByMonth: 'Uko buri kwezi byagenze',
+  sponsoredLoans: 'Inguzanyo utera inkunga',
+  showMore: 'Erekana izindi',
+};
