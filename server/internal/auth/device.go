@@ -20,7 +20,8 @@ type DeviceDescription struct {
 	Platform string
 }
 
-type device struct {
+// Device is a trusted device of one user.
+type Device struct {
 	ID        uuid.UUID
 	UserID    uuid.UUID
 	TokenHash []byte
@@ -28,15 +29,17 @@ type device struct {
 	Platform  string
 	// IsProvisional marks a device added while the wallet was capped until verification.
 	IsProvisional bool
-	CreatedAt     time.Time
-	LastSeenAt    time.Time
+	// BiometricKeyHash is nil while biometrics are off.
+	BiometricKeyHash []byte
+	CreatedAt        time.Time
+	LastSeenAt       time.Time
 	// Token is known only in the request that issued or presented it.
 	Token string `gorm:"-"`
 }
 
 // findDevice returns the device that holds token for the open account of number, or nil.
-func findDevice(ctx context.Context, db *gorm.DB, number, token string) (*device, error) {
-	trustedDevice, err := gorm.G[device](db).
+func findDevice(ctx context.Context, db *gorm.DB, number, token string) (*Device, error) {
+	trustedDevice, err := gorm.G[Device](db).
 		Where("token_hash = ? AND user_id = (SELECT id FROM users WHERE phone = ? AND closed_at IS NULL)", hashToken(token), number).
 		Take(ctx)
 	if errors.Is(err, gorm.ErrRecordNotFound) {
@@ -49,13 +52,13 @@ func findDevice(ctx context.Context, db *gorm.DB, number, token string) (*device
 	return &trustedDevice, nil
 }
 
-func (s *Service) trustDevice(ctx context.Context, tx *database.Tx, userID uuid.UUID, description DeviceDescription) (*device, error) {
+func (s *Service) trustDevice(ctx context.Context, tx *database.Tx, userID uuid.UUID, description DeviceDescription) (*Device, error) {
 	wallet, err := ledger.GetWallet(ctx, tx.DB, userID)
 	if err != nil {
 		return nil, err
 	}
 	now := s.clock.Now()
-	newDevice := &device{
+	newDevice := &Device{
 		ID:            database.NewID(),
 		UserID:        userID,
 		Name:          fmt.Sprintf("%.*s", maxNameLength, input.NormalizeText(description.Name)),
@@ -65,5 +68,5 @@ func (s *Service) trustDevice(ctx context.Context, tx *database.Tx, userID uuid.
 		LastSeenAt:    now,
 	}
 	newDevice.Token, newDevice.TokenHash = createToken()
-	return newDevice, gorm.G[device](tx.DB).Create(ctx, newDevice)
+	return newDevice, gorm.G[Device](tx.DB).Create(ctx, newDevice)
 }

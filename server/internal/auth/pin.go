@@ -27,8 +27,10 @@ const (
 var errNoPINLease = errors.New("no PIN lease")
 
 // Credential is what a user presents to sign in, unlock the app or confirm a payment.
+// A BiometricKey takes the place of the PIN.
 type Credential struct {
-	PIN string
+	PIN          string
+	BiometricKey string
 }
 
 // credentialRow omits the lease columns, which only the statements of this file read.
@@ -52,9 +54,12 @@ type pinLease struct {
 	PINHash string
 }
 
-// VerifyCredential returns nil if credential is the caller's, or pin_invalid, pin_incorrect
-// or account_locked. It runs bcrypt, so never call it inside a database transaction.
+// VerifyCredential returns nil if credential is the caller's. A biometric key needs no query.
+// A PIN runs bcrypt, so never call it inside a database transaction.
 func (s *Service) VerifyCredential(ctx context.Context, principal Principal, credential Credential) error {
+	if credential.BiometricKey != "" {
+		return principal.Biometrics.verifyKey(credential.BiometricKey, s.clock.Now())
+	}
 	_, err := s.verifyPIN(ctx, principal.User.ID, credential.PIN)
 	return err
 }
@@ -132,7 +137,7 @@ func (s *Service) cancelPINLease(ctx context.Context, lease pinLease) error {
 func (s *Service) recordCorrectPIN(ctx context.Context, lease pinLease) error {
 	result := s.db.WithContext(ctx).Exec(`
 		UPDATE credentials
-		SET pin_lease_ids = array_remove(pin_lease_ids, @leaseID), failed_pin_count = 0
+		SET pin_lease_ids = array_remove(pin_lease_ids, @leaseID), failed_pin_count = 0, locked_until = NULL
 		WHERE user_id = @userID AND @leaseID = ANY (pin_lease_ids)`,
 		map[string]any{"userID": lease.UserID, "leaseID": lease.ID})
 	if result.Error == nil && result.RowsAffected == 0 {
@@ -174,6 +179,15 @@ func replacePIN(ctx context.Context, tx *database.Tx, userID uuid.UUID, pinHash 
 // lockCredentials serializes a user's sign-ins and PIN changes until tx ends.
 func lockCredentials(ctx context.Context, tx *database.Tx, userID uuid.UUID) (credentialRow, error) {
 	return gorm.G[credentialRow](tx.DB, database.RowLock).Where("user_id = ?", userID).Take(ctx)
+}
+
+// lockVerifiedPIN is lockCredentials, and refuses a PIN that was replaced after it matched pinHash.
+func lockVerifiedPIN(ctx context.Context, tx *database.Tx, userID uuid.UUID, pinHash string) error {
+	credentials, err := lockCredentials(ctx, tx, userID)
+	if err == nil && credentials.PINHash != pinHash {
+		return refuseWrongPIN(credentials.FailedPINCount)
+	}
+	return err
 }
 
 func refuseWrongPIN(failedCount int) error {

@@ -28,7 +28,7 @@ type PINResetRequest struct {
 	Device            DeviceDescription
 }
 
-// ResetPIN replaces the PIN, revokes every session, caps the wallet and trusts the device.
+// ResetPIN replaces the PIN, revokes every session and biometric key, caps the wallet and trusts the device.
 // It does not shorten a lock. A refusal leaves the verification token usable.
 func (s *Service) ResetPIN(ctx context.Context, request PINResetRequest) (deviceToken string, err error) {
 	number, err := s.getVerifiedPhone(ctx, request.VerificationToken, PurposeResetPIN)
@@ -58,6 +58,9 @@ func (s *Service) ResetPIN(ctx context.Context, request PINResetRequest) (device
 			return err
 		}
 		if err := s.revokeSessions(ctx, tx, "user_id = ?", account.ID); err != nil {
+			return err
+		}
+		if err := revokeBiometricKeys(ctx, tx.DB, "user_id = ?", account.ID); err != nil {
 			return err
 		}
 		if deviceToken, err = s.capWalletAndTrustDevice(ctx, tx, account, request); err != nil {

@@ -1,4 +1,4 @@
-// Package auth proves who a caller is: one-time codes, PINs, trusted devices and sessions.
+// Package auth proves who a caller is: one-time codes, PINs, biometric keys, trusted devices and sessions.
 package auth
 
 import (

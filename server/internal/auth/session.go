@@ -15,7 +15,11 @@ import (
 	"agaseke/server/internal/user"
 )
 
-const sessionLifetime = 30 * 24 * time.Hour
+const (
+	sessionLifetime = 30 * 24 * time.Hour
+	// lastSeenInterval is the shortest time between two writes of a device's last_seen_at.
+	lastSeenInterval = 15 * time.Minute
+)
 
 var errSessionExpired = apperror.Unauthenticated("session_expired", "session token is missing, invalid, expired or revoked")
 
@@ -33,6 +37,9 @@ type Principal struct {
 	DeviceID  uuid.UUID
 	// ExpiresAt is the end of the session.
 	ExpiresAt time.Time
+	// LastSeenAt is the device's stored value, from before this request.
+	LastSeenAt time.Time
+	Biometrics BiometricState `gorm:"embedded"`
 }
 
 type sessionRow struct {
@@ -51,16 +58,25 @@ func (s *Service) Authenticate(ctx context.Context, sessionToken string) (Princi
 	if err != nil {
 		return Principal{}, errSessionExpired
 	}
+	now := s.clock.Now()
 	var principal Principal
 	result := s.db.WithContext(ctx).Raw(`
-		SELECT users.*, sessions.id AS session_id, device_id, expires_at
-		FROM sessions JOIN users ON users.id = user_id
-		WHERE sessions.id = ? AND expires_at > ? AND closed_at IS NULL`, sessionID, s.clock.Now()).Scan(&principal)
+		SELECT users.*, sessions.id AS session_id, device_id, expires_at, last_seen_at, biometric_key_hash, locked_until
+		FROM sessions
+		JOIN users ON users.id = sessions.user_id
+		JOIN devices ON devices.id = sessions.device_id
+		JOIN credentials ON credentials.user_id = sessions.user_id
+		WHERE sessions.id = ? AND expires_at > ? AND closed_at IS NULL`, sessionID, now).Scan(&principal)
 	if result.Error != nil {
 		return Principal{}, fmt.Errorf("read session %s: %w", sessionID, result.Error)
 	}
 	if result.RowsAffected == 0 {
 		return Principal{}, errSessionExpired
+	}
+	if now.Sub(principal.LastSeenAt) >= lastSeenInterval {
+		if _, err := gorm.G[Device](s.db).Where("id = ?", principal.DeviceID).Update(ctx, "last_seen_at", now); err != nil {
+			return Principal{}, fmt.Errorf("update last_seen_at of device %s: %w", principal.DeviceID, err)
+		}
 	}
 	return principal, nil
 }
@@ -83,7 +99,7 @@ func (s *Service) parseSessionToken(sessionToken string) (sessionID uuid.UUID, e
 }
 
 // createSession starts a session on a device that has none.
-func (s *Service) createSession(ctx context.Context, tx *database.Tx, account user.User, trustedDevice *device) (Session, error) {
+func (s *Service) createSession(ctx context.Context, tx *database.Tx, account user.User, trustedDevice *Device) (Session, error) {
 	now := s.clock.Now()
 	row := sessionRow{ID: database.NewID(), UserID: account.ID, DeviceID: trustedDevice.ID, CreatedAt: now, ExpiresAt: now.Add(sessionLifetime)}
 	if err := gorm.G[sessionRow](tx.DB).Create(ctx, &row); err != nil {

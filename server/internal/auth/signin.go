@@ -11,6 +11,8 @@ import (
 	"agaseke/server/internal/user"
 )
 
+var errDeviceNotTrusted = apperror.Refused("device_not_trusted", "request has no deviceToken for this phone number and no verificationToken")
+
 // SignInRequest needs a DeviceToken issued for Phone, or else a VerificationToken.
 type SignInRequest struct {
 	Phone             string
@@ -40,20 +42,22 @@ func (s *Service) SignIn(ctx context.Context, request SignInRequest) (Session, e
 	if err != nil {
 		return Session{}, err
 	}
-	pinHash, err := s.verifyPIN(ctx, account.ID, request.Credential.PIN)
-	if err != nil {
-		return Session{}, err
+	var pinHash string
+	if request.Credential.BiometricKey == "" {
+		if pinHash, err = s.verifyPIN(ctx, account.ID, request.Credential.PIN); err != nil {
+			return Session{}, err
+		}
 	}
 
 	var session Session
-	err = database.Transact(ctx, s.db, func(tx *database.Tx) error {
-		credentials, err := lockCredentials(ctx, tx, account.ID)
+	err = database.Transact(ctx, s.db, func(tx *database.Tx) (err error) {
+		if request.Credential.BiometricKey == "" {
+			err = lockVerifiedPIN(ctx, tx, account.ID, pinHash)
+		} else {
+			err = s.lockAndVerifyBiometricKey(ctx, tx, account, request)
+		}
 		if err != nil {
 			return err
-		}
-		// The PIN was replaced after the comparison.
-		if credentials.PINHash != pinHash {
-			return refuseWrongPIN(credentials.FailedPINCount)
 		}
 		if trustedDevice == nil {
 			trustedDevice, err = s.addNewDevice(ctx, tx, account, request)
@@ -69,9 +73,27 @@ func (s *Service) SignIn(ctx context.Context, request SignInRequest) (Session, e
 	return session, err
 }
 
+// lockAndVerifyBiometricKey reads the device under the credentials lock, so a concurrent
+// PIN change cannot leave a revoked key with a new session.
+func (s *Service) lockAndVerifyBiometricKey(ctx context.Context, tx *database.Tx, account user.User, request SignInRequest) error {
+	credentials, err := lockCredentials(ctx, tx, account.ID)
+	if err != nil {
+		return err
+	}
+	trustedDevice, err := findDevice(ctx, tx.DB, account.Phone, request.DeviceToken)
+	if err != nil {
+		return err
+	}
+	if trustedDevice == nil {
+		return errBiometricKeyRejected
+	}
+	state := BiometricState{BiometricKeyHash: trustedDevice.BiometricKeyHash, LockedUntil: credentials.LockedUntil}
+	return state.verifyKey(request.Credential.BiometricKey, s.clock.Now())
+}
+
 func (s *Service) checkNewDevice(ctx context.Context, number, verificationToken string) error {
 	if verificationToken == "" {
-		return apperror.Refused("device_not_trusted", "request has no deviceToken for this phone number and no verificationToken")
+		return errDeviceNotTrusted
 	}
 	verifiedNumber, err := s.getVerifiedPhone(ctx, verificationToken, PurposeSignIn)
 	if err == nil && verifiedNumber != number {
@@ -80,7 +102,7 @@ func (s *Service) checkNewDevice(ctx context.Context, number, verificationToken 
 	return err
 }
 
-func (s *Service) addNewDevice(ctx context.Context, tx *database.Tx, account user.User, request SignInRequest) (*device, error) {
+func (s *Service) addNewDevice(ctx context.Context, tx *database.Tx, account user.User, request SignInRequest) (*Device, error) {
 	if err := consumeVerification(ctx, tx, request.VerificationToken); err != nil {
 		return nil, err
 	}
@@ -90,9 +112,14 @@ func (s *Service) addNewDevice(ctx context.Context, tx *database.Tx, account use
 	return s.trustDevice(ctx, tx, account.ID, request.Device)
 }
 
-func (s *Service) reuseDevice(ctx context.Context, tx *database.Tx, trustedDevice *device) error {
-	if _, err := gorm.G[device](tx.DB).Where("id = ?", trustedDevice.ID).Update(ctx, "last_seen_at", s.clock.Now()); err != nil {
+func (s *Service) reuseDevice(ctx context.Context, tx *database.Tx, trustedDevice *Device) error {
+	rowCount, err := gorm.G[Device](tx.DB).Where("id = ?", trustedDevice.ID).Update(ctx, "last_seen_at", s.clock.Now())
+	if err != nil {
 		return err
+	}
+	// The device was removed during the PIN comparison.
+	if rowCount == 0 {
+		return errDeviceNotTrusted
 	}
 	return s.revokeSessions(ctx, tx, "device_id = ?", trustedDevice.ID)
 }
