@@ -179,6 +179,124 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/User' }
         default: { $ref: '#/components/responses/Error' }
+  /v1/pin:
+    put:
+      operationId: changePin
+      summary: Replace the PIN
+      description: Revokes the other devices' sessions and biometric keys.
+      tags: [Profile]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PinChange' }
+      responses:
+        '204': { description: The PIN is replaced. }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/biometric-key:
+    post:
+      operationId: createBiometricKey
+      summary: Issue this device's biometric key, replacing its earlier one
+      tags: [Profile]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PinAuthorization' }
+      responses:
+        '201':
+          description: The key, which no later response repeats.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/BiometricKey' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteBiometricKey
+      summary: Revoke this device's biometric key
+      tags: [Profile]
+      responses:
+        '204': { description: The device has no key. }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/devices:
+    get:
+      operationId: listDevices
+      summary: List the trusted devices, this one first
+      tags: [Profile]
+      responses:
+        '200':
+          description: At most 100 devices, most recently seen first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TrustedDeviceList' }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/devices/{id}:
+    patch:
+      operationId: renameDevice
+      summary: Rename a trusted device
+      tags: [Profile]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DeviceUpdate' }
+      responses:
+        '204': { description: The name is stored. }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: removeDevice
+      summary: Revoke a device's session, token and biometric key
+      tags: [Profile]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': { description: The device is no longer trusted. }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/fees-and-limits:
+    get:
+      operationId: getFeesAndLimits
+      summary: Read the fee table and what remains of today's limit
+      tags: [Wallet]
+      responses:
+        '200':
+          description: The fees and the limit.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/FeesAndLimits' }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/account-deletion:
+    get:
+      operationId: getDeletionStatus
+      summary: Read the deletion request and what blocks one
+      tags: [Wallet, Loan]
+      responses:
+        '200':
+          description: The status.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DeletionStatus' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: requestDeletion
+      summary: Schedule the deletion of the account in 14 days
+      description: A repeated request keeps the first date.
+      tags: [Wallet]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PinAuthorization' }
+      responses:
+        '204': { description: The deletion is scheduled. }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: cancelDeletion
+      summary: Cancel the deletion request
+      tags: [Wallet]
+      responses:
+        '204': { description: No deletion is scheduled. }
+        default: { $ref: '#/components/responses/Error' }
   /v1/home:
     get:
       operationId: getHome
@@ -1061,6 +1179,13 @@ components:
         - pin_too_simple
         - pin_incorrect # attemptsLeft
         - account_locked # retryAfterSeconds
+        - pin_unchanged
+        - pin_required
+        - biometric_key_rejected
+        - device_name_invalid # maxLength
+        # Deletion
+        - deletion_blocked
+        - closing_transfer_unavailable
         # Loans
         - loan_product_unavailable
         - loan_term_invalid # terms
@@ -1218,6 +1343,11 @@ components:
       type: object
       properties:
         pin: { type: string }
+        biometricKey:
+          type: string
+          description: >-
+            Takes the place of the PIN on the device that it was issued to.
+            Refused during a lock, and after one until the PIN is entered.
     SignUpRequest:
       type: object
       required: [verificationToken, fullName, nationalId, pin, language, device]
@@ -1271,7 +1401,88 @@ components:
         fullName: { type: string }
         nationalIdLastDigits: { type: string }
         isPartner: { type: boolean }
+        deletionDueAt: { type: string, format: date-time, description: Set while a deletion is scheduled. }
         language: { $ref: '#/components/schemas/Language' }
+    PinAuthorization:
+      type: object
+      description: Authorizes an action that a biometric key cannot.
+      required: [pin]
+      properties:
+        pin: { type: string }
+    PinChange:
+      type: object
+      required: [currentPin, newPin]
+      properties:
+        currentPin: { type: string }
+        newPin: { type: string }
+    BiometricKey:
+      type: object
+      required: [biometricKey]
+      properties:
+        biometricKey: { type: string, description: 256 random bits in hexadecimal. }
+    TrustedDevice:
+      type: object
+      required: [id, name, platform, isCurrent, isBiometricEnabled, createdAt, lastSeenAt]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        platform: { type: string }
+        isCurrent: { type: boolean }
+        isBiometricEnabled: { type: boolean }
+        createdAt: { type: string, format: date-time }
+        lastSeenAt: { type: string, format: date-time, description: Up to 15 minutes before the last request. }
+    TrustedDeviceList:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/TrustedDevice' }
+    DeviceUpdate:
+      type: object
+      required: [name]
+      properties:
+        name: { type: string }
+    FeesAndLimits:
+      type: object
+      required: [feeTiers, dailyLimit]
+      properties:
+        feeTiers:
+          type: array
+          description: In ascending order of minAmount. An amount that no tier covers is free.
+          items: { $ref: '#/components/schemas/FeeTableTier' }
+        dailyLimit: { $ref: '#/components/schemas/DailyLimit' }
+        pinResetCap: { $ref: '#/components/schemas/PinResetCap' }
+    FeeTableTier:
+      type: object
+      required: [feeType, minAmount, fee]
+      properties:
+        feeType: { type: string, description: A PaymentType with the destination of a transfer., example: transfer_bank }
+        minAmount: { $ref: '#/components/schemas/Amount' }
+        fee: { $ref: '#/components/schemas/Amount' }
+    DailyLimit:
+      type: object
+      description: Of the daily limit and the PIN reset cap, the one with less remaining.
+      required: [limitAmount, spentAmount, remainingAmount]
+      properties:
+        limitAmount: { $ref: '#/components/schemas/Amount' }
+        spentAmount: { $ref: '#/components/schemas/Amount' }
+        remainingAmount: { $ref: '#/components/schemas/Amount' }
+    DeletionBlocker:
+      type: string
+      enum: [wallet_frozen, balance_remaining, transaction_pending, application_open, loan_active, sponsored_loan_active, partner_fees_unpaid]
+    DeletionStatus:
+      type: object
+      required: [blockers, balance, isClosingTransferAllowed]
+      properties:
+        blockers:
+          type: array
+          items: { $ref: '#/components/schemas/DeletionBlocker' }
+        balance: { $ref: '#/components/schemas/Amount' }
+        isClosingTransferAllowed:
+          type: boolean
+          description: The balance is too small to transfer, so the payment type closing_transfer sends it free to the caller's own number.
+        dueAt: { type: string, format: date-time, description: Set while a deletion is scheduled. }
     ProfileUpdate:
       type: object
       required: [language]
@@ -1315,7 +1526,7 @@ components:
     # Payments
     PaymentType:
       type: string
-      enum: [topup, airtime, electricity, bundle, tax, loan_repayment, transfer, request_pay, merchant, cashout]
+      enum: [topup, airtime, electricity, bundle, tax, loan_repayment, transfer, request_pay, merchant, cashout, closing_transfer]
     PaymentTarget:
       type: object
       required: [type, account]
@@ -1603,7 +1814,7 @@ components:
     # Transactions
     TransactionType:
       type: string
-      enum: [topup, airtime, electricity, bundle, tax, loan_disbursement, loan_repayment, partner_fee, transfer, request_pay, merchant, cashout, reversal]
+      enum: [topup, airtime, electricity, bundle, tax, loan_disbursement, loan_repayment, partner_fee, transfer, request_pay, merchant, cashout, reversal, closing_transfer]
     TransactionStatus:
       type: string
       enum: [pending, success, failed, reversed]

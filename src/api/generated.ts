@@ -5,10 +5,10 @@ export const addTagTypes = [
   'Auth',
   'Profile',
   'Wallet',
+  'Loan',
   'Quote',
   'Guest',
   'GuestResult',
-  'Loan',
   'LoanKeyFacts',
   'Partner',
   'Notification',
@@ -104,6 +104,87 @@ const injectedRtkApi = api
           body: queryArg.profileUpdate,
         }),
         invalidatesTags: ['Profile'],
+      }),
+      changePin: build.mutation<ChangePinApiResponse, ChangePinApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/pin`,
+          method: 'PUT',
+          body: queryArg.pinChange,
+        }),
+        invalidatesTags: ['Profile'],
+      }),
+      createBiometricKey: build.mutation<
+        CreateBiometricKeyApiResponse,
+        CreateBiometricKeyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/biometric-key`,
+          method: 'POST',
+          body: queryArg.pinAuthorization,
+        }),
+        invalidatesTags: ['Profile'],
+      }),
+      deleteBiometricKey: build.mutation<
+        DeleteBiometricKeyApiResponse,
+        DeleteBiometricKeyApiArg
+      >({
+        query: () => ({ url: `/v1/biometric-key`, method: 'DELETE' }),
+        invalidatesTags: ['Profile'],
+      }),
+      listDevices: build.query<ListDevicesApiResponse, ListDevicesApiArg>({
+        query: () => ({ url: `/v1/devices` }),
+        providesTags: ['Profile'],
+      }),
+      renameDevice: build.mutation<RenameDeviceApiResponse, RenameDeviceApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/v1/devices/${encodeURIComponent(String(queryArg.id))}`,
+            method: 'PATCH',
+            body: queryArg.deviceUpdate,
+          }),
+          invalidatesTags: ['Profile'],
+        }
+      ),
+      removeDevice: build.mutation<RemoveDeviceApiResponse, RemoveDeviceApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/v1/devices/${encodeURIComponent(String(queryArg.id))}`,
+            method: 'DELETE',
+          }),
+          invalidatesTags: ['Profile'],
+        }
+      ),
+      getFeesAndLimits: build.query<
+        GetFeesAndLimitsApiResponse,
+        GetFeesAndLimitsApiArg
+      >({
+        query: () => ({ url: `/v1/fees-and-limits` }),
+        providesTags: ['Wallet'],
+      }),
+      getDeletionStatus: build.query<
+        GetDeletionStatusApiResponse,
+        GetDeletionStatusApiArg
+      >({
+        query: () => ({ url: `/v1/account-deletion` }),
+        providesTags: ['Wallet', 'Loan'],
+      }),
+      requestDeletion: build.mutation<
+        RequestDeletionApiResponse,
+        RequestDeletionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/account-deletion`,
+          method: 'POST',
+          body: queryArg.pinAuthorization,
+        }),
+        invalidatesTags: ['Wallet'],
+      }),
+      cancelDeletion: build.mutation<
+        CancelDeletionApiResponse,
+        CancelDeletionApiArg
+      >({
+        query: () => ({ url: `/v1/account-deletion`, method: 'DELETE' }),
+        invalidatesTags: ['Wallet'],
       }),
       getHome: build.query<GetHomeApiResponse, GetHomeApiArg>({
         query: () => ({ url: `/v1/home` }),
@@ -556,6 +637,41 @@ export type UpdateProfileApiResponse = /** status 200 The updated user. */ User;
 export type UpdateProfileApiArg = {
   profileUpdate: ProfileUpdate;
 };
+export type ChangePinApiResponse = unknown;
+export type ChangePinApiArg = {
+  pinChange: PinChange;
+};
+export type CreateBiometricKeyApiResponse =
+  /** status 201 The key, which no later response repeats. */ BiometricKey;
+export type CreateBiometricKeyApiArg = {
+  pinAuthorization: PinAuthorization;
+};
+export type DeleteBiometricKeyApiResponse = unknown;
+export type DeleteBiometricKeyApiArg = void;
+export type ListDevicesApiResponse =
+  /** status 200 At most 100 devices, most recently seen first. */ TrustedDeviceList;
+export type ListDevicesApiArg = void;
+export type RenameDeviceApiResponse = unknown;
+export type RenameDeviceApiArg = {
+  id: string;
+  deviceUpdate: DeviceUpdate;
+};
+export type RemoveDeviceApiResponse = unknown;
+export type RemoveDeviceApiArg = {
+  id: string;
+};
+export type GetFeesAndLimitsApiResponse =
+  /** status 200 The fees and the limit. */ FeesAndLimits;
+export type GetFeesAndLimitsApiArg = void;
+export type GetDeletionStatusApiResponse =
+  /** status 200 The status. */ DeletionStatus;
+export type GetDeletionStatusApiArg = void;
+export type RequestDeletionApiResponse = unknown;
+export type RequestDeletionApiArg = {
+  pinAuthorization: PinAuthorization;
+};
+export type CancelDeletionApiResponse = unknown;
+export type CancelDeletionApiArg = void;
 export type GetHomeApiResponse = /** status 200 The Home screen's data. */ Home;
 export type GetHomeApiArg = void;
 export type LookupRecipientApiResponse =
@@ -802,6 +918,12 @@ export type ErrorCode =
   | 'pin_too_simple'
   | 'pin_incorrect'
   | 'account_locked'
+  | 'pin_unchanged'
+  | 'pin_required'
+  | 'biometric_key_rejected'
+  | 'device_name_invalid'
+  | 'deletion_blocked'
+  | 'closing_transfer_unavailable'
   | 'loan_product_unavailable'
   | 'loan_term_invalid'
   | 'loan_terms_changed'
@@ -886,7 +1008,8 @@ export type PaymentType =
   | 'transfer'
   | 'request_pay'
   | 'merchant'
-  | 'cashout';
+  | 'cashout'
+  | 'closing_transfer';
 export type Amount = number;
 export type AmountRange = {
   type: PaymentType;
@@ -946,6 +1069,8 @@ export type User = {
   fullName: string;
   nationalIdLastDigits: string;
   isPartner: boolean;
+  /** Set while a deletion is scheduled. */
+  deletionDueAt?: string;
   language: Language;
 };
 export type Session = {
@@ -968,6 +1093,8 @@ export type SignUpRequest = {
 };
 export type Credential = {
   pin?: string;
+  /** Takes the place of the PIN on the device that it was issued to. Refused during a lock, and after one until the PIN is entered. */
+  biometricKey?: string;
 };
 export type SignInRequest = {
   phone: string;
@@ -989,12 +1116,72 @@ export type PinResetRequest = {
 export type ProfileUpdate = {
   language: Language;
 };
-export type WalletStatus = 'active' | 'frozen' | 'closed';
+export type PinChange = {
+  currentPin: string;
+  newPin: string;
+};
+export type BiometricKey = {
+  /** 256 random bits in hexadecimal. */
+  biometricKey: string;
+};
+export type PinAuthorization = {
+  pin: string;
+};
+export type TrustedDevice = {
+  id: string;
+  name: string;
+  platform: string;
+  isCurrent: boolean;
+  isBiometricEnabled: boolean;
+  createdAt: string;
+  /** Up to 15 minutes before the last request. */
+  lastSeenAt: string;
+};
+export type TrustedDeviceList = {
+  items: TrustedDevice[];
+};
+export type DeviceUpdate = {
+  name: string;
+};
+export type FeeTableTier = {
+  /** A PaymentType with the destination of a transfer. */
+  feeType: string;
+  minAmount: Amount;
+  fee: Amount;
+};
+export type DailyLimit = {
+  limitAmount: Amount;
+  spentAmount: Amount;
+  remainingAmount: Amount;
+};
 export type PinResetCap = {
   limitAmount: Amount;
   /** Absent when the cap lasts until operations verify the customer. */
   endsAt?: string;
 };
+export type FeesAndLimits = {
+  /** In ascending order of minAmount. An amount that no tier covers is free. */
+  feeTiers: FeeTableTier[];
+  dailyLimit: DailyLimit;
+  pinResetCap?: PinResetCap;
+};
+export type DeletionBlocker =
+  | 'wallet_frozen'
+  | 'balance_remaining'
+  | 'transaction_pending'
+  | 'application_open'
+  | 'loan_active'
+  | 'sponsored_loan_active'
+  | 'partner_fees_unpaid';
+export type DeletionStatus = {
+  blockers: DeletionBlocker[];
+  balance: Amount;
+  /** The balance is too small to transfer, so the payment type closing_transfer sends it free to the caller's own number. */
+  isClosingTransferAllowed: boolean;
+  /** Set while a deletion is scheduled. */
+  dueAt?: string;
+};
+export type WalletStatus = 'active' | 'frozen' | 'closed';
 export type Wallet = {
   balance: Amount;
   status: WalletStatus;
@@ -1013,7 +1200,8 @@ export type TransactionType =
   | 'request_pay'
   | 'merchant'
   | 'cashout'
-  | 'reversal';
+  | 'reversal'
+  | 'closing_transfer';
 export type Direction = 'in' | 'out';
 export type TransactionStatus = 'pending' | 'success' | 'failed' | 'reversed';
 export type FailureReason =
@@ -1569,6 +1757,19 @@ export const {
   useUnlockSessionMutation,
   useResetPinMutation,
   useUpdateProfileMutation,
+  useChangePinMutation,
+  useCreateBiometricKeyMutation,
+  useDeleteBiometricKeyMutation,
+  useListDevicesQuery,
+  useLazyListDevicesQuery,
+  useRenameDeviceMutation,
+  useRemoveDeviceMutation,
+  useGetFeesAndLimitsQuery,
+  useLazyGetFeesAndLimitsQuery,
+  useGetDeletionStatusQuery,
+  useLazyGetDeletionStatusQuery,
+  useRequestDeletionMutation,
+  useCancelDeletionMutation,
   useGetHomeQuery,
   useLazyGetHomeQuery,
   useLookupRecipientMutation,

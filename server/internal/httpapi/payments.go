@@ -64,7 +64,7 @@ func (h *handlers) ReceiveProviderCallback(ctx context.Context, request ReceiveP
 }
 
 func parseCredential(credential Credential) auth.Credential {
-	return auth.Credential{PIN: credential.Pin}
+	return auth.Credential{PIN: credential.Pin, BiometricKey: credential.BiometricKey}
 }
 
 func parseTarget(target PaymentTarget) payment.Target {

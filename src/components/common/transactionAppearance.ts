@@ -43,6 +43,7 @@ const appearances: Record<
     format: (account) =>
       account.startsWith('+') ? formatPhoneNumber(account) : account,
   },
+  closing_transfer: { icon: Send, color: 'warning', format: formatPhoneNumber },
   airtime: { icon: Smartphone, color: 'accent', format: formatPhoneNumber },
   bundle: { icon: Wifi, color: 'accent', format: formatPhoneNumber },
   tax: { icon: Landmark, color: 'brandGold', format: String },

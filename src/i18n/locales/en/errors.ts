@@ -42,6 +42,15 @@ export const errors = {
     pin_too_simple:
       'This PIN is easy to guess. Avoid repeated or consecutive digits, like 11111 or 12345.',
     pin_incorrect: 'Wrong PIN. {{attemptsLeft}}',
+    pin_unchanged: 'Your new PIN must differ from the current one.',
+    pin_required: 'Enter your PIN once after a lock.',
+    biometric_key_rejected:
+      'Biometrics are now off. Enter your PIN, then turn them on again in Profile.',
+    device_name_invalid: 'Enter a name of up to {{maxLength}} characters.',
+    deletion_blocked:
+      'Your account can’t be deleted yet. See what to do first.',
+    closing_transfer_unavailable:
+      'This free transfer is only for a whole balance that is too small to send. Go back and check your balance.',
     account_locked:
       'Your account is locked after too many wrong PINs. Try again in {{retryAfter}}.',
     loan_product_unavailable:

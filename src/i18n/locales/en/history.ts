@@ -9,6 +9,7 @@ export const history = {
     partner_fee: 'Partner fee',
     transfer: 'Transfer',
     request_pay: 'Request',
+    closing_transfer: 'Closing transfer',
     airtime: 'Airtime',
     bundle: 'Bundle',
     tax: 'Tax',

@@ -36,6 +36,12 @@ export const payment = {
       nameLabel: 'Requested by',
       successTitle: 'Request paid',
     },
+    closing_transfer: {
+      title: 'Closing transfer',
+      accountLabel: 'Mobile money',
+      nameLabel: 'Recipient',
+      successTitle: 'Balance sent',
+    },
     airtime: {
       title: 'Airtime',
       accountLabel: 'Phone number',

@@ -51,6 +51,16 @@ export const errors: Translation<typeof english> = {
     pin_too_simple:
       'Ce PIN est facile à deviner. Évitez les chiffres identiques ou qui se suivent, comme 11111 ou 12345.',
     pin_incorrect: 'PIN incorrect. {{attemptsLeft}}',
+    pin_unchanged: 'Le nouveau PIN doit être différent de l’actuel.',
+    pin_required: 'Après un verrouillage, saisissez une fois votre PIN.',
+    biometric_key_rejected:
+      'La biométrie est désactivée. Saisissez votre PIN, puis réactivez-la dans Profil.',
+    device_name_invalid:
+      'Saisissez un nom de {{maxLength}} caractères au plus.',
+    deletion_blocked:
+      'Votre compte ne peut pas encore être supprimé. Voyez ce qu’il reste à faire.',
+    closing_transfer_unavailable:
+      'Ce transfert gratuit ne vaut que pour un solde entier trop petit pour être envoyé. Revenez en arrière et vérifiez votre solde.',
     account_locked:
       'Votre compte est verrouillé après trop de PIN incorrects. Réessayez dans {{retryAfter}}.',
     loan_product_unavailable:

@@ -12,6 +12,7 @@ export const history: Translation<typeof english> = {
     partner_fee: 'Frais de partenaire',
     transfer: 'Transfert',
     request_pay: 'Demande',
+    closing_transfer: 'Transfert de clôture',
     airtime: 'Crédit',
     bundle: 'Forfait',
     tax: 'Impôt',

@@ -39,6 +39,12 @@ export const payment: Translation<typeof english> = {
       nameLabel: 'Demandé par',
       successTitle: 'Demande payée',
     },
+    closing_transfer: {
+      title: 'Transfert de clôture',
+      accountLabel: 'Mobile money',
+      nameLabel: 'Bénéficiaire',
+      successTitle: 'Solde envoyé',
+    },
     airtime: {
       title: 'Crédit téléphonique',
       accountLabel: 'Numéro',

@@ -49,6 +49,15 @@ export const errors: Translation<typeof english> = {
     pin_too_simple:
       'Iyi PIN yoroshye gufindura. Irinde imibare isa cyangwa ikurikirana, nka 11111 cyangwa 12345.',
     pin_incorrect: 'PIN si yo. {{attemptsLeft}}',
+    pin_unchanged: 'PIN nshya igomba gutandukana n’iyo usanganywe.',
+    pin_required: 'Nyuma yo gufungwa kwa konti, banza wandike PIN yawe.',
+    biometric_key_rejected:
+      'Igikumwe cyangwa isura byahagaritswe. Andika PIN, wongere ubifungure mu Mwirondoro.',
+    device_name_invalid: 'Andika izina ritarenze inyuguti {{maxLength}}.',
+    deletion_blocked:
+      'Konti yawe ntishobora gusibwa ubu. Reba ibyo ubanza gukora.',
+    closing_transfer_unavailable:
+      'Uku kohereza ku buntu ni uko amafaranga yose asigaye ari make cyane. Subira inyuma urebe asigaye.',
     account_locked:
       'Konti yafunzwe kuko wibeshye PIN inshuro nyinshi. Tegereza {{retryAfter}} wongere ugerageze.',
     loan_product_unavailable:

@@ -12,6 +12,7 @@ export const history: Translation<typeof english> = {
     partner_fee: 'Ikiguzi cy’umuterankunga',
     transfer: 'Kohereza',
     request_pay: 'Ubusabe',
+    closing_transfer: 'Kohereza asigaye',
     airtime: 'Amayinite',
     bundle: 'Ipaki',
     tax: 'Umusoro',

@@ -39,6 +39,12 @@ export const payment: Translation<typeof english> = {
       nameLabel: 'Uwasabye',
       successTitle: 'Ubusabe bwishyuwe',
     },
+    closing_transfer: {
+      title: 'Kohereza asigaye',
+      accountLabel: 'Mobile money',
+      nameLabel: 'Uwakira',
+      successTitle: 'Asigaye yoherejwe',
+    },
     airtime: {
       title: 'Kugura amayinite',
       accountLabel: 'Telefoni',
