@@ -86,3 +86,8 @@ func (s *Service) ClearFlag(ctx context.Context, tx *database.Tx, id uuid.UUID) 
 	}
 	return nil
 }
+
+// ListByTransaction returns a transaction's operations, oldest first.
+func (s *Service) ListByTransaction(ctx context.Context, transactionID uuid.UUID) ([]Operation, error) {
+	return gorm.G[Operation](s.db).Where("transaction_id = ?", transactionID).Order("id").Find(ctx)
+}
