@@ -39,11 +39,15 @@ func (i invocation) printRow(cells ...any) {
 	texts := make([]string, len(cells))
 	for index, cell := range cells {
 		if instant, ok := cell.(time.Time); ok {
-			cell = instant.In(clock.Kigali).Format("2006-01-02 15:04")
+			cell = formatTime(instant)
 		}
 		texts[index] = strings.Join(strings.FieldsFunc(fmt.Sprint(cell), unicode.IsControl), " ")
 	}
 	fmt.Fprintln(i.output, strings.Join(texts, "\t"))
+}
+
+func formatTime(instant time.Time) string {
+	return instant.In(clock.Kigali).Format("2006-01-02 15:04")
 }
 
 // newQuery returns a command that changes nothing. Each <name> in usage is one required argument.

@@ -41,6 +41,10 @@ func newRootCommand(factory commandFactory) *cobra.Command {
 		factory.newBundleCommand(),
 		factory.newNetworkCommand(),
 		factory.newInstitutionCommand(),
+		factory.newFeeCommand(),
+		factory.newPaymentCommand(),
+		factory.newUserCommand(),
+		factory.newWalletCommand(),
 		newLedgerCommand(),
 	)
 	root.SilenceUsage = true

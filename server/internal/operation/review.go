@@ -27,6 +27,7 @@ var (
 	ErrAlreadySettled   = errors.New("operation is already settled")
 	ErrMissingReference = errors.New("manual settlement requires the provider's reference")
 	ErrMissingToken     = errors.New("successful electricity purchase requires a token")
+	ErrUnexpectedToken  = errors.New("only a successful electricity purchase has a token")
 )
 
 // ListUnresolved returns operations that are flagged or have been pending for
@@ -53,8 +54,12 @@ func (s *Service) SettleManually(ctx context.Context, tx *database.Tx, id uuid.U
 	if err != nil {
 		return fmt.Errorf("lock operation %s: %w", id, err)
 	}
-	if result.IsSuccess && operation.Product == provider.ProductElectricity && len(result.Tokens) == 0 {
+	requiresToken := result.IsSuccess && operation.Product == provider.ProductElectricity
+	if requiresToken && len(result.Tokens) == 0 {
 		return ErrMissingToken
+	}
+	if !requiresToken && len(result.Tokens) > 0 {
+		return ErrUnexpectedToken
 	}
 	if !result.IsSuccess {
 		result.FailureReason = cmp.Or(result.FailureReason, provider.ReasonProviderRefused)
@@ -88,6 +93,6 @@ func (s *Service) ClearFlag(ctx context.Context, tx *database.Tx, id uuid.UUID) 
 }
 
 // ListByTransaction returns a transaction's operations, oldest first.
-func (s *Service) ListByTransaction(ctx context.Context, transactionID uuid.UUID) ([]Operation, error) {
-	return gorm.G[Operation](s.db).Where("transaction_id = ?", transactionID).Order("id").Find(ctx)
+func ListByTransaction(ctx context.Context, db *gorm.DB, transactionID uuid.UUID) ([]Operation, error) {
+	return gorm.G[Operation](db).Where("transaction_id = ?", transactionID).Order("id").Find(ctx)
 }

@@ -67,7 +67,7 @@ func (s *Service) PrepareOrder(ctx context.Context, payer user.User, details Det
 		order.Definition.OnPost = order.Recipient.OnPost
 	}
 	if definition.Direction == DirectionOut {
-		order.Fee, err = catalog.CalculateFee(ctx, s.deps.DB, getFeeType(order), order.Amount)
+		order.Fee, err = catalog.CalculateFee(ctx, s.deps.DB, GetFeeType(definition.Type, order.Recipient.Destination), order.Amount)
 	}
 	return order, err
 }
@@ -82,10 +82,10 @@ func ParseNote(text string) (string, error) {
 	return note, nil
 }
 
-// getFeeType returns the order's row of the fee table, such as "airtime" or "transfer_bank".
-func getFeeType(order Order) string {
-	if order.Recipient.Destination == "" {
-		return string(order.Definition.Type)
+// GetFeeType returns a payment's key in the fee table, such as "airtime" or "transfer_bank".
+func GetFeeType(paymentType Type, destination Destination) string {
+	if destination == "" {
+		return string(paymentType)
 	}
-	return string(order.Definition.Type) + "_" + string(order.Recipient.Destination)
+	return string(paymentType) + "_" + string(destination)
 }

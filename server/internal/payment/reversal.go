@@ -75,7 +75,7 @@ func checkReversible(original Transaction) error {
 	switch {
 	case slices.Contains(irreversibleTypes, original.Type):
 		return apperror.Refused("invalid_request", "a transaction of type %s cannot be reversed", original.Type)
-	case original.UserID == uuid.Nil && original.Type != TypePayout:
+	case original.IsGuest():
 		return apperror.Refused("invalid_request", "payment %s is a guest purchase, which has no wallet to credit", original.Reference)
 	case original.Status != StatusSuccess:
 		return createStatusError(original.Reference, original.Status)

@@ -46,6 +46,9 @@ const (
 	DestinationMobileMoney Destination = "mobile_money"
 )
 
+// Destinations lists every Destination.
+var Destinations = []Destination{DestinationUser, DestinationEWallet, DestinationBank, DestinationMobileMoney}
+
 // Channel is where a transaction's money comes from.
 type Channel string
 

@@ -1,0 +1,59 @@
+package payment_test
+
+import (
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+
+	"agaseke/server/dev/fakeprovider"
+	"agaseke/server/internal/apitest"
+	"agaseke/server/internal/httpapi"
+	"agaseke/server/internal/payment"
+)
+
+var airtimeForFriend = apitest.NewDetails(httpapi.PaymentTypeAirtime, "0720000142", 500)
+
+func quoteWarnings(t *testing.T, payer *apitest.User, details httpapi.PaymentDetails) payment.Warnings {
+	t.Helper()
+	quote := apitest.Decode[httpapi.Quote](t, payer.CreateQuote(t, details))
+	return payment.Warnings{IsFirstPayment: quote.IsFirstPayment, IsPossibleDuplicate: quote.IsPossibleDuplicate}
+}
+
+func TestQuoteWarnsAboutANewRecipientButNotTheOwnNumber(t *testing.T) {
+	payer := apitest.NewServer(t).CreateUser(t)
+
+	assert.Equal(t, payment.Warnings{IsFirstPayment: true}, quoteWarnings(t, payer, airtimeForFriend))
+	assert.Zero(t, quoteWarnings(t, payer, apitest.NewDetails(httpapi.PaymentTypeAirtime, payer.Phone, 500)))
+}
+
+func TestQuoteWarnsAboutTheSameAmountForFiveMinutes(t *testing.T) {
+	server := apitest.NewServer(t)
+	payer := server.CreateUser(t, apitest.WithBalance(5_000))
+	payer.WaitForSettlement(t, payer.Pay(t, airtimeForFriend))
+
+	server.AdvanceClock(t, 5*time.Minute)
+	assert.Equal(t, payment.Warnings{IsPossibleDuplicate: true}, quoteWarnings(t, payer, airtimeForFriend))
+	assert.Zero(t, quoteWarnings(t, payer, apitest.NewDetails(httpapi.PaymentTypeAirtime, "0720 000 142", 600)))
+
+	server.AdvanceClock(t, time.Second)
+	assert.Zero(t, quoteWarnings(t, payer, airtimeForFriend))
+}
+
+func TestQuoteWarnsAboutAPendingPayment(t *testing.T) {
+	server := apitest.NewServer(t)
+	payer := server.CreateUser(t, apitest.WithBalance(5_000))
+	server.Provider.SetOutcome(fakeprovider.Scope{}, fakeprovider.OutcomeStayPending)
+	payer.Pay(t, airtimeForFriend)
+
+	assert.True(t, quoteWarnings(t, payer, airtimeForFriend).IsPossibleDuplicate)
+}
+
+func TestQuoteIgnoresAFailedPayment(t *testing.T) {
+	server := apitest.NewServer(t)
+	payer := server.CreateUser(t, apitest.WithBalance(5_000))
+	server.Provider.SetOutcome(fakeprovider.Scope{}, fakeprovider.OutcomeDecline)
+	payer.WaitForSettlement(t, payer.Pay(t, airtimeForFriend))
+
+	assert.Equal(t, payment.Warnings{IsFirstPayment: true}, quoteWarnings(t, payer, airtimeForFriend))
+}
