@@ -1,6 +1,7 @@
 import uuid from 'react-native-uuid';
 import type { ScreenLockResult, Services } from '../../src/services';
 import { createFakeApi } from './fakeApi';
+import { createFakeCamera } from './fakeCamera';
 import { createFakeFlag } from './fakeFlag';
 import { createFakePushGateway } from './fakePushGateway';
 import { createFakeStorage } from './fakeStorage';
@@ -43,6 +44,7 @@ export function createFakeServices() {
   const fakeApi = createFakeApi();
   const services = {
     appLifecycle: createFakeFlag(true),
+    camera: createFakeCamera(),
     clipboard: createFakeClipboard(),
     clock: createFakeClock(),
     device: {

@@ -1,11 +1,13 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { AppLock, authScreens } from '../components/auth';
 import { billsScreens } from '../components/bills';
+import { cashOutScreens } from '../components/cashout';
 import { SheetHost, useReducedMotion } from '../components/common';
 import { GuestRecovery, guestScreens } from '../components/guest';
 import { loansScreens } from '../components/loans';
 import { partnerScreens } from '../components/partner';
 import { paymentScreens, renderPaymentLayout } from '../components/payment';
+import { scanScreens } from '../components/scan';
 import { selectSessionStatus, useAppSelector } from '../store';
 import { LaunchScreen } from './LaunchScreen';
 import { navigationTheme } from './navigationTheme';
@@ -23,6 +25,8 @@ const signedInScreens = (
   <>
     <Stack.Screen name="Tabs" component={TabNavigator} />
     {billsScreens}
+    {cashOutScreens}
+    {scanScreens}
     {loansScreens}
     {partnerScreens}
     {paymentScreens}

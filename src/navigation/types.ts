@@ -5,10 +5,12 @@ import type {
 } from '@react-navigation/native-stack';
 import type { AuthParamList } from '../components/auth';
 import type { BillsParamList } from '../components/bills';
+import type { CashOutParamList } from '../components/cashout';
 import type { GuestParamList } from '../components/guest';
 import type { LoansParamList } from '../components/loans';
 import type { PartnerParamList } from '../components/partner';
 import type { PaymentParamList } from '../components/payment';
+import type { ScanParamList } from '../components/scan';
 
 export type TabParamList = {
   Home: undefined;
@@ -21,6 +23,8 @@ export type RootParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 } & AuthParamList &
   BillsParamList &
+  CashOutParamList &
+  ScanParamList &
   GuestParamList &
   LoansParamList &
   PartnerParamList &

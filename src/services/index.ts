@@ -1,2 +1,3 @@
 export { ServicesContext, useServices } from './ServicesContext';
+export type * from './camera';
 export type * from './types';

@@ -1,5 +1,6 @@
 import type { AxiosAdapter } from 'axios';
 import type { DeviceDescription, PushEvent } from '../api';
+import type { Camera } from './camera';
 
 export type Unsubscribe = () => void;
 
@@ -73,6 +74,7 @@ export interface PushGateway {
 /** Every device capability of the app. An entry point supplies them. */
 export interface Services {
   appLifecycle: AppLifecycle;
+  camera: Camera;
   clipboard: Clipboard;
   clock: UptimeClock;
   device: DeviceInfo;

@@ -24,9 +24,11 @@ export function PreviewBridge({ services }: Props) {
     window.previewControls = {
       emitEvent: services.push.emitEvent,
       readClipboard: services.clipboard.readText,
+      setCameraPermission: services.camera.setPermission,
       setLanguage: (language) => dispatch(setLanguage(language)),
       setNetworkConnected: services.network.setValue,
       setScreenLockResult: services.screenLock.setResult,
+      showQrCode: services.camera.showCode,
       simulateBackground(seconds) {
         services.appLifecycle.setValue(false);
         services.clock.advanceByMs(seconds * 1_000);

@@ -1,5 +1,7 @@
 import logoUrl from '../../../assets/logo.svg';
 import { AccountsSection } from './sections/AccountsSection';
+import { BusinessesSection } from './sections/BusinessesSection';
+import { CameraSection } from './sections/CameraSection';
 import { ClockSection } from './sections/ClockSection';
 import { LoansSection } from './sections/LoansSection';
 import { PhoneSection } from './sections/PhoneSection';
@@ -21,6 +23,8 @@ export function DevPanel() {
         <PhoneSection />
         <ClockSection />
         <AccountsSection />
+        <CameraSection />
+        <BusinessesSection />
         <ProviderSection />
         <LoansSection />
       </div>

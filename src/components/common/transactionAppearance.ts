@@ -48,9 +48,9 @@ const appearances: Record<
   bundle: { icon: Wifi, color: 'accent', format: formatPhoneNumber },
   tax: { icon: Landmark, color: 'brandGold', format: String },
   electricity: { icon: Zap, color: 'brandGold', format: groupDigits },
-  merchant: { icon: Store, color: 'accent', format: String },
+  merchant: { icon: Store, color: 'warning', format: String },
   reversal: { icon: Undo2, color: 'accent', format: String },
-  cashout: { icon: Banknote, color: 'brandGold', format: String },
+  cashout: { icon: Banknote, color: 'success', format: String },
 };
 
 /** The icon of each transaction type, to spread into an IconBadge. */

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useGetHomeQuery } from '../../api';
 import { useRootNavigation } from '../../navigation/stack';
 import { selectUser, useAppSelector } from '../../store';
+import { ActiveCashOutCard } from '../cashout';
 import {
   ErrorState,
   LinkButton,
@@ -69,6 +70,7 @@ export function HomeScreen() {
       {home && <RefreshError error={error} onRetry={refetch} />}
       {home && <WalletNotices wallet={home.wallet} />}
       {home?.dueLoan && <DueLoanCard loan={home.dueLoan} />}
+      <ActiveCashOutCard />
       <QuickActions />
       {home?.lastElectricityPurchase && (
         <LastTokenCard purchase={home.lastElectricityPurchase} />

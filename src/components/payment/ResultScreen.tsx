@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RootScreenProps } from '../../navigation/stack';
 import {
@@ -17,8 +18,16 @@ export function ResultScreen({ navigation, route }: RootScreenProps<'Result'>) {
   const getErrorMessage = useErrorMessage();
   const { transaction, error, isFetching, fetchedAtMs, refetch } =
     useTransaction(route.params.transactionId);
+  const hasWithdrawalCode =
+    transaction?.type === 'cashout' && transaction.status === 'pending';
 
-  if (!transaction) {
+  useEffect(() => {
+    if (hasWithdrawalCode) {
+      navigation.replace('CashOutCode', route.params);
+    }
+  }, [hasWithdrawalCode, navigation, route.params]);
+
+  if (!transaction || hasWithdrawalCode) {
     return (
       <Screen title={t('payment.receipt.title')} onBack={navigation.goBack}>
         {error ? (

@@ -1,3 +1,5 @@
+export { AmountEntry } from './components/AmountEntry';
+export { CodePaymentEntry } from './components/CodePaymentEntry';
 export { CheckingScreen } from './CheckingScreen';
 export { AmountStep } from './components/AmountStep';
 export { OutcomeScreen } from './components/OutcomeScreen';
@@ -14,6 +16,7 @@ export { RecipientCard } from './components/RecipientCard';
 export { StatusMessage } from './components/StatusMessage';
 export { useAmountInput } from './hooks/useAmountInput';
 export { NotPaidOutcome } from './NotPaidScreen';
+export { useTransaction } from './hooks/useTransaction';
 export { renderPaymentLayout } from './PaymentProvider';
 export { paymentScreens, type PaymentParamList } from './screens';
 export type { EntryOverrides, EntryStep, PaymentDraft } from './types';

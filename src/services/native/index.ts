@@ -10,6 +10,7 @@ import type { AppConfig } from '../../config';
 import type { Services } from '../types';
 import { createWebSocketPushGateway } from '../webSocketPushGateway';
 import { appLifecycle } from './appLifecycle';
+import { camera } from './camera';
 import { createNetworkStatus } from './network';
 import { random } from './random';
 import { screenLock } from './screenLock';
@@ -27,6 +28,7 @@ export function readNativeConfig(): AppConfig {
 export function createNativeServices({ apiUrl }: AppConfig): Services {
   return {
     appLifecycle,
+    camera,
     clipboard: {
       copyText: (text) => Clipboard.setString(text),
       readText: () => Clipboard.getString(),

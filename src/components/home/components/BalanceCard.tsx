@@ -1,8 +1,9 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Plus from 'lucide-react-native/icons/plus';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useRootNavigation } from '../../../navigation/stack';
 import {
   selectIsBalanceHidden,
@@ -18,7 +19,10 @@ import {
   LargeAmount,
   Shimmer,
   Touchable,
+  useHasLargeText,
 } from '../../common';
+
+const MIN_WINDOW_WIDTH_FOR_ICONS = 375;
 
 interface BalanceCardProps {
   /** Undefined while unknown, which is never shown as 0. */
@@ -32,6 +36,8 @@ export function BalanceCard({ balance, hasError }: BalanceCardProps) {
   const dispatch = useAppDispatch();
   const isHidden = useAppSelector(selectIsBalanceHidden);
   const ToggleIcon = isHidden ? EyeOff : Eye;
+  const isStacked = useHasLargeText();
+  const hasIcons = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_ICONS;
 
   function renderBalance() {
     if (balance !== undefined) {
@@ -70,11 +76,21 @@ export function BalanceCard({ balance, hasError }: BalanceCardProps) {
         <ToggleIcon size={16} color={colors.textOnBrand} />
       </Touchable>
       <View style={styles.balance}>{renderBalance()}</View>
-      <Button
-        label={t('home.addMoney')}
-        icon={Plus}
-        onPress={() => navigation.navigate('AddMoney')}
-      />
+      <View style={[styles.actions, !isStacked && styles.row]}>
+        <Button
+          label={t('home.addMoney')}
+          icon={hasIcons ? Plus : undefined}
+          onPress={() => navigation.navigate('AddMoney')}
+          style={styles.addMoney}
+        />
+        <Button
+          label={t('scan.receive.action')}
+          variant="secondary"
+          icon={hasIcons ? QrCode : undefined}
+          onPress={() => navigation.navigate('Receive')}
+          style={styles.receive}
+        />
+      </View>
     </BrandCard>
   );
 }
@@ -96,4 +112,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginBottom: spacing.md,
   },
+  actions: { gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  addMoney: { flexGrow: 1, flexShrink: 1 },
+  receive: { flexGrow: 1 },
 });

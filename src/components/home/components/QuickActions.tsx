@@ -1,3 +1,4 @@
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRootNavigation } from '../../../navigation/stack';
@@ -18,6 +19,8 @@ const quickActions = [
   },
   { name: 'bundles', route: 'Bundles', ...transactionIcons.bundle },
   { name: 'tax', route: 'Tax', ...transactionIcons.tax },
+  { name: 'scan', route: 'Scan', icon: ScanLine, color: 'warning' },
+  { name: 'cashOut', route: 'CashOut', ...transactionIcons.cashout },
   { name: 'loans', route: 'Loans', ...transactionIcons.loan_disbursement },
 ] as const;
 

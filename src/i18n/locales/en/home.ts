@@ -15,6 +15,8 @@ export const home = {
     bundles: 'Bundles',
     tax: 'Tax',
     loans: 'Loans',
+    scan: 'Scan',
+    cashOut: 'Cash out',
   },
   lastToken: 'Last electricity token',
   recent: 'Recent',

@@ -1,5 +1,6 @@
 import { auth } from './auth';
 import { bills } from './bills';
+import { cashout } from './cashout';
 import { common } from './common';
 import { dates } from './dates';
 import { errors } from './errors';
@@ -10,10 +11,12 @@ import { loans } from './loans';
 import { partner } from './partner';
 import { payment } from './payment';
 import { profile } from './profile';
+import { scan } from './scan';
 
 export const en = {
   auth,
   bills,
+  cashout,
   common,
   dates,
   errors,
@@ -24,4 +27,5 @@ export const en = {
   partner,
   payment,
   profile,
+  scan,
 };

@@ -18,6 +18,8 @@ export const home: Translation<typeof english> = {
     bundles: 'Forfaits',
     tax: 'Impôts',
     loans: 'Prêts',
+    scan: 'Scanner',
+    cashOut: 'Retrait',
   },
   lastToken: 'Dernier code de recharge',
   recent: 'Activité récente',

@@ -18,6 +18,8 @@ export const home: Translation<typeof english> = {
     bundles: 'Amapaki',
     tax: 'Imisoro',
     loans: 'Inguzanyo',
+    scan: 'Sikana',
+    cashOut: 'Bikuza',
   },
   lastToken: 'Tokeni y’umuriro iheruka',
   recent: 'Ibiheruka',

@@ -1,0 +1,122 @@
+import TimerOff from 'lucide-react-native/icons/timer-off';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { invalidateTags } from '../../api';
+import type { RootScreenProps } from '../../navigation/stack';
+import { selectUser, useAppDispatch, useAppSelector } from '../../store';
+import { formatAmount, formatPhoneNumber } from '../../utils';
+import {
+  AppText,
+  Button,
+  Card,
+  DetailRow,
+  EmptyState,
+  ErrorState,
+  Notice,
+  Screen,
+  useErrorMessage,
+  useLanguage,
+} from '../common';
+import { useTransaction } from '../payment';
+import { CancelCashOutSheet } from './components/CancelCashOutSheet';
+import { CodeCard } from './components/CodeCard';
+import { useActiveCashOut } from './hooks/useActiveCashOut';
+
+/** A pending cash-out. Its receipt replaces this screen once it is settled. */
+export function CashOutCodeScreen({
+  navigation,
+  route,
+}: RootScreenProps<'CashOutCode'>) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const getErrorMessage = useErrorMessage();
+  const dispatch = useAppDispatch();
+  const phone = useAppSelector(selectUser)?.phone ?? '';
+  const [isCancelSheetOpen, setIsCancelSheetOpen] = useState(false);
+  const { transactionId } = route.params;
+  const { transaction } = useTransaction(transactionId);
+  const { cashOut, remainingSeconds, error, isFetching } = useActiveCashOut();
+  const code =
+    cashOut?.transactionId === transactionId ? cashOut.code : undefined;
+  const isSettled = transaction && transaction.status !== 'pending';
+  const isExpired = code !== undefined && remainingSeconds === 0;
+
+  useEffect(() => {
+    if (isSettled) {
+      navigation.replace('Result', { transactionId });
+    }
+  }, [isSettled, navigation, transactionId]);
+
+  function renderCode() {
+    if (isExpired) {
+      return (
+        <EmptyState
+          icon={TimerOff}
+          color="warning"
+          title={t('cashout.expired')}
+          message={t('cashout.expiredMessage')}
+        />
+      );
+    }
+    if (!code && error) {
+      return (
+        <ErrorState
+          message={getErrorMessage(error)}
+          onRetry={() => dispatch(invalidateTags(['Wallet']))}
+          isRetrying={isFetching}
+        />
+      );
+    }
+    return (
+      <>
+        <CodeCard code={code} remainingSeconds={remainingSeconds} />
+        <AppText align="center">
+          {t('cashout.instruction', {
+            phone: formatPhoneNumber(phone).replaceAll(' ', '\u00a0'),
+          })}
+        </AppText>
+      </>
+    );
+  }
+
+  return (
+    <Screen
+      title={t('cashout.codeTitle')}
+      onBack={navigation.goBack}
+      footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
+    >
+      {renderCode()}
+      {transaction && (
+        <Card>
+          <DetailRow
+            label={t('cashout.cashAmount')}
+            value={formatAmount(transaction.amount, language)}
+          />
+          <DetailRow
+            label={t('payment.fee')}
+            value={formatAmount(transaction.fee, language)}
+          />
+          <DetailRow
+            label={t('payment.types.cashout.nameLabel')}
+            value={transaction.counterpartyName ?? transaction.counterparty}
+          />
+        </Card>
+      )}
+      {transaction && !isExpired && (
+        <>
+          <Notice tone="warning" message={t('cashout.warning')} />
+          <Button
+            variant="danger"
+            label={t('cashout.cancel.action')}
+            onPress={() => setIsCancelSheetOpen(true)}
+          />
+          <CancelCashOutSheet
+            transaction={transaction}
+            isOpen={isCancelSheetOpen}
+            onClose={() => setIsCancelSheetOpen(false)}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}

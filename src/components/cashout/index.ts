@@ -1,0 +1,2 @@
+export { ActiveCashOutCard } from './components/ActiveCashOutCard';
+export { cashOutScreens, type CashOutParamList } from './screens';

@@ -1,0 +1,89 @@
+import Check from 'lucide-react-native/icons/check';
+import Copy from 'lucide-react-native/icons/copy';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import type { RootScreenProps } from '../../navigation/stack';
+import { useServices } from '../../services';
+import { selectUser, useAppSelector } from '../../store';
+import { colors, radii, spacing } from '../../theme';
+import { formatPhoneNumber, normalizePhoneInput } from '../../utils';
+import { AppText, BrandCard, Button, Screen, useAnnouncement } from '../common';
+import { encodeUserCode } from './utils/paymentCode';
+
+const MAX_CODE_SIZE = 264;
+const CODE_TO_WINDOW_HEIGHT_RATIO = 0.29;
+
+export function ReceiveScreen({ navigation }: RootScreenProps<'Receive'>) {
+  const { t } = useTranslation();
+  const { clipboard } = useServices();
+  const user = useAppSelector(selectUser);
+  const { width, height } = useWindowDimensions();
+  const [isCopied, setIsCopied] = useState(false);
+  useAnnouncement(isCopied ? t('common.copied') : undefined);
+  if (!user) {
+    return null;
+  }
+  const codeSize = Math.min(
+    MAX_CODE_SIZE,
+    width - 6 * spacing.xl,
+    height * CODE_TO_WINDOW_HEIGHT_RATIO
+  );
+
+  const copyNumber = () => {
+    clipboard.copyText(normalizePhoneInput(user.phone));
+    setIsCopied(true);
+  };
+
+  return (
+    <Screen
+      title={t('scan.receive.title')}
+      onBack={navigation.goBack}
+      contentStyle={styles.content}
+      footer={
+        <Button
+          label={t(isCopied ? 'common.copied' : 'scan.receive.copyNumber')}
+          icon={isCopied ? Check : Copy}
+          onPress={copyNumber}
+        />
+      }
+    >
+      <BrandCard hasZigzag>
+        <View
+          accessible
+          role="img"
+          aria-label={t('scan.receive.codeLabel')}
+          style={styles.code}
+        >
+          <QRCode
+            value={encodeUserCode(user)}
+            size={codeSize}
+            color={colors.textOnAccent}
+          />
+        </View>
+        <AppText variant="section" align="center">
+          {user.fullName}
+        </AppText>
+        <AppText selectable color="textOnBrand" align="center">
+          {formatPhoneNumber(user.phone)}
+        </AppText>
+      </BrandCard>
+      <AppText variant="secondary" color="textSecondary" align="center">
+        {t('scan.receive.instruction')}
+      </AppText>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
+  // The white padding is the QR code's quiet zone.
+  code: {
+    alignSelf: 'center',
+    marginBottom: spacing.md,
+    padding: spacing.xl,
+    borderRadius: radii.card,
+    backgroundColor: colors.text,
+  },
+});

@@ -1,0 +1,31 @@
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import { useTranslation } from 'react-i18next';
+import { useServices, type CameraPermission } from '../../../services';
+import { EmptyState } from '../../common';
+
+interface CameraRefusalProps {
+  permission: Exclude<CameraPermission, 'granted'>;
+  onRequestPermission: () => void;
+}
+
+export function CameraRefusal({
+  permission,
+  onRequestPermission,
+}: CameraRefusalProps) {
+  const { t } = useTranslation();
+  const { camera } = useServices();
+
+  return (
+    <EmptyState
+      icon={CameraOff}
+      color="warning"
+      title={t(`scan.camera.${permission}.title`)}
+      message={t(`scan.camera.${permission}.message`)}
+      action={{
+        label: t(`scan.camera.${permission}.action`),
+        onPress:
+          permission === 'blocked' ? camera.openSettings : onRequestPermission,
+      }}
+    />
+  );
+}

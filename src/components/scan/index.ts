@@ -1,0 +1,1 @@
+export { scanScreens, type ScanParamList } from './screens';
