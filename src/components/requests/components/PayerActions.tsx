@@ -1,0 +1,116 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  useDeclinePaymentRequestMutation,
+  type DeclineReason,
+  type PaymentRequest,
+} from '../../../api';
+import { useRootNavigation } from '../../../navigation/stack';
+import { useIsOffline } from '../../../store';
+import { spacing } from '../../../theme';
+import {
+  AppText,
+  BottomSheet,
+  Button,
+  Notice,
+  useErrorMessage,
+  useHasLargeText,
+} from '../../common';
+
+const DECLINE_REASONS: readonly DeclineReason[] = [
+  'unknown_requester',
+  'wrong_amount',
+  'already_paid',
+  'cannot_pay_now',
+  'not_owed',
+];
+
+interface PayerActionsProps {
+  request: PaymentRequest;
+}
+
+export function PayerActions({ request }: PayerActionsProps) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const navigation = useRootNavigation();
+  const isOffline = useIsOffline();
+  const isStacked = useHasLargeText();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [declineRequest, decline] = useDeclinePaymentRequestMutation();
+  const { id, counterparty, counterpartyName, amount, reason } = request;
+  const isPending = request.status === 'pending';
+
+  function openConfirm() {
+    navigation.navigate('Confirm', {
+      details: {
+        target: { type: 'request_pay', account: counterparty, productCode: id },
+        amount,
+        note: reason,
+      },
+      recipientName: counterpartyName,
+    });
+  }
+
+  function submitDecline(declineReason: DeclineReason) {
+    setIsSheetOpen(false);
+    declineRequest({ id, paymentRequestDecline: { reason: declineReason } });
+  }
+
+  return (
+    <View style={styles.container}>
+      {decline.error ? (
+        <Notice tone="error" message={getErrorMessage(decline.error)} />
+      ) : null}
+      {isOffline && isPending && (
+        <AppText variant="secondary" color="warning">
+          {t('common.offline.disabledReason')}
+        </AppText>
+      )}
+      <View style={[styles.buttons, !isStacked && styles.row]}>
+        {isPending && (
+          <Button
+            label={t('requests.decline')}
+            variant="secondary"
+            onPress={() => setIsSheetOpen(true)}
+            isLoading={decline.isLoading}
+            disabled={isOffline}
+            style={!isStacked && styles.column}
+          />
+        )}
+        <Button
+          label={t('requests.approve')}
+          onPress={openConfirm}
+          disabled={!isPending || isOffline || decline.isLoading}
+          style={!isStacked && styles.column}
+        />
+      </View>
+      <BottomSheet
+        isOpen={isSheetOpen && isPending}
+        onClose={() => setIsSheetOpen(false)}
+        title={t('requests.declineTitle')}
+      >
+        <AppText variant="secondary" color="textSecondary" align="center">
+          {t('requests.declineHint', { name: counterpartyName })}
+        </AppText>
+        <View style={styles.buttons}>
+          {DECLINE_REASONS.map((declineReason) => (
+            <Button
+              key={declineReason}
+              label={t(`requests.declineReasons.${declineReason}`)}
+              variant="secondary"
+              onPress={() => submitDecline(declineReason)}
+            />
+          ))}
+        </View>
+      </BottomSheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.sm, marginTop: spacing.sm },
+  buttons: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
+  column: { flex: 1 },
+});

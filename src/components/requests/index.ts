@@ -1,0 +1,2 @@
+export { RequestsCard } from './components/RequestsCard';
+export { requestsScreens, type RequestsParamList } from './screens';

@@ -1,0 +1,1 @@
+export { transferScreens, type TransferParamList } from './screens';
