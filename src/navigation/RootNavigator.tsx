@@ -8,6 +8,8 @@ import { loansScreens } from '../components/loans';
 import { partnerScreens } from '../components/partner';
 import { paymentScreens, renderPaymentLayout } from '../components/payment';
 import { scanScreens } from '../components/scan';
+import { requestsScreens } from '../components/requests';
+import { transferScreens } from '../components/transfer';
 import { selectSessionStatus, useAppSelector } from '../store';
 import { LaunchScreen } from './LaunchScreen';
 import { navigationTheme } from './navigationTheme';
@@ -30,6 +32,8 @@ const signedInScreens = (
     {loansScreens}
     {partnerScreens}
     {paymentScreens}
+    {requestsScreens}
+    {transferScreens}
   </>
 );
 

@@ -11,6 +11,8 @@ import type { LoansParamList } from '../components/loans';
 import type { PartnerParamList } from '../components/partner';
 import type { PaymentParamList } from '../components/payment';
 import type { ScanParamList } from '../components/scan';
+import type { RequestsParamList } from '../components/requests';
+import type { TransferParamList } from '../components/transfer';
 
 export type TabParamList = {
   Home: undefined;
@@ -28,7 +30,9 @@ export type RootParamList = {
   GuestParamList &
   LoansParamList &
   PartnerParamList &
-  PaymentParamList;
+  PaymentParamList &
+  RequestsParamList &
+  TransferParamList;
 
 export type RootNavigation = NativeStackNavigationProp<RootParamList>;
 

@@ -6,6 +6,7 @@ export * from './BrandCard';
 export * from './Button';
 export * from './Card';
 export * from './Chip';
+export * from './CounterpartyBadge';
 export * from './ConfirmSheet';
 export * from './DetailRow';
 export * from './EmptyState';

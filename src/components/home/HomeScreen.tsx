@@ -15,6 +15,7 @@ import {
   usePullToRefresh,
 } from '../common';
 import { DueLoanCard } from '../loans';
+import { RequestsCard } from '../requests';
 import { BalanceCard } from './components/BalanceCard';
 import { Greeting } from './components/Greeting';
 import { LastTokenCard } from './components/LastTokenCard';
@@ -72,6 +73,7 @@ export function HomeScreen() {
       {home?.dueLoan && <DueLoanCard loan={home.dueLoan} />}
       <ActiveCashOutCard />
       <QuickActions />
+      <RequestsCard pendingCount={home?.pendingRequestCount} />
       {home?.lastElectricityPurchase && (
         <LastTokenCard purchase={home.lastElectricityPurchase} />
       )}

@@ -9,11 +9,10 @@ import { PinSheet } from '../auth';
 import {
   AppText,
   Button,
-  IconBadge,
+  CounterpartyBadge,
   Notice,
   RefreshError,
   Screen,
-  transactionIcons,
   useErrorMessage,
   useLanguage,
 } from '../common';
@@ -88,7 +87,7 @@ export function ConfirmScreen({
       }
     >
       <View style={styles.recipient}>
-        <IconBadge {...transactionIcons[type]} size={56} />
+        <CounterpartyBadge type={type} name={name} size={56} />
         <AppText variant="section" align="center">
           {recipient.title}
         </AppText>

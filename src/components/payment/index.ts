@@ -2,6 +2,7 @@ export { AmountEntry } from './components/AmountEntry';
 export { CodePaymentEntry } from './components/CodePaymentEntry';
 export { CheckingScreen } from './CheckingScreen';
 export { AmountStep } from './components/AmountStep';
+export { MAX_NOTE_LENGTH } from './components/NoteButton';
 export { OutcomeScreen } from './components/OutcomeScreen';
 export { PaymentEntry } from './components/PaymentEntry';
 export {
@@ -17,6 +18,7 @@ export { StatusMessage } from './components/StatusMessage';
 export { useAmountInput } from './hooks/useAmountInput';
 export { NotPaidOutcome } from './NotPaidScreen';
 export { useTransaction } from './hooks/useTransaction';
+export { useCatalog } from './hooks/useCatalog';
 export { renderPaymentLayout } from './PaymentProvider';
 export { paymentScreens, type PaymentParamList } from './screens';
 export type { EntryOverrides, EntryStep, PaymentDraft } from './types';

@@ -19,6 +19,7 @@ const quickActions = [
   },
   { name: 'bundles', route: 'Bundles', ...transactionIcons.bundle },
   { name: 'tax', route: 'Tax', ...transactionIcons.tax },
+  { name: 'send', route: 'Send', ...transactionIcons.transfer },
   { name: 'scan', route: 'Scan', icon: ScanLine, color: 'warning' },
   { name: 'cashOut', route: 'CashOut', ...transactionIcons.cashout },
   { name: 'loans', route: 'Loans', ...transactionIcons.loan_disbursement },

@@ -15,22 +15,35 @@ import {
   Chip,
   Keypad,
   LargeAmount,
+  Notice,
   Screen,
   Touchable,
   useAnnouncement,
+  useErrorMessage,
   useLanguage,
 } from '../../common';
 import type { AmountInput } from '../hooks/useAmountInput';
 import { useCachedBalance } from '../hooks/useCachedBalance';
 import type { EntryOverrides, EntryStep } from '../types';
+import { useCatalog } from '../hooks/useCatalog';
+import { NoteButton, type NoteInput } from './NoteButton';
 import { RecipientCard } from './RecipientCard';
 
 const COMPACT_WINDOW_HEIGHT = 640;
+
+/** The button of a step whose `onContinue` sends a request itself. */
+export interface ContinueState {
+  label: string;
+  isLoading: boolean;
+  error: unknown;
+}
 
 interface AmountStepProps extends EntryStep {
   input: AmountInput;
   quickAmounts: readonly number[];
   onContinue?: EntryOverrides['onContinue'];
+  continueState?: ContinueState;
+  note?: NoteInput;
 }
 
 export function AmountStep({
@@ -39,10 +52,13 @@ export function AmountStep({
   quickAmounts,
   onChangeRecipient,
   onContinue,
+  continueState,
+  note,
   ...header
 }: AmountStepProps) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const getErrorMessage = useErrorMessage();
   const navigation = useRootNavigation();
   const isOffline = useIsOffline();
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
@@ -50,16 +66,24 @@ export function AmountStep({
   const isBalanceHidden = useAppSelector(selectIsBalanceHidden);
   const [isPasteOffered, setIsPasteOffered] = useState(false);
   const { amount, errorMessage } = input;
-  // The offline banner and the button's reason take their space.
-  const hasRoomForChips = !(isCompact && isOffline);
+  const { destination } = draft.details.target;
+  const fee = useCatalog().findTransferFee(destination, amount);
+  // A note, or the offline banner and the button's reason, take their space.
+  const hasRoomForChips = isPasteOffered || !(isCompact && (isOffline || note));
+  const hasRoomForNote = !(isCompact && (isOffline || isPasteOffered));
   useAnnouncement(errorMessage);
 
   const balanceText =
     balance === undefined || isBalanceHidden
-      ? ' '
+      ? undefined
       : t('payment.amount.balance', {
           balance: formatAmount(balance, language),
         });
+  const feeText =
+    fee && !continueState
+      ? t('transfer.fee', { fee: formatNumber(fee, language) })
+      : undefined;
+  const caption = [feeText, balanceText].filter(Boolean).join(' · ') || ' ';
 
   function pasteAmount() {
     setIsPasteOffered(false);
@@ -70,7 +94,14 @@ export function AmountStep({
     if (!input.validateAmount()) {
       return;
     }
-    const payment = { ...draft, details: { ...draft.details, amount } };
+    const payment = {
+      ...draft,
+      details: {
+        ...draft.details,
+        ...(note && { note: note.text.trim() }),
+        amount,
+      },
+    };
     if (onContinue) {
       onContinue(payment);
     } else {
@@ -89,8 +120,15 @@ export function AmountStep({
             onDigits={input.appendDigits}
             onDelete={input.deleteDigit}
           />
+          {continueState?.error ? (
+            <Notice
+              tone="error"
+              message={getErrorMessage(continueState.error)}
+            />
+          ) : null}
           <Button
-            label={t('common.continue')}
+            label={continueState?.label ?? t('common.continue')}
+            isLoading={continueState?.isLoading}
             onPress={openConfirm}
             disabledReason={
               isOffline ? t('common.offline.disabledReason') : undefined
@@ -123,7 +161,7 @@ export function AmountStep({
             color={errorMessage ? 'error' : 'textSecondary'}
             align="center"
           >
-            {errorMessage ?? balanceText}
+            {errorMessage ?? caption}
           </AppText>
         </View>
         <View style={[styles.chips, !hasRoomForChips && styles.hidden]}>
@@ -150,6 +188,9 @@ export function AmountStep({
             ))
           )}
         </View>
+        {note && hasRoomForNote && (
+          <NoteButton {...note} isShared={destination === 'user'} />
+        )}
       </View>
     </Screen>
   );

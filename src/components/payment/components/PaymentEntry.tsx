@@ -4,6 +4,7 @@ import { Form } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import {
+  toApiError,
   useLookupRecipientMutation,
   type PaymentType,
   type Recipient,
@@ -13,11 +14,13 @@ import { useIsOffline } from '../../../store';
 import { Button, Screen, useErrorMessage, useHardwareBack } from '../../common';
 import { useAmountInput } from '../hooks/useAmountInput';
 import type { EntryOverrides, EntryStep, PaymentDraft } from '../types';
-import { AmountStep } from './AmountStep';
+import { AmountStep, type ContinueState } from './AmountStep';
 
 interface PaymentEntryProps<Values> extends EntryOverrides {
   type: PaymentType;
-  /** The recipient form's fields. A lookup error appears under `account`. */
+  /** The type's title by default. */
+  title?: string;
+  /** The recipient form's fields. A failed lookup sets the submit errors `account` and `lookupErrorCode`. */
   children: ReactNode;
   initialValues: Values;
   createDetails: (values: Values) => PaymentDraft['details'];
@@ -25,6 +28,8 @@ interface PaymentEntryProps<Values> extends EntryOverrides {
   hasDefaultRecipient?: boolean;
   /** Resolves the holder's name before the amount. */
   requiresLookup?: boolean;
+  allowsNote?: boolean;
+  continueState?: ContinueState;
   initialAmount?: number;
   quickAmounts?: readonly number[];
   /** Replaces the keypad, for a type whose amount comes from a catalog. */
@@ -34,11 +39,14 @@ interface PaymentEntryProps<Values> extends EntryOverrides {
 /** The steps of every payment type before Confirm: recipient, then amount. */
 export function PaymentEntry<Values extends { account?: string }>({
   type,
+  title,
   children,
   initialValues,
   createDetails,
   hasDefaultRecipient = false,
   requiresLookup = false,
+  allowsNote = false,
+  continueState,
   initialAmount,
   quickAmounts = [],
   renderAmountStep,
@@ -56,13 +64,14 @@ export function PaymentEntry<Values extends { account?: string }>({
   const [draft, setDraft] = useState<PaymentDraft | undefined>(() =>
     hasDefaultRecipient ? { details: createDetails(initialValues) } : undefined
   );
+  const [note, setNote] = useState('');
   const [isFormShown, setIsFormShown] = useState(!hasDefaultRecipient);
 
   const isFirstStep = isFormShown !== hasDefaultRecipient;
   const toggleStep = () => setIsFormShown(!isFormShown);
   useHardwareBack(toggleStep, useIsFocused() && !isFirstStep);
   const header = {
-    title: t(`payment.types.${type}.title`),
+    title: title ?? t(`payment.types.${type}.title`),
     onBack: isFirstStep ? navigation.goBack : toggleStep,
   };
 
@@ -72,7 +81,10 @@ export function PaymentEntry<Values extends { account?: string }>({
       ? await lookupRecipient({ paymentTarget: details.target })
       : undefined;
     if (lookup?.error) {
-      return { account: getErrorMessage(lookup.error) };
+      return {
+        account: getErrorMessage(lookup.error),
+        lookupErrorCode: toApiError(lookup.error).code,
+      };
     }
     Keyboard.dismiss();
     setRecipient(lookup?.data);
@@ -88,6 +100,8 @@ export function PaymentEntry<Values extends { account?: string }>({
         input={amountInput}
         quickAmounts={quickAmounts}
         onContinue={onContinue}
+        continueState={continueState}
+        note={allowsNote ? { text: note, onChange: setNote } : undefined}
       />
     );
   }

@@ -41,6 +41,9 @@ export function QuoteSummary({ details, quote, isLoading }: QuoteSummaryProps) {
           label={t('payment.confirm.purpose')}
           value={t(`payment.types.${details.target.type}.title`)}
         />
+        {details.note ? (
+          <DetailRow label={t('transfer.note.label')} value={details.note} />
+        ) : null}
         {details.smsPhone ? (
           <DetailRow
             label={t('payment.confirm.smsPhone')}

@@ -7,6 +7,7 @@ import {
   Card,
   DetailRow,
   formatAccount,
+  isPersonalPayment,
   LargeAmount,
   Notice,
   useAnnouncement,
@@ -38,10 +39,13 @@ export function Receipt({
   const { type, direction, amount, fee, counterpartyName, electricity } =
     transaction;
   const total = formatAmount(amount + fee, language);
+  const { destination, note } = transaction;
+  const isReceived = direction === 'in' && isPersonalPayment(type);
+  const successTitle = t(
+    isReceived ? 'transfer.receivedTitle' : `payment.types.${type}.successTitle`
+  );
   const title =
-    status === 'success'
-      ? t(`payment.types.${type}.successTitle`)
-      : t(`payment.receipt.${status}.title`);
+    status === 'success' ? successTitle : t(`payment.receipt.${status}.title`);
   useAnnouncement(`${title}, ${formatAmount(amount, language)}`);
 
   return (
@@ -86,14 +90,28 @@ export function Receipt({
         />
         {counterpartyName ? (
           <DetailRow
-            label={t(`payment.types.${type}.nameLabel`)}
+            label={t(
+              isReceived ? 'transfer.sender' : `payment.types.${type}.nameLabel`
+            )}
             value={counterpartyName}
           />
         ) : null}
+        {destination && (
+          <DetailRow
+            label={t('transfer.sentThrough')}
+            value={
+              transaction.description ??
+              t(`transfer.destinations.${destination}`)
+            }
+          />
+        )}
         {networkLabel ? (
           <DetailRow label={t('payment.network')} value={networkLabel} />
         ) : null}
-        <FeeRow fee={fee} />
+        {note ? (
+          <DetailRow label={t('transfer.note.label')} value={note} />
+        ) : null}
+        {!isReceived && <FeeRow fee={fee} />}
         {fee > 0 && <DetailRow label={t('payment.total')} value={total} />}
         <DetailRow
           label={t('payment.receipt.date')}

@@ -1,13 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../../theme';
-import {
-  Card,
-  IconBadge,
-  LinkButton,
-  ListRow,
-  transactionIcons,
-} from '../../common';
+import { Card, CounterpartyBadge, LinkButton, ListRow } from '../../common';
 import { useRecipientLabels } from '../hooks/useRecipientLabels';
 import type { PaymentDraft } from '../types';
 
@@ -25,13 +19,19 @@ export function RecipientCard({
 }: RecipientCardProps) {
   const { t } = useTranslation();
   const labels = useRecipientLabels(draft);
-  const icon = transactionIcons[draft.details.target.type];
 
   return (
     <Card style={styles.card}>
       <ListRow
         {...labels}
-        leading={!isCompact && <IconBadge {...icon} />}
+        leading={
+          !isCompact && (
+            <CounterpartyBadge
+              type={draft.details.target.type}
+              name={draft.recipientName}
+            />
+          )
+        }
         trailing={<LinkButton label={t('common.change')} onPress={onChange} />}
       />
     </Card>

@@ -7,14 +7,21 @@ import { useCatalog } from './useCatalog';
 /** Returns the two lines that identify a payment's recipient or source. */
 export function useRecipientLabels({ details, recipientName }: PaymentDraft) {
   const { t } = useTranslation();
-  const { type, account, network } = details.target;
-  const networkLabel = useCatalog().findNetworkLabel(network);
+  const { type, account, network, destination, institutionCode } =
+    details.target;
+  const catalog = useCatalog();
+  const networkLabel = catalog.findNetworkLabel(network);
+  const destinationLabel =
+    destination &&
+    (catalog.findInstitutionName(institutionCode) ??
+      t(`transfer.destinations.${destination}`));
   const isOwnNumber = useAppSelector(selectUser)?.phone === account;
   const ownLabel = t(
     type === 'topup' ? 'payment.phone.ownMobileMoney' : 'payment.phone.own'
   );
-  const name = isOwnNumber ? ownLabel : recipientName;
-  const accountKind = networkLabel ?? t(`payment.types.${type}.accountLabel`);
+  const name = isOwnNumber && !destination ? ownLabel : recipientName;
+  const accountKind =
+    destinationLabel ?? networkLabel ?? t(`payment.types.${type}.accountLabel`);
   const accountText = formatAccount(type, account);
 
   return name

@@ -14,6 +14,7 @@ export const home = {
     electricity: 'Electricity',
     bundles: 'Bundles',
     tax: 'Tax',
+    send: 'Send',
     loans: 'Loans',
     scan: 'Scan',
     cashOut: 'Cash out',

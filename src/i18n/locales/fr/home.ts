@@ -17,6 +17,7 @@ export const home: Translation<typeof english> = {
     electricity: 'Électricité',
     bundles: 'Forfaits',
     tax: 'Impôts',
+    send: 'Envoyer',
     loans: 'Prêts',
     scan: 'Scanner',
     cashOut: 'Retrait',

@@ -11,6 +11,8 @@ import { loans } from './loans';
 import { partner } from './partner';
 import { payment } from './payment';
 import { profile } from './profile';
+import { requests } from './requests';
+import { transfer } from './transfer';
 import { scan } from './scan';
 
 export const fr = {
@@ -27,5 +29,7 @@ export const fr = {
   partner,
   payment,
   profile,
+  requests,
+  transfer,
   scan,
 };

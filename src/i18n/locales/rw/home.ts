@@ -17,6 +17,7 @@ export const home: Translation<typeof english> = {
     electricity: 'Umuriro',
     bundles: 'Amapaki',
     tax: 'Imisoro',
+    send: 'Ohereza',
     loans: 'Inguzanyo',
     scan: 'Sikana',
     cashOut: 'Bikuza',
