@@ -54,10 +54,10 @@ func TestGuestPurchaseDeliversOnceWithOneSMS(t *testing.T) {
 
 			for range pollCount {
 				require.Equal(t, httpapi.TransactionStatusPending, guest.GetPurchase(t).Transaction.Status)
-				server.AdvanceClock(t, 5*time.Minute)
+				server.AdvanceClock(t, time.Hour)
 			}
 			guest.WaitForStage(t, httpapi.GuestStageDelivered)
-			server.AdvanceClock(t, 5*time.Minute)
+			server.AdvanceClock(t, time.Hour)
 
 			assert.Equal(t, map[provider.Kind][]int64{provider.KindCollection: {1000}, provider.KindVending: {1000}}, listExecutedAmounts(server))
 			texts := server.ListSMS(t, apitest.GuestPayerPhone)
@@ -90,7 +90,7 @@ func TestGuestGetsSMSForDelayedCollectionFailure(t *testing.T) {
 	server := apitest.NewServer(t)
 	server.Provider.SetOutcome(fakeprovider.Scope{}, fakeprovider.OutcomeStayPending)
 	guest := startGuestPurchase(t, server, guestAirtime)
-	server.AdvanceClock(t, 5*time.Minute)
+	server.AdvanceClock(t, time.Hour)
 
 	server.Provider.ReleasePending(fakeprovider.OutcomeExpire)
 
