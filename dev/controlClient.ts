@@ -78,6 +78,7 @@ export function createControlClient(origin: string) {
     getProvider: () => get<ProviderState>('/provider'),
     listLoanApplications: () => get<LoanApplicationRow[]>('/loans'),
     listProgramCodes: () => get<string[]>('/programs'),
+    getRefusedKinds: () => get<{ kinds: string[] }>('/provider/refusals'),
     getClock: () => get<{ now: string }>('/clock'),
 
     async createAccount(options: AccountOptions) {
@@ -86,6 +87,10 @@ export function createControlClient(origin: string) {
     /** Applies to `account` alone if it is given, and otherwise to every payment. */
     async setProviderOutcome(outcome: string, account?: string) {
       await client.put('/provider', { outcome, account });
+    },
+    /** Refuses every provider operation of these kinds: collection, vending, payout. */
+    async setRefusedKinds(kinds: string[]) {
+      await client.put('/provider/refusals', { kinds });
     },
     /** Finishes the payments that the outcome `stay_pending` holds. */
     async releasePayments(outcome?: string) {

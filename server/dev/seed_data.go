@@ -3,6 +3,7 @@ package main
 import (
 	"agaseke/server/dev/fakeprovider"
 	"agaseke/server/dev/fixture"
+	"agaseke/server/internal/bill"
 	"agaseke/server/internal/payment"
 	"agaseke/server/internal/user"
 )
@@ -11,6 +12,7 @@ const (
 	alinePhone    = "+250780000123"
 	ericPhone     = "+250730000456"
 	claudinePhone = "+250790000789"
+	josianePhone  = "+250780000246"
 )
 
 // seeds are the test logins of the dev panel. The people are invented.
@@ -43,6 +45,14 @@ var seeds = []seedAccount{
 	{
 		AccountOptions: fixture.AccountOptions{Phone: claudinePhone, FullName: "Claudine Mukamana", NationalID: "1200170078901047", Language: user.French},
 		description:    "French; a new, empty wallet",
+	},
+	{
+		AccountOptions: fixture.AccountOptions{Phone: josianePhone, FullName: "Josiane Uwimana", NationalID: "1198570024680058", Language: user.English},
+		description:    "English; pays tax, with enough for every sample bill",
+		payments: []seedPayment{
+			{12, "10h15m", payment.TypeTopUp, josianePhone, 250_000, payment.StatusSuccess},
+			{12, "10h24m", bill.TypeTax, "2000004417", 40_000, payment.StatusSuccess},
+		},
 	},
 	// seedLoans creates these two, with their longer history.
 	{AccountOptions: borrowerSeed, description: "English; a loan with 2 of 6 installments paid"},

@@ -4,6 +4,7 @@ import { BusinessesSection } from './sections/BusinessesSection';
 import { CameraSection } from './sections/CameraSection';
 import { ClockSection } from './sections/ClockSection';
 import { LoansSection } from './sections/LoansSection';
+import { GuestSection } from './sections/GuestSection';
 import { PhoneSection } from './sections/PhoneSection';
 import { ProviderSection } from './sections/ProviderSection';
 import { SmsSection } from './sections/SmsSection';
@@ -26,6 +27,7 @@ export function DevPanel() {
         <CameraSection />
         <BusinessesSection />
         <ProviderSection />
+        <GuestSection />
         <LoansSection />
       </div>
     </aside>

@@ -76,6 +76,13 @@ func (server *Server) SetOutcome(scope Scope, outcome Outcome) {
 	server.outcomes[scope] = outcome
 }
 
+// ClearOutcome undoes SetOutcome for scope.
+func (server *Server) ClearOutcome(scope Scope) {
+	server.mutex.Lock()
+	defer server.mutex.Unlock()
+	delete(server.outcomes, scope)
+}
+
 // SetRandomFaults gives a fault to faultPercent of the submissions that have no
 // outcome set. The same seed gives the same sequence of outcomes.
 func (server *Server) SetRandomFaults(seed uint64, faultPercent int) {
