@@ -1,0 +1,136 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  keyFacts,
+  lateLoan,
+  loanOverview,
+} from '../../../dev/testing/loanFixtures';
+import {
+  createPaymentServices,
+  pressButton,
+  renderApp,
+  typeOnKeypad,
+} from '../../../dev/testing/payment';
+
+const KEY_FACTS = 'GET /v1/loan-products/personal/key-facts';
+const APPLICATIONS = 'POST /v1/loans';
+const AMOUNT_LABEL = 'How much do you need?';
+
+async function openLoansTab() {
+  const services = createPaymentServices();
+  const { fakeApi } = services;
+  fakeApi.setResponse('GET /v1/loan-overview', loanOverview);
+  fakeApi.setResponse('GET /v1/loans/loan', lateLoan);
+  fakeApi.setResponse(KEY_FACTS, keyFacts);
+  await renderApp(services);
+  await pressButton('Loans');
+  return fakeApi;
+}
+
+async function typeText(label: string, text: string) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}
+
+describe('an application', () => {
+  async function enterAmount(text: string) {
+    const fakeApi = await openLoansTab();
+    await pressButton(/a month/);
+    await typeText(AMOUNT_LABEL, text);
+    return fakeApi;
+  }
+
+  async function completeForm() {
+    const fakeApi = await enterAmount('120000');
+    await pressButton('Continue');
+    await typeText('What is the loan for?', 'School fees');
+    return fakeApi;
+  }
+
+  test.each(['9999', '500001'])(
+    'names the valid range for %s',
+    async (text) => {
+      const fakeApi = await enterAmount(text);
+
+      await pressButton('Continue');
+
+      expect(screen.getByText(/^Enter 10,000 to 500,000/)).toBeOnTheScreen();
+      expect(fakeApi.getRequests(KEY_FACTS)).toEqual([]);
+    }
+  );
+
+  test('hides the key facts of the previous amount', async () => {
+    await enterAmount('120000');
+    await screen.findByText('47.45%');
+
+    await typeText(AMOUNT_LABEL, '130000');
+
+    expect(screen.queryByText('47.45%')).toBeNull();
+  });
+
+  test('shows a changed cost instead of asking for the PIN', async () => {
+    const fakeApi = await completeForm();
+    fakeApi.setResponse(KEY_FACTS, { ...keyFacts, totalAmount: 138_000 });
+
+    await pressButton('Send application');
+
+    expect(await screen.findByText(/cost .* has changed/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^138,000/)).toBeOnTheScreen();
+    expect(screen.queryByText(/^Enter your PIN/)).toBeNull();
+  });
+
+  test('says that sending again is safe after an unknown outcome', async () => {
+    const fakeApi = await completeForm();
+    fakeApi.setError(APPLICATIONS, 'internal_error', {}, 500);
+
+    await pressButton('Send application');
+    await typeOnKeypad('78901');
+
+    expect(await screen.findByText(/won’t create a second/)).toBeOnTheScreen();
+  });
+
+  test('asks before it discards typed text', async () => {
+    await completeForm();
+
+    await pressButton('Back');
+    await pressButton('Back');
+
+    expect(screen.getByText('Leave this application?')).toBeOnTheScreen();
+  });
+});
+
+describe('a loan', () => {
+  test('names the valid range for more than the outstanding amount', async () => {
+    await openLoansTab();
+    await pressButton(/left to pay/);
+    await pressButton('Repay now');
+
+    await act(async () => fireEvent.press(screen.getByText('Another amount')));
+    await typeText('Amount', '102001');
+
+    expect(screen.getByText(/^Enter 1 to 102,000/)).toBeOnTheScreen();
+  });
+
+  test('warns about a standing order after the due day', async () => {
+    await openLoansTab();
+    await pressButton(/left to pay/);
+    await pressButton(/on day 5/);
+
+    await pressButton(/^Day of the month/);
+    await pressButton('6');
+
+    expect(screen.getByText(/^Day 6 is after your due/)).toBeOnTheScreen();
+  });
+
+  test('keeps a standing order on when turning it off fails', async () => {
+    const fakeApi = await openLoansTab();
+    const route = 'DELETE /v1/loans/loan/standing-order';
+    fakeApi.setError(route, 'internal_error', {}, 500);
+    await pressButton(/left to pay/);
+
+    const toggle = await screen.findByRole('switch');
+    await act(async () => fireEvent.press(toggle));
+
+    expect(await screen.findByText(/went wrong/)).toBeOnTheScreen();
+    expect(screen.getByRole('switch')).toBeChecked();
+  });
+});
