@@ -12,12 +12,20 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import Wifi from 'lucide-react-native/icons/wifi';
 import Zap from 'lucide-react-native/icons/zap';
 import type { TransactionType } from '../../api';
+import { i18n, type Language } from '../../i18n';
 import type { ColorName } from '../../theme';
-import { formatPhoneNumber, groupDigits } from '../../utils';
+import { formatPhoneNumber, getMonthLabels, groupDigits } from '../../utils';
 
 interface TransactionIcon {
   icon: LucideIcon;
   color: ColorName;
+}
+
+/** A payout names its month, and a sponsored fee its loan's reference. */
+function formatPartnerFeeSubject(subject: string): string {
+  return /^\d{4}-\d{2}$/.test(subject)
+    ? getMonthLabels(subject, i18n.language as Language).label
+    : subject;
 }
 
 /** A type's wording is in `history.types` and `payment.types`. */
@@ -28,7 +36,11 @@ const appearances: Record<
   topup: { icon: Plus, color: 'success', format: formatPhoneNumber },
   loan_disbursement: { icon: HandCoins, color: 'success', format: String },
   loan_repayment: { icon: HandCoins, color: 'accent', format: String },
-  partner_fee: { icon: Handshake, color: 'brandGold', format: String },
+  partner_fee: {
+    icon: Handshake,
+    color: 'brandGold',
+    format: formatPartnerFeeSubject,
+  },
   transfer: {
     icon: Send,
     color: 'warning',

@@ -41,9 +41,14 @@ export function Receipt({
   const total = formatAmount(amount + fee, language);
   const { destination, note } = transaction;
   const isReceived = direction === 'in' && isPersonalPayment(type);
-  const successTitle = t(
-    isReceived ? 'transfer.receivedTitle' : `payment.types.${type}.successTitle`
-  );
+  const isPartnerPayout = direction === 'in' && type === 'partner_fee';
+  const successTitle = isPartnerPayout
+    ? t('partner.payoutTitle')
+    : t(
+        isReceived
+          ? 'transfer.receivedTitle'
+          : `payment.types.${type}.successTitle`
+      );
   const title =
     status === 'success' ? successTitle : t(`payment.receipt.${status}.title`);
   useAnnouncement(`${title}, ${formatAmount(amount, language)}`);
@@ -111,8 +116,17 @@ export function Receipt({
         {note ? (
           <DetailRow label={t('transfer.note.label')} value={note} />
         ) : null}
-        {!isReceived && <FeeRow fee={fee} />}
-        {fee > 0 && <DetailRow label={t('payment.total')} value={total} />}
+        {!isReceived && type !== 'partner_fee' && <FeeRow fee={fee} />}
+        {fee > 0 && (
+          <DetailRow
+            label={t(
+              type === 'loan_disbursement'
+                ? 'loans.keyFacts.rows.amount'
+                : 'payment.total'
+            )}
+            value={total}
+          />
+        )}
         <DetailRow
           label={t('payment.receipt.date')}
           value={formatDateTime(transaction.createdAt, language)}

@@ -16,5 +16,6 @@ export const partner = {
   paid: 'Paid for borrowers',
   feesByMonth: 'Fees by month',
   sponsoredLoans: 'Sponsored loans',
+  payoutTitle: 'Partner earnings received',
   showMore: 'Show more',
 };

@@ -20,9 +20,9 @@ export const payment = {
     },
     partner_fee: {
       title: 'Partner fee',
-      accountLabel: 'Reference',
+      accountLabel: 'For',
       nameLabel: 'Details',
-      successTitle: 'Partner fee paid',
+      successTitle: 'Borrower’s fee paid',
     },
     transfer: {
       title: 'Send money',

@@ -19,5 +19,6 @@ export const partner: Translation<typeof english> = {
   paid: 'Pris en charge',
   feesByMonth: 'Frais par mois',
   sponsoredLoans: 'Prêts parrainés',
+  payoutTitle: 'Gains de partenaire reçus',
   showMore: 'Afficher plus',
 };

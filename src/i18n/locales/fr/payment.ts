@@ -23,9 +23,9 @@ export const payment: Translation<typeof english> = {
     },
     partner_fee: {
       title: 'Frais de partenaire',
-      accountLabel: 'Référence',
+      accountLabel: 'Pour',
       nameLabel: 'Détails',
-      successTitle: 'Frais de partenaire payés',
+      successTitle: 'Frais de prêt pris en charge',
     },
     transfer: {
       title: 'Envoyer de l’argent',

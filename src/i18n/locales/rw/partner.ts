@@ -19,5 +19,6 @@ export const partner: Translation<typeof english> = {
   paid: 'Ayo wishyuriye abandi',
   feesByMonth: 'Uko buri kwezi byagenze',
   sponsoredLoans: 'Inguzanyo utera inkunga',
+  payoutTitle: 'Inyungu z’umuterankunga zakiriwe',
   showMore: 'Erekana izindi',
 };

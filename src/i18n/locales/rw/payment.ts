@@ -23,9 +23,9 @@ export const payment: Translation<typeof english> = {
     },
     partner_fee: {
       title: 'Ikiguzi cy’umuterankunga',
-      accountLabel: 'Nimero',
+      accountLabel: 'Impamvu',
       nameLabel: 'Ibisobanuro',
-      successTitle: 'Ikiguzi cyishyuwe',
+      successTitle: 'Ikiguzi cy’inguzanyo cyishyuwe',
     },
     transfer: {
       title: 'Kohereza amafaranga',
