@@ -5,6 +5,7 @@ import (
 	"agaseke/server/internal/auth"
 	"agaseke/server/internal/bill"
 	"agaseke/server/internal/cashout"
+	"agaseke/server/internal/deletion"
 	"agaseke/server/internal/event"
 	"agaseke/server/internal/httpapi"
 	"agaseke/server/internal/loan"
@@ -76,6 +77,15 @@ func New(config Config, deps Dependencies) *App {
 		Partners:      a.Partners,
 		Payments:      a.Payments,
 		Queue:         tasks,
+	})
+	a.Payments.Register(deletion.DefineClosingTransfer(deps.DB))
+	a.Deletions = deletion.NewService(deletion.Dependencies{
+		DB:            deps.DB,
+		Clock:         deps.Clock,
+		Auth:          a.Auth,
+		Notifications: a.Notifications,
+		Partners:      a.Partners,
+		SMSOutbox:     a.smsOutbox,
 	})
 	return a
 }

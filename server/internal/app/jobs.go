@@ -33,6 +33,7 @@ func (a *App) ListJobs() []job.Job {
 		{Name: "enqueue standing orders", Schedule: "*/5 * * * *", Run: a.Loans.EnqueueStandingOrders},
 		{Name: "send installment notices", Schedule: "*/5 * * * *", Run: a.Loans.SendNotices},
 		{Name: "pay out partner fees", Schedule: "@hourly", Run: a.Partners.PayOutFees},
+		{Name: "delete due accounts", Schedule: "@hourly", Run: a.Deletions.DeleteDueAccounts},
 		{Name: "delete expired credentials", Schedule: "@hourly", Run: a.Auth.DeleteExpired},
 		{Name: "expire payment requests", Schedule: "@every 15s", Run: a.PaymentRequests.ExpireOverdue},
 		{Name: "refund expired cash-outs", Schedule: "@every 5s", Run: a.CashOuts.RefundExpired},

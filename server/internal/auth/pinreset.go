@@ -51,6 +51,10 @@ func (s *Service) ResetPIN(ctx context.Context, request PINResetRequest) (device
 	}
 
 	err = database.Transact(ctx, s.db, func(tx *database.Tx) error {
+		// The cap updates the wallet, whose lock precedes that of the credentials.
+		if _, err := ledger.LockWallets(ctx, tx, account.ID); err != nil {
+			return err
+		}
 		if err := consumeVerification(ctx, tx, request.VerificationToken); err != nil {
 			return err
 		}

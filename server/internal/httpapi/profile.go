@@ -23,6 +23,7 @@ func convertUser(account user.User) User {
 		Phone:                account.Phone,
 		FullName:             account.FullName,
 		NationalIDLastDigits: account.NationalID[len(account.NationalID)-visibleNationalIDDigits:],
+		DeletionDueAt:        convertOptionalTime(account.DeletionDueAt),
 		IsPartner:            account.IsPartner,
 		Language:             Language(account.Language),
 	}

@@ -11,6 +11,7 @@ import (
 	"agaseke/server/internal/auth"
 	"agaseke/server/internal/cashout"
 	"agaseke/server/internal/clock"
+	"agaseke/server/internal/deletion"
 	"agaseke/server/internal/event"
 	"agaseke/server/internal/loan"
 	"agaseke/server/internal/merchant"
@@ -45,6 +46,7 @@ type Services struct {
 	DB              *gorm.DB
 	Clock           clock.Clock
 	Auth            *auth.Service
+	Deletions       *deletion.Service
 	Events          *event.Bus
 	Limiter         *ratelimit.Limiter
 	Metrics         *metrics.Registry

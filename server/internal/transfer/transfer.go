@@ -22,6 +22,9 @@ import (
 // Type is the payment type of a transfer.
 const Type payment.Type = "transfer"
 
+// MinAmount is the smallest transfer.
+const MinAmount = 100
+
 const (
 	minAccountDigits = 6
 	maxAccountDigits = 20
@@ -50,7 +53,7 @@ func Define(db *gorm.DB, providers *provider.Client) payment.Definition {
 	return payment.Definition{
 		Type:          Type,
 		Direction:     payment.DirectionOut,
-		MinAmount:     100,
+		MinAmount:     MinAmount,
 		MaxAmount:     payment.MaxAmount,
 		FindRecipient: recipientFinder{db: db, providers: providers}.findRecipient,
 		OperationKind: operation.KindPayout,

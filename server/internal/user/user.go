@@ -32,6 +32,8 @@ type User struct {
 	IsPartner  bool
 	CreatedAt  time.Time
 	ClosedAt   *time.Time
+	// DeletionDueAt is set while a deletion request can be cancelled.
+	DeletionDueAt *time.Time
 }
 
 // Get returns the user with the given ID.
