@@ -14,8 +14,8 @@ import (
 
 const (
 	outcomeOpeningBalance = 500_000
-	// outcomePollInterval is above the delay of an operation's first two polls.
-	outcomePollInterval = 5 * time.Minute
+	// outcomePollInterval is above the longest delay between two polls.
+	outcomePollInterval = time.Hour
 )
 
 var providerOutcomeCases = []struct {
