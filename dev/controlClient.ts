@@ -56,6 +56,15 @@ interface ProgramOptions {
   paysLoanFee: boolean;
 }
 
+export interface SampleRequest {
+  /** A user's phone number or a merchant code. */
+  requester: string;
+  payerPhone: string;
+  amount: number;
+  reason: string;
+  isExpired?: boolean;
+}
+
 export const ONE_TIME_CODE_PATTERN = /\b\d{6}\b/;
 
 export function findOneTimeCode(text: string): string | undefined {
@@ -83,6 +92,9 @@ export function createControlClient(origin: string) {
 
     async createAccount(options: AccountOptions) {
       return (await client.post<TestAccount>('/accounts', options)).data;
+    },
+    async createRequest(request: SampleRequest) {
+      await client.post('/requests', request);
     },
     /** Applies to `account` alone if it is given, and otherwise to every payment. */
     async setProviderOutcome(outcome: string, account?: string) {

@@ -25,6 +25,7 @@ func newControlHandler(stack *fixture.Stack) http.Handler {
 	c.addClockRoutes()
 	c.addLoanRoutes()
 	c.addProviderRoutes()
+	c.addRequestRoutes()
 	c.addRefusalRoutes()
 	c.addSMSRoutes()
 	// Loopback does not keep out a web page that is open in the developer's browser.

@@ -112,6 +112,9 @@ func run(ctx context.Context, config settings, controlListener net.Listener) (er
 	if err := seedAccounts(context.WithoutCancel(ctx), stack); err != nil {
 		return err
 	}
+	if err := seedRequests(ctx, stack); err != nil {
+		return err
+	}
 	isSeeded.Store(true)
 	if err := restoreClock(context.WithoutCancel(ctx), stack); err != nil {
 		return err

@@ -7,6 +7,7 @@ import { LoansSection } from './sections/LoansSection';
 import { GuestSection } from './sections/GuestSection';
 import { PhoneSection } from './sections/PhoneSection';
 import { ProviderSection } from './sections/ProviderSection';
+import { RequestsSection } from './sections/RequestsSection';
 import { SmsSection } from './sections/SmsSection';
 
 export function DevPanel() {
@@ -27,6 +28,7 @@ export function DevPanel() {
         <CameraSection />
         <BusinessesSection />
         <ProviderSection />
+        <RequestsSection />
         <GuestSection />
         <LoansSection />
       </div>
