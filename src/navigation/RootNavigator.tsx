@@ -7,6 +7,7 @@ import { GuestRecovery, guestScreens } from '../components/guest';
 import { loansScreens } from '../components/loans';
 import { partnerScreens } from '../components/partner';
 import { paymentScreens, renderPaymentLayout } from '../components/payment';
+import { recipientsScreens } from '../components/recipients';
 import { scanScreens } from '../components/scan';
 import { requestsScreens } from '../components/requests';
 import { transferScreens } from '../components/transfer';
@@ -32,6 +33,7 @@ const signedInScreens = (
     {loansScreens}
     {partnerScreens}
     {paymentScreens}
+    {recipientsScreens}
     {requestsScreens}
     {transferScreens}
   </>

@@ -14,6 +14,7 @@ import { HistoryScreen } from '../components/history';
 import { HomeScreen } from '../components/home';
 import { LoansScreen } from '../components/loans';
 import { ProfileScreen } from '../components/profile';
+import { useSavedRecipientsCache } from '../components/recipients';
 import { colors, fonts, typography } from '../theme';
 import type { TabParamList } from './types';
 
@@ -33,6 +34,7 @@ export function TabNavigator() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const tabWidth = useWindowDimensions().width / TAB_COUNT;
+  useSavedRecipientsCache();
 
   return (
     <Tab.Navigator

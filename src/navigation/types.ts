@@ -10,6 +10,7 @@ import type { GuestParamList } from '../components/guest';
 import type { LoansParamList } from '../components/loans';
 import type { PartnerParamList } from '../components/partner';
 import type { PaymentParamList } from '../components/payment';
+import type { RecipientsParamList } from '../components/recipients';
 import type { ScanParamList } from '../components/scan';
 import type { RequestsParamList } from '../components/requests';
 import type { TransferParamList } from '../components/transfer';
@@ -29,6 +30,7 @@ export type RootParamList = {
   ScanParamList &
   GuestParamList &
   LoansParamList &
+  RecipientsParamList &
   PartnerParamList &
   PaymentParamList &
   RequestsParamList &

@@ -7,6 +7,7 @@ import {
   type EntryOverrides,
   type PaymentDraft,
 } from '../payment';
+import { SavedRecipientPicker, useHasSavedRecipient } from '../recipients';
 
 interface MeterValues {
   account?: string;
@@ -33,6 +34,8 @@ export function ElectricityScreen() {
 export function ElectricityEntry(overrides: EntryOverrides) {
   const { t } = useTranslation();
   const isGuest = !useAppSelector(selectUser);
+  // The keyboard would cover the saved meters.
+  const hasSavedMeter = useHasSavedRecipient('meter');
 
   return (
     <PaymentEntry
@@ -48,7 +51,7 @@ export function ElectricityEntry(overrides: EntryOverrides) {
         label={t('bills.meterNumber')}
         hint={t('bills.meterHint')}
         placeholder="XXXX XXXX XXX"
-        autoFocus
+        autoFocus={!hasSavedMeter}
         validate={(meter) => (meter ? undefined : t('bills.meterRequired'))}
       />
       <FormPhoneField
@@ -56,6 +59,10 @@ export function ElectricityEntry(overrides: EntryOverrides) {
         label={t('bills.smsPhone')}
         hint={t(isGuest ? 'guest.smsPhoneHint' : 'bills.smsPhoneHint')}
         isOptional
+      />
+      <SavedRecipientPicker<MeterValues>
+        isOffered={({ kind }) => kind === 'meter'}
+        createValues={({ account }) => ({ account })}
       />
     </PaymentEntry>
   );

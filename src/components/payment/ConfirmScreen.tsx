@@ -17,6 +17,7 @@ import {
   useLanguage,
 } from '../common';
 import { QuoteSummary } from './components/QuoteSummary';
+import { QuoteWarning } from './components/QuoteWarning';
 import { useCatalog } from './hooks/useCatalog';
 import { useConfirmPayment } from './hooks/useConfirmPayment';
 import { useRecipientLabels } from './hooks/useRecipientLabels';
@@ -80,7 +81,11 @@ export function ConfirmScreen({
       onBack={navigation.goBack}
       footer={
         <>
-          {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
+          {errorMessage ? (
+            <Notice tone="error" message={errorMessage} />
+          ) : (
+            <QuoteWarning quote={quote} />
+          )}
           <RefreshError error={quoteError} onRetry={payment.refreshQuote} />
           <Button {...action} disabledReason={getDisabledReason()} />
         </>

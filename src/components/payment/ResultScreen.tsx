@@ -11,6 +11,7 @@ import {
 import { OutcomeScreen } from './components/OutcomeScreen';
 import { PendingStatus } from './components/PendingStatus';
 import { Receipt } from './components/Receipt';
+import { RepeatActions, RetryButton } from './components/RepeatActions';
 import { useTransaction } from './hooks/useTransaction';
 
 export function ResultScreen({ navigation, route }: RootScreenProps<'Result'>) {
@@ -50,6 +51,7 @@ export function ResultScreen({ navigation, route }: RootScreenProps<'Result'>) {
       isFinal={!isPending}
       isCentered={isPending}
       cachedAtMs={fetchedAtMs}
+      actions={<RetryButton transaction={transaction} />}
     >
       {isPending ? (
         <>
@@ -57,7 +59,10 @@ export function ResultScreen({ navigation, route }: RootScreenProps<'Result'>) {
           <RefreshError error={error} onRetry={refetch} />
         </>
       ) : (
-        <Receipt transaction={transaction} status={status} />
+        <>
+          <Receipt transaction={transaction} status={status} />
+          <RepeatActions transaction={transaction} />
+        </>
       )}
     </OutcomeScreen>
   );

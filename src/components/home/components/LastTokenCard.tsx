@@ -19,7 +19,8 @@ export function LastTokenCard({ purchase }: LastTokenCardProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useRootNavigation();
-  const meter = formatAccount(purchase.type, purchase.counterparty);
+  const meter =
+    purchase.nickname ?? formatAccount(purchase.type, purchase.counterparty);
 
   return (
     <Card>

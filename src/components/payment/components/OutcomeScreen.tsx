@@ -14,6 +14,8 @@ interface OutcomeScreenProps {
   isFinal: boolean;
   isCentered?: boolean;
   cachedAtMs?: number;
+  /** Buttons above the exits. */
+  actions?: ReactNode;
 }
 
 /** The frame and the exits of every screen after a payment is sent. */
@@ -22,6 +24,7 @@ export function OutcomeScreen({
   isFinal,
   isCentered,
   cachedAtMs,
+  actions,
 }: OutcomeScreenProps) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
@@ -37,6 +40,7 @@ export function OutcomeScreen({
       contentStyle={isCentered ? styles.centered : styles.content}
       footer={
         <>
+          {actions}
           {isFinal && (
             <Button
               label={t(

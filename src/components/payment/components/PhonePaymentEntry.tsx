@@ -1,14 +1,16 @@
 import type { ReactNode } from 'react';
 import { useForm, useFormState } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
-import type { NetworkCode, PaymentType } from '../../../api';
+import type { NetworkCode, PaymentType, SavedRecipient } from '../../../api';
 import { selectUser, useAppSelector } from '../../../store';
 import {
   detectNetwork,
   formatPhoneNumber,
+  normalizePhoneInput,
   parsePhoneNumber,
 } from '../../../utils';
 import { FormPhoneField, SegmentedControl, TextField } from '../../common';
+import { SavedRecipientPicker } from '../../recipients';
 import type { EntryOverrides, EntryStep } from '../types';
 import { NetworkPicker } from './NetworkPicker';
 import { PaymentEntry } from './PaymentEntry';
@@ -87,6 +89,14 @@ export function PhoneFields({ ownPhone, ...fieldProps }: PhoneFieldsProps) {
   );
 }
 
+function createSavedValues({ account, network }: SavedRecipient): PhoneValues {
+  return {
+    owner: 'other',
+    account: normalizePhoneInput(account),
+    networkOverride: network && { phone: account, network },
+  };
+}
+
 interface PhonePaymentEntryProps extends EntryOverrides {
   type: PaymentType;
   initialAmount?: number;
@@ -111,6 +121,10 @@ export function PhonePaymentEntry(props: PhonePaymentEntryProps) {
       hasDefaultRecipient={Boolean(ownPhone)}
     >
       <PhoneFields ownPhone={ownPhone} />
+      <SavedRecipientPicker
+        isOffered={({ kind }) => kind === 'phone'}
+        createValues={createSavedValues}
+      />
     </PaymentEntry>
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { selectUser, useAppSelector } from '../../../store';
 import { formatAccount } from '../../common';
+import { useNickname } from '../../recipients';
 import type { PaymentDraft } from '../types';
 import { useCatalog } from './useCatalog';
 
@@ -19,7 +20,10 @@ export function useRecipientLabels({ details, recipientName }: PaymentDraft) {
   const ownLabel = t(
     type === 'topup' ? 'payment.phone.ownMobileMoney' : 'payment.phone.own'
   );
-  const name = isOwnNumber && !destination ? ownLabel : recipientName;
+  const nickname = useNickname(details.target);
+  // The holder's name comes first, because it is what the user must check.
+  const name =
+    isOwnNumber && !destination ? ownLabel : (recipientName ?? nickname);
   const accountKind =
     destinationLabel ?? networkLabel ?? t(`payment.types.${type}.accountLabel`);
   const accountText = formatAccount(type, account);

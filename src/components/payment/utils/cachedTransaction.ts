@@ -1,10 +1,17 @@
-import type { Home, Transaction, TransactionPage } from '../../../api';
+import type {
+  Home,
+  SavedRecipientList,
+  Transaction,
+  TransactionPage,
+} from '../../../api';
 import type { RootState } from '../../../store';
 
 /** The fields in which a cached response lists transactions. */
-type TransactionLists = Partial<Home> & { pages?: Partial<TransactionPage>[] };
+type TransactionLists = Partial<Home & SavedRecipientList> & {
+  pages?: Partial<TransactionPage>[];
+};
 
-/** Finds a transaction in the cached responses of Home and History. */
+/** Finds a transaction in the cached responses of Home, History and saved meters. */
 export function selectListedTransaction(
   state: RootState,
   transactionId: string
@@ -15,6 +22,7 @@ export function selectListedTransaction(
       return [
         lists.lastElectricityPurchase,
         ...(lists.recentTransactions ?? []),
+        ...(lists.savedRecipients ?? []).map((saved) => saved.lastPurchase),
         ...(lists.pages ?? []).flatMap((page) => page.items ?? []),
       ];
     })

@@ -1,12 +1,14 @@
 import { useForm, useFormState } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import type { TransferDestination } from '../../../api';
+import { normalizePhoneInput } from '../../../utils';
 import {
   FormDigitsField,
   FormPhoneField,
   Notice,
   SegmentedControl,
 } from '../../common';
+import { SavedRecipientPicker } from '../../recipients';
 import {
   INITIAL_VALUES,
   isInstitutionDestination,
@@ -89,6 +91,18 @@ export function TransferFields() {
           }}
         />
       )}
+      <SavedRecipientPicker<TransferValues>
+        isOffered={(saved) =>
+          isInstitutionDestination(destination)
+            ? saved.destination === destination
+            : saved.kind === 'phone'
+        }
+        createValues={(saved) =>
+          saved.kind === 'phone'
+            ? { account: normalizePhoneInput(saved.account) }
+            : { account: saved.account, institutionCode: saved.institutionCode }
+        }
+      />
     </>
   );
 }

@@ -11,6 +11,7 @@ import { loans } from './loans';
 import { partner } from './partner';
 import { payment } from './payment';
 import { profile } from './profile';
+import { recipients } from './recipients';
 import { requests } from './requests';
 import { transfer } from './transfer';
 import { scan } from './scan';
@@ -29,6 +30,7 @@ export const fr = {
   partner,
   payment,
   profile,
+  recipients,
   requests,
   transfer,
   scan,

@@ -1,0 +1,66 @@
+import { Form } from 'react-final-form';
+import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../../store';
+import { Button, FormTextField, useErrorMessage } from '../../common';
+
+export const MAX_NICKNAME_LENGTH = 40;
+
+interface NicknameFormProps {
+  initialNickname?: string;
+  hint: string;
+  saveNickname: (nickname: string) => Promise<{ error?: unknown }>;
+  onSaved: () => void;
+}
+
+export function NicknameForm({
+  initialNickname,
+  hint,
+  saveNickname,
+  onSaved,
+}: NicknameFormProps) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const isOffline = useIsOffline();
+
+  async function submitNickname({ nickname = '' }: { nickname?: string }) {
+    const { error } = await saveNickname(nickname);
+    if (error) {
+      return { nickname: getErrorMessage(error) };
+    }
+    onSaved();
+    return undefined;
+  }
+
+  return (
+    <Form
+      initialValues={{ nickname: initialNickname }}
+      onSubmit={submitNickname}
+      subscription={{ submitting: true }}
+    >
+      {({ form, submitting }) => (
+        <>
+          <FormTextField
+            name="nickname"
+            label={t('recipients.nickname')}
+            hint={hint}
+            maxLength={MAX_NICKNAME_LENGTH}
+            validate={(nickname) =>
+              nickname.trim() ? undefined : t('recipients.nicknameRequired')
+            }
+            onSubmitEditing={form.submit}
+            returnKeyType="done"
+            autoFocus={!initialNickname}
+          />
+          <Button
+            label={t('recipients.save')}
+            onPress={form.submit}
+            isLoading={submitting}
+            disabledReason={
+              isOffline ? t('common.offline.disabledReason') : undefined
+            }
+          />
+        </>
+      )}
+    </Form>
+  );
+}

@@ -1,0 +1,34 @@
+import type { Translation } from '../../types';
+import type { recipients as english } from '../en/recipients';
+
+export const recipients: Translation<typeof english> = {
+  title: 'Bénéficiaires enregistrés',
+  saved: 'Enregistrés',
+  emptyMessage:
+    'Enregistrez un numéro, un compteur ou un compte depuis son reçu, et payez-le ensuite sans rien saisir.',
+  openHistory: 'Ouvrir l’historique',
+  saveTitle: {
+    recipient: 'Enregistrer le bénéficiaire',
+    meter: 'Enregistrer le compteur',
+  },
+  savedAs: 'Enregistré sous {{nickname}}',
+  editTitle: 'Modifier le bénéficiaire',
+  nickname: 'Surnom',
+  nicknameHint: {
+    recipient: 'Visible par vous seul. Par exemple\u00a0: Maman.',
+    meter: 'Visible par vous seul. Par exemple\u00a0: Compteur maison.',
+  },
+  nicknameRequired: 'Saisissez un surnom.',
+  save: 'Enregistrer',
+  remove: 'Supprimer',
+  payAgain: { in: 'Ajouter à nouveau', out: 'Payer à nouveau' },
+  retry: 'Réessayer le paiement',
+  warnings: {
+    firstPayment:
+      'C’est votre premier paiement à ce bénéficiaire. Vérifiez les détails.',
+    duplicate: {
+      in: 'Vous avez demandé ce montant à ce numéro il y a moins de 5 minutes. Continuez seulement pour l’ajouter deux fois.',
+      out: 'Vous avez envoyé ce montant à ce bénéficiaire il y a moins de 5 minutes. Continuez seulement pour payer deux fois.',
+    },
+  },
+};
