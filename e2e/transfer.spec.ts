@@ -27,7 +27,7 @@ test('a transfer to a user carries its note to both receipts', async ({
   await expect(app.getText('Rent, January')).toBeVisible();
   await payment.closeAndExpectWallet(3_000, 2);
 
-  await app.pressButton('Profile');
+  await page.getByRole('tab', { name: 'Profile' }).click();
   await app.pressButton('Sign out');
   await page
     .getByRole('dialog')
