@@ -41,6 +41,12 @@ export function QuoteSummary({ details, quote, isLoading }: QuoteSummaryProps) {
           label={t('payment.confirm.purpose')}
           value={t(`payment.types.${details.target.type}.title`)}
         />
+        {quote?.recipient.description && !details.target.destination ? (
+          <DetailRow
+            label={t('payment.description')}
+            value={quote.recipient.description}
+          />
+        ) : null}
         {details.note ? (
           <DetailRow label={t('transfer.note.label')} value={details.note} />
         ) : null}

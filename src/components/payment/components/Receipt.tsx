@@ -101,6 +101,12 @@ export function Receipt({
             value={counterpartyName}
           />
         ) : null}
+        {transaction.description && !destination ? (
+          <DetailRow
+            label={t('payment.description')}
+            value={transaction.description}
+          />
+        ) : null}
         {destination && (
           <DetailRow
             label={t('transfer.sentThrough')}

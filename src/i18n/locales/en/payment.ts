@@ -85,6 +85,7 @@ export const payment = {
       successTitle: 'Cash withdrawn',
     },
   },
+  description: 'Details',
   amountLabel: 'Amount',
   fee: 'Fee',
   total: 'Total',

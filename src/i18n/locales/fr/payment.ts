@@ -88,6 +88,7 @@ export const payment: Translation<typeof english> = {
       successTitle: 'Retrait effectué',
     },
   },
+  description: 'Détail',
   amountLabel: 'Montant',
   fee: 'Frais',
   total: 'Total',

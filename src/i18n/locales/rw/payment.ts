@@ -88,6 +88,7 @@ export const payment: Translation<typeof english> = {
       successTitle: 'Amafaranga yabikujwe',
     },
   },
+  description: 'Ibisobanuro',
   amountLabel: 'Amafaranga',
   fee: 'Ikiguzi',
   total: 'Igiteranyo',
