@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRootNavigation } from '../../../navigation/stack';
 import { useAmountInput } from '../hooks/useAmountInput';
@@ -15,6 +16,7 @@ export function AmountEntry({ draft, quickAmounts }: AmountEntryProps) {
   const navigation = useRootNavigation();
   const { type } = draft.details.target;
   const input = useAmountInput(type, undefined);
+  const [note, setNote] = useState('');
 
   return (
     <AmountStep
@@ -23,6 +25,7 @@ export function AmountEntry({ draft, quickAmounts }: AmountEntryProps) {
       draft={draft}
       input={input}
       quickAmounts={quickAmounts}
+      note={type === 'transfer' ? { text: note, onChange: setNote } : undefined}
       onChangeRecipient={() => navigation.goBack()}
     />
   );

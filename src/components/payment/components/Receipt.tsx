@@ -49,14 +49,21 @@ export function Receipt({
           ? 'transfer.receivedTitle'
           : `payment.types.${type}.successTitle`
       );
+  const isRefundedCashOut = type === 'cashout' && status === 'failed';
   const title =
-    status === 'success' ? successTitle : t(`payment.receipt.${status}.title`);
+    status === 'success'
+      ? successTitle
+      : t(
+          isRefundedCashOut
+            ? 'cashout.refundedTitle'
+            : `payment.receipt.${status}.title`
+        );
   useAnnouncement(`${title}, ${formatAmount(amount, language)}`);
 
   return (
     <>
       <View style={styles.heading}>
-        <ReceiptBadge status={status} />
+        <ReceiptBadge status={isRefundedCashOut ? 'reversed' : status} />
         <AppText role="heading" variant="section" align="center">
           {title}
         </AppText>
@@ -68,7 +75,7 @@ export function Receipt({
       </View>
       {status === 'failed' && (
         <Notice
-          tone="error"
+          tone={isRefundedCashOut ? 'info' : 'error'}
           message={[
             t(
               `payment.failureReasons.${transaction.failureReason ?? 'provider_refused'}`

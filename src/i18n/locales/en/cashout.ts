@@ -17,6 +17,7 @@ export const cashout = {
   expired: 'The code has expired',
   expiredMessage:
     'If the agent didn’t use it, the amount and the fee return to your wallet.',
+  refundedTitle: 'Withdrawal cancelled',
   cancel: {
     title: 'Cancel this withdrawal?',
     message: 'The code stops working, and {{total}} returns to your wallet.',

@@ -11,7 +11,7 @@ export const home: Translation<typeof english> = {
   balanceUnavailable: 'Solde indisponible',
   hideBalance: 'Masquer le solde',
   showBalance: 'Afficher le solde',
-  addMoney: 'Ajouter de l’argent',
+  addMoney: 'Déposer',
   actions: {
     airtime: 'Crédit',
     electricity: 'Électricité',

@@ -11,7 +11,7 @@ export const home: Translation<typeof english> = {
   balanceUnavailable: 'Asigaye ntabonetse',
   hideBalance: 'Hisha asigaye',
   showBalance: 'Erekana asigaye',
-  addMoney: 'Bitsa amafaranga',
+  addMoney: 'Bitsa',
   actions: {
     airtime: 'Amayinite',
     electricity: 'Umuriro',
