@@ -119,6 +119,9 @@ export function createControlClient(origin: string) {
       );
       return response.data.programCode;
     },
+    async reversePayment(reference: string) {
+      await client.post('/reversals', { reference });
+    },
     /** Advances the server's clock, and runs its scheduled jobs. */
     async advanceClock(seconds: number) {
       await client.post('/clock', { seconds });

@@ -27,6 +27,7 @@ func newControlHandler(stack *fixture.Stack) http.Handler {
 	c.addProviderRoutes()
 	c.addRequestRoutes()
 	c.addRefusalRoutes()
+	c.addReversalRoutes()
 	c.addSMSRoutes()
 	// Loopback does not keep out a web page that is open in the developer's browser.
 	return http.NewCrossOriginProtection().Handler(c)

@@ -82,6 +82,9 @@ func createSeedPayment(ctx context.Context, stack *fixture.Stack, account fixtur
 	if transaction.Status != seed.status {
 		return fmt.Errorf("%s of %d has status %s, expected %s", seed.paymentType, seed.amount, transaction.Status, seed.status)
 	}
+	if err := saveSeedRecipient(ctx, stack, account, transaction); err != nil {
+		return err
+	}
 	// The payment's SMS is sent before the clock moves on.
 	return stack.WaitForTasks(ctx)
 }

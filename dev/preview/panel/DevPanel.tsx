@@ -8,6 +8,7 @@ import { GuestSection } from './sections/GuestSection';
 import { PhoneSection } from './sections/PhoneSection';
 import { ProviderSection } from './sections/ProviderSection';
 import { RequestsSection } from './sections/RequestsSection';
+import { ReversalSection } from './sections/ReversalSection';
 import { SmsSection } from './sections/SmsSection';
 
 export function DevPanel() {
@@ -30,6 +31,7 @@ export function DevPanel() {
         <ProviderSection />
         <RequestsSection />
         <GuestSection />
+        <ReversalSection />
         <LoansSection />
       </div>
     </aside>

@@ -1,9 +1,16 @@
+import { isAxiosError } from 'axios';
 import { useCallback, useEffect, useState } from 'react';
 import { createControlClient } from '../../controlClient';
 
 const POLL_INTERVAL_MS = 1_500;
 
 export const control = createControlClient(window.location.origin);
+
+export function describeControlError(error: unknown) {
+  return isAxiosError<{ message: string }>(error) && error.response
+    ? error.response.data.message
+    : String(error);
+}
 
 export function getAppWindow() {
   return document.querySelector<HTMLIFrameElement>('#app')?.contentWindow;

@@ -27,7 +27,7 @@ func showUser(ctx context.Context, call invocation) error {
 	if err != nil {
 		return err
 	}
-	devices, err := auth.ListDeviceRecords(ctx, call.DB, customer.ID)
+	devices, err := auth.ListUserDevices(ctx, call.DB, customer.ID)
 	if err != nil {
 		return err
 	}

@@ -14,9 +14,9 @@ import (
 	"agaseke/server/internal/phone"
 )
 
-func getOnlyDevice(t *testing.T, server *apitest.Server, customer *apitest.User) auth.DeviceRecord {
+func getOnlyDevice(t *testing.T, server *apitest.Server, customer *apitest.User) auth.Device {
 	t.Helper()
-	devices, err := auth.ListDeviceRecords(t.Context(), server.DB, customer.ID)
+	devices, err := auth.ListUserDevices(t.Context(), server.DB, customer.ID)
 	require.NoError(t, err)
 	require.Len(t, devices, 1)
 	return devices[0]

@@ -2,7 +2,6 @@ package auth
 
 import (
 	"context"
-	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -11,21 +10,9 @@ import (
 	"agaseke/server/internal/database"
 )
 
-// DeviceRecord is a trusted device as operations see it.
-type DeviceRecord struct {
-	ID            uuid.UUID
-	Name          string
-	Platform      string
-	IsProvisional bool
-	CreatedAt     time.Time
-	LastSeenAt    time.Time
-}
-
-// ListDeviceRecords returns the user's trusted devices, oldest first.
-func ListDeviceRecords(ctx context.Context, db *gorm.DB, userID uuid.UUID) ([]DeviceRecord, error) {
-	var records []DeviceRecord
-	err := db.WithContext(ctx).Model(&Device{}).Where("user_id = ?", userID).Order("created_at, id").Find(&records).Error
-	return records, err
+// ListUserDevices returns all of the user's trusted devices, oldest first.
+func ListUserDevices(ctx context.Context, db *gorm.DB, userID uuid.UUID) ([]Device, error) {
+	return gorm.G[Device](db).Where("user_id = ?", userID).Order("created_at, id").Find(ctx)
 }
 
 // VerifyDevice records that operations saw the customer hold the device, so a later

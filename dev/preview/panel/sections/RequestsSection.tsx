@@ -1,6 +1,5 @@
-import { isAxiosError } from 'axios';
 import { useState } from 'react';
-import { control } from '../control';
+import { control, describeControlError } from '../control';
 import { Section } from '../Section';
 
 const ERIC_PHONE = '0730000456';
@@ -33,11 +32,7 @@ export function RequestsSection() {
       await control.createRequest({ ...request, payerPhone });
       setResult(`Asked ${payerPhone} for ${request.amount} RWF.`);
     } catch (error) {
-      setResult(
-        isAxiosError<{ message: string }>(error) && error.response
-          ? error.response.data.message
-          : String(error)
-      );
+      setResult(describeControlError(error));
     }
   }
 
