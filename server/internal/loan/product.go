@@ -67,9 +67,9 @@ func ListProducts(ctx context.Context, db *gorm.DB) ([]Product, error) {
 	return gorm.G[Product](db).Order("is_business, code").Find(ctx)
 }
 
-// GetProduct returns the product with the given code.
-func GetProduct(ctx context.Context, db *gorm.DB, code string) (Product, error) {
-	product, err := gorm.G[Product](db).Where("code = ?", code).Take(ctx)
+// LockProduct returns the product with the given code, locked until tx ends.
+func LockProduct(ctx context.Context, tx *database.Tx, code string) (Product, error) {
+	product, err := gorm.G[Product](tx.DB, database.RowLock).Where("code = ?", code).Take(ctx)
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return Product{}, apperror.NotFound("not_found", "no product has code %q", code)
 	}

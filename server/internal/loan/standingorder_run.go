@@ -32,12 +32,18 @@ const (
 // retriedRefusalCodes are the refusals that the pipeline returns before it writes anything.
 var retriedRefusalCodes = []string{"insufficient_balance", "daily_limit_exceeded", "wallet_frozen"}
 
-// EnqueueStandingOrders starts the tasks that run the due standing orders, if there are any.
-func (s *Service) EnqueueStandingOrders(ctx context.Context) error {
+// HasDueStandingOrders reports whether any order awaits an attempt.
+func (s *Service) HasDueStandingOrders(ctx context.Context) (bool, error) {
 	var isAnyDue bool
 	err := s.deps.DB.WithContext(ctx).
 		Raw("SELECT EXISTS (SELECT FROM standing_orders WHERE is_active AND next_attempt_at <= ?)", s.deps.Clock.Now()).
 		Scan(&isAnyDue).Error
+	return isAnyDue, err
+}
+
+// EnqueueStandingOrders starts the tasks that run the due standing orders, if there are any.
+func (s *Service) EnqueueStandingOrders(ctx context.Context) error {
+	isAnyDue, err := s.HasDueStandingOrders(ctx)
 	if err != nil || !isAnyDue {
 		return err
 	}

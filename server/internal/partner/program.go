@@ -8,6 +8,7 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"agaseke/server/internal/apperror"
 	"agaseke/server/internal/database"
@@ -35,8 +36,8 @@ func ListPrograms(ctx context.Context, db *gorm.DB) ([]Program, error) {
 }
 
 // GetProgram returns the program with the given code.
-func GetProgram(ctx context.Context, db *gorm.DB, code string) (Program, error) {
-	program, err := gorm.G[Program](db).Where("code = ?", code).Take(ctx)
+func GetProgram(ctx context.Context, db *gorm.DB, code string, clauses ...clause.Expression) (Program, error) {
+	program, err := gorm.G[Program](db, clauses...).Where("code = ?", code).Take(ctx)
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return Program{}, apperror.NotFound("not_found", "no program has code %q", code)
 	}
@@ -55,8 +56,13 @@ func CreateProgram(ctx context.Context, tx *database.Tx, program Program) error 
 	return err
 }
 
-// UpdateProgram stores a changed result of GetProgram.
-func UpdateProgram(ctx context.Context, tx *database.Tx, program Program) error {
+// UpdateProgram applies change to the program with the given code.
+func UpdateProgram(ctx context.Context, tx *database.Tx, code string, change func(*Program)) error {
+	program, err := GetProgram(ctx, tx.DB, code, database.RowLock)
+	if err != nil {
+		return err
+	}
+	change(&program)
 	if err := validateProgram(ctx, tx, program); err != nil {
 		return err
 	}
