@@ -46,6 +46,10 @@ func newRootCommand(factory commandFactory) *cobra.Command {
 		factory.newUserCommand(),
 		factory.newWalletCommand(),
 		newLedgerCommand(),
+		factory.newLoanCommand(),
+		factory.newPartnerCommand(),
+		factory.newProductCommand(),
+		factory.newProgramCommand(),
 	)
 	root.SilenceUsage = true
 	return root
