@@ -2,6 +2,8 @@ import uuid from 'react-native-uuid';
 import type { ScreenLockResult, Services } from '../../src/services';
 import { createFakeApi } from './fakeApi';
 import { createFakeCamera } from './fakeCamera';
+import { FakeDatePicker } from './FakeDatePicker';
+import { createFakeFiles, createFakeShareSheet } from './fakeFiles';
 import { createFakeFlag } from './fakeFlag';
 import { createFakePushGateway } from './fakePushGateway';
 import { createFakeStorage } from './fakeStorage';
@@ -47,9 +49,11 @@ export function createFakeServices() {
     camera: createFakeCamera(),
     clipboard: createFakeClipboard(),
     clock: createFakeClock(),
+    DatePicker: FakeDatePicker,
     device: {
       getDescription: () => ({ name: 'Test phone', platform: 'android' }),
     },
+    files: createFakeFiles(),
     httpAdapter: fakeApi.adapter,
     locale: { getLanguageCodes: () => ['en'] },
     network: createFakeFlag(true),
@@ -57,6 +61,7 @@ export function createFakeServices() {
     random: { createUuid: () => uuid.v4(), createSecretKey: () => uuid.v4() },
     screenLock: createFakeScreenLock(),
     secureStorage: createFakeStorage(),
+    shareSheet: createFakeShareSheet(),
     storage: createFakeStorage(),
   } satisfies Services;
   return { ...services, fakeApi };

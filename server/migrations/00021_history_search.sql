@@ -5,8 +5,10 @@ ALTER TABLE transactions ALTER reference TYPE text COLLATE "C";
 CREATE INDEX transactions_type_idx ON transactions (user_id, type, created_at, id);
 CREATE INDEX transactions_name_idx ON transactions (user_id, counterparty_name, created_at, id)
     WHERE counterparty_name <> '';
--- No row is inserted with one of these statuses, so a payment does not write to this index.
+-- No row is inserted with one of these statuses, so a payment does not write to these indexes.
 CREATE INDEX transactions_unsuccessful_idx ON transactions (user_id, status, created_at, id)
+    WHERE status IN ('failed', 'reversed');
+CREATE INDEX transactions_unsuccessful_type_idx ON transactions (user_id, status, type, created_at, id)
     WHERE status IN ('failed', 'reversed');
 
 -- Splits text into lower-case words without accents, apostrophes, dots or commas.
@@ -47,5 +49,5 @@ CREATE TRIGGER transactions_store_counterparty_words AFTER INSERT ON transaction
 DROP TRIGGER transactions_store_counterparty_words ON transactions;
 DROP TABLE counterparty_words;
 DROP FUNCTION store_counterparty_words, split_search_words;
-DROP INDEX transactions_type_idx, transactions_name_idx, transactions_unsuccessful_idx;
+DROP INDEX transactions_type_idx, transactions_name_idx, transactions_unsuccessful_idx, transactions_unsuccessful_type_idx;
 ALTER TABLE transactions ALTER reference TYPE text COLLATE "default";

@@ -1,6 +1,6 @@
 import { createAction } from '@reduxjs/toolkit';
 import type { BaseQueryFn } from '@reduxjs/toolkit/query';
-import type { AxiosInstance } from 'axios';
+import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 import { type ApiError, parseErrorResponse, UNREACHABLE_ERROR } from './errors';
 import { createAuthorizationHeader } from './httpClient';
 
@@ -10,7 +10,10 @@ export interface ApiContext {
   sessionTokens: { getToken(): string | null };
 }
 
-interface ApiRequest {
+interface ApiRequest extends Pick<
+  AxiosRequestConfig,
+  'timeout' | 'onDownloadProgress'
+> {
   url: string;
   method?: string;
   body?: unknown;

@@ -3,7 +3,12 @@ import { AppLock, authScreens } from '../components/auth';
 import { billsScreens } from '../components/bills';
 import { cashOutScreens } from '../components/cashout';
 import { SheetHost, useReducedMotion } from '../components/common';
+import {
+  documentsScreens,
+  guestDocumentsScreens,
+} from '../components/documents';
 import { GuestRecovery, guestScreens } from '../components/guest';
+import { historyScreens } from '../components/history';
 import { loansScreens } from '../components/loans';
 import { partnerScreens } from '../components/partner';
 import { paymentScreens, renderPaymentLayout } from '../components/payment';
@@ -21,6 +26,7 @@ const signedOutScreens = (
   <>
     {authScreens}
     {guestScreens}
+    {guestDocumentsScreens}
   </>
 );
 
@@ -30,6 +36,8 @@ const signedInScreens = (
     {billsScreens}
     {cashOutScreens}
     {scanScreens}
+    {historyScreens}
+    {documentsScreens}
     {loansScreens}
     {partnerScreens}
     {paymentScreens}

@@ -6,7 +6,9 @@ import type {
 import type { AuthParamList } from '../components/auth';
 import type { BillsParamList } from '../components/bills';
 import type { CashOutParamList } from '../components/cashout';
+import type { DocumentsParamList } from '../components/documents';
 import type { GuestParamList } from '../components/guest';
+import type { HistoryParamList } from '../components/history';
 import type { LoansParamList } from '../components/loans';
 import type { PartnerParamList } from '../components/partner';
 import type { PaymentParamList } from '../components/payment';
@@ -29,6 +31,8 @@ export type RootParamList = {
   CashOutParamList &
   ScanParamList &
   GuestParamList &
+  DocumentsParamList &
+  HistoryParamList &
   LoansParamList &
   RecipientsParamList &
   PartnerParamList &

@@ -1,5 +1,6 @@
 import type { AxiosAdapter } from 'axios';
-import type { DeviceDescription, PushEvent } from '../api';
+import type { ComponentType } from 'react';
+import type { DeviceDescription, Language, PushEvent } from '../api';
 import type { Camera } from './camera';
 
 export type Unsubscribe = () => void;
@@ -71,13 +72,46 @@ export interface PushGateway {
   registerDevice(sessionToken: string, listener: PushListener): Unsubscribe;
 }
 
+/** The app's private files. Content is Base64, and a name has no directory. */
+export interface FileStorage {
+  /** Reads a bundled font, by its family in the theme. */
+  readFont(family: string): Promise<string>;
+  readFile(name: string): Promise<string>;
+  writeFile(name: string, content: string): Promise<void>;
+  /** Also removes the copies that were made for sharing. */
+  removeAllFiles(): Promise<void>;
+}
+
+export interface SharedFile {
+  name: string;
+  content: string;
+  encoding: 'base64' | 'utf8';
+  mimeType: string;
+}
+
+export interface ShareSheet {
+  /** Resolves when the sheet closes, also when the user dismisses it. */
+  shareFile(file: SharedFile): Promise<void>;
+}
+
+/** The picker is open while it is mounted. A day has the form `2027-01-10`. */
+export interface DatePickerProps {
+  day: string;
+  maxDay: string;
+  language: Language;
+  onChange(day: string): void;
+  onClose(): void;
+}
+
 /** Every device capability of the app. An entry point supplies them. */
 export interface Services {
   appLifecycle: AppLifecycle;
   camera: Camera;
   clipboard: Clipboard;
   clock: UptimeClock;
+  DatePicker: ComponentType<DatePickerProps>;
   device: DeviceInfo;
+  files: FileStorage;
   httpAdapter: AxiosAdapter;
   locale: DeviceLocale;
   network: NetworkStatus;
@@ -86,6 +120,7 @@ export interface Services {
   screenLock: ScreenLock;
   /** The keychain, for secrets. Its items never leave this device. */
   secureStorage: KeyValueStorage;
+  shareSheet: ShareSheet;
   /** Unencrypted storage. Sign-out does not clear keys that a feature adds. */
   storage: KeyValueStorage;
 }

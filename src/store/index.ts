@@ -7,6 +7,7 @@ export {
   setLanguage,
   toggleBalanceHidden,
 } from './preferencesSlice';
+export { receiptSaved, selectSavedReceipts } from './receiptsSlice';
 export {
   lockApp,
   selectHasSessionExpired,

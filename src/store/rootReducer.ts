@@ -9,6 +9,7 @@ import { api } from '../api';
 import type { KeyValueStorage } from '../services';
 import { connectivitySlice } from './connectivitySlice';
 import { preferencesSlice } from './preferencesSlice';
+import { receiptsSlice } from './receiptsSlice';
 import { sessionSlice } from './sessionSlice';
 
 /** Increase this when a response changes shape, to discard stored responses. */
@@ -44,6 +45,10 @@ export function createRootReducer(storage: KeyValueStorage) {
     preferences: persistReducer(
       { ...persistence, key: preferencesSlice.name },
       preferencesSlice.reducer
+    ),
+    receipts: persistReducer(
+      { ...persistence, key: receiptsSlice.name },
+      receiptsSlice.reducer
     ),
     session: persistReducer(
       { ...persistence, key: sessionSlice.name, whitelist: ['user'] },

@@ -1,4 +1,5 @@
 import { api, createAuthorizationHeader, type Session } from '../api';
+import { receiptsCleared } from './receiptsSlice';
 import {
   lockApp,
   selectUser,
@@ -7,13 +8,24 @@ import {
 } from './sessionSlice';
 import type { AppThunk } from './types';
 
+function removeDocuments(): AppThunk {
+  return async (dispatch, _getState, { services }) => {
+    dispatch(receiptsCleared());
+    // A file that cannot be removed must not prevent a sign-out.
+    await services.files.removeAllFiles().catch(() => undefined);
+  };
+}
+
 /** Forgets the session and every cached response, on this device only. */
 export function endSession({ hasExpired = false } = {}): AppThunk {
-  return async (dispatch, _getState, { sessionTokens }) => {
+  return async (dispatch, getState, { sessionTokens }) => {
     const tokenRemoval = sessionTokens.clearToken();
+    // A launch without a session also ends here, and keeps a guest's receipts.
+    const documentRemoval =
+      selectUser(getState()) && dispatch(removeDocuments());
     dispatch(sessionEnded({ hasExpired }));
     dispatch(api.util.resetApiState());
-    await tokenRemoval;
+    await Promise.all([tokenRemoval, documentRemoval]);
   };
 }
 
@@ -39,6 +51,7 @@ export function startSession({
     const previousUser = selectUser(getState());
     if (previousUser && previousUser.id !== user.id) {
       dispatch(api.util.resetApiState());
+      await dispatch(removeDocuments());
     }
     dispatch(sessionStarted(user));
   };

@@ -1,5 +1,6 @@
 export * from './amount';
 export * from './date';
+export * from './dayRange';
 export * from './digits';
 export * from './name';
 export * from './phone';

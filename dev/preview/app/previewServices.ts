@@ -5,6 +5,7 @@ import { createWebSocketPushGateway } from '../../../src/services/webSocketPushG
 import { createFakeServices } from '../../fakes';
 import { createFakePushGateway } from '../../fakes/fakePushGateway';
 import { NETWORK_OFF_KEY } from '../previewControls';
+import { previewFiles, previewShareSheet } from './previewFiles';
 
 function createBrowserStorage(prefix: string): KeyValueStorage {
   return {
@@ -36,6 +37,7 @@ export function createPreviewServices({ apiUrl }: AppConfig) {
     device: {
       getDescription: () => ({ name: 'Browser preview', platform: 'web' }),
     },
+    files: previewFiles,
     httpAdapter,
     locale: {
       getLanguageCodes: () =>
@@ -43,6 +45,7 @@ export function createPreviewServices({ apiUrl }: AppConfig) {
     },
     push: createFakePushGateway(createWebSocketPushGateway(apiUrl)),
     secureStorage: createBrowserStorage('keychain:'),
+    shareSheet: previewShareSheet,
     storage: createBrowserStorage('storage:'),
   } satisfies Services;
 }

@@ -16,7 +16,12 @@ func (s *Service) GetTransaction(ctx context.Context, userID, id uuid.UUID) (Tra
 
 // ListTransactions returns a page of the user's transactions, newest first.
 func (s *Service) ListTransactions(ctx context.Context, userID uuid.UUID, request page.Request) (page.Page[Transaction], error) {
-	return page.Find[Transaction](s.deps.DB.WithContext(ctx).Select(columnsWithNickname).Where("user_id = ?", userID), request)
+	return FindPage(s.deps.DB.WithContext(ctx).Where("user_id = ?", userID), request)
+}
+
+// FindPage returns a page of the transactions that query selects, with their nicknames.
+func FindPage(query *gorm.DB, request page.Request) (page.Page[Transaction], error) {
+	return page.Find[Transaction](query.Select(columnsWithNickname), request)
 }
 
 // FindLastElectricityPurchase returns the user's newest transaction with a token, or nil.

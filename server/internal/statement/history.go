@@ -58,7 +58,7 @@ func ListTransactions(ctx context.Context, db *gorm.DB, userID uuid.UUID, filter
 	}
 	search := input.NormalizeText(filter.Search)
 	if search == "" {
-		return page.Find[payment.Transaction](filtered, request)
+		return payment.FindPage(filtered, request)
 	}
 
 	// A search merges one page per matching name with the matching references,
@@ -79,7 +79,7 @@ func ListTransactions(ctx context.Context, db *gorm.DB, userID uuid.UUID, filter
 	if err != nil {
 		return page.Page[payment.Transaction]{}, err
 	}
-	return page.Find[payment.Transaction](db.Where("id = ANY (ARRAY(?))", pageIDs), request)
+	return payment.FindPage(db.Where("id = ANY (ARRAY(?))", pageIDs), request)
 }
 
 // parseReferencePrefix returns search in the stored form of a reference, such as "7K2M-94".

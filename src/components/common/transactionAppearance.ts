@@ -11,7 +11,7 @@ import Store from 'lucide-react-native/icons/store';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Wifi from 'lucide-react-native/icons/wifi';
 import Zap from 'lucide-react-native/icons/zap';
-import type { TransactionType } from '../../api';
+import type { Transaction, TransactionType } from '../../api';
 import { i18n, type Language } from '../../i18n';
 import type { ColorName } from '../../theme';
 import { formatPhoneNumber, getMonthLabels, groupDigits } from '../../utils';
@@ -31,7 +31,11 @@ function formatPartnerFeeSubject(subject: string): string {
 /** A type's wording is in `history.types` and `payment.types`. */
 const appearances: Record<
   TransactionType,
-  TransactionIcon & { format: (account: string) => string }
+  TransactionIcon & {
+    format: (account: string) => string;
+    /** The field that names a transaction better than its type does. */
+    subjectField?: 'counterpartyName' | 'description';
+  }
 > = {
   topup: { icon: Plus, color: 'success', format: formatPhoneNumber },
   loan_disbursement: { icon: HandCoins, color: 'success', format: String },
@@ -57,10 +61,20 @@ const appearances: Record<
   },
   closing_transfer: { icon: Send, color: 'warning', format: formatPhoneNumber },
   airtime: { icon: Smartphone, color: 'accent', format: formatPhoneNumber },
-  bundle: { icon: Wifi, color: 'accent', format: formatPhoneNumber },
+  bundle: {
+    icon: Wifi,
+    color: 'accent',
+    format: formatPhoneNumber,
+    subjectField: 'description',
+  },
   tax: { icon: Landmark, color: 'brandGold', format: String },
   electricity: { icon: Zap, color: 'brandGold', format: groupDigits },
-  merchant: { icon: Store, color: 'warning', format: String },
+  merchant: {
+    icon: Store,
+    color: 'warning',
+    format: String,
+    subjectField: 'counterpartyName',
+  },
   reversal: { icon: Undo2, color: 'accent', format: String },
   cashout: { icon: Banknote, color: 'success', format: String },
 };
@@ -72,4 +86,10 @@ export const transactionIcons: Record<TransactionType, TransactionIcon> =
 /** Formats a transaction's counterparty or a payment's account. */
 export function formatAccount(type: TransactionType, account: string): string {
   return appearances[type].format(account);
+}
+
+/** Returns the shop or product that a transaction is known by, if any. */
+export function getSubject(transaction: Transaction): string | undefined {
+  const { subjectField } = appearances[transaction.type];
+  return subjectField && transaction[subjectField];
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { RootScreenProps } from '../../navigation/stack';
 import { formatAmount, formatPhoneNumber } from '../../utils';
 import { Notice, RefreshError, useLanguage } from '../common';
+import { ReceiptButtons } from '../documents';
 import {
   CheckingScreen,
   NotPaidOutcome,
@@ -41,11 +42,16 @@ export function GuestResultScreen({ route }: RootScreenProps<'GuestResult'>) {
   }
 
   const isDelivered = stage === 'delivered';
+  const status = isDelivered ? 'success' : 'failed';
   return (
-    <OutcomeScreen isFinal cachedAtMs={fetchedAtMs}>
+    <OutcomeScreen
+      isFinal
+      cachedAtMs={fetchedAtMs}
+      actions={<ReceiptButtons transaction={{ ...transaction, status }} />}
+    >
       <Receipt
         transaction={transaction}
-        status={isDelivered ? 'success' : 'failed'}
+        status={status}
         guestKey={purchaseKey}
         refundMessage={
           isDelivered ? undefined : t(`guest.failed.${stage}`, labels)

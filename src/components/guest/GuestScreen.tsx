@@ -8,6 +8,7 @@ import {
   Screen,
   transactionIcons,
 } from '../common';
+import { SavedReceiptsLink } from '../documents';
 import { RecentPurchases } from './components/RecentPurchases';
 
 const TYPES = ['airtime', 'electricity'] as const;
@@ -30,6 +31,7 @@ export function GuestScreen({ navigation }: RootScreenProps<'Guest'>) {
         </Card>
       ))}
       <RecentPurchases />
+      <SavedReceiptsLink />
     </Screen>
   );
 }

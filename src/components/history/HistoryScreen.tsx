@@ -1,7 +1,14 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import FileDown from 'lucide-react-native/icons/file-down';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useRootNavigation } from '../../navigation/stack';
+import { spacing } from '../../theme';
 import {
+  EmptyState,
   ErrorState,
+  IconButton,
   LinkButton,
   RefreshError,
   Screen,
@@ -9,17 +16,22 @@ import {
   useErrorMessage,
   usePullToRefresh,
 } from '../common';
+import { SavedReceiptsLink } from '../documents';
+import { FilterChips } from './components/FilterChips';
 import { HistoryList } from './components/HistoryList';
 import { NoTransactions } from './components/NoTransactions';
+import { SearchField } from './components/SearchField';
+import { useHistoryFilter } from './hooks/useHistoryFilter';
 import { useTransactionPages } from './hooks/useTransactionPages';
 
 export function HistoryScreen() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const getErrorMessage = useErrorMessage();
-  const query = useTransactionPages();
+  const filters = useHistoryFilter();
+  const query = useTransactionPages(filters.query);
   const refreshControl = usePullToRefresh(query.refetch);
-  const pages = query.data?.pages ?? [];
+  const pages = query.currentData?.pages ?? [];
   const hasRows = pages.some((page) => page.items.length > 0);
 
   function loadNextPage() {
@@ -28,8 +40,25 @@ export function HistoryScreen() {
     }
   }
 
-  function renderContent() {
-    if (!query.data) {
+  // An empty result offers Clear filters itself.
+  const canClear = filters.query && (hasRows || !query.currentData);
+
+  const listHeader = (
+    <>
+      {!filters.query && (
+        <View style={styles.link}>
+          <SavedReceiptsLink />
+        </View>
+      )}
+      <RefreshError
+        error={query.currentData && !query.isFetchNextPageError && query.error}
+        onRetry={query.refetch}
+      />
+    </>
+  );
+
+  function renderWithoutRows() {
+    if (!query.currentData) {
       return query.error ? (
         <ErrorState
           message={getErrorMessage(query.error)}
@@ -40,32 +69,22 @@ export function HistoryScreen() {
         <ShimmerRows rowCount={8} />
       );
     }
-    const refreshError = (
-      <RefreshError
-        error={!query.isFetchNextPageError && query.error}
-        onRetry={query.refetch}
+    return filters.query ? (
+      <EmptyState
+        icon={SearchX}
+        title={t('history.noMatchTitle')}
+        message={t('history.noMatchMessage')}
+        action={{
+          label: t('history.filters.clear'),
+          onPress: filters.clearFilters,
+        }}
       />
-    );
-    if (!hasRows) {
-      return (
-        <>
-          {refreshError}
-          <NoTransactions
-            action={{
-              label: t('home.addMoney'),
-              onPress: () => navigation.navigate('AddMoney'),
-            }}
-          />
-        </>
-      );
-    }
-    return (
-      <HistoryList
-        pages={pages}
-        onEndReached={loadNextPage}
-        refreshControl={refreshControl}
-        ListHeaderComponent={refreshError}
-        ListFooterComponent={renderFooter()}
+    ) : (
+      <NoTransactions
+        action={{
+          label: t('home.addMoney'),
+          onPress: () => navigation.navigate('AddMoney'),
+        }}
       />
     );
   }
@@ -92,11 +111,59 @@ export function HistoryScreen() {
     <Screen
       isTab
       title={t('common.tabs.history')}
-      isScrollable={!hasRows}
-      cachedAtMs={query.data && query.fulfilledTimeStamp}
-      refreshControl={refreshControl}
+      isScrollable={false}
+      cachedAtMs={query.currentData && query.fulfilledTimeStamp}
+      headerAction={
+        <View style={styles.actions}>
+          <IconButton
+            icon={ChartColumn}
+            label={t('history.summary.title')}
+            onPress={() => navigation.navigate('MonthlySummary')}
+          />
+          <IconButton
+            icon={FileDown}
+            label={t('documents.statement.title')}
+            onPress={() => navigation.navigate('Statement')}
+          />
+        </View>
+      }
     >
-      {renderContent()}
+      <SearchField text={filters.searchText} onChange={filters.setSearchText} />
+      <FilterChips
+        filter={filters.filter}
+        onChange={filters.setFilter}
+        onClear={canClear ? filters.clearFilters : undefined}
+      />
+      {hasRows ? (
+        <HistoryList
+          // Another filter starts at the top of its list.
+          key={JSON.stringify(filters.query)}
+          pages={pages}
+          onEndReached={loadNextPage}
+          refreshControl={refreshControl}
+          ListHeaderComponent={listHeader}
+          ListFooterComponent={renderFooter()}
+        />
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          contentContainerStyle={styles.content}
+        >
+          {listHeader}
+          {renderWithoutRows()}
+        </ScrollView>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row' },
+  link: { alignItems: 'flex-start' },
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.screen,
+    paddingBottom: spacing.lg,
+  },
+});

@@ -1,3 +1,4 @@
 export { NoTransactions } from './components/NoTransactions';
 export { TransactionRow } from './components/TransactionRow';
 export { HistoryScreen } from './HistoryScreen';
+export { historyScreens, type HistoryParamList } from './screens';

@@ -8,6 +8,7 @@ import {
   ShimmerRows,
   useErrorMessage,
 } from '../common';
+import { ReceiptButtons } from '../documents';
 import { OutcomeScreen } from './components/OutcomeScreen';
 import { PendingStatus } from './components/PendingStatus';
 import { Receipt } from './components/Receipt';
@@ -51,7 +52,12 @@ export function ResultScreen({ navigation, route }: RootScreenProps<'Result'>) {
       isFinal={!isPending}
       isCentered={isPending}
       cachedAtMs={fetchedAtMs}
-      actions={<RetryButton transaction={transaction} />}
+      actions={
+        <>
+          {!isPending && <ReceiptButtons transaction={transaction} />}
+          <RetryButton transaction={transaction} />
+        </>
+      }
     >
       {isPending ? (
         <>

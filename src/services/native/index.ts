@@ -11,6 +11,8 @@ import type { Services } from '../types';
 import { createWebSocketPushGateway } from '../webSocketPushGateway';
 import { appLifecycle } from './appLifecycle';
 import { camera } from './camera';
+import { DatePicker } from './DatePicker';
+import { files, shareSheet } from './files';
 import { createNetworkStatus } from './network';
 import { random } from './random';
 import { screenLock } from './screenLock';
@@ -34,12 +36,14 @@ export function createNativeServices({ apiUrl }: AppConfig): Services {
       readText: () => Clipboard.getString(),
     },
     clock: { getUptimeMs: () => NativeUptime.getUptimeMs() },
+    DatePicker,
     device: {
       getDescription: () => ({
         name: `${getManufacturerSync()} ${getModel()}`,
         platform: Platform.OS,
       }),
     },
+    files,
     httpAdapter: axios.getAdapter('xhr'),
     locale: {
       getLanguageCodes: () => getLocales().map((locale) => locale.languageCode),
@@ -49,6 +53,7 @@ export function createNativeServices({ apiUrl }: AppConfig): Services {
     random,
     screenLock,
     secureStorage,
+    shareSheet,
     storage: createAsyncStorage('agaseke'),
   };
 }

@@ -32,3 +32,4 @@ statement:
     merchant: Merchant payment
     reversal: Reversal
     cashout: Cash out
+    closing_transfer: Closing transfer

@@ -32,3 +32,4 @@ statement:
     merchant: Paiement marchand
     reversal: Contre-passation
     cashout: Retrait
+    closing_transfer: Transfert de clôture

@@ -32,3 +32,4 @@ statement:
     merchant: Kwishyura umucuruzi
     reversal: Isubizwa
     cashout: Kubikuza
+    closing_transfer: Kohereza asigaye

@@ -51,6 +51,8 @@ export function HistoryList({ pages, ...listProps }: HistoryListProps) {
       }
       // By default a new transaction would be inserted above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       onEndReachedThreshold={0.5}
       contentContainerStyle={styles.content}
       testID="history-list"

@@ -2,16 +2,8 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Transaction } from '../../../api';
 import { useRootNavigation } from '../../../navigation/stack';
-import { selectIsBalanceHidden, useAppSelector } from '../../../store';
-import {
-  AmountText,
-  formatAccount,
-  IconBadge,
-  ListRow,
-  StatusBadge,
-  statusColors,
-  transactionIcons,
-} from '../../common';
+import { CounterpartyBadge, ListRow, TransactionAmount } from '../../common';
+import { getRowLabels } from '../utils/rowLabels';
 
 interface TransactionRowProps {
   transaction: Transaction;
@@ -22,32 +14,15 @@ interface TransactionRowProps {
 function TransactionRowView({ transaction, timeLabel }: TransactionRowProps) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const isHidden = useAppSelector(selectIsBalanceHidden);
-  const { id, type, status, direction, counterparty, amount, fee } =
-    transaction;
-  const isCredit = direction === 'in';
+  const { id, type, counterpartyName } = transaction;
+  const { title, detail } = getRowLabels(transaction, t);
 
   return (
     <ListRow
-      title={t(`history.types.${type}`)}
-      subtitle={`${formatAccount(type, counterparty)} · ${timeLabel}`}
-      leading={<IconBadge {...transactionIcons[type]} />}
-      trailing={
-        <>
-          <AmountText
-            amount={isCredit ? amount : amount + fee}
-            sign={isCredit ? 'credit' : 'debit'}
-            isVoid={status === 'failed'}
-            isHidden={isHidden}
-          />
-          {status !== 'success' && (
-            <StatusBadge
-              label={t(`common.status.${status}`)}
-              color={statusColors[status]}
-            />
-          )}
-        </>
-      }
+      title={title}
+      subtitle={`${detail} · ${timeLabel}`}
+      leading={<CounterpartyBadge type={type} name={counterpartyName} />}
+      trailing={<TransactionAmount transaction={transaction} />}
       onPress={() => navigation.navigate('Result', { transactionId: id })}
       testID="transaction-row"
     />

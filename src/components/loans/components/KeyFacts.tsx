@@ -1,63 +1,50 @@
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { LoanKeyFacts } from '../../../api';
 import { colors, spacing } from '../../../theme';
 import { AppText, Card, DetailRow, Divider, SectionHeader } from '../../common';
-import { useLoanFormat } from '../hooks/useLoanFormat';
-
-const UNKNOWN_VALUE = '—';
+import { useKeyFactRows } from '../hooks/useKeyFactRows';
 
 interface KeyFactsProps {
   /** Without them the rows stay in place, empty. */
   keyFacts: LoanKeyFacts | undefined;
   isLoading?: boolean;
+  action?: ReactNode;
 }
 
 /** The full cost of a loan, exactly as the server calculated it. */
-export function KeyFacts({ keyFacts, isLoading }: KeyFactsProps) {
+export function KeyFacts({ keyFacts, isLoading, action }: KeyFactsProps) {
   const { t } = useTranslation();
-  const { formatFrancs, formatRate, formatTerm } = useLoanFormat();
-
-  function renderRow(
-    name: keyof LoanKeyFacts,
-    format: (value: number) => string = formatFrancs
-  ) {
-    return (
-      <DetailRow
-        label={t(`loans.keyFacts.rows.${name}`)}
-        value={keyFacts ? format(keyFacts[name]) : UNKNOWN_VALUE}
-        isTotal={name === 'totalAmount'}
-        testID={`key-facts-${name}`}
-      />
-    );
-  }
+  const rows = useKeyFactRows(keyFacts);
 
   return (
     <View>
       <SectionHeader
         title={t('loans.keyFacts.title')}
         action={
-          isLoading && (
+          isLoading ? (
             <ActivityIndicator
               aria-label={t('common.loading')}
               color={colors.accent}
             />
+          ) : (
+            action
           )
         }
       />
       <Card>
-        {renderRow('receivedAmount')}
-        {renderRow('installmentAmount')}
-        {keyFacts?.lastInstallmentAmount !== keyFacts?.installmentAmount &&
-          renderRow('lastInstallmentAmount')}
-        {renderRow('totalAmount')}
-        <Divider />
-        {renderRow('amount')}
-        {renderRow('termMonths', formatTerm)}
-        {renderRow('fee')}
-        {renderRow('totalInterest')}
-        {renderRow('monthlyRateBasisPoints', formatRate)}
-        {renderRow('aprBasisPoints', formatRate)}
+        {rows.map(({ name, label, value }) => (
+          <Fragment key={name}>
+            <DetailRow
+              label={label}
+              value={value}
+              isTotal={name === 'totalAmount'}
+              testID={`key-facts-${name}`}
+            />
+            {name === 'totalAmount' && <Divider />}
+          </Fragment>
+        ))}
       </Card>
       <AppText variant="secondary" color="textSecondary" style={styles.note}>
         {t('loans.keyFacts.note')}

@@ -6,6 +6,7 @@ import { Notice, SectionHeader } from '../../common';
 import { useLoanFormat } from '../hooks/useLoanFormat';
 import { LoanProgressCard } from './LoanProgressCard';
 import { LoanRecord } from './LoanRecord';
+import { LoanTermsLink } from './LoanTermsLink';
 import { LoanTimeline } from './LoanTimeline';
 import { Schedule } from './Schedule';
 import { StandingOrderCard } from './StandingOrderCard';
@@ -32,7 +33,10 @@ export function LoanDetail({ loan }: { loan: Loan }) {
       ) : (
         <Notice tone="success" message={t('loans.detail.closed')} />
       )}
-      <Schedule installments={loan.installments} />
+      <Schedule
+        installments={loan.installments}
+        action={<LoanTermsLink loan={loan} />}
+      />
       <LoanRecord loan={loan} />
       <View>
         <SectionHeader title={t('loans.timeline.title')} />

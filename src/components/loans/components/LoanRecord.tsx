@@ -5,6 +5,7 @@ import { groupDigits } from '../../../utils';
 import { Card, DetailRow, Notice, SectionHeader } from '../../common';
 import { useLoanFormat } from '../hooks/useLoanFormat';
 import { KeyFacts } from './KeyFacts';
+import { LoanTermsLink } from './LoanTermsLink';
 
 /** The terms of an application or loan, and what the borrower declared. */
 export function LoanRecord({ loan }: { loan: Loan }) {
@@ -23,7 +24,11 @@ export function LoanRecord({ loan }: { loan: Loan }) {
 
   return (
     <>
-      <KeyFacts keyFacts={loan.keyFacts} />
+      {/* A disbursed loan has the link above its schedule. */}
+      <KeyFacts
+        keyFacts={loan.keyFacts}
+        action={loan.installments.length === 0 && <LoanTermsLink loan={loan} />}
+      />
       {sponsoredFee ? (
         <Notice
           message={t('loans.detail.sponsoredFee', {

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Installment } from '../../../api';
@@ -75,15 +76,16 @@ function InstallmentRow({ installment, isNext }: InstallmentRowProps) {
 
 interface ScheduleProps {
   installments: readonly Installment[];
+  action: ReactNode;
 }
 
-export function Schedule({ installments }: ScheduleProps) {
+export function Schedule({ installments, action }: ScheduleProps) {
   const { t } = useTranslation();
   const nextInstallment = installments.find(({ status }) => status === 'due');
 
   return (
     <View>
-      <SectionHeader title={t('loans.schedule.title')} />
+      <SectionHeader title={t('loans.schedule.title')} action={action} />
       {installments.map((installment) => (
         <InstallmentRow
           key={installment.number}

@@ -1,20 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Transaction } from '../../../api';
-import { formatAmount, formatDateTime } from '../../../utils';
+import { formatAmount } from '../../../utils';
 import {
   AppText,
   Card,
   DetailRow,
-  formatAccount,
-  isPersonalPayment,
   LargeAmount,
   Notice,
   useAnnouncement,
   useLanguage,
 } from '../../common';
+import { getReceiptTitle, listReceiptDetails } from '../../documents';
 import { useCatalog } from '../hooks/useCatalog';
-import { FeeRow } from './FeeRow';
 import { ReceiptBadge, type FinalStatus } from './ReceiptBadge';
 import { TokenCard } from './TokenCard';
 
@@ -36,28 +34,10 @@ export function Receipt({
   const { t } = useTranslation();
   const language = useLanguage();
   const networkLabel = useCatalog().findNetworkLabel(transaction.network);
-  const { type, direction, amount, fee, counterpartyName, electricity } =
-    transaction;
+  const { type, direction, amount, fee, electricity } = transaction;
   const total = formatAmount(amount + fee, language);
-  const { destination, note } = transaction;
-  const isReceived = direction === 'in' && isPersonalPayment(type);
-  const isPartnerPayout = direction === 'in' && type === 'partner_fee';
-  const successTitle = isPartnerPayout
-    ? t('partner.payoutTitle')
-    : t(
-        isReceived
-          ? 'transfer.receivedTitle'
-          : `payment.types.${type}.successTitle`
-      );
   const isRefundedCashOut = type === 'cashout' && status === 'failed';
-  const title =
-    status === 'success'
-      ? successTitle
-      : t(
-          isRefundedCashOut
-            ? 'cashout.refundedTitle'
-            : `payment.receipt.${status}.title`
-        );
+  const title = getReceiptTitle({ ...transaction, status }, t);
   useAnnouncement(`${title}, ${formatAmount(amount, language)}`);
 
   return (
@@ -96,58 +76,11 @@ export function Receipt({
         />
       )}
       <Card>
-        <DetailRow
-          label={t(`payment.types.${type}.accountLabel`)}
-          value={formatAccount(type, transaction.counterparty)}
-        />
-        {counterpartyName ? (
-          <DetailRow
-            label={t(
-              isReceived ? 'transfer.sender' : `payment.types.${type}.nameLabel`
-            )}
-            value={counterpartyName}
-          />
-        ) : null}
-        {transaction.description && !destination ? (
-          <DetailRow
-            label={t('payment.description')}
-            value={transaction.description}
-          />
-        ) : null}
-        {destination && (
-          <DetailRow
-            label={t('transfer.sentThrough')}
-            value={
-              transaction.description ??
-              t(`transfer.destinations.${destination}`)
-            }
-          />
+        {listReceiptDetails(transaction, t, language, networkLabel).map(
+          (row, index) => (
+            <DetailRow key={index} {...row} />
+          )
         )}
-        {networkLabel ? (
-          <DetailRow label={t('payment.network')} value={networkLabel} />
-        ) : null}
-        {note ? (
-          <DetailRow label={t('transfer.note.label')} value={note} />
-        ) : null}
-        {!isReceived && type !== 'partner_fee' && <FeeRow fee={fee} />}
-        {fee > 0 && (
-          <DetailRow
-            label={t(
-              type === 'loan_disbursement'
-                ? 'loans.keyFacts.rows.amount'
-                : 'payment.total'
-            )}
-            value={total}
-          />
-        )}
-        <DetailRow
-          label={t('payment.receipt.date')}
-          value={formatDateTime(transaction.createdAt, language)}
-        />
-        <DetailRow
-          label={t('payment.receipt.reference')}
-          value={transaction.reference}
-        />
       </Card>
     </>
   );

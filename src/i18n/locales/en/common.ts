@@ -25,6 +25,15 @@ export const common = {
     bannerWithDate: 'You’re offline. Showing activity saved on {{date}}.',
     disabledReason: 'Connect to the internet to continue.',
   },
+  period: {
+    title: 'Period',
+    thisMonth: 'This month',
+    lastMonth: 'Last month',
+    threeMonths: '3 months',
+    custom: 'Custom',
+    from: 'From',
+    to: 'To',
+  },
   status: {
     pending: 'Pending',
     success: 'Successful',

@@ -28,6 +28,15 @@ export const common: Translation<typeof english> = {
     bannerWithDate: 'Hors ligne. Activité enregistrée le {{date}}.',
     disabledReason: 'Connectez-vous à Internet pour continuer.',
   },
+  period: {
+    title: 'Période',
+    thisMonth: 'Ce mois-ci',
+    lastMonth: 'Mois dernier',
+    threeMonths: '3 mois',
+    custom: 'Personnalisée',
+    from: 'Du',
+    to: 'Au',
+  },
   status: {
     pending: 'En attente',
     success: 'Réussi',

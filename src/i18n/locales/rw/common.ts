@@ -28,6 +28,15 @@ export const common: Translation<typeof english> = {
     bannerWithDate: 'Nta interineti. Ibi byabitswe ku wa {{date}}.',
     disabledReason: 'Fungura interineti kugira ngo ukomeze.',
   },
+  period: {
+    title: 'Igihe',
+    thisMonth: 'Uku kwezi',
+    lastMonth: 'Ukwezi gushize',
+    threeMonths: 'Amezi 3',
+    custom: 'Hitamo amatariki',
+    from: 'Kuva',
+    to: 'Kugeza',
+  },
   status: {
     pending: 'Bitegereje',
     success: 'Byagenze neza',

@@ -3,6 +3,7 @@ import { bills } from './bills';
 import { cashout } from './cashout';
 import { common } from './common';
 import { dates } from './dates';
+import { documents } from './documents';
 import { errors } from './errors';
 import { guest } from './guest';
 import { history } from './history';
@@ -22,6 +23,7 @@ export const rw = {
   cashout,
   common,
   dates,
+  documents,
   errors,
   guest,
   history,

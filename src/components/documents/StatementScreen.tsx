@@ -1,0 +1,100 @@
+import FileDown from 'lucide-react-native/icons/file-down';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { RootScreenProps } from '../../navigation/stack';
+import { useIsOffline } from '../../store';
+import { spacing } from '../../theme';
+import { getPresetRange, isWithinMonths } from '../../utils';
+import {
+  AppText,
+  Button,
+  Notice,
+  PeriodPicker,
+  Screen,
+  SectionHeader,
+  SegmentedControl,
+  useErrorMessage,
+} from '../common';
+import { ExportProgressBar } from './components/ExportProgressBar';
+import {
+  type StatementFormat,
+  useStatementExport,
+} from './hooks/useStatementExport';
+
+const MAX_MONTHS = 12;
+
+const formatOptions = [
+  { value: 'pdf', label: 'PDF' },
+  { value: 'csv', label: 'CSV' },
+] as const;
+
+export function StatementScreen({ navigation }: RootScreenProps<'Statement'>) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const isOffline = useIsOffline();
+  const [range, setRange] = useState(() => getPresetRange('thisMonth'));
+  const [format, setFormat] = useState<StatementFormat>('pdf');
+  const { exportStatement, cancel, progress, errorMessage } =
+    useStatementExport();
+  const isTooLong = !isWithinMonths(range, MAX_MONTHS);
+
+  const footer = progress ? (
+    <>
+      <ExportProgressBar {...progress} />
+      <Button variant="secondary" label={t('common.cancel')} onPress={cancel} />
+    </>
+  ) : (
+    <>
+      {errorMessage && <Notice tone="error" message={errorMessage} />}
+      <Button
+        icon={FileDown}
+        label={t('documents.statement.submit')}
+        disabled={isTooLong}
+        disabledReason={
+          isOffline ? t('common.offline.disabledReason') : undefined
+        }
+        onPress={() => exportStatement(format, range)}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('documents.statement.title')}
+      onBack={navigation.goBack}
+      footer={footer}
+    >
+      <View style={styles.section}>
+        <SectionHeader title={t('common.period.title')} />
+        <PeriodPicker range={range} onChange={setRange} />
+        <AppText
+          role={isTooLong ? 'alert' : undefined}
+          variant="secondary"
+          color={isTooLong ? 'error' : 'textSecondary'}
+        >
+          {isTooLong
+            ? getErrorMessage({
+                code: 'statement_range_too_long',
+                params: { maxMonths: MAX_MONTHS },
+              })
+            : t('documents.statement.limit', { maxMonths: MAX_MONTHS })}
+        </AppText>
+      </View>
+      <View style={styles.section}>
+        <SectionHeader title={t('documents.statement.format')} />
+        <SegmentedControl
+          label={t('documents.statement.format')}
+          options={formatOptions}
+          value={format}
+          onChange={setFormat}
+        />
+        <AppText variant="secondary" color="textSecondary">
+          {t(`documents.statement.formatHints.${format}`)}
+        </AppText>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ section: { gap: spacing.sm } });

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../../services';
+import { AppText, LinkButton } from '../../common';
+import { useDocumentTask } from '../hooks/useDocumentTask';
+import type { PdfDescription } from '../types';
+import { createPdfFile } from '../utils/createPdfFile';
+
+interface PdfLinkProps {
+  label: string;
+  describePdf: () => PdfDescription;
+}
+
+/** Builds a PDF when pressed, and opens it in the share sheet. */
+export function PdfLink({ label, describePdf }: PdfLinkProps) {
+  const { t } = useTranslation();
+  const { files, shareSheet } = useServices();
+  const { run, runningName, errorMessage } = useDocumentTask();
+
+  async function share() {
+    await shareSheet.shareFile(await createPdfFile(describePdf(), files, t));
+  }
+
+  return (
+    <View style={styles.link}>
+      <LinkButton
+        label={label}
+        disabled={Boolean(runningName)}
+        onPress={() => run('share', share)}
+      />
+      {errorMessage && (
+        <AppText role="alert" variant="secondary" color="error" align="right">
+          {errorMessage}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { maxWidth: '60%', alignItems: 'flex-end' },
+});

@@ -1,0 +1,54 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toApiError } from '../../../api';
+import { useErrorMessage } from '../../common';
+
+/** Runs one file task at a time, and aborts it when the screen closes. */
+export function useDocumentTask<Name extends string>() {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const [runningName, setRunningName] = useState<Name>();
+  const [failure, setFailure] = useState<{ error: unknown }>();
+  const controllerRef = useRef<AbortController>(null);
+
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  function cancel() {
+    controllerRef.current?.abort();
+    controllerRef.current = null;
+    setRunningName(undefined);
+  }
+
+  async function run(name: Name, task: (signal: AbortSignal) => Promise<void>) {
+    if (controllerRef.current) {
+      return;
+    }
+    const controller = new AbortController();
+    controllerRef.current = controller;
+    setRunningName(name);
+    setFailure(undefined);
+    try {
+      await task(controller.signal);
+    } catch (error) {
+      if (!controller.signal.aborted) {
+        setFailure({ error });
+      }
+    }
+    if (controllerRef.current === controller) {
+      cancel();
+    }
+  }
+
+  function describeError(error: unknown) {
+    const { code, httpStatus } = toApiError(error);
+    const isDeviceError = code === 'unknown_error' && httpStatus === undefined;
+    return isDeviceError ? t('documents.fileFailed') : getErrorMessage(error);
+  }
+
+  return {
+    run,
+    cancel,
+    runningName,
+    errorMessage: failure && describeError(failure.error),
+  };
+}

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import type { Transaction } from '../../../api';
+import { useServices } from '../../../services';
+import {
+  receiptSaved,
+  selectSavedReceipts,
+  useAppDispatch,
+  useAppSelector,
+} from '../../../store';
+import { useLanguage } from '../../common';
+import { createPdfFile, toPdfFile } from '../utils/createPdfFile';
+import { describeReceipt } from '../utils/describeReceipt';
+import { useDocumentTask } from './useDocumentTask';
+
+/** Saves, reopens and shares a transaction's receipt. None of it needs a network. */
+export function useReceipt(transaction: Transaction) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const dispatch = useAppDispatch();
+  const { files, random, shareSheet } = useServices();
+  const { run, runningName, errorMessage } = useDocumentTask<
+    'file' | 'share'
+  >();
+  // A receipt that was saved before a reversal is outdated.
+  const saved = useAppSelector(selectSavedReceipts).find(
+    (receipt) =>
+      receipt.transactionId === transaction.id &&
+      receipt.transaction.status === transaction.status
+  );
+
+  function createFile() {
+    return createPdfFile(describeReceipt(transaction, t, language), files, t);
+  }
+
+  async function save() {
+    const { name, content } = await createFile();
+    await files.writeFile(name, content);
+    dispatch(
+      receiptSaved({
+        id: random.createUuid(),
+        transactionId: transaction.id,
+        savedAt: new Date().toISOString(),
+        localPath: name,
+        transaction,
+      })
+    );
+  }
+
+  async function open(localPath: string) {
+    const content = await files.readFile(localPath);
+    await shareSheet.shareFile(toPdfFile(localPath, content));
+  }
+
+  async function share() {
+    await shareSheet.shareFile(await createFile());
+  }
+
+  return {
+    isSaved: Boolean(saved),
+    saveOrOpen: () => run('file', saved ? () => open(saved.localPath) : save),
+    share: () => run('share', share),
+    runningName,
+    errorMessage,
+  };
+}

@@ -1,0 +1,10 @@
+export { PdfLink } from './components/PdfLink';
+export { ReceiptButtons } from './components/ReceiptButtons';
+export { SavedReceiptsLink } from './components/SavedReceiptsLink';
+export {
+  type DocumentsParamList,
+  documentsScreens,
+  guestDocumentsScreens,
+} from './screens';
+export type { PdfBlock, PdfDescription } from './types';
+export { getReceiptTitle, listReceiptDetails } from './utils/describeReceipt';

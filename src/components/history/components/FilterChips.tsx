@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import type { TransactionStatus, TransactionType } from '../../../api';
+import { spacing } from '../../../theme';
+import {
+  IconBadge,
+  LinkButton,
+  statusColors,
+  transactionIcons,
+} from '../../common';
+import type { HistoryFilter } from '../hooks/useHistoryFilter';
+import { OptionChip } from './OptionChip';
+import { PeriodChip } from './PeriodChip';
+
+const types = Object.keys(transactionIcons) as TransactionType[];
+const statuses = Object.keys(statusColors) as TransactionStatus[];
+
+interface FilterChipsProps {
+  filter: HistoryFilter;
+  onChange: (filter: HistoryFilter) => void;
+  /** Shows Clear filters. */
+  onClear?: () => void;
+}
+
+export function FilterChips({ filter, onChange, onClear }: FilterChipsProps) {
+  const { t } = useTranslation();
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroll}
+      contentContainerStyle={styles.chips}
+    >
+      <OptionChip
+        title={t('history.filters.type')}
+        anyLabel={t('history.filters.anyType')}
+        options={types
+          .map((type) => ({
+            value: type,
+            label: t(`history.types.${type}`),
+            leading: <IconBadge {...transactionIcons[type]} />,
+          }))
+          .sort((first, second) => first.label.localeCompare(second.label))}
+        value={filter.type}
+        onChange={(type) => onChange({ ...filter, type })}
+      />
+      <PeriodChip
+        range={filter.range}
+        onChange={(range) => onChange({ ...filter, range })}
+      />
+      <OptionChip
+        title={t('documents.status')}
+        anyLabel={t('history.filters.anyStatus')}
+        options={statuses.map((status) => ({
+          value: status,
+          label: t(`common.status.${status}`),
+        }))}
+        value={filter.status}
+        onChange={(status) => onChange({ ...filter, status })}
+      />
+      {onClear && (
+        <LinkButton label={t('history.filters.clear')} onPress={onClear} />
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroll: { flexGrow: 0, flexShrink: 0 },
+  chips: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.xs,
+  },
+});

@@ -1,0 +1,62 @@
+import Check from 'lucide-react-native/icons/check';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { colors } from '../../../theme';
+import { BottomSheet, Chip, ListRow } from '../../common';
+
+interface OptionChipProps<Value> {
+  title: string;
+  /** The label of the option that applies no filter. */
+  anyLabel: string;
+  options: readonly { value: Value; label: string; leading?: ReactNode }[];
+  value: Value | undefined;
+  onChange: (value: Value | undefined) => void;
+}
+
+/** A filter chip that opens its options in a sheet. */
+export function OptionChip<Value extends string>({
+  title,
+  anyLabel,
+  options,
+  value,
+  onChange,
+}: OptionChipProps<Value>) {
+  const [isOpen, setIsOpen] = useState(false);
+  const selected = options.find((option) => option.value === value);
+  const anyOption = { value: undefined, label: anyLabel, leading: undefined };
+
+  return (
+    <>
+      <Chip
+        label={selected?.label ?? anyLabel}
+        isSelected={Boolean(selected)}
+        onPress={() => setIsOpen(true)}
+      />
+      <BottomSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={title}
+      >
+        <View>
+          {[anyOption, ...options].map((option) => (
+            <ListRow
+              key={option.label}
+              title={option.label}
+              titleColor={option.value === value ? 'accent' : undefined}
+              leading={option.leading}
+              trailing={
+                option.value === value && (
+                  <Check size={20} color={colors.accent} />
+                )
+              }
+              onPress={() => {
+                setIsOpen(false);
+                onChange(option.value);
+              }}
+            />
+          ))}
+        </View>
+      </BottomSheet>
+    </>
+  );
+}
