@@ -57,7 +57,11 @@ export function LockScreen() {
           />
         </>
       ) : (
-        <PinPrompt hint={instruction} onSubmit={unlockWithCredential} />
+        <PinPrompt
+          hint={instruction}
+          biometricTitle={t('auth.lock.screenLockPrompt')}
+          onSubmit={unlockWithCredential}
+        />
       )}
       <View style={styles.signOut}>
         <LinkButton

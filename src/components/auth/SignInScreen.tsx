@@ -58,6 +58,7 @@ export function SignInScreen(screenProps: RootScreenProps<'SignIn'>) {
           <PinPrompt
             phone={phone}
             hint={t('auth.pin.hint')}
+            biometricTitle={t('auth.signIn.title')}
             onSubmit={flow.submitCredential}
           />
         </StepScreen>

@@ -1,6 +1,12 @@
 export { AppLock } from './AppLock';
+export { NewPinStep } from './components/NewPinStep';
 export { PinPrompt } from './components/PinPrompt';
 export { PinSheet } from './components/PinSheet';
 export { SignOutSheet } from './components/SignOutSheet';
+export { StepScreen } from './components/StepScreen';
+export { SupportContacts } from './components/SupportContacts';
+export { useAccountActions } from './hooks/useAccountActions';
+export { useBiometricKeyStore } from './hooks/useBiometricKeyStore';
+export { sensorIcons } from './hooks/useBiometricOffer';
 export { authScreens, type AuthParamList } from './screens';
 export { isCredentialError } from './utils/errors';

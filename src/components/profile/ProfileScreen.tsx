@@ -1,14 +1,22 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useRootNavigation } from '../../navigation/stack';
 import { selectUser, useAppSelector } from '../../store';
-import { Card, Screen, SectionHeader } from '../common';
+import { Screen } from '../common';
+import { DeletionNotice } from '../deletion';
 import { SavedRecipientsRow } from '../recipients';
+import { BiometricsRow } from '../security';
 import { AccountSection } from './components/AccountSection';
 import { LanguageSection } from './components/LanguageSection';
+import { SettingsLink, SettingsSection } from './components/SettingsSection';
 import { SignOutRow } from './components/SignOutRow';
 
 export function ProfileScreen() {
   const { t } = useTranslation();
+  const navigation = useRootNavigation();
   const user = useAppSelector(selectUser);
 
   if (!user) {
@@ -16,17 +24,40 @@ export function ProfileScreen() {
   }
   return (
     <Screen isTab title={t('common.tabs.profile')}>
+      <DeletionNotice />
       <AccountSection user={user} />
       <LanguageSection />
-      <Card>
+      <SettingsSection title={t('profile.security')}>
+        <BiometricsRow phone={user.phone} />
+        <SettingsLink
+          title={t('security.changePin.title')}
+          icon={KeyRound}
+          onPress={() => navigation.navigate('ChangePin')}
+        />
+        <SettingsLink
+          title={t('security.devices.title')}
+          icon={MonitorSmartphone}
+          onPress={() => navigation.navigate('Devices')}
+        />
+      </SettingsSection>
+      <SettingsSection title={t('profile.wallet')}>
         <SavedRecipientsRow />
-      </Card>
-      <View>
-        <SectionHeader title={t('profile.security')} />
-        <Card>
-          <SignOutRow />
-        </Card>
-      </View>
+        <SettingsLink
+          title={t('security.fees.title')}
+          icon={ReceiptText}
+          color="brandGold"
+          onPress={() => navigation.navigate('FeesAndLimits')}
+        />
+      </SettingsSection>
+      <SettingsSection title={t('profile.account')}>
+        <SettingsLink
+          title={t('deletion.title')}
+          icon={UserX}
+          color="textSecondary"
+          onPress={() => navigation.navigate('Deletion')}
+        />
+        <SignOutRow />
+      </SettingsSection>
     </Screen>
   );
 }

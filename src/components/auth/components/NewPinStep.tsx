@@ -47,7 +47,14 @@ export function NewPinStep({ title, onSubmit, onBack }: NewPinStepProps) {
     try {
       await onSubmit(pin);
     } catch (rejection) {
-      if (hasErrorCode(rejection, 'pin_invalid', 'pin_too_simple')) {
+      if (
+        hasErrorCode(
+          rejection,
+          'pin_invalid',
+          'pin_too_simple',
+          'pin_unchanged'
+        )
+      ) {
         setFirstPin(undefined);
       }
       setError(rejection);

@@ -3,7 +3,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Credential } from '../../../api';
-import { selectUser, useAppSelector, useIsOffline } from '../../../store';
+import {
+  recordPinLock,
+  selectPinLock,
+  selectUser,
+  useAppDispatch,
+  useAppSelector,
+  useIsOffline,
+} from '../../../store';
 import { spacing } from '../../../theme';
 import { formatCountdown } from '../../../utils';
 import {
@@ -15,6 +22,7 @@ import {
   useCountdown,
   useErrorMessage,
 } from '../../common';
+import { useBiometricOffer } from '../hooks/useBiometricOffer';
 import { useOpenPinReset } from '../hooks/useOpenPinReset';
 import { getRetryDeadlineMs, hasErrorCode } from '../utils/errors';
 import { SupportContacts } from './SupportContacts';
@@ -26,31 +34,53 @@ export interface PinPromptProps {
   phone?: string;
   /** Shown with the keypad, and so not during a lock. */
   hint?: string;
+  /** Names the action in the system's biometric prompt. Without it, only the PIN is accepted. */
+  biometricTitle?: string;
 }
 
-/** Asks for the current PIN, with attempts left, the lock countdown and Forgot PIN. */
-export function PinPrompt({ onSubmit, phone, hint }: PinPromptProps) {
+/** Asks for the current PIN or biometrics, with attempts left, the lock countdown and Forgot PIN. */
+export function PinPrompt({
+  onSubmit,
+  phone,
+  hint,
+  biometricTitle,
+}: PinPromptProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
+  const dispatch = useAppDispatch();
   const isOffline = useIsOffline();
   const openPinReset = useOpenPinReset();
   const userPhone = useAppSelector((state) => selectUser(state)?.phone);
   const accountPhone = phone ?? userPhone;
   const [error, setError] = useState<unknown>();
-  const [lockedUntilMs, setLockedUntilMs] = useState<number>();
-  const lockSeconds = useCountdown(lockedUntilMs);
+  const pinLock = useAppSelector(selectPinLock);
+  const lockSeconds = useCountdown(
+    pinLock?.phone === accountPhone ? pinLock?.endsAtMs : undefined
+  );
+  const biometricOffer = useBiometricOffer({
+    phone: biometricTitle && accountPhone,
+    title: biometricTitle ?? '',
+    shouldPromptAtOnce: !isOffline && lockSeconds === 0,
+    onSubmit,
+    onError: showRejection,
+  });
+
+  function showRejection(rejection: unknown) {
+    if (accountPhone && hasErrorCode(rejection, 'account_locked')) {
+      dispatch(
+        recordPinLock({
+          phone: accountPhone,
+          endsAtMs: getRetryDeadlineMs(rejection),
+        })
+      );
+    } else {
+      setError(rejection);
+    }
+  }
 
   async function submitPin(pin: string) {
     setError(undefined);
-    try {
-      await onSubmit({ pin });
-    } catch (rejection) {
-      if (hasErrorCode(rejection, 'account_locked')) {
-        setLockedUntilMs(getRetryDeadlineMs(rejection));
-      } else {
-        setError(rejection);
-      }
-    }
+    await onSubmit({ pin }).catch(showRejection);
   }
 
   const forgotPinLink = accountPhone && (
@@ -78,6 +108,8 @@ export function PinPrompt({ onSubmit, phone, hint }: PinPromptProps) {
       errorMessage={error && !isOffline ? getErrorMessage(error) : undefined}
       message={isOffline ? t('common.offline.disabledReason') : hint}
       action={forgotPinLink}
+      cornerKey={biometricOffer.cornerKey}
+      isBusy={biometricOffer.isBusy}
       disabled={isOffline}
     />
   );

@@ -7,6 +7,7 @@ import {
 } from '../../../api';
 import { useServices } from '../../../services';
 import { startSession, useAppDispatch } from '../../../store';
+import { useBiometricKeyStore } from './useBiometricKeyStore';
 import { useTrustedDevice } from './useTrustedDevice';
 
 type WithoutDevice<Request> = Omit<Request, 'device' | 'deviceToken'>;
@@ -19,6 +20,7 @@ export function useAccountActions() {
   const dispatch = useAppDispatch();
   const { device } = useServices();
   const trustedDevice = useTrustedDevice();
+  const keyStore = useBiometricKeyStore();
 
   async function describeDevice(phone: string) {
     return {
@@ -28,6 +30,13 @@ export function useAccountActions() {
   }
 
   async function openSession(session: Session) {
+    // A biometric key belongs to the device token that it was issued under.
+    if (
+      session.deviceToken !==
+      (await trustedDevice.readToken(session.user.phone))
+    ) {
+      await keyStore.removeKey(session.user.phone);
+    }
     await trustedDevice.saveToken(session.user.phone, session.deviceToken);
     await dispatch(startSession(session));
   }
@@ -62,7 +71,14 @@ export function useAccountActions() {
       api.endpoints.resetPin.initiate({ pinResetRequest }, UNTRACKED)
     ).unwrap();
     await trustedDevice.saveToken(phone, deviceToken);
+    await keyStore.removeKey(phone);
   }
 
-  return { signUp, signIn, resetPin };
+  /** Discards the secrets of a device that the server no longer trusts. */
+  async function forgetDevice(phone: string) {
+    await trustedDevice.removeToken(phone);
+    await keyStore.removeKey(phone);
+  }
+
+  return { signUp, signIn, resetPin, forgetDevice };
 }

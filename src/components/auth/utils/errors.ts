@@ -19,7 +19,14 @@ export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]) {
 
 /** Whether `error` concerns the credential, and so belongs in the PIN prompt. */
 export function isCredentialError(error: unknown): boolean {
-  return hasErrorCode(error, 'pin_incorrect', 'pin_invalid', 'account_locked');
+  return hasErrorCode(
+    error,
+    'pin_incorrect',
+    'pin_invalid',
+    'pin_required',
+    'biometric_key_rejected',
+    'account_locked'
+  );
 }
 
 /** Returns the form field that caused `error`, if a field did. */

@@ -54,6 +54,14 @@ export const auth = {
     lockedMessage_other:
       'Too many wrong PINs. Your account is locked for {{count}} minutes.',
   },
+  biometrics: {
+    confirm: 'Confirm in Agaseke',
+    usePin: 'Use PIN',
+    use: {
+      fingerprint: 'Use fingerprint',
+      face: 'Use face',
+    },
+  },
   pinReset: {
     title: 'Reset your PIN',
     description: 'You’ll need these two things.',

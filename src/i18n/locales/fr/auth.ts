@@ -59,6 +59,14 @@ export const auth: Translation<typeof english> = {
     lockedMessage_other:
       'Trop de PIN incorrects. Votre compte est verrouillé pendant {{count}} minutes.',
   },
+  biometrics: {
+    confirm: 'Confirmer dans Agaseke',
+    usePin: 'Utiliser le PIN',
+    use: {
+      fingerprint: 'Utiliser l’empreinte',
+      face: 'Utiliser le visage',
+    },
+  },
   pinReset: {
     title: 'Réinitialisez votre PIN',
     description: 'Il vous faut ces deux éléments.',

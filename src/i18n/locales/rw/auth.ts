@@ -60,6 +60,14 @@ export const auth: Translation<typeof english> = {
     lockedMessage_other:
       'Wibeshye PIN inshuro nyinshi. Konti yawe ifunzwe iminota {{count}}.',
   },
+  biometrics: {
+    confirm: 'Emeza muri Agaseke',
+    usePin: 'Koresha PIN',
+    use: {
+      fingerprint: 'Koresha igikumwe',
+      face: 'Koresha isura',
+    },
+  },
   pinReset: {
     title: 'Gushyiraho PIN nshya',
     description: 'Urakenera ibi bintu bibiri.',

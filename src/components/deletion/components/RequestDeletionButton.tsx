@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  toApiError,
+  useRequestDeletionMutation,
+  type Credential,
+} from '../../../api';
+import { useIsOffline } from '../../../store';
+import { PinSheet } from '../../auth';
+import { Button } from '../../common';
+
+export function RequestDeletionButton() {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const [requestDeletion] = useRequestDeletionMutation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  async function submitPin({ pin = '' }: Credential) {
+    const { error } = await requestDeletion({ pinAuthorization: { pin } });
+    // The refetched status names a new blocker.
+    if (error && toApiError(error).code !== 'deletion_blocked') {
+      throw error;
+    }
+    setIsSheetOpen(false);
+  }
+
+  return (
+    <>
+      <Button
+        variant="danger"
+        label={t('deletion.request')}
+        onPress={() => setIsSheetOpen(true)}
+        disabledReason={
+          isOffline ? t('common.offline.disabledReason') : undefined
+        }
+      />
+      <PinSheet
+        isPinOnly
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        title={t('deletion.pinTitle')}
+        onSubmit={submitPin}
+      />
+    </>
+  );
+}

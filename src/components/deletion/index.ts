@@ -1,0 +1,2 @@
+export { DeletionNotice } from './components/DeletionNotice';
+export { deletionScreens, type DeletionParamList } from './screens';

@@ -1,0 +1,58 @@
+import { Form } from 'react-final-form';
+import { useTranslation } from 'react-i18next';
+import {
+  useRenameDeviceMutation,
+  type DeviceUpdate,
+  type TrustedDevice,
+} from '../../../api';
+import { useIsOffline } from '../../../store';
+import { Button, FormTextField, useErrorMessage } from '../../common';
+
+interface DeviceNameFormProps {
+  device: TrustedDevice;
+  onClose: () => void;
+}
+
+export function DeviceNameForm({ device, onClose }: DeviceNameFormProps) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const isOffline = useIsOffline();
+  const [renameDevice] = useRenameDeviceMutation();
+
+  // The form omits an emptied field.
+  async function submitName({ name = '' }: Partial<DeviceUpdate>) {
+    const { error } = await renameDevice({
+      id: device.id,
+      deviceUpdate: { name },
+    });
+    return error ? { name: getErrorMessage(error) } : onClose();
+  }
+
+  return (
+    <Form<Partial<DeviceUpdate>>
+      initialValues={{ name: device.name }}
+      onSubmit={submitName}
+    >
+      {({ form, submitting }) => (
+        <>
+          <FormTextField
+            name="name"
+            label={t('security.devices.nameLabel')}
+            autoFocus
+            selectTextOnFocus
+            returnKeyType="done"
+            onSubmitEditing={() => isOffline || form.submit()}
+          />
+          <Button
+            label={t('security.devices.save')}
+            onPress={form.submit}
+            isLoading={submitting}
+            disabledReason={
+              isOffline ? t('common.offline.disabledReason') : undefined
+            }
+          />
+        </>
+      )}
+    </Form>
+  );
+}

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useRemoveDeviceMutation, type TrustedDevice } from '../../../api';
+import {
+  selectUser,
+  signOut,
+  useAppDispatch,
+  useAppSelector,
+  useIsOffline,
+} from '../../../store';
+import { spacing } from '../../../theme';
+import { useAccountActions } from '../../auth';
+import { AppText, Button, Notice, useErrorMessage } from '../../common';
+
+interface DeviceRemovalProps {
+  device: TrustedDevice;
+  onClose: () => void;
+}
+
+export function DeviceRemoval({ device, onClose }: DeviceRemovalProps) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const getErrorMessage = useErrorMessage();
+  const isOffline = useIsOffline();
+  const user = useAppSelector(selectUser);
+  const { forgetDevice } = useAccountActions();
+  const [removeDevice, { error, isLoading }] = useRemoveDeviceMutation();
+
+  async function confirmRemoval() {
+    if ((await removeDevice({ id: device.id })).error) {
+      return;
+    }
+    onClose();
+    if (device.isCurrent && user) {
+      await Promise.all([dispatch(signOut()), forgetDevice(user.phone)]);
+    }
+  }
+
+  return (
+    <>
+      <AppText color="textSecondary" align="center" style={styles.message}>
+        {t(
+          `security.devices.${device.isCurrent ? 'removeCurrent' : 'removeOther'}`
+        )}
+      </AppText>
+      {error && !isOffline ? (
+        <Notice tone="error" message={getErrorMessage(error)} />
+      ) : null}
+      <Button
+        variant="danger"
+        label={t('security.devices.confirmRemoval')}
+        onPress={confirmRemoval}
+        isLoading={isLoading}
+        disabledReason={
+          isOffline ? t('common.offline.disabledReason') : undefined
+        }
+      />
+      <Button variant="text" label={t('common.cancel')} onPress={onClose} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ message: { marginBottom: spacing.md } });

@@ -1,0 +1,2 @@
+export { BiometricsRow } from './components/BiometricsRow';
+export { securityScreens, type SecurityParamList } from './screens';
