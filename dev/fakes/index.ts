@@ -1,6 +1,7 @@
 import uuid from 'react-native-uuid';
 import type { ScreenLockResult, Services } from '../../src/services';
 import { createFakeApi } from './fakeApi';
+import { createFakeBiometrics } from './fakeBiometrics';
 import { createFakeCamera } from './fakeCamera';
 import { FakeDatePicker } from './FakeDatePicker';
 import { createFakeFiles, createFakeShareSheet } from './fakeFiles';
@@ -46,6 +47,7 @@ export function createFakeServices() {
   const fakeApi = createFakeApi();
   const services = {
     appLifecycle: createFakeFlag(true),
+    biometrics: createFakeBiometrics(),
     camera: createFakeCamera(),
     clipboard: createFakeClipboard(),
     clock: createFakeClock(),

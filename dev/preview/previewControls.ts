@@ -1,10 +1,18 @@
 import type { Language, PushEvent, Session } from '../../src/api';
-import type { CameraPermission, ScreenLockResult } from '../../src/services';
+import type {
+  BiometricSensor,
+  CameraPermission,
+  ScreenLockResult,
+} from '../../src/services';
 
 /** What the dev panel and the end-to-end tests can do to the simulated phone. */
 export interface PreviewControls {
   emitEvent(event: PushEvent): void;
+  /** Adds a fingerprint in the phone's settings, which invalidates the biometric key. */
+  enrollFingerprint(): Promise<void>;
   readClipboard(): Promise<string>;
+  setBiometricPromptRefused(isRefused: boolean): Promise<void>;
+  setBiometricSensor(sensor: BiometricSensor): Promise<void>;
   setCameraPermission(permission: CameraPermission): void;
   setLanguage(language: Language): void;
   setNetworkConnected(isConnected: boolean): void;

@@ -3,6 +3,7 @@ import { AppLock, authScreens } from '../components/auth';
 import { billsScreens } from '../components/bills';
 import { cashOutScreens } from '../components/cashout';
 import { SheetHost, useReducedMotion } from '../components/common';
+import { deletionScreens } from '../components/deletion';
 import {
   documentsScreens,
   guestDocumentsScreens,
@@ -15,6 +16,7 @@ import { paymentScreens, renderPaymentLayout } from '../components/payment';
 import { recipientsScreens } from '../components/recipients';
 import { scanScreens } from '../components/scan';
 import { requestsScreens } from '../components/requests';
+import { securityScreens } from '../components/security';
 import { transferScreens } from '../components/transfer';
 import { selectSessionStatus, useAppSelector } from '../store';
 import { LaunchScreen } from './LaunchScreen';
@@ -40,7 +42,9 @@ const signedInScreens = (
     {documentsScreens}
     {loansScreens}
     {partnerScreens}
+    {deletionScreens}
     {paymentScreens}
+    {securityScreens}
     {recipientsScreens}
     {requestsScreens}
     {transferScreens}

@@ -7,6 +7,7 @@ import type { AuthParamList } from '../components/auth';
 import type { BillsParamList } from '../components/bills';
 import type { CashOutParamList } from '../components/cashout';
 import type { DocumentsParamList } from '../components/documents';
+import type { DeletionParamList } from '../components/deletion';
 import type { GuestParamList } from '../components/guest';
 import type { HistoryParamList } from '../components/history';
 import type { LoansParamList } from '../components/loans';
@@ -15,6 +16,7 @@ import type { PaymentParamList } from '../components/payment';
 import type { RecipientsParamList } from '../components/recipients';
 import type { ScanParamList } from '../components/scan';
 import type { RequestsParamList } from '../components/requests';
+import type { SecurityParamList } from '../components/security';
 import type { TransferParamList } from '../components/transfer';
 
 export type TabParamList = {
@@ -30,6 +32,7 @@ export type RootParamList = {
   BillsParamList &
   CashOutParamList &
   ScanParamList &
+  DeletionParamList &
   GuestParamList &
   DocumentsParamList &
   HistoryParamList &
@@ -38,6 +41,7 @@ export type RootParamList = {
   PartnerParamList &
   PaymentParamList &
   RequestsParamList &
+  SecurityParamList &
   TransferParamList;
 
 export type RootNavigation = NativeStackNavigationProp<RootParamList>;

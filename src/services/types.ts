@@ -1,6 +1,7 @@
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 import type { DeviceDescription, Language, PushEvent } from '../api';
+import type { Biometrics } from './biometrics';
 import type { Camera } from './camera';
 
 export type Unsubscribe = () => void;
@@ -106,6 +107,7 @@ export interface DatePickerProps {
 /** Every device capability of the app. An entry point supplies them. */
 export interface Services {
   appLifecycle: AppLifecycle;
+  biometrics: Biometrics;
   camera: Camera;
   clipboard: Clipboard;
   clock: UptimeClock;

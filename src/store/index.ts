@@ -10,7 +10,9 @@ export {
 export { receiptSaved, selectSavedReceipts } from './receiptsSlice';
 export {
   lockApp,
+  recordPinLock,
   selectHasSessionExpired,
+  selectPinLock,
   selectSessionStatus,
   selectUser,
   type SessionStatus,

@@ -3,6 +3,12 @@ import { api, type User } from '../api';
 
 export type SessionStatus = 'restoring' | 'signedOut' | 'locked' | 'signedIn';
 
+/** A lock after too many wrong PINs, as the server last reported it. */
+interface PinLock {
+  phone: string;
+  endsAtMs: number;
+}
+
 export interface SessionState {
   status: SessionStatus;
   /** Set while the status is `locked` or `signedIn`. */
@@ -11,6 +17,8 @@ export interface SessionState {
   hasExpired: boolean;
   /** Counts sign-ins since launch, so that effects restart with a new token. */
   signInCount: number;
+  /** Outlives a PIN prompt and a sign-out, so that the countdown does too. */
+  pinLock?: PinLock;
 }
 
 const initialState: SessionState = {
@@ -22,7 +30,8 @@ const initialState: SessionState = {
 
 function refreshUser(state: SessionState, user: User) {
   if (state.user?.id === user.id) {
-    Object.assign(state.user, user);
+    // A response omits deletionDueAt once the request is cancelled.
+    Object.assign(state.user, user, { deletionDueAt: user.deletionDueAt });
   }
 }
 
@@ -35,11 +44,15 @@ export const sessionSlice = createSlice({
       state.user = user;
       state.hasExpired = false;
       state.signInCount += 1;
+      state.pinLock = undefined;
     },
     sessionEnded(state, { payload }: PayloadAction<{ hasExpired: boolean }>) {
       state.status = 'signedOut';
       state.user = null;
       state.hasExpired = payload.hasExpired;
+    },
+    recordPinLock(state, { payload }: PayloadAction<PinLock>) {
+      state.pinLock = payload;
     },
     lockApp(state) {
       if (state.user) {
@@ -64,16 +77,23 @@ export const sessionSlice = createSlice({
   },
   selectors: {
     selectSessionStatus: (state) => state.status,
+    selectPinLock: (state) => state.pinLock,
     selectUser: (state) => state.user,
     selectHasSessionExpired: (state) => state.hasExpired,
     selectSignInCount: (state) => state.signInCount,
   },
 });
 
-export const { lockApp, sessionEnded, sessionStarted, unlockApp } =
-  sessionSlice.actions;
+export const {
+  lockApp,
+  recordPinLock,
+  sessionEnded,
+  sessionStarted,
+  unlockApp,
+} = sessionSlice.actions;
 export const {
   selectHasSessionExpired,
+  selectPinLock,
   selectSessionStatus,
   selectSignInCount,
   selectUser,

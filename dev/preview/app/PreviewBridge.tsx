@@ -23,7 +23,10 @@ export function PreviewBridge({ services }: Props) {
     }
     window.previewControls = {
       emitEvent: services.push.emitEvent,
+      enrollFingerprint: services.biometrics.enrollFingerprint,
       readClipboard: services.clipboard.readText,
+      setBiometricPromptRefused: services.biometrics.setPromptRefused,
+      setBiometricSensor: services.biometrics.setSensor,
       setCameraPermission: services.camera.setPermission,
       setLanguage: (language) => dispatch(setLanguage(language)),
       setNetworkConnected: services.network.setValue,

@@ -3,6 +3,7 @@ import type { AppConfig } from '../../../src/config';
 import type { KeyValueStorage, Services } from '../../../src/services';
 import { createWebSocketPushGateway } from '../../../src/services/webSocketPushGateway';
 import { createFakeServices } from '../../fakes';
+import { createFakeBiometrics } from '../../fakes/fakeBiometrics';
 import { createFakePushGateway } from '../../fakes/fakePushGateway';
 import { NETWORK_OFF_KEY } from '../previewControls';
 import { previewFiles, previewShareSheet } from './previewFiles';
@@ -34,6 +35,7 @@ export function createPreviewServices({ apiUrl }: AppConfig) {
 
   return {
     ...fakes,
+    biometrics: createFakeBiometrics(createBrowserStorage('biometrics:')),
     device: {
       getDescription: () => ({ name: 'Browser preview', platform: 'web' }),
     },

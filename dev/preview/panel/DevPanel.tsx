@@ -1,5 +1,6 @@
 import logoUrl from '../../../assets/logo.svg';
 import { AccountsSection } from './sections/AccountsSection';
+import { BiometricsSection } from './sections/BiometricsSection';
 import { BusinessesSection } from './sections/BusinessesSection';
 import { CameraSection } from './sections/CameraSection';
 import { ClockSection } from './sections/ClockSection';
@@ -24,6 +25,7 @@ export function DevPanel() {
       <div className="sections">
         <SmsSection />
         <PhoneSection />
+        <BiometricsSection />
         <ClockSection />
         <AccountsSection />
         <CameraSection />

@@ -28,6 +28,8 @@ interface PinPadProps {
   /** Rendered under the dots, for Forgot PIN. */
   action?: ReactNode;
   cornerKey?: CornerKey;
+  /** Another credential is being checked. */
+  isBusy?: boolean;
   disabled?: boolean;
 }
 
@@ -58,6 +60,7 @@ export function PinPad({
   message,
   action,
   cornerKey,
+  isBusy,
   disabled,
 }: PinPadProps) {
   const { t } = useTranslation();
@@ -107,7 +110,7 @@ export function PinPad({
         ))}
       </Animated.View>
       <View style={styles.message}>
-        {isComplete ? (
+        {isComplete || isBusy ? (
           <ActivityIndicator
             aria-label={t('common.loading')}
             color={colors.accent}
@@ -128,7 +131,7 @@ export function PinPad({
         onDigits={appendDigits}
         onDelete={deleteDigit}
         cornerKey={cornerKey}
-        disabled={disabled || isComplete}
+        disabled={disabled || isComplete || isBusy}
       />
     </View>
   );

@@ -14,6 +14,7 @@ import {
   useErrorMessage,
   usePullToRefresh,
 } from '../common';
+import { DeletionNotice } from '../deletion';
 import { DueLoanCard } from '../loans';
 import { RequestsCard } from '../requests';
 import { BalanceCard } from './components/BalanceCard';
@@ -69,6 +70,7 @@ export function HomeScreen() {
       {user && <Greeting fullName={user.fullName} />}
       <BalanceCard balance={home?.wallet.balance} hasError={Boolean(error)} />
       {home && <RefreshError error={error} onRetry={refetch} />}
+      <DeletionNotice />
       {home && <WalletNotices wallet={home.wallet} />}
       {home?.dueLoan && <DueLoanCard loan={home.dueLoan} />}
       <ActiveCashOutCard />

@@ -111,6 +111,9 @@ export function ConfirmScreen({
         title={t(`payment.confirm.pinTitle.${direction}`, {
           total: formatAmount(payment.approvedTotal, language),
         })}
+        biometricTitle={t(`payment.confirm.submit.${direction}`, {
+          total: formatAmount(payment.approvedTotal, language),
+        })}
         onSubmit={payment.submitCredential}
       />
     </Screen>

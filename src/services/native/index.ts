@@ -10,6 +10,7 @@ import type { AppConfig } from '../../config';
 import type { Services } from '../types';
 import { createWebSocketPushGateway } from '../webSocketPushGateway';
 import { appLifecycle } from './appLifecycle';
+import { biometrics } from './biometrics';
 import { camera } from './camera';
 import { DatePicker } from './DatePicker';
 import { files, shareSheet } from './files';
@@ -30,6 +31,7 @@ export function readNativeConfig(): AppConfig {
 export function createNativeServices({ apiUrl }: AppConfig): Services {
   return {
     appLifecycle,
+    biometrics,
     camera,
     clipboard: {
       copyText: (text) => Clipboard.setString(text),

@@ -4,6 +4,7 @@ import { cashout } from './cashout';
 import { common } from './common';
 import { dates } from './dates';
 import { documents } from './documents';
+import { deletion } from './deletion';
 import { errors } from './errors';
 import { guest } from './guest';
 import { history } from './history';
@@ -14,6 +15,7 @@ import { payment } from './payment';
 import { profile } from './profile';
 import { recipients } from './recipients';
 import { requests } from './requests';
+import { security } from './security';
 import { transfer } from './transfer';
 import { scan } from './scan';
 
@@ -24,6 +26,7 @@ export const rw = {
   common,
   dates,
   documents,
+  deletion,
   errors,
   guest,
   history,
@@ -34,6 +37,7 @@ export const rw = {
   profile,
   recipients,
   requests,
+  security,
   transfer,
   scan,
 };
