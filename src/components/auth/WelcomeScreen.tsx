@@ -16,6 +16,7 @@ import {
   Logo,
   Notice,
   Screen,
+  useIsCompactWindow,
 } from '../common';
 import { HelpButton } from './components/HelpButton';
 
@@ -23,6 +24,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const hasSessionExpired = useAppSelector(selectHasSessionExpired);
+  const isCompact = useIsCompactWindow();
   // Caches support's contacts, so that Help works offline.
   useGetCatalogQuery();
 
@@ -48,10 +50,14 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
         </>
       }
     >
-      <View style={styles.content}>
-        <View style={styles.brand}>
-          <Logo />
-          <AppText role="heading" variant="title" style={styles.name}>
+      <View style={[styles.content, isCompact && styles.compactGap]}>
+        <View style={[styles.brand, isCompact && styles.compactGap]}>
+          <Logo size={isCompact ? 56 : undefined} />
+          <AppText
+            role="heading"
+            variant="title"
+            style={!isCompact && styles.name}
+          >
             {t('common.appName')}
           </AppText>
           <AppText color="textSecondary" align="center" style={styles.tagline}>
@@ -73,5 +79,6 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.xxxl },
   brand: { alignItems: 'center', gap: spacing.md },
   name: { marginTop: spacing.md, fontSize: 34, lineHeight: 42 },
+  compactGap: { gap: spacing.sm },
   tagline: { maxWidth: 280 },
 });

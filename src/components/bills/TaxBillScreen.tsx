@@ -15,6 +15,7 @@ import {
   Screen,
   transactionIcons,
   useHardwareBack,
+  useIsCompactWindow,
   useLanguage,
 } from '../common';
 import { AmountStep, useAmountInput, type PaymentDraft } from '../payment';
@@ -27,6 +28,7 @@ export function TaxBillScreen({
 }: RootScreenProps<'TaxBill'>) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isCompact = useIsCompactWindow();
   const { account, name, description } = route.params.bill;
   const { minAmount = 1, maxAmount: amountDue = 0 } = route.params.bill;
   const maxAmount = Math.min(amountDue, MAX_AMOUNT);
@@ -85,7 +87,7 @@ export function TaxBillScreen({
       }
     >
       <View style={styles.heading}>
-        <IconBadge {...transactionIcons.tax} size={56} />
+        {!isCompact && <IconBadge {...transactionIcons.tax} size={56} />}
         <AppText variant="secondary" color="textSecondary">
           {t('bills.tax.amountDue')}
         </AppText>

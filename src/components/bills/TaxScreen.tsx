@@ -29,19 +29,16 @@ export function TaxScreen({ navigation }: RootScreenProps<'Tax'>) {
   const isOffline = useIsOffline();
   const [lookupRecipient, lookup] = useLookupRecipientMutation();
   const billStateTone = BILL_STATE_TONES[toApiError(lookup.error).code];
+  const errorMessage = lookup.error && getErrorMessage(lookup.error);
 
   async function lookupBill({ account = '' }: TaxValues) {
-    const { data: bill, error } = await lookupRecipient({
+    const { data: bill } = await lookupRecipient({
       paymentTarget: { type: 'tax', account },
     });
-    if (error && !BILL_STATE_TONES[toApiError(error).code]) {
-      return { account: getErrorMessage(error) };
-    }
-    Keyboard.dismiss();
     if (bill) {
+      Keyboard.dismiss();
       navigation.navigate('TaxBill', { bill });
     }
-    return undefined;
   }
 
   return (
@@ -65,17 +62,19 @@ export function TaxScreen({ navigation }: RootScreenProps<'Tax'>) {
             name="account"
             label={t('payment.types.tax.accountLabel')}
             hint={t('bills.tax.referenceHint')}
+            errorMessage={
+              billStateTone || modifiedSinceLastSubmit
+                ? undefined
+                : errorMessage
+            }
             autoFocus
             onSubmitEditing={form.submit}
             validate={(reference) =>
               reference ? undefined : t('bills.tax.referenceRequired')
             }
           />
-          {billStateTone && !modifiedSinceLastSubmit && (
-            <Notice
-              tone={billStateTone}
-              message={getErrorMessage(lookup.error)}
-            />
+          {billStateTone && errorMessage && !modifiedSinceLastSubmit && (
+            <Notice tone={billStateTone} message={errorMessage} />
           )}
         </Screen>
       )}

@@ -39,6 +39,7 @@ export * from './hooks/useCountdown';
 export * from './hooks/useErrorMessage';
 export * from './hooks/useHardwareBack';
 export * from './hooks/useHasLargeText';
+export * from './hooks/useIsCompactWindow';
 export * from './hooks/useLanguage';
 export * from './hooks/usePullToRefresh';
 export * from './hooks/useReducedMotion';

@@ -20,7 +20,10 @@ async function payForAirtime(services: FakeServices) {
   await renderWithProviders(<RootNavigator />, { services });
   await pressButton('Buy without account');
   await pressButton(/^Airtime/);
-  await fireEvent.changeText(screen.getByLabelText('Phone number'), '0780000123');
+  await fireEvent.changeText(
+    screen.getByLabelText('Phone number'),
+    '0780000123'
+  );
   await pressButton('Continue');
   await pressButton('500');
   await pressButton('Continue');
@@ -45,10 +48,17 @@ test('sends nothing if the key cannot be stored', async () => {
 
 test('shows a refusal on Confirm and keeps no key', async () => {
   const services = createPaymentServices();
-  services.fakeApi.setError(PURCHASES, 'rate_limited', { retryAfterSeconds: 300 }, 429);
+  services.fakeApi.setError(
+    PURCHASES,
+    'rate_limited',
+    { retryAfterSeconds: 300 },
+    429
+  );
 
   await payForAirtime(services);
 
   expect(await screen.findByText(/5 minutes/)).toBeVisible();
-  expect(await createPurchaseStore(services.storage).listPurchases()).toEqual([]);
+  expect(await createPurchaseStore(services.storage).listPurchases()).toEqual(
+    []
+  );
 });

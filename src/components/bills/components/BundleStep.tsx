@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
+import PackageOpen from 'lucide-react-native/icons/package-open';
 import { Fragment, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -71,7 +71,7 @@ export function BundleStep({ draft, onChangeRecipient, ...header }: EntryStep) {
     if (bundles.length === 0) {
       return (
         <EmptyState
-          icon={WifiOff}
+          icon={PackageOpen}
           message={t(`bills.bundles.empty.${kind}`)}
           action={{
             label: t('bills.bundles.buyAirtime'),

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useRootNavigation } from '../../../navigation/stack';
 import {
   selectIsBalanceHidden,
@@ -20,6 +20,7 @@ import {
   Touchable,
   useAnnouncement,
   useErrorMessage,
+  useIsCompactWindow,
   useLanguage,
 } from '../../common';
 import type { AmountInput } from '../hooks/useAmountInput';
@@ -28,8 +29,6 @@ import type { EntryOverrides, EntryStep } from '../types';
 import { useCatalog } from '../hooks/useCatalog';
 import { NoteButton, type NoteInput } from './NoteButton';
 import { RecipientCard } from './RecipientCard';
-
-const COMPACT_WINDOW_HEIGHT = 640;
 
 /** The button of a step whose `onContinue` sends a request itself. */
 export interface ContinueState {
@@ -61,7 +60,7 @@ export function AmountStep({
   const getErrorMessage = useErrorMessage();
   const navigation = useRootNavigation();
   const isOffline = useIsOffline();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsCompactWindow();
   const balance = useCachedBalance();
   const isBalanceHidden = useAppSelector(selectIsBalanceHidden);
   const [isPasteOffered, setIsPasteOffered] = useState(false);
@@ -137,11 +136,7 @@ export function AmountStep({
         </View>
       }
     >
-      <RecipientCard
-        draft={draft}
-        isCompact={isCompact}
-        onChange={onChangeRecipient}
-      />
+      <RecipientCard draft={draft} onChange={onChangeRecipient} />
       <View style={[styles.amount, !isCompact && styles.spaciousAmount]}>
         <View>
           <Touchable

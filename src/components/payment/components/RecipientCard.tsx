@@ -1,24 +1,26 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../../theme';
-import { Card, CounterpartyBadge, LinkButton, ListRow } from '../../common';
+import {
+  Card,
+  CounterpartyBadge,
+  LinkButton,
+  ListRow,
+  useIsCompactWindow,
+} from '../../common';
 import { useRecipientLabels } from '../hooks/useRecipientLabels';
 import type { PaymentDraft } from '../types';
 
 interface RecipientCardProps {
   draft: PaymentDraft;
-  /** Omits the icon, so that the account stays on one line. */
-  isCompact?: boolean;
   onChange: () => void;
 }
 
-export function RecipientCard({
-  draft,
-  isCompact,
-  onChange,
-}: RecipientCardProps) {
+export function RecipientCard({ draft, onChange }: RecipientCardProps) {
   const { t } = useTranslation();
   const labels = useRecipientLabels(draft);
+  // Without the icon, the account stays on one line.
+  const isCompact = useIsCompactWindow();
 
   return (
     <Card style={styles.card}>

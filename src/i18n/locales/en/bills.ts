@@ -7,8 +7,8 @@ export const bills = {
   bundles: {
     kind: 'Bundle type',
     kinds: { data: 'Internet', voice: 'Voice calls' },
-    validity_one: 'Valid for {{count}} day',
-    validity_other: 'Valid for {{count}} days',
+    validity_one: 'Valid {{count}} day',
+    validity_other: 'Valid {{count}} days',
     empty: {
       data: 'No internet bundles are on sale for this network.',
       voice: 'No voice bundles are on sale for this network.',

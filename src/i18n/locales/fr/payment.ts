@@ -53,7 +53,7 @@ export const payment: Translation<typeof english> = {
     },
     bundle: {
       title: 'Forfaits',
-      accountLabel: 'Numéro de téléphone',
+      accountLabel: 'Numéro',
       nameLabel: 'Bénéficiaire',
       successTitle: 'Forfait envoyé',
     },

@@ -53,7 +53,7 @@ export const payment: Translation<typeof english> = {
     },
     bundle: {
       title: 'Amapaki',
-      accountLabel: 'Nimero ya telefoni',
+      accountLabel: 'Telefoni',
       nameLabel: 'Uwakira',
       successTitle: 'Ipaki yoherejwe',
     },
