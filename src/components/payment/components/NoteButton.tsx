@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+    marginTop: spacing.xs,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.control,
     backgroundColor: colors.surface,
