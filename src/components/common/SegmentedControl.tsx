@@ -1,8 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { useHasLargeText } from './hooks/useHasLargeText';
 import { Touchable } from './Touchable';
+
+// Below this window width, four labels in a row break inside their words.
+const MIN_FOUR_COLUMN_WIDTH = 390;
 
 interface SegmentedControlProps<Value> {
   /** The accessibility label of the group. */
@@ -19,12 +22,15 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const isStacked = useHasLargeText();
+  const { width } = useWindowDimensions();
+  const isGrid =
+    !isStacked && options.length > 3 && width < MIN_FOUR_COLUMN_WIDTH;
 
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, isStacked && styles.stacked]}
+      style={[styles.track, isStacked && styles.stacked, isGrid && styles.grid]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -34,7 +40,11 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.target, !isStacked && styles.column]}
+            style={[
+              styles.target,
+              !isStacked && styles.column,
+              isGrid && styles.gridCell,
+            ]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText
@@ -60,6 +70,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.surface,
   },
+  grid: { flexWrap: 'wrap' },
+  gridCell: { flexBasis: '50%' },
   stacked: { flexDirection: 'column' },
   column: { flexGrow: 1, flexShrink: 1 },
   target: { paddingVertical: spacing.xs },
