@@ -4,9 +4,11 @@ package emvqr
 import (
 	"cmp"
 	"fmt"
+	"regexp"
 	"strconv"
 	"strings"
-	"unicode/utf8"
+
+	"golang.org/x/text/unicode/norm"
 )
 
 const (
@@ -17,6 +19,8 @@ const (
 	maxNameLength         = 25
 	maxCityLength         = 15
 )
+
+var nonASCIIPattern = regexp.MustCompile(`[^ -~]`)
 
 // Code is the content of a merchant's QR code.
 type Code struct {
@@ -29,7 +33,7 @@ type Code struct {
 	Amount int64
 }
 
-// Encode returns the text of the QR code. It shortens the name and the city to EMVCo's limits.
+// Encode returns the text of the QR code.
 func (c Code) Encode() string {
 	initiationMethod, amountField := "11", ""
 	if c.Amount > 0 {
@@ -43,15 +47,21 @@ func (c Code) Encode() string {
 		encodeField("53", rwfCurrencyCode),
 		amountField,
 		encodeField("58", "RW"),
-		encodeField("59", fmt.Sprintf("%.*s", maxNameLength, c.Name)),
-		encodeField("60", fmt.Sprintf("%.*s", maxCityLength, cmp.Or(c.City, "Kigali"))),
+		encodeField("59", cmp.Or(convertToASCII(c.Name, maxNameLength), c.MerchantCode)),
+		encodeField("60", cmp.Or(convertToASCII(c.City, maxCityLength), "Kigali")),
 		"6304",
 	}, "")
 	return fmt.Sprintf("%s%04X", payload, calculateCRC([]byte(payload)))
 }
 
+// convertToASCII removes accents and other non-ASCII characters, and shortens the rest. Scanners
+// guess the encoding of such characters, and a wrong guess would fail the CRC.
+func convertToASCII(text string, maxLength int) string {
+	return fmt.Sprintf("%.*s", maxLength, nonASCIIPattern.ReplaceAllString(norm.NFD.String(text), ""))
+}
+
 func encodeField(tag, value string) string {
-	return fmt.Sprintf("%s%02d%s", tag, utf8.RuneCountInString(value), value)
+	return fmt.Sprintf("%s%02d%s", tag, len(value), value)
 }
 
 // calculateCRC implements CRC-16/CCITT-FALSE.

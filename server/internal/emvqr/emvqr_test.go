@@ -26,10 +26,10 @@ func TestEncodeWritesAFixedAmount(t *testing.T) {
 	assert.Equal(t, "00020101021226240010rw.agaseke0106012345520454115303646540425005802RW5909TEST SHOP6006KIGALI6304F997", code.Encode())
 }
 
-func TestEncodeShortensANameByCharacters(t *testing.T) {
+func TestEncodeWritesANameAs25ASCIICharacters(t *testing.T) {
 	code := Code{MerchantCode: "012345", Name: strings.Repeat("É", 40)}
 
-	assert.Contains(t, code.Encode(), "5925"+strings.Repeat("É", 25)+"6006Kigali")
+	assert.Contains(t, code.Encode(), "5925"+strings.Repeat("E", 25)+"6006Kigali")
 }
 
 func TestWritePosterKeepsTheNameAsText(t *testing.T) {

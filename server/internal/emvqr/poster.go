@@ -8,6 +8,8 @@ import (
 	"unicode/utf8"
 
 	qr "github.com/piglig/go-qr"
+	"golang.org/x/text/language"
+	"golang.org/x/text/message"
 )
 
 const (
@@ -35,6 +37,7 @@ func (c Code) WritePoster(writer io.Writer) error {
 	}
 	return posterTemplate.Execute(writer, map[string]any{
 		"Code":         c,
+		"Amount":       message.NewPrinter(language.English).Sprintf("%d", c.Amount),
 		"Image":        base64.StdEncoding.EncodeToString(image),
 		"NameFontSize": min(maxNameFontSize, nameWidth/float64(utf8.RuneCountInString(c.Name))),
 	})

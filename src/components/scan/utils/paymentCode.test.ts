@@ -60,6 +60,12 @@ test.each([
   expect(parsePaymentCode(text)).toEqual({ error: 'notPaymentCode' });
 });
 
+test('a user’s code holds the name in ASCII', () => {
+  const user = { phone: '+250780000123', fullName: "N'Gabo Émile" };
+
+  expect(encodeUserCode(user)).toContain("5912N'Gabo Emile60");
+});
+
 describe('properties', () => {
   const names = fc.string({ unit: 'binary', minLength: 1, maxLength: 40 });
 

@@ -80,6 +80,11 @@ export function parsePaymentCode(input: string): PaymentCodeParseResult {
   return amountText ? { target, amount: Number(amountText) } : { target };
 }
 
+/** Scanners guess the encoding of other characters, and a wrong guess fails the CRC. */
+function convertToAscii(text: string): string {
+  return text.normalize('NFD').replace(/[^ -~]/g, '');
+}
+
 /** Returns the text of the QR code that sends money to `user`. */
 export function encodeUserCode(user: Pick<User, 'phone' | 'fullName'>): string {
   const account = encodeFields([
@@ -93,7 +98,10 @@ export function encodeUserCode(user: Pick<User, 'phone' | 'fullName'>): string {
     [tags.category, '0000'],
     [tags.currency, RWF_CURRENCY_CODE],
     [tags.country, 'RW'],
-    [tags.name, Array.from(user.fullName).slice(0, MAX_NAME_LENGTH).join('')],
+    [
+      tags.name,
+      convertToAscii(user.fullName).slice(0, MAX_NAME_LENGTH) || user.phone,
+    ],
     [tags.city, 'Kigali'],
   ]);
 }
