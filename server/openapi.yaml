@@ -301,7 +301,7 @@ paths:
     get:
       operationId: getHome
       summary: Read everything that the Home screen shows
-      tags: [Wallet]
+      tags: [Wallet, Notification]
       responses:
         '200':
           description: The Home screen's data.
@@ -1019,6 +1019,40 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/NotificationPage' }
         default: { $ref: '#/components/responses/Error' }
+  /v1/notifications/{id}/read-mark:
+    put:
+      operationId: markNotificationsRead
+      summary: Mark a notification and all older ones as read
+      tags: [Notification]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': { description: They are read. }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/notification-preferences:
+    get:
+      operationId: getNotificationPreferences
+      summary: Read which categories alert the caller
+      tags: [NotificationPreference]
+      responses:
+        '200':
+          description: The preferences.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/NotificationPreferences' }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      operationId: setNotificationPreferences
+      summary: Choose which categories alert the caller, on every device
+      tags: [NotificationPreference]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/NotificationPreferences' }
+      responses:
+        '204': { description: The preferences are stored. }
+        default: { $ref: '#/components/responses/Error' }
   /v1/events:
     get:
       operationId: streamEvents
@@ -1077,6 +1111,92 @@ paths:
           content:
             text/csv:
               schema: { type: string }
+        default: { $ref: '#/components/responses/Error' }
+
+  # Support
+  /v1/tickets:
+    get:
+      operationId: listTickets
+      summary: List the caller's support tickets, newest first
+      tags: [Ticket]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TicketPage' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createTicket
+      summary: Open a support ticket
+      description: >-
+        A repeated key returns the same ticket, with any text or attachment that it did not hold yet.
+        A body above 64 KB needs a Content-Length header.
+      tags: [Ticket]
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: { $ref: '#/components/schemas/TicketDraft' }
+      responses:
+        '200':
+          description: The ticket.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TicketThread' }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/tickets/{id}:
+    get:
+      operationId: getTicket
+      summary: Read a ticket with its messages and attachments
+      tags: [Ticket]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The ticket.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TicketThread' }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/tickets/{id}/replies:
+    post:
+      operationId: replyToTicket
+      summary: Add a message to a ticket, which becomes open again
+      tags: [Ticket]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/TicketReply' }
+      responses:
+        '200':
+          description: The ticket.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TicketThread' }
+        default: { $ref: '#/components/responses/Error' }
+  /v1/attachments/{id}:
+    get:
+      operationId: downloadAttachment
+      summary: Download an attachment of one of the caller's tickets
+      tags: [Ticket]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The file.
+          content:
+            application/octet-stream:
+              schema: { type: string, format: binary }
         default: { $ref: '#/components/responses/Error' }
 
 components:
@@ -1223,6 +1343,13 @@ components:
         - date_range_invalid
         - statement_range_too_long # maxMonths
         - statement_too_large # maxRows
+        # Support
+        - ticket_subject_invalid # maxLength
+        - ticket_body_invalid # maxLength
+        - ticket_message_limit # maxCount
+        - attachment_limit # maxCount
+        - attachment_too_large # maxMegabytes
+        - attachment_type_unsupported
         # Bundles and tax
         - bundle_unavailable
         - bundle_price_changed # priceAmount
@@ -1521,6 +1648,7 @@ components:
         dueLoan: { $ref: '#/components/schemas/LoanSummary' }
         lastElectricityPurchase: { $ref: '#/components/schemas/Transaction' }
         activeCashOut: { $ref: '#/components/schemas/CashOut' }
+        hasUnreadNotifications: { type: boolean, description: Absent when false. }
         pendingRequestCount: { type: integer, format: int64, description: The requests that await the caller's answer; absent when 0. }
 
     # Payments
@@ -2217,25 +2345,34 @@ components:
         loans: { $ref: '#/components/schemas/SponsoredLoanPage' }
 
     # Notifications
+    NotificationPreferences:
+      type: object
+      required: [transactions, loans, requests, promotions]
+      properties:
+        transactions: { type: boolean }
+        loans: { type: boolean }
+        requests: { type: boolean }
+        promotions: { type: boolean }
     NotificationCategory:
       type: string
-      enum: [transactions, loans, requests, promotions, account]
+      enum: [transactions, loans, requests, promotions, account, support]
     NotificationSubject:
       type: object
       description: The record that a tap opens.
       required: [type, id]
       properties:
-        type: { type: string, enum: [transaction, loan, request] }
+        type: { type: string, enum: [transaction, loan, request, ticket] }
         id: { type: string, format: uuid }
     Notification:
       type: object
-      required: [id, category, title, body, createdAt]
+      required: [id, category, title, body, isRead, createdAt]
       properties:
         id: { type: string, format: uuid }
         category: { $ref: '#/components/schemas/NotificationCategory' }
         title: { type: string, description: In the user's language. }
         body: { type: string }
         subject: { $ref: '#/components/schemas/NotificationSubject' }
+        isRead: { type: boolean }
         createdAt: { type: string, format: date-time }
     NotificationPage:
       type: object
@@ -2317,3 +2454,75 @@ components:
         balanceChange: { type: integer, format: int64, description: Negative for a debit; 0 for a row without effect. }
         balance: { type: integer, format: int64 }
         createdAt: { type: string, format: date-time }
+
+    # Support
+    TicketDraft:
+      type: object
+      required: [subject, body]
+      properties:
+        subject: { type: string, description: 1 to 100 characters. }
+        body: { type: string, description: 1 to 4000 characters. }
+        transactionId: { type: string, format: uuid, description: One of the caller's transactions. }
+        attachments:
+          type: array
+          description: At most 3 files of 5 MB each. The content must be JPEG, PNG, WebP or PDF.
+          items: { type: string, format: binary }
+    TicketReply:
+      type: object
+      required: [body]
+      properties:
+        body: { type: string, description: 1 to 4000 characters. }
+    TicketStatus:
+      type: string
+      enum: [open, answered, closed]
+    Ticket:
+      type: object
+      required: [id, number, subject, status, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        number: { type: integer, format: int64, description: What the customer and support call the ticket. }
+        subject: { type: string }
+        status: { $ref: '#/components/schemas/TicketStatus' }
+        createdAt: { type: string, format: date-time }
+    TicketPage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/Ticket' }
+        nextCursor: { type: string }
+    TicketThread:
+      type: object
+      required: [ticket, messages, attachments]
+      properties:
+        ticket: { $ref: '#/components/schemas/Ticket' }
+        transaction: { $ref: '#/components/schemas/TicketTransaction' }
+        messages:
+          type: array
+          description: Oldest first.
+          items: { $ref: '#/components/schemas/TicketMessage' }
+        attachments:
+          type: array
+          items: { $ref: '#/components/schemas/Attachment' }
+    TicketTransaction:
+      type: object
+      required: [id, reference]
+      properties:
+        id: { type: string, format: uuid }
+        reference: { type: string }
+    TicketMessage:
+      type: object
+      required: [id, isFromSupport, body, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        isFromSupport: { type: boolean }
+        body: { type: string }
+        createdAt: { type: string, format: date-time }
+    Attachment:
+      type: object
+      required: [id, name, contentType]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string, description: Generated by the server. }
+        contentType: { type: string }

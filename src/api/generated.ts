@@ -6,14 +6,16 @@ export const addTagTypes = [
   'Profile',
   'Wallet',
   'Loan',
+  'Notification',
   'Quote',
   'Guest',
   'GuestResult',
   'LoanKeyFacts',
   'Partner',
-  'Notification',
+  'NotificationPreference',
   'Event',
   'Statement',
+  'Ticket',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -188,7 +190,7 @@ const injectedRtkApi = api
       }),
       getHome: build.query<GetHomeApiResponse, GetHomeApiArg>({
         query: () => ({ url: `/v1/home` }),
-        providesTags: ['Wallet'],
+        providesTags: ['Wallet', 'Notification'],
       }),
       lookupRecipient: build.mutation<
         LookupRecipientApiResponse,
@@ -559,6 +561,34 @@ const injectedRtkApi = api
         }),
         providesTags: ['Notification'],
       }),
+      markNotificationsRead: build.mutation<
+        MarkNotificationsReadApiResponse,
+        MarkNotificationsReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/notifications/${encodeURIComponent(String(queryArg.id))}/read-mark`,
+          method: 'PUT',
+        }),
+        invalidatesTags: ['Notification'],
+      }),
+      getNotificationPreferences: build.query<
+        GetNotificationPreferencesApiResponse,
+        GetNotificationPreferencesApiArg
+      >({
+        query: () => ({ url: `/v1/notification-preferences` }),
+        providesTags: ['NotificationPreference'],
+      }),
+      setNotificationPreferences: build.mutation<
+        SetNotificationPreferencesApiResponse,
+        SetNotificationPreferencesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/notification-preferences`,
+          method: 'PUT',
+          body: queryArg.notificationPreferences,
+        }),
+        invalidatesTags: ['NotificationPreference'],
+      }),
       streamEvents: build.query<StreamEventsApiResponse, StreamEventsApiArg>({
         query: () => ({ url: `/v1/events` }),
         providesTags: ['Event'],
@@ -592,6 +622,58 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ['Statement'],
+      }),
+      listTickets: build.query<ListTicketsApiResponse, ListTicketsApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/tickets`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Ticket'],
+      }),
+      createTicket: build.mutation<CreateTicketApiResponse, CreateTicketApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/v1/tickets`,
+            method: 'POST',
+            body: queryArg.ticketDraft,
+            headers: {
+              'Idempotency-Key': queryArg['Idempotency-Key'],
+            },
+          }),
+          invalidatesTags: ['Ticket'],
+        }
+      ),
+      getTicket: build.query<GetTicketApiResponse, GetTicketApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/tickets/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['Ticket'],
+      }),
+      replyToTicket: build.mutation<
+        ReplyToTicketApiResponse,
+        ReplyToTicketApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/tickets/${encodeURIComponent(String(queryArg.id))}/replies`,
+          method: 'POST',
+          body: queryArg.ticketReply,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['Ticket'],
+      }),
+      downloadAttachment: build.query<
+        DownloadAttachmentApiResponse,
+        DownloadAttachmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/attachments/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['Ticket'],
       }),
     }),
     overrideExisting: false,
@@ -870,6 +952,17 @@ export type ListNotificationsApiArg = {
   /** Rows in the page; 30 by default. */
   limit?: number;
 };
+export type MarkNotificationsReadApiResponse = unknown;
+export type MarkNotificationsReadApiArg = {
+  id: string;
+};
+export type GetNotificationPreferencesApiResponse =
+  /** status 200 The preferences. */ NotificationPreferences;
+export type GetNotificationPreferencesApiArg = void;
+export type SetNotificationPreferencesApiResponse = unknown;
+export type SetNotificationPreferencesApiArg = {
+  notificationPreferences: NotificationPreferences;
+};
 export type StreamEventsApiResponse = unknown;
 export type StreamEventsApiArg = void;
 export type GetMonthlySummaryApiResponse =
@@ -888,6 +981,36 @@ export type DownloadStatementCsvApiArg = {
   from: string;
   /** Inclusive. */
   to: string;
+};
+export type ListTicketsApiResponse = /** status 200 One page. */ TicketPage;
+export type ListTicketsApiArg = {
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  /** Rows in the page; 30 by default. */
+  limit?: number;
+};
+export type CreateTicketApiResponse =
+  /** status 200 The ticket. */ TicketThread;
+export type CreateTicketApiArg = {
+  /** A random UUID, stored by the client before it sends the payment. */
+  'Idempotency-Key': string;
+  ticketDraft: TicketDraft;
+};
+export type GetTicketApiResponse = /** status 200 The ticket. */ TicketThread;
+export type GetTicketApiArg = {
+  id: string;
+};
+export type ReplyToTicketApiResponse =
+  /** status 200 The ticket. */ TicketThread;
+export type ReplyToTicketApiArg = {
+  id: string;
+  /** A random UUID, stored by the client before it sends the payment. */
+  'Idempotency-Key': string;
+  ticketReply: TicketReply;
+};
+export type DownloadAttachmentApiResponse = /** status 200 The file. */ Blob;
+export type DownloadAttachmentApiArg = {
+  id: string;
 };
 export type ErrorCode =
   | 'invalid_request'
@@ -957,6 +1080,12 @@ export type ErrorCode =
   | 'date_range_invalid'
   | 'statement_range_too_long'
   | 'statement_too_large'
+  | 'ticket_subject_invalid'
+  | 'ticket_body_invalid'
+  | 'ticket_message_limit'
+  | 'attachment_limit'
+  | 'attachment_too_large'
+  | 'attachment_type_unsupported'
   | 'bundle_unavailable'
   | 'bundle_price_changed'
   | 'bundle_network_mismatch'
@@ -1304,6 +1433,8 @@ export type Home = {
   dueLoan?: LoanSummary;
   lastElectricityPurchase?: Transaction;
   activeCashOut?: CashOut;
+  /** Absent when false. */
+  hasUnreadNotifications?: boolean;
   /** The requests that await the caller's answer; absent when 0. */
   pendingRequestCount?: number;
 };
@@ -1675,9 +1806,9 @@ export type PartnerDashboard = {
   loans: SponsoredLoanPage;
 };
 export type NotificationCategory =
-  'transactions' | 'loans' | 'requests' | 'promotions' | 'account';
+  'transactions' | 'loans' | 'requests' | 'promotions' | 'account' | 'support';
 export type NotificationSubject = {
-  type: 'transaction' | 'loan' | 'request';
+  type: 'transaction' | 'loan' | 'request' | 'ticket';
   id: string;
 };
 export type Notification = {
@@ -1687,11 +1818,18 @@ export type Notification = {
   title: string;
   body: string;
   subject?: NotificationSubject;
+  isRead: boolean;
   createdAt: string;
 };
 export type NotificationPage = {
   items: Notification[];
   nextCursor?: string;
+};
+export type NotificationPreferences = {
+  transactions: boolean;
+  loans: boolean;
+  requests: boolean;
+  promotions: boolean;
 };
 export type Event = {
   /** The tags of the operations whose responses changed, such as Wallet. */
@@ -1741,6 +1879,56 @@ export type Statement = {
   /** Oldest first. */
   rows: StatementRow[];
   createdAt: string;
+};
+export type TicketStatus = 'open' | 'answered' | 'closed';
+export type Ticket = {
+  id: string;
+  /** What the customer and support call the ticket. */
+  number: number;
+  subject: string;
+  status: TicketStatus;
+  createdAt: string;
+};
+export type TicketPage = {
+  items: Ticket[];
+  nextCursor?: string;
+};
+export type TicketTransaction = {
+  id: string;
+  reference: string;
+};
+export type TicketMessage = {
+  id: string;
+  isFromSupport: boolean;
+  body: string;
+  createdAt: string;
+};
+export type Attachment = {
+  id: string;
+  /** Generated by the server. */
+  name: string;
+  contentType: string;
+};
+export type TicketThread = {
+  ticket: Ticket;
+  transaction?: TicketTransaction;
+  /** Oldest first. */
+  messages: TicketMessage[];
+  attachments: Attachment[];
+};
+export type TicketDraft = {
+  /** 1 to 100 characters. */
+  subject: string;
+  /** 1 to 4000 characters. */
+  body: string;
+  /** One of the caller's transactions. */
+  transactionId?: string;
+  /** At most 3 files of 5 MB each. The content must be JPEG, PNG, WebP or PDF. */
+  attachments?: Blob[];
+};
+export type TicketReply = {
+  /** 1 to 4000 characters. */
+  body: string;
 };
 export const {
   useGetHealthQuery,
@@ -1821,6 +2009,10 @@ export const {
   useLazyListSponsoredLoansQuery,
   useListNotificationsQuery,
   useLazyListNotificationsQuery,
+  useMarkNotificationsReadMutation,
+  useGetNotificationPreferencesQuery,
+  useLazyGetNotificationPreferencesQuery,
+  useSetNotificationPreferencesMutation,
   useStreamEventsQuery,
   useLazyStreamEventsQuery,
   useGetMonthlySummaryQuery,
@@ -1829,4 +2021,12 @@ export const {
   useLazyGetStatementQuery,
   useDownloadStatementCsvQuery,
   useLazyDownloadStatementCsvQuery,
+  useListTicketsQuery,
+  useLazyListTicketsQuery,
+  useCreateTicketMutation,
+  useGetTicketQuery,
+  useLazyGetTicketQuery,
+  useReplyToTicketMutation,
+  useDownloadAttachmentQuery,
+  useLazyDownloadAttachmentQuery,
 } = injectedRtkApi;

@@ -139,6 +139,16 @@ export const errors = {
       'This request was already paid, declined or cancelled.',
     requester_unavailable:
       'The sender of this request can no longer be paid. No money moved.',
+    ticket_subject_invalid:
+      'Enter a subject of at most {{maxLength}} characters.',
+    ticket_body_invalid: 'Enter a message of at most {{maxLength}} characters.',
+    ticket_message_limit:
+      'This conversation has reached {{maxCount}} messages. Please start a new one.',
+    attachment_limit: 'You can attach at most {{maxCount}} files.',
+    attachment_too_large:
+      'This file is too large. Each file can be at most {{maxMegabytes}} MB.',
+    attachment_type_unsupported:
+      'Attach only pictures (JPEG, PNG, WebP) or PDF files.',
     note_too_long:
       'The note is too long. Use at most {{maxLength}} characters.',
     nickname_invalid: 'Enter a nickname of 1 to {{maxLength}} characters.',

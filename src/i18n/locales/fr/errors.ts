@@ -149,6 +149,17 @@ export const errors: Translation<typeof english> = {
     request_not_pending: 'Cette demande a déjà été payée, refusée ou annulée.',
     requester_unavailable:
       'L’auteur de cette demande ne peut plus être payé. Rien n’a été débité.',
+    ticket_subject_invalid:
+      'Saisissez un objet de {{maxLength}} caractères au plus.',
+    ticket_body_invalid:
+      'Saisissez un message de {{maxLength}} caractères au plus.',
+    ticket_message_limit:
+      'Cette conversation a atteint {{maxCount}} messages. Veuillez en commencer une autre.',
+    attachment_limit: 'Vous pouvez joindre {{maxCount}} fichiers au plus.',
+    attachment_too_large:
+      'Ce fichier est trop volumineux. La limite est de {{maxMegabytes}} Mo par fichier.',
+    attachment_type_unsupported:
+      'Joignez uniquement des images (JPEG, PNG, WebP) ou des fichiers PDF.',
     note_too_long:
       'La note est trop longue. Utilisez au plus {{maxLength}} caractères.',
     nickname_invalid: 'Saisissez un surnom de 1 à {{maxLength}} caractères.',

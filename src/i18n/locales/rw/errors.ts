@@ -143,6 +143,15 @@ export const errors: Translation<typeof english> = {
       'Ubu busabe bwamaze kwishyurwa, kwangwa cyangwa guhagarikwa.',
     requester_unavailable:
       'Uwohereje ubu busabe ntagishobora kwishyurwa. Nta mafaranga yakuweho.',
+    ticket_subject_invalid: 'Andika ingingo itarengeje inyuguti {{maxLength}}.',
+    ticket_body_invalid: 'Andika ubutumwa butarengeje inyuguti {{maxLength}}.',
+    ticket_message_limit:
+      'Iki kiganiro kigeze ku butumwa {{maxCount}}. Tangira ikindi.',
+    attachment_limit: 'Ushobora komekaho dosiye zitarenze {{maxCount}}.',
+    attachment_too_large:
+      'Iyi dosiye ni nini cyane. Buri dosiye ntigomba kurenza MB {{maxMegabytes}}.',
+    attachment_type_unsupported:
+      'Omekaho amafoto (JPEG, PNG, WebP) cyangwa dosiye za PDF gusa.',
     note_too_long:
       'Ubutumwa ni burebure cyane. Koresha inyuguti zitarenze {{maxLength}}.',
     nickname_invalid:
