@@ -1,14 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderWithProviders, type FakeServices } from '../../../dev/testing';
-import { createPaymentServices } from '../../../dev/testing/payment';
+import {
+  createPaymentServices,
+  pressButton,
+} from '../../../dev/testing/payment';
 import { RootNavigator } from '../../navigation';
 import { createPurchaseStore } from './utils/purchaseStore';
 
 const PURCHASES = 'POST /v1/guest/purchase';
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function payForAirtime(services: FakeServices) {
   services.fakeApi.setResponse('POST /v1/guest/quotes', {
