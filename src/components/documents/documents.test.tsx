@@ -1,0 +1,131 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  createFakeServices,
+  renderWithProviders,
+  testUser,
+} from '../../../dev/testing';
+import { createTransaction } from '../../../dev/testing/createTransaction';
+import { readFont } from '../../../dev/testing/readFont';
+import { renderTabScreen } from '../../../dev/testing/renderTabScreen';
+import {
+  type RootScreenProps,
+  useRootNavigation,
+} from '../../navigation/stack';
+import { selectSavedReceipts, signOut } from '../../store';
+import { ReceiptButtons } from './components/ReceiptButtons';
+import { StatementScreen } from './StatementScreen';
+
+const CSV_ROUTE = 'GET /v1/statement/csv';
+const BUILD_TIMEOUT = { timeout: 20_000 };
+const receiptButtons = <ReceiptButtons transaction={createTransaction()} />;
+
+function createServices() {
+  const services = createFakeServices();
+  services.files.readFont = readFont;
+  return services;
+}
+
+function pressButton(name: string | RegExp) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+async function saveReceipt() {
+  pressButton('Save receipt');
+  await screen.findByRole('button', { name: 'Open PDF' }, BUILD_TIMEOUT);
+}
+
+describe('receipts', () => {
+  test('sign-out removes the records and the files', async () => {
+    const { services, store } = await renderWithProviders(receiptButtons, {
+      services: createServices(),
+      user: testUser,
+    });
+    await saveReceipt();
+    expect(services.files.listNames()).toHaveLength(1);
+
+    await act(() => store.dispatch(signOut()));
+
+    expect(services.files.listNames()).toEqual([]);
+    expect(selectSavedReceipts(store.getState())).toEqual([]);
+  });
+
+  test('a failed write is shown, and leaves no record', async () => {
+    const services = createServices();
+    services.files.writeFile = () => Promise.reject(new Error('ENOSPC'));
+    const { store } = await renderWithProviders(receiptButtons, { services });
+
+    pressButton('Save receipt');
+
+    await screen.findByText(/couldn’t prepare the file/, {}, BUILD_TIMEOUT);
+    expect(selectSavedReceipts(store.getState())).toEqual([]);
+  });
+
+  test('a receipt saved before a reversal can be saved again', async () => {
+    await renderWithProviders(receiptButtons, { services: createServices() });
+    await saveReceipt();
+
+    screen.rerender(
+      <ReceiptButtons transaction={createTransaction({ status: 'reversed' })} />
+    );
+
+    expect(screen.getByText('Save receipt')).toBeOnTheScreen();
+  });
+});
+
+describe('statements', () => {
+  function StatementTab() {
+    const props = { navigation: useRootNavigation() };
+    return <StatementScreen {...(props as RootScreenProps<'Statement'>)} />;
+  }
+
+  async function requestCsv(services: ReturnType<typeof createServices>) {
+    await renderTabScreen(StatementTab, services);
+    fireEvent.press(screen.getByRole('radio', { name: 'CSV' }));
+    await act(async () => pressButton('Get statement'));
+  }
+
+  test('a period over 12 months is refused with the limit', async () => {
+    await renderTabScreen(StatementTab);
+
+    pressButton('Custom');
+    fireEvent.changeText(screen.getByLabelText('YYYY-MM-DD'), '2020-01-01');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/at most 12 months/);
+    expect(
+      screen.getByRole('button', { name: 'Get statement' })
+    ).toBeDisabled();
+  });
+
+  test('an interrupted download shares nothing', async () => {
+    const services = createServices();
+    services.fakeApi.setTimedOut(CSV_ROUTE);
+
+    await requestCsv(services);
+
+    expect(await screen.findByText(/can’t be reached/)).toBeOnTheScreen();
+    expect(services.shareSheet.sharedFiles).toEqual([]);
+  });
+
+  test('Cancel discards the download without an error', async () => {
+    const services = createServices();
+    let finishDownload = () => {};
+    services.fakeApi.setHandler(
+      CSV_ROUTE,
+      () =>
+        new Promise((resolve) => {
+          finishDownload = () => resolve({ status: 200, data: 'Date' });
+        })
+    );
+    await requestCsv(services);
+    await waitFor(() =>
+      expect(services.fakeApi.getRequests(CSV_ROUTE)).toHaveLength(1)
+    );
+
+    pressButton('Cancel');
+    await act(async () => finishDownload());
+
+    expect(screen.getByRole('button', { name: 'Get statement' })).toBeEnabled();
+    expect(screen.queryByText(/couldn’t|can’t/)).toBeNull();
+    expect(services.shareSheet.sharedFiles).toEqual([]);
+  });
+});
