@@ -1,5 +1,5 @@
 import { addMonths } from 'date-fns/addMonths';
-import { getDayKey } from '../../src/utils';
+import { getDayKey } from '../../src/utils/date';
 import { expect } from '../fixtures';
 import { test } from '../harness/paymentSteps';
 import { readSharedFile } from '../harness/readSharedFile';
