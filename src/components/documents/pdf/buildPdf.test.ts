@@ -1,8 +1,10 @@
-import { PDFDocument } from 'pdf-lib';
+import fontkit from '@pdf-lib/fontkit';
+import { decodeFromBase64, PDFDocument } from 'pdf-lib';
 import { createStatement } from '../../../../dev/testing/createStatement';
 import { createTransaction } from '../../../../dev/testing/createTransaction';
 import { readFont } from '../../../../dev/testing/readFont';
 import { i18n } from '../../../i18n';
+import { fonts } from '../../../theme';
 import type { BuildOptions, PdfDescription } from '../types';
 import { describeReceipt } from '../utils/describeReceipt';
 import { describeStatement } from '../utils/describeStatement';
@@ -85,4 +87,13 @@ test('a timer can cancel the build between pages', async () => {
     build(describeRows(200), { signal: controller.signal, onProgress })
   ).rejects.toThrow('aborted');
   expect(onProgress).toHaveBeenCalledTimes(1);
+});
+
+// fontkit stores a subset's glyph offsets halved, so one odd offset blanks most text.
+test.each([fonts.regular, fonts.semibold])('every glyph of %s starts at an even offset', async (family) => {
+  const font = fontkit.create(decodeFromBase64(await readFont(family)));
+  const { offsets } = Reflect.get(font, 'loca') as { offsets: number[] };
+
+  expect(offsets.length).toBeGreaterThan(100);
+  expect(offsets.filter((offset) => offset % 2 === 1)).toHaveLength(0);
 });

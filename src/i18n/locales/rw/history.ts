@@ -5,7 +5,7 @@ export const history: Translation<typeof english> = {
   emptyTitle: 'Nta bikorwa biraba',
   emptyMessage: 'Bitsa amafaranga utangire kwishyura.',
   showMore: 'Erekana ibikorwa byabanje',
-  search: 'Shakisha izina cyangwa nimero',
+  search: 'Izina cyangwa nimero',
   clearSearch: 'Siba ibyo washakishije',
   noMatchTitle: 'Nta gikorwa kibonetse',
   noMatchMessage: 'Gerageza irindi zina, indi nimero cyangwa andi mahitamo.',
