@@ -90,10 +90,13 @@ test('a timer can cancel the build between pages', async () => {
 });
 
 // fontkit stores a subset's glyph offsets halved, so one odd offset blanks most text.
-test.each([fonts.regular, fonts.semibold])('every glyph of %s starts at an even offset', async (family) => {
-  const font = fontkit.create(decodeFromBase64(await readFont(family)));
-  const { offsets } = Reflect.get(font, 'loca') as { offsets: number[] };
+test.each([fonts.regular, fonts.semibold])(
+  'every glyph of %s starts at an even offset',
+  async (family) => {
+    const font = fontkit.create(decodeFromBase64(await readFont(family)));
+    const { offsets } = Reflect.get(font, 'loca') as { offsets: number[] };
 
-  expect(offsets.length).toBeGreaterThan(100);
-  expect(offsets.filter((offset) => offset % 2 === 1)).toHaveLength(0);
-});
+    expect(offsets.length).toBeGreaterThan(100);
+    expect(offsets.filter((offset) => offset % 2 === 1)).toHaveLength(0);
+  }
+);
