@@ -31,7 +31,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: spacing.sm,
     borderRadius: radii.pill,
-    backgroundColor: colors.surface,
+    // Translucent, so that it stands out on a screen and on a sheet.
+    backgroundColor: `${colors.text}14`,
   },
   selected: { backgroundColor: getTint('accent') },
 });

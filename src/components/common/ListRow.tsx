@@ -9,6 +9,7 @@ import { Touchable } from './Touchable';
 interface ListRowProps {
   title: string;
   titleColor?: ColorName;
+  maxTitleLines?: number;
   subtitle?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -20,6 +21,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   titleColor,
+  maxTitleLines,
   subtitle,
   leading,
   trailing,
@@ -33,7 +35,11 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.text}>
-        <AppText weight="semibold" color={titleColor}>
+        <AppText
+          weight="semibold"
+          color={titleColor}
+          numberOfLines={maxTitleLines}
+        >
           {title}
         </AppText>
         {subtitle ? (

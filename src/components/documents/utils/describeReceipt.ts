@@ -93,11 +93,12 @@ export function describeReceipt(
   language: Language
 ): PdfDescription {
   const { status, reference, amount, electricity } = transaction;
-  const unitRows = electricity
+  const units = electricity?.units.replace('.', language === 'fr' ? ',' : '.');
+  const unitRows = units
     ? [
         {
           label: t('documents.receipt.units'),
-          value: `${electricity.units} kWh`,
+          value: `${units} kWh`,
         },
       ]
     : [];

@@ -20,6 +20,7 @@ function TransactionRowView({ transaction, timeLabel }: TransactionRowProps) {
   return (
     <ListRow
       title={title}
+      maxTitleLines={2}
       subtitle={`${detail} · ${timeLabel}`}
       leading={<CounterpartyBadge type={type} name={counterpartyName} />}
       trailing={<TransactionAmount transaction={transaction} />}
