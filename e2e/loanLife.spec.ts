@@ -67,7 +67,7 @@ test('a loan runs from disbursement to closure', async ({
 
   await test.step('another amount pays part of it', async () => {
     await app.pressButton('Repay now');
-    await page.getByRole('radio', { name: 'Another amount' }).click();
+    await loans.selectOption('Another amount');
     await loans.fillField('Amount', '10000');
     await app.pressButton('Continue');
     await payment.authorize(10_000, pin);
@@ -79,7 +79,7 @@ test('a loan runs from disbursement to closure', async ({
 
   await test.step('repaying everything, after a top-up, closes it', async () => {
     await app.pressButton('Repay now');
-    await page.getByRole('radio', { name: /^Everything left/ }).click();
+    await loans.selectOption(/^Everything left/);
     await app.pressButton('Continue');
     await expect(page.getByRole('alert')).toContainText('76,800');
     await app.pressButton('Add money');

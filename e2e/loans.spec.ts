@@ -69,9 +69,9 @@ test('a rejected business application shows the reason and its details', async (
   await app.pressButton('Continue');
   await loans.fillField('Business name', 'Kimironko Fresh');
   await app.pressButton(/^Type of business/);
-  await app.pressButton('Shop or trade');
+  await loans.selectOption('Shop or trade');
   await app.pressButton(/^District/);
-  await app.pressButton('Gasabo');
+  await loans.selectOption('Gasabo');
   await loans.fillField('Monthly sales', '12000000');
   await loans.submitPurpose(borrower.pin);
   await loans.expectStatus('Submitted');
@@ -114,4 +114,23 @@ test('only the partner sees a sponsored loan, without its borrower’s name', as
     'Paid for borrowers2,400'
   );
   await expect(page.getByText('Keza')).toHaveCount(0);
+});
+
+test('the dev panel decides an application', async ({
+  loans,
+  page,
+  startSignedIn,
+}) => {
+  const borrower = await startSignedIn({ fullName: 'Ineza Kayitesi' });
+  await loans.apply(borrower);
+  await page.goto('/');
+
+  await page.getByLabel('Sponsor of an approval').selectOption('tuzamurane');
+  await page
+    .getByRole('listitem')
+    .filter({ hasText: borrower.fullName })
+    .getByRole('button', { name: 'Approve' })
+    .click();
+
+  await expect.poll(() => loans.listApplications(borrower)).toEqual([]);
 });

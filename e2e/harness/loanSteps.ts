@@ -40,9 +40,13 @@ class LoanSteps {
     return this.page.getByRole('textbox', { name, exact: true }).fill(text);
   }
 
+  selectOption(name: string | RegExp) {
+    return this.page.getByRole('radio', { name, exact: true }).click();
+  }
+
   async enterTerms(amount = '120000') {
     await this.fillField('How much do you need?', amount);
-    await this.app.pressButton('6 months');
+    await this.selectOption('6 months');
   }
 
   async submitPurpose(pin: string) {

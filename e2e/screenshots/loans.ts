@@ -1,9 +1,14 @@
+import type { Locator } from '@playwright/test';
 import { createHome } from '../../dev/testing/fixtures';
 import { lateLoan, loanOverview } from '../../dev/testing/loanFixtures';
 import { expect } from '../fixtures';
 import { test } from '../harness/loanSteps';
 
 const LONG_NAME = 'Nyirahabimana-Mukandayisenga Marie Émile';
+
+function scrollToTop(locator: Locator) {
+  return locator.evaluate((element) => element.scrollIntoView());
+}
 
 test('a business application', async ({
   app,
@@ -29,10 +34,10 @@ test('a business application', async ({
   await loans.fillField('Business name', LONG_NAME);
   await loans.fillField('Monthly sales', '9999999');
   await app.pressButton(/^Type of business/);
-  await app.pressButton('Shop or trade');
+  await loans.selectOption('Shop or trade');
   await app.pressButton(/^District/);
   await captureScreen('loan-apply-district');
-  await app.pressButton('Gasabo');
+  await loans.selectOption('Gasabo');
   await app.pressButton('Send application');
   await app.getButton('1').waitFor();
   await captureScreen('loan-apply-pin');
@@ -42,7 +47,7 @@ test('a business application', async ({
   await loans.decide(borrower, { decision: 'reject', reason: 'No records.' });
   await loans.expectStatus('Not approved');
   await captureScreen('loan-application-rejected');
-  await app.getText('Gasabo').scrollIntoViewIfNeeded();
+  await scrollToTop(app.getText('Details'));
   await captureScreen('loan-application-record');
 });
 
@@ -60,12 +65,12 @@ test('a loan, to its closure', async ({
   await loans.getStandingOrderSwitch().click();
   await app.pressButton(/^Day of the month/);
   await captureScreen('standing-order-days');
-  await app.pressButton('28');
+  await loans.selectOption('28');
   await captureScreen('standing-order');
   await app.pressButton('Back');
   await app.pressButton('Repay now');
   await captureScreen('loan-repay');
-  await page.getByRole('radio', { name: /^Everything left/ }).click();
+  await loans.selectOption(/^Everything left/);
   await app.pressButton('Continue');
   await payment.authorize(134_400, borrower.pin);
   await app.pressButton('Done');
@@ -102,7 +107,7 @@ test('a late loan', async ({
   await expect(loans.getRows()).toHaveCount(6);
   await captureScreen('loan-late');
   await app.setNetworkConnected(false);
-  await loans.getRows().nth(3).scrollIntoViewIfNeeded();
+  await scrollToTop(loans.getRows().first());
   await captureScreen('loan-schedule-offline');
 });
 
@@ -118,8 +123,8 @@ test('the seeded partner', async ({
   await app.pressButton(/^Partner dashboard/);
   await page.getByTestId('partner-outstanding').waitFor();
   await captureScreen('partner');
-  await page.getByRole('group').scrollIntoViewIfNeeded();
+  await scrollToTop(page.getByRole('group'));
   await captureScreen('partner-chart');
-  await page.getByTestId('sponsored-loan').last().scrollIntoViewIfNeeded();
+  await scrollToTop(page.getByTestId('sponsored-loan').first());
   await captureScreen('partner-loans');
 });

@@ -84,6 +84,7 @@ function StandingOrderForm({ loan, ...header }: StandingOrderFormProps) {
             name="dayOfMonth"
             label={t('loans.standingOrder.day')}
             options={DAYS}
+            columnCount={5}
             formatOption={String}
           />
           <LateDayWarning loan={loan} dayOfMonth={values.dayOfMonth} />

@@ -116,7 +116,9 @@ describe('a loan', () => {
     await pressButton(/on day 5/);
 
     await pressButton(/^Day of the month/);
-    await pressButton('6');
+    await act(async () =>
+      fireEvent.press(screen.getByRole('radio', { name: '6' }))
+    );
 
     expect(screen.getByText(/^Day 6 is after your due/)).toBeOnTheScreen();
   });

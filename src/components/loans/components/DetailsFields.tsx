@@ -55,12 +55,14 @@ export function DetailsFields({ isBusiness }: { isBusiness: boolean }) {
             name="sector"
             label={t('loans.details.sector')}
             options={sectors}
+            columnCount={2}
             formatOption={(sector) => t(`loans.sectors.${sector}`)}
           />
           <FormSelectField
             name="district"
             label={t('loans.details.district')}
             options={districts}
+            columnCount={2}
             formatOption={String}
           />
           <FormAmountField

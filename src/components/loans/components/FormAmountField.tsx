@@ -6,17 +6,23 @@ import {
   formatNumber,
   parseAmount,
 } from '../../../utils';
-import { AppText, FormTextField, useLanguage } from '../../common';
+import {
+  AppText,
+  FormTextField,
+  useLanguage,
+  type TextFieldProps,
+} from '../../common';
 import { formatAmountEdit } from '../utils/amountText';
 
-interface FormAmountFieldProps {
+interface FormAmountFieldProps extends Pick<
+  TextFieldProps,
+  'label' | 'autoFocus' | 'style'
+> {
   name: string;
-  label: string;
   minAmount: number;
   maxAmount: number;
   /** The valid range by default. */
   hint?: string;
-  autoFocus?: boolean;
 }
 
 /** Validates itself. Pass the submitted value to `parseAmount`. */

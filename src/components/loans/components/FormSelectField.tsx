@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../../theme';
 import { AppText, BottomSheet, Touchable } from '../../common';
-import { ChipGroup, type ChipGroupProps } from './ChipGroup';
+import { OptionGrid, type OptionGridProps } from './OptionGrid';
 
 interface FormSelectFieldProps<Value> extends Omit<
-  ChipGroupProps<Value>,
+  OptionGridProps<Value>,
   'value' | 'onChange'
 > {
   name: string;
@@ -68,7 +68,7 @@ export function FormSelectField<Value extends string | number>({
         onClose={() => setIsOpen(false)}
         title={label}
       >
-        <ChipGroup
+        <OptionGrid
           {...groupProps}
           value={input.value}
           onChange={selectOption}

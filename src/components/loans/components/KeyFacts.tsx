@@ -42,7 +42,7 @@ export function KeyFacts({ keyFacts, isLoading, action }: KeyFactsProps) {
               isTotal={name === 'totalAmount'}
               testID={`key-facts-${name}`}
             />
-            {name === 'totalAmount' && <Divider />}
+            {name === 'aprBasisPoints' && <Divider />}
           </Fragment>
         ))}
       </Card>

@@ -1,11 +1,14 @@
 import { useField } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { LoanProduct } from '../../../api';
+import { fonts, spacing, typography } from '../../../theme';
 import { AppText } from '../../common';
 import { useLoanFormat } from '../hooks/useLoanFormat';
-import { ChipGroup } from './ChipGroup';
+import { OptionGrid } from './OptionGrid';
 import { FormAmountField } from './FormAmountField';
+
+const MAX_TERM_COLUMN_COUNT = 4;
 
 export function TermsFields({ product }: { product: LoanProduct }) {
   const { t } = useTranslation();
@@ -19,15 +22,20 @@ export function TermsFields({ product }: { product: LoanProduct }) {
         label={t('loans.apply.amount')}
         minAmount={product.minAmount}
         maxAmount={product.maxAmount}
+        style={styles.amount}
       />
-      <View>
+      <View style={styles.term}>
         <AppText variant="secondary" weight="medium" color="textSecondary">
           {t('loans.apply.term')}
         </AppText>
-        <ChipGroup
+        <OptionGrid
           label={t('loans.apply.term')}
           options={product.termsMonths}
           formatOption={formatTerm}
+          columnCount={Math.min(
+            product.termsMonths.length,
+            MAX_TERM_COLUMN_COUNT
+          )}
           value={term.value}
           onChange={term.onChange}
         />
@@ -35,3 +43,8 @@ export function TermsFields({ product }: { product: LoanProduct }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  amount: { fontFamily: fonts.bold, fontSize: typography.title.fontSize },
+  term: { gap: spacing.xs },
+});

@@ -24,11 +24,11 @@ export function useKeyFactRows(keyFacts: LoanKeyFacts | undefined) {
     createRow('installmentAmount'),
     ...(hasEqualInstallments ? [] : [createRow('lastInstallmentAmount')]),
     createRow('totalAmount'),
+    createRow('aprBasisPoints', formatRate),
     createRow('amount'),
     createRow('termMonths', formatTerm),
     createRow('fee'),
     createRow('totalInterest'),
     createRow('monthlyRateBasisPoints', formatRate),
-    createRow('aprBasisPoints', formatRate),
   ];
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { PartnerDashboard } from '../../../api';
@@ -9,15 +10,18 @@ import {
   Card,
   DetailRow,
   Divider,
+  LinkButton,
   SectionHeader,
   useLanguage,
 } from '../../common';
 
 const CHART_MONTH_COUNT = 6;
+const INITIAL_MONTH_COUNT = 2;
 
 export function Fees({ dashboard }: { dashboard: PartnerDashboard }) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const [listedMonthCount, setListedMonthCount] = useState(INITIAL_MONTH_COUNT);
   const { months, totalFees } = dashboard;
   const formatFrancs = (amount: number) => formatAmount(amount, language);
   const owedAmount = totalFees.earnedAmount - totalFees.paidOutAmount;
@@ -65,18 +69,30 @@ export function Fees({ dashboard }: { dashboard: PartnerDashboard }) {
                 }))}
               formatValue={formatFrancs}
             />
-            {monthsWithFees.map(({ month, fees }) => (
-              <View key={month}>
-                <Divider />
-                <AppText role="heading" weight="semibold" style={styles.month}>
-                  {getMonthLabels(month, language).label}
-                </AppText>
-                {fees.earnedAmount > 0 &&
-                  renderRow(t('partner.earned'), fees.earnedAmount)}
-                {fees.paidAmount > 0 &&
-                  renderRow(t('partner.paid'), fees.paidAmount)}
-              </View>
-            ))}
+            {monthsWithFees
+              .slice(0, listedMonthCount)
+              .map(({ month, fees }) => (
+                <View key={month}>
+                  <Divider />
+                  <AppText
+                    role="heading"
+                    weight="semibold"
+                    style={styles.month}
+                  >
+                    {getMonthLabels(month, language).label}
+                  </AppText>
+                  {fees.earnedAmount > 0 &&
+                    renderRow(t('partner.earned'), fees.earnedAmount)}
+                  {fees.paidAmount > 0 &&
+                    renderRow(t('partner.paid'), fees.paidAmount)}
+                </View>
+              ))}
+            {monthsWithFees.length > listedMonthCount && (
+              <LinkButton
+                label={t('partner.earlierMonths')}
+                onPress={() => setListedMonthCount(months.length)}
+              />
+            )}
           </Card>
         </View>
       )}

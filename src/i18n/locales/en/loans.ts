@@ -141,7 +141,7 @@ export const loans = {
   standingOrder: {
     title: 'Standing order',
     summary: '{{amount}} on day {{day}}',
-    off: 'Off. Turn on to repay automatically.',
+    off: 'Repay automatically',
     amount: 'Amount each month',
     amountHint: 'Your installment is {{installment}}.',
     day: 'Day of the month',

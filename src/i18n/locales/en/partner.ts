@@ -15,6 +15,7 @@ export const partner = {
   nextPayout: 'Coming on {{date}}',
   paid: 'Paid for borrowers',
   feesByMonth: 'Fees by month',
+  earlierMonths: 'Show earlier months',
   sponsoredLoans: 'Sponsored loans',
   payoutTitle: 'Partner earnings received',
   showMore: 'Show more',

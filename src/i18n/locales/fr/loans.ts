@@ -148,7 +148,7 @@ export const loans: Translation<typeof english> = {
   standingOrder: {
     title: 'Ordre permanent',
     summary: '{{amount}} le {{day}} du mois',
-    off: 'Désactivé. Activez-le pour payer automatiquement.',
+    off: 'Paiement automatique',
     amount: 'Montant chaque mois',
     amountHint: 'Votre mensualité est de {{installment}}.',
     day: 'Jour du mois',

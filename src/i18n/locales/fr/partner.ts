@@ -18,6 +18,7 @@ export const partner: Translation<typeof english> = {
   nextPayout: 'À verser le {{date}}',
   paid: 'Pris en charge',
   feesByMonth: 'Frais par mois',
+  earlierMonths: 'Voir les mois précédents',
   sponsoredLoans: 'Prêts parrainés',
   payoutTitle: 'Gains de partenaire reçus',
   showMore: 'Afficher plus',

@@ -53,7 +53,7 @@ export const loans: Translation<typeof english> = {
       installmentAmount: 'Ayishyurwa buri kwezi',
       lastInstallmentAmount: 'Icyiciro cya nyuma',
       totalAmount: 'Ayishyurwa yose',
-      amount: 'Inguzanyo',
+      amount: 'Ingano y’inguzanyo',
       termMonths: 'Igihe',
       fee: 'Ikiguzi gikurwamo',
       totalInterest: 'Inyungu zose',
@@ -145,7 +145,7 @@ export const loans: Translation<typeof english> = {
   standingOrder: {
     title: 'Kwishyura byikora',
     summary: '{{amount}} ku itariki {{day}}',
-    off: 'Ntibikora. Bifungure bijye byishyura buri kwezi.',
+    off: 'Ishyura buri kwezi',
     amount: 'Amafaranga ya buri kwezi',
     amountHint: 'Icyiciro cyawe ni {{installment}}.',
     day: 'Itariki ya buri kwezi',

@@ -18,6 +18,7 @@ export const partner: Translation<typeof english> = {
   nextPayout: 'Azaza ku wa {{date}}',
   paid: 'Ayo wishyuriye abandi',
   feesByMonth: 'Uko buri kwezi byagenze',
+  earlierMonths: 'Erekana amezi yabanje',
   sponsoredLoans: 'Inguzanyo utera inkunga',
   payoutTitle: 'Inyungu z’umuterankunga zakiriwe',
   showMore: 'Erekana izindi',
