@@ -123,6 +123,8 @@ test('the dev panel decides an application', async ({
 }) => {
   const borrower = await startSignedIn({ fullName: 'Ineza Kayitesi' });
   await loans.apply(borrower);
+  // The preview hides the panel at a phone's width.
+  await page.setViewportSize({ width: 1280, height: 900 });
   await page.goto('/');
 
   await page.getByLabel('Sponsor of an approval').selectOption('tuzamurane');

@@ -15,6 +15,8 @@ const KEY_FACTS = 'GET /v1/loan-products/personal/key-facts';
 const APPLICATIONS = 'POST /v1/loans';
 const AMOUNT_LABEL = 'How much do you need?';
 
+jest.useFakeTimers();
+
 async function openLoansTab() {
   const services = createPaymentServices();
   const { fakeApi } = services;

@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     margin: CELL_MARGIN,
-    paddingVertical: spacing.xs,
+    padding: spacing.xs,
     borderWidth: 1,
     borderColor: colors.surfaceRaised,
     borderRadius: radii.control,
