@@ -65,7 +65,7 @@ test('a saved number is offered in every form that takes a phone', async ({
     await app.pressButton('Back');
   }
   await app.pressButton('Send');
-  await transfer.chooseSegment('Mobile');
+  await transfer.chooseSegment('Mobile money');
   await savedRow.click();
   await expect(app.getText(friendNumber)).toBeVisible();
 });

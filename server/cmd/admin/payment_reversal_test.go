@@ -23,7 +23,9 @@ type settledTransfer struct {
 func createSettledTransfer(t *testing.T, server *apitest.Server) settledTransfer {
 	t.Helper()
 	payer, payee := server.CreateUser(t, apitest.WithBalance(5_000)), server.CreateUser(t)
-	return settledTransfer{payer, payee, payer.WaitForSettlement(t, payer.SendMoney(t, payee, 2_000)).Reference}
+	reference := payer.WaitForSettlement(t, payer.SendMoney(t, payee, 2_000)).Reference
+	server.WaitForTasks(t)
+	return settledTransfer{payer, payee, reference}
 }
 
 func TestReverseOneTransferThreeTimesCreditsOnce(t *testing.T) {

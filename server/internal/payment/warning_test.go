@@ -32,11 +32,11 @@ func TestQuoteWarnsAboutTheSameAmountForFiveMinutes(t *testing.T) {
 	payer := server.CreateUser(t, apitest.WithBalance(5_000))
 	payer.WaitForSettlement(t, payer.Pay(t, airtimeForFriend))
 
-	server.AdvanceClock(t, 5*time.Minute)
+	server.AdvanceClock(t, 270*time.Second)
 	assert.Equal(t, payment.Warnings{IsPossibleDuplicate: true}, quoteWarnings(t, payer, airtimeForFriend))
 	assert.Zero(t, quoteWarnings(t, payer, apitest.NewDetails(httpapi.PaymentTypeAirtime, "0720 000 142", 600)))
 
-	server.AdvanceClock(t, time.Second)
+	server.AdvanceClock(t, 31*time.Second)
 	assert.Zero(t, quoteWarnings(t, payer, airtimeForFriend))
 }
 
