@@ -38,6 +38,7 @@ function LastToken({ purchase }: { purchase: Transaction }) {
       {purchase.electricity?.tokens.map((token, index, tokens) => (
         <AppText
           key={index}
+          variant={tokens.length > 1 ? 'secondary' : 'body'}
           weight="semibold"
           color="brandGold"
           style={styles.digits}

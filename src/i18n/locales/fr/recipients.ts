@@ -2,7 +2,7 @@ import type { Translation } from '../../types';
 import type { recipients as english } from '../en/recipients';
 
 export const recipients: Translation<typeof english> = {
-  title: 'Bénéficiaires enregistrés',
+  title: 'Bénéficiaires',
   saved: 'Enregistrés',
   emptyMessage:
     'Enregistrez un numéro, un compteur ou un compte depuis son reçu, et payez-le ensuite sans rien saisir.',

@@ -19,7 +19,7 @@ export const recipients: Translation<typeof english> = {
   save: 'Bika',
   remove: 'Siba',
   payAgain: { in: 'Ongera ubitse', out: 'Ongera wishyure' },
-  retry: 'Ongera ugerageze kwishyura',
+  retry: 'Ongera ugerageze',
   warnings: {
     firstPayment: 'Ni ubwa mbere wishyuye uyu wakira. Genzura amakuru neza.',
     duplicate: {
