@@ -83,9 +83,10 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     borderWidth: 1,
-    borderColor: colors.surface,
+    borderColor: 'transparent',
     borderRadius: radii.control,
-    backgroundColor: colors.surface,
+    // Translucent, so that it stands out on a screen and on a sheet.
+    backgroundColor: `${colors.text}12`,
   },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.error },

@@ -68,6 +68,14 @@ export function Receipt({
       {status === 'reversed' && (
         <Notice message={t(`payment.receipt.reversed.${direction}`)} />
       )}
+      {type === 'reversal' && (
+        // The wording is that of the original, which has the other direction.
+        <Notice
+          message={t(
+            `payment.receipt.reversed.${direction === 'in' ? 'out' : 'in'}`
+          )}
+        />
+      )}
       {electricity && (
         <TokenCard
           transactionId={transaction.id}
