@@ -1,4 +1,5 @@
 import {
+  act,
   fireEvent,
   screen,
   waitFor,
@@ -8,18 +9,25 @@ import { renderTabScreen } from '../../../dev/testing/renderTabScreen';
 import { selectSessionStatus } from '../../store';
 import { ProfileScreen } from './ProfileScreen';
 
+async function renderProfile() {
+  const app = await renderTabScreen(ProfileScreen);
+  // The biometrics row reads the sensor and the keychain.
+  await act(async () => undefined);
+  return app;
+}
+
 function pressButton(name: string) {
   fireEvent.press(screen.getByRole('button', { name }));
 }
 
 test('only the last four digits of the national ID are shown', async () => {
-  await renderTabScreen(ProfileScreen);
+  await renderProfile();
 
   expect(screen.getByText('•••• 0123')).toBeOnTheScreen();
 });
 
 test('choosing a language translates the screen', async () => {
-  await renderTabScreen(ProfileScreen);
+  await renderProfile();
 
   fireEvent.press(screen.getByRole('radio', { name: 'Ikinyarwanda' }));
 
@@ -27,7 +35,7 @@ test('choosing a language translates the screen', async () => {
 });
 
 test('confirming the sheet signs out', async () => {
-  const { store } = await renderTabScreen(ProfileScreen);
+  const { store } = await renderProfile();
   pressButton('Sign out');
   await screen.findByText('Sign out of Agaseke?');
 
@@ -39,7 +47,7 @@ test('confirming the sheet signs out', async () => {
 });
 
 test('cancelling the sheet keeps the session', async () => {
-  const { store } = await renderTabScreen(ProfileScreen);
+  const { store } = await renderProfile();
   pressButton('Sign out');
 
   pressButton('Cancel');

@@ -1,0 +1,106 @@
+import type { DeletionStatus } from '../../src/api';
+import { expect } from '../fixtures';
+import { NEW_PIN } from '../harness/authSteps';
+import { test } from '../harness/securitySteps';
+
+const LONG_NAME = 'Nyirahabimana-Mukandayisenga Marie Émile';
+
+test('biometrics and Change PIN', async ({
+  app,
+  auth,
+  captureScreen,
+  profile,
+  startSignedIn,
+}) => {
+  const { pin } = await startSignedIn({ fullName: LONG_NAME });
+  await app.callControl('setBiometricSensor', 'notEnrolled');
+  await profile.openTab();
+  await app.getButton('Sign out').scrollIntoViewIfNeeded();
+  await captureScreen('security-profile-not-enrolled');
+
+  await app.callControl('setBiometricSensor', 'face');
+  await profile.openTab('home');
+  await profile.turnOnBiometrics(pin);
+  await app.callControl('setBiometricPromptRefused', true);
+  await auth.restartToLock();
+  await app.getButton('Use face').waitFor();
+  await captureScreen('security-lock-face');
+  await app.callControl('enrollFingerprint');
+  await app.pressButton('Use face');
+  await captureScreen('security-lock-new-enrollment');
+
+  await app.typeOnKeypad(pin);
+  await profile.openRow('Change PIN');
+  await captureScreen('security-change-pin');
+  await app.typeOnKeypad(pin);
+  await auth.getHeading('Choose a new PIN').waitFor();
+  await auth.choosePin(NEW_PIN);
+  await app.getButton('Done').waitFor();
+  await captureScreen('security-pin-changed');
+});
+
+test('devices and fees', async ({
+  app,
+  auth,
+  captureScreen,
+  profile,
+  startSignedIn,
+}) => {
+  await startSignedIn();
+  await profile.openRow('Trusted devices');
+  await app.pressButton(/Last used/);
+  await captureScreen('security-device');
+  await app.pressButton('Rename');
+  await auth.getField('Device name').fill(LONG_NAME);
+  await captureScreen('security-device-rename');
+  await app.pressButton('Save');
+  await app.getButton(new RegExp(LONG_NAME)).waitFor();
+  await captureScreen('security-devices');
+  await app.pressButton(/This device/);
+  await app.pressButton('Remove device');
+  await captureScreen('security-device-removal');
+  await app.pressButton('Cancel');
+
+  await app.pressButton('Back');
+  await profile.openRow('Fees and limits');
+  await app.getText('Sending money').waitFor();
+  await captureScreen('security-fees');
+  await app.getText('From 500,001').scrollIntoViewIfNeeded();
+  await captureScreen('security-fees-cashout');
+});
+
+test('deletion', async ({
+  app,
+  captureScreen,
+  page,
+  profile,
+  startSignedIn,
+}) => {
+  const { pin } = await startSignedIn();
+  await profile.openRow('Delete my account');
+  await app.getButton('Request deletion').waitFor();
+  await captureScreen('deletion-ready');
+  await app.pressButton('Back');
+  await profile.requestDeletion(pin);
+  await captureScreen('deletion-scheduled');
+  await app.pressButton('Back');
+  await profile.openTab('home');
+  await captureScreen('deletion-home-notice');
+
+  const blockedStatus: DeletionStatus = {
+    blockers: [
+      'wallet_frozen',
+      'transaction_pending',
+      'loan_active',
+      'balance_remaining',
+    ],
+    balance: 9_999_999,
+    isClosingTransferAllowed: false,
+  };
+  await page.route('**/v1/account-deletion', (route) =>
+    route.fulfill({ json: blockedStatus })
+  );
+  await profile.openRow('Delete my account');
+  await expect(app.getText('Your wallet is frozen')).toBeVisible();
+  await captureScreen('deletion-blocked');
+});
