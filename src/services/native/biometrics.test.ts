@@ -3,8 +3,10 @@ import ReactNativeBiometrics from 'react-native-biometrics';
 import { getGenericPassword, STORAGE_TYPE } from 'react-native-keychain';
 import { biometrics } from './biometrics';
 
+// The library requires its native module at import.
 jest.mock('react-native-keychain', () => ({
-  ...jest.requireActual<object>('react-native-keychain'),
+  ACCESS_CONTROL: {},
+  STORAGE_TYPE: {},
   getGenericPassword: jest.fn(),
 }));
 
