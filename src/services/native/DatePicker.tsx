@@ -24,7 +24,9 @@ function AndroidDialog({ day, maxDay, onChange, onClose }: DatePickerProps) {
 
   useEffect(() => {
     openDialog();
-    return () => void DateTimePickerAndroid.dismiss('date');
+    return () => {
+      DateTimePickerAndroid.dismiss('date');
+    };
   }, []);
 
   return null;
