@@ -80,7 +80,12 @@ func DropDatabase(ctx context.Context, name string) error {
 		return err
 	}
 	defer connection.Close(ctx)
-	_, err = connection.Exec(ctx, "DROP DATABASE IF EXISTS "+quoteName(name)+" WITH (FORCE)")
+	// WITH (FORCE) fails for a role that may not signal an autovacuum worker. A plain DROP stops that worker itself.
+	_, err = connection.Exec(ctx, "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user", name)
+	if err != nil {
+		return err
+	}
+	_, err = connection.Exec(ctx, "DROP DATABASE IF EXISTS "+quoteName(name))
 	return err
 }
 
