@@ -29,6 +29,7 @@ func newControlHandler(stack *fixture.Stack) http.Handler {
 	c.addRefusalRoutes()
 	c.addReversalRoutes()
 	c.addSMSRoutes()
+	c.addSupportRoutes()
 	// Loopback does not keep out a web page that is open in the developer's browser.
 	return http.NewCrossOriginProtection().Handler(c)
 }

@@ -11,6 +11,7 @@ import (
 	"net/http"
 	"os"
 	"os/signal"
+	"path/filepath"
 	"sync/atomic"
 	"syscall"
 	"time"
@@ -39,6 +40,14 @@ type settings struct {
 	// DatabaseName is also the Redis namespace.
 	DatabaseName        string `env:"DEV_DATABASE_NAME" envDefault:"agaseke_dev"`
 	IsDatabaseTemporary bool   `env:"DEV_DATABASE_TEMPORARY"`
+}
+
+// getAttachmentDirectory returns a directory that git ignores, or "" for a temporary one.
+func (s settings) getAttachmentDirectory() string {
+	if s.IsDatabaseTemporary {
+		return ""
+	}
+	return filepath.Join(".attachments", s.DatabaseName)
 }
 
 func main() {
@@ -85,12 +94,13 @@ func run(ctx context.Context, config settings, controlListener net.Listener) (er
 
 	var isSeeded atomic.Bool
 	stack, err := fixture.Start(fixture.Options{
-		DB:             db,
-		Redis:          redisClient,
-		RedisNamespace: config.DatabaseName,
-		Address:        net.JoinHostPort(config.APIHost, config.APIPort),
-		BcryptCost:     bcrypt.DefaultCost,
-		Provider:       fakeprovider.Options{CollectionDelay: collectionDelay},
+		DB:                  db,
+		Redis:               redisClient,
+		RedisNamespace:      config.DatabaseName,
+		AttachmentDirectory: config.getAttachmentDirectory(),
+		Address:             net.JoinHostPort(config.APIHost, config.APIPort),
+		BcryptCost:          bcrypt.DefaultCost,
+		Provider:            fakeprovider.Options{CollectionDelay: collectionDelay},
 		SMS: fakesms.Options{OnMessage: func(message fakesms.Message) {
 			if isSeeded.Load() {
 				slog.Info("SMS", "to", message.To, "text", message.Text)

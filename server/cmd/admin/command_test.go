@@ -13,8 +13,15 @@ import (
 // runQuery runs the command line against server and returns its output.
 func runQuery(t *testing.T, server *apitest.Server, args ...string) (string, error) {
 	t.Helper()
+	return runWithInput(t, server, "", args...)
+}
+
+// runWithInput is runQuery with input on standard input.
+func runWithInput(t *testing.T, server *apitest.Server, input string, args ...string) (string, error) {
+	t.Helper()
 	var output strings.Builder
 	root := newRootCommand(commandFactory{openApp: func() (*app.App, func(), error) { return server.App, func() {}, nil }})
+	root.SetIn(strings.NewReader(input))
 	root.SetOut(&output)
 	root.SetErr(&output)
 	root.SetArgs(args)

@@ -50,6 +50,8 @@ func newRootCommand(factory commandFactory) *cobra.Command {
 		factory.newPartnerCommand(),
 		factory.newProductCommand(),
 		factory.newProgramCommand(),
+		factory.newPromotionCommand(),
+		factory.newTicketCommand(),
 	)
 	root.SilenceUsage = true
 	return root

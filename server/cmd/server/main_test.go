@@ -58,6 +58,11 @@ func setValidSettings(t *testing.T) *fakesms.Server {
 		"KANNEL_URL":      kannel.URL,
 		"KANNEL_USERNAME": kannel.Username,
 		"KANNEL_PASSWORD": kannel.Password,
+
+		"SMTP_HOST":            "127.0.0.1",
+		"MAIL_FROM":            "server@agaseke.example",
+		"SUPPORT_EMAIL":        "support@agaseke.example",
+		"ATTACHMENT_DIRECTORY": t.TempDir(),
 	}
 	setRequiredSettings(t, fakeServer.URL)
 	for name, value := range settings {

@@ -9,6 +9,7 @@ import (
 	"agaseke/server/internal/event"
 	"agaseke/server/internal/httpapi"
 	"agaseke/server/internal/loan"
+	"agaseke/server/internal/mail"
 	"agaseke/server/internal/merchant"
 	"agaseke/server/internal/metrics"
 	"agaseke/server/internal/notification"
@@ -19,15 +20,17 @@ import (
 	"agaseke/server/internal/queue"
 	"agaseke/server/internal/ratelimit"
 	"agaseke/server/internal/sms"
+	"agaseke/server/internal/support"
 	"agaseke/server/internal/transfer"
 )
 
 // App is one server instance.
 type App struct {
 	httpapi.Services
-	config    Config
-	deps      Dependencies
-	smsOutbox *sms.Outbox
+	config     Config
+	deps       Dependencies
+	smsOutbox  *sms.Outbox
+	mailOutbox *mail.Outbox
 }
 
 // New builds the services. Serve, StartWorker and the jobs of ListJobs run them; Close releases them.
@@ -40,6 +43,7 @@ func New(config Config, deps Dependencies) *App {
 	a.Limiter = ratelimit.New(deps.Redis, config.RedisNamespace, deps.Clock)
 	a.Metrics = metrics.New(deps.DB, deps.Clock)
 	a.smsOutbox = sms.NewOutbox(deps.DB, deps.Clock, tasks, deps.SMSGateway)
+	a.mailOutbox = mail.NewOutbox(deps.DB, deps.Clock, tasks, deps.MailGateway)
 	a.Notifications = notification.NewService(deps.DB, deps.Clock, tasks, a.Events, a.smsOutbox)
 	a.Operations = operation.NewService(deps.DB, deps.Clock, tasks, deps.Providers, config.PublicURL)
 	a.Auth = auth.NewService(config.Auth, deps.DB, deps.Clock, deps.SMSGateway, a.smsOutbox, a.Events)
@@ -78,6 +82,15 @@ func New(config Config, deps Dependencies) *App {
 		Payments:      a.Payments,
 		Queue:         tasks,
 	})
+	a.Support = support.NewService(support.Dependencies{
+		DB:                  deps.DB,
+		Clock:               deps.Clock,
+		Events:              a.Events,
+		Limiter:             a.Limiter,
+		MailOutbox:          a.mailOutbox,
+		Notifications:       a.Notifications,
+		AttachmentDirectory: config.AttachmentDirectory,
+	})
 	a.Payments.Register(deletion.DefineClosingTransfer(deps.DB))
 	a.Deletions = deletion.NewService(deletion.Dependencies{
 		DB:            deps.DB,
@@ -86,6 +99,7 @@ func New(config Config, deps Dependencies) *App {
 		Notifications: a.Notifications,
 		Partners:      a.Partners,
 		SMSOutbox:     a.smsOutbox,
+		Support:       a.Support,
 	})
 	return a
 }

@@ -7,6 +7,7 @@ import (
 	"agaseke/server/internal/auth"
 	"agaseke/server/internal/clock"
 	"agaseke/server/internal/httpapi"
+	"agaseke/server/internal/mail"
 	"agaseke/server/internal/provider"
 	"agaseke/server/internal/sms"
 )
@@ -17,15 +18,18 @@ type Config struct {
 	PublicURL string
 	// RedisNamespace names the task queue and starts every Redis key and channel.
 	RedisNamespace string
-	Auth           auth.Config
-	HTTP           httpapi.Config
+	// AttachmentDirectory holds the files of support tickets.
+	AttachmentDirectory string
+	Auth                auth.Config
+	HTTP                httpapi.Config
 }
 
 // Dependencies are the external services. The entry point opens and closes them.
 type Dependencies struct {
-	DB         *gorm.DB
-	Redis      *redis.Client
-	Clock      clock.Clock
-	Providers  *provider.Client
-	SMSGateway sms.Gateway
+	DB          *gorm.DB
+	Redis       *redis.Client
+	Clock       clock.Clock
+	Providers   *provider.Client
+	SMSGateway  sms.Gateway
+	MailGateway mail.Gateway
 }

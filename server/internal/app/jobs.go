@@ -7,6 +7,7 @@ import (
 
 	"agaseke/server/internal/job"
 	"agaseke/server/internal/loan"
+	"agaseke/server/internal/mail"
 	"agaseke/server/internal/notification"
 	"agaseke/server/internal/operation"
 	"agaseke/server/internal/queue"
@@ -17,6 +18,7 @@ import (
 func (a *App) StartWorker() (stop func(), err error) {
 	return queue.StartWorker(a.deps.Redis, a.config.RedisNamespace, map[string]queue.Handler{
 		loan.TaskRunStandingOrders: a.Loans.RunStandingOrders,
+		mail.TaskDeliver:           a.mailOutbox.Deliver,
 		notification.TaskSendSMS:   a.Notifications.SendSMS,
 		operation.TaskProcess:      a.processOperation,
 		sms.TaskDeliver:            a.smsOutbox.Deliver,
@@ -29,6 +31,7 @@ func (a *App) ListJobs() []job.Job {
 		{Name: "enqueue provider operations", Schedule: "@every 5s", Run: a.Operations.EnqueueOverdue},
 		{Name: "enqueue notification SMS", Schedule: "@every 15s", Run: a.Notifications.EnqueueOverdue},
 		{Name: "enqueue SMS", Schedule: "@every 15s", Run: a.smsOutbox.EnqueueOverdue},
+		{Name: "enqueue mail", Schedule: "@every 15s", Run: a.mailOutbox.EnqueueOverdue},
 		{Name: "retry guest refunds", Schedule: "@every 1m", Run: a.Payments.RetryDueRefunds},
 		{Name: "enqueue standing orders", Schedule: "*/5 * * * *", Run: a.Loans.EnqueueStandingOrders},
 		{Name: "send installment notices", Schedule: "*/5 * * * *", Run: a.Loans.SendNotices},

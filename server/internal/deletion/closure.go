@@ -50,6 +50,10 @@ func (s *Service) deleteIfDue(ctx context.Context, tx *database.Tx, account user
 	if err := erasePersonalData(ctx, tx, account); err != nil {
 		return err
 	}
+	// Before the commit, so that a failure leaves the account due and the next run tries again.
+	if err := s.deps.Support.RemoveFiles(account.ID); err != nil {
+		return err
+	}
 	return s.deps.SMSOutbox.Add(ctx, tx, account.Phone, message.Localize(account.Language, "deletion.completed", nil))
 }
 

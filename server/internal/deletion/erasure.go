@@ -20,6 +20,9 @@ var erasures = []string{
 	"DELETE FROM saved_recipients WHERE user_id = @userID OR (account = @phone AND name = @fullName)",
 	"DELETE FROM notifications WHERE user_id = @userID",
 	eraseCounterpartyNotifications,
+	"DELETE FROM notification_preferences WHERE user_id = @userID",
+	"DELETE FROM tickets WHERE user_id = @userID",
+	"DELETE FROM mail_outbox WHERE user_id = @userID",
 	"DELETE FROM payment_requests WHERE (payer_id = @userID OR requester_id = @userID) AND status <> 'approved'",
 }
 

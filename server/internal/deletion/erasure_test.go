@@ -1,6 +1,7 @@
 package deletion_test
 
 import (
+	"net/http"
 	"slices"
 	"strings"
 	"testing"
@@ -61,6 +62,10 @@ func createActiveUser(t *testing.T, server *apitest.Server) *apitest.User {
 	holder.WaitForSettlement(t, holder.BuyAirtime(t, 1000))
 	requestMoney(t, holder, neighbor)
 	requestMoney(t, neighbor, holder)
+	require.Empty(t, holder.Send(t, http.MethodPut, "/v1/notification-preferences", httpapi.NotificationPreferences{}).ErrorCode)
+	form := apitest.NewTicketForm()
+	form.Fields["body"] = "My name is " + holder.FullName
+	require.Empty(t, holder.SubmitTicket(t, form).ErrorCode)
 	return holder
 }
 
@@ -87,6 +92,17 @@ func TestErasureRemovesUnpaidRequestsAndTheUsersSearchIndex(t *testing.T) {
 	tables := listTablesContaining(t, server, holder.ID.String())
 	assert.NotContains(t, tables, "payment_requests")
 	assert.NotContains(t, tables, "counterparty_words")
+}
+
+func TestErasureRemovesAttachmentFiles(t *testing.T) {
+	server := newServer(t)
+	holder := server.CreateUser(t)
+	path := server.Support.GetAttachmentPath(holder.ID, holder.OpenTicket(t, apitest.CreatePDF(100)).Attachments[0].ID)
+	require.FileExists(t, path)
+
+	deleteAccount(t, server, holder)
+
+	assert.NoFileExists(t, path)
 }
 
 func TestEveryTableOfAUserIsErasedOrRetained(t *testing.T) {

@@ -18,6 +18,7 @@ import (
 	"agaseke/server/internal/notification"
 	"agaseke/server/internal/partner"
 	"agaseke/server/internal/sms"
+	"agaseke/server/internal/support"
 	"agaseke/server/internal/user"
 )
 
@@ -33,6 +34,7 @@ type Dependencies struct {
 	Notifications *notification.Service
 	Partners      *partner.Service
 	SMSOutbox     *sms.Outbox
+	Support       *support.Service
 }
 
 // Service schedules, cancels and carries out deletions.

@@ -51,13 +51,22 @@ func (h *handlers) registerGuards(router fiber.Router) error {
 			}
 			route := &routers.Route{Spec: document, Path: path, PathItem: pathItem, Method: method, Operation: operation}
 			router.Add([]string{method}, pathTemplateReplacer.Replace(path), createOperationLabeler(operation.OperationID), authenticate, createValidator(route))
+			if isUpload(operation) {
+				router.Add([]string{method}, pathTemplateReplacer.Replace(path), parseForm)
+			}
 		}
 	}
 	return nil
 }
 
+// isUpload reports a multipart body, which its handler validates: the validator would decode each file.
+func isUpload(operation *openapi3.Operation) bool {
+	return operation.RequestBody != nil && operation.RequestBody.Value.Content[fiber.MIMEMultipartForm] != nil
+}
+
 func createValidator(route *routers.Route) fiber.Handler {
 	options := &openapi3filter.Options{AuthenticationFunc: openapi3filter.NoopAuthenticationFunc, KeepValidatedValue: true}
+	options.ExcludeRequestBody = isUpload(route.Operation)
 	return func(c fiber.Ctx) error {
 		request, err := adaptor.ConvertRequest(c, false)
 		if err != nil {

@@ -35,6 +35,10 @@ func (h *handlers) GetHome(ctx context.Context, _ GetHomeRequestObject) (GetHome
 	if err != nil {
 		return nil, err
 	}
+	hasUnread, err := h.Notifications.HasUnread(ctx, caller.ID)
+	if err != nil {
+		return nil, err
+	}
 	return GetHome200JSONResponse{
 		User:                    convertUser(caller),
 		Wallet:                  h.convertWallet(wallet),
@@ -42,6 +46,7 @@ func (h *handlers) GetHome(ctx context.Context, _ GetHomeRequestObject) (GetHome
 		RecentTransactions:      convertAll(recent.Items, h.convertTransaction),
 		LastElectricityPurchase: h.convertOptionalTransaction(lastPurchase),
 		PendingRequestCount:     pendingRequestCount,
+		HasUnreadNotifications:  hasUnread,
 		ActiveCashOut:           activeCashOut,
 	}, nil
 }

@@ -22,6 +22,7 @@ import (
 	"agaseke/server/internal/payment"
 	"agaseke/server/internal/paymentrequest"
 	"agaseke/server/internal/ratelimit"
+	"agaseke/server/internal/support"
 )
 
 const (
@@ -58,6 +59,7 @@ type Services struct {
 	Partners        *partner.Service
 	Merchants       *merchant.Service
 	CashOuts        *cashout.Service
+	Support         *support.Service
 }
 
 // handlers implements the generated StrictServerInterface, one file per resource.
@@ -86,6 +88,7 @@ func New(config Config, services Services) (*fiber.App, error) {
 		ErrorHandler:       sendError,
 	})
 	h := &handlers{Services: services, config: config}
+	router.Server().HeaderReceived = h.getRequestLimits
 	router.Use(h.observeRequest, recover.New(recover.Config{EnableStackTrace: true}), setDeadline)
 	if err := h.registerGuards(router); err != nil {
 		return nil, fmt.Errorf("load openapi.yaml: %w", err)

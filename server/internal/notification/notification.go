@@ -22,6 +22,7 @@ const (
 	CategoryRequests     Category = "requests"
 	CategoryPromotions   Category = "promotions"
 	CategoryAccount      Category = "account"
+	CategorySupport      Category = "support"
 )
 
 // SMSPolicy says when a notification also goes by SMS.
@@ -50,6 +51,7 @@ type Notification struct {
 	Title     string    `json:"title"`
 	Body      string    `json:"body"`
 	Subject   Subject   `json:"subject,omitzero"`
+	IsRead    bool      `json:"isRead"`
 	CreatedAt time.Time `json:"createdAt"`
 }
 
@@ -62,6 +64,7 @@ type record struct {
 	Data       string
 	Subject    Subject `gorm:"embedded;embeddedPrefix:subject_"`
 	PendingSMS SMSPolicy
+	IsRead     bool
 	CreatedAt  time.Time
 }
 
@@ -71,15 +74,19 @@ func (record) TableName() string { return "notifications" }
 func (r record) GetPageKey() (time.Time, uuid.UUID) { return r.CreatedAt, r.ID }
 
 func (r record) render(language user.Language) Notification {
-	data := r.decodeData()
-	return Notification{
-		ID:        r.ID,
-		Category:  r.Category,
-		Title:     message.Localize(language, r.MessageID+".title", data),
-		Body:      message.Localize(language, r.MessageID+".body", data),
-		Subject:   r.Subject,
-		CreatedAt: r.CreatedAt,
+	title, body := r.renderText(language)
+	return Notification{ID: r.ID, Category: r.Category, Title: title, Body: body, Subject: r.Subject, IsRead: r.IsRead, CreatedAt: r.CreatedAt}
+}
+
+func (r record) renderText(language user.Language) (title, body string) {
+	if r.Category == CategoryPromotions {
+		var promotion Promotion
+		// SendPromotion encoded Data from a Promotion.
+		_ = json.Unmarshal([]byte(r.Data), &promotion)
+		return promotion[language].Title, promotion[language].Body
 	}
+	data := r.decodeData()
+	return message.Localize(language, r.MessageID+".title", data), message.Localize(language, r.MessageID+".body", data)
 }
 
 func (r record) renderSMS(language user.Language) string {

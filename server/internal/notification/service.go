@@ -17,6 +17,19 @@ import (
 	"agaseke/server/internal/user"
 )
 
+// insertNotification also applies the user's Preferences and reads their language,
+// because it is on the path of every payment.
+const insertNotification = `
+	WITH preference AS (
+		SELECT EXISTS (
+			SELECT FROM notification_preferences WHERE user_id = @userID AND category = @category AND NOT is_enabled
+		) AS is_muted
+	)
+	INSERT INTO notifications (id, user_id, category, message_id, data, subject_type, subject_id, pending_sms, is_read, created_at)
+	VALUES (@id, @userID, @category, @messageID, @data, @subjectType, @subjectID,
+		(SELECT CASE WHEN is_muted AND @sms <> 'always' THEN '' ELSE @sms END FROM preference), @isRead, @createdAt)
+	RETURNING pending_sms, (SELECT is_muted FROM preference), (SELECT language FROM users WHERE users.id = notifications.user_id)`
+
 // Request describes a notification to create.
 type Request struct {
 	UserID   uuid.UUID
@@ -30,6 +43,8 @@ type Request struct {
 	// ChangedTags go in the notification's event, with event.TagNotification.
 	ChangedTags []string
 	SMS         SMSPolicy
+	// IsRead is for news that the user expects, which does not mark the inbox.
+	IsRead bool
 }
 
 // Service creates and lists notifications.
@@ -58,25 +73,29 @@ func (s *Service) Notify(ctx context.Context, tx *database.Tx, request Request) 
 		MessageID: request.MessageID,
 		Data:      string(data),
 		Subject:   request.Subject,
+		IsRead:    request.IsRead,
 		CreatedAt: s.clock.Now(),
 	}
-	var language string
-	err = tx.WithContext(ctx).Raw(`
-		INSERT INTO notifications (id, user_id, category, message_id, data, subject_type, subject_id, pending_sms, created_at)
-		VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)
-		RETURNING (SELECT language FROM users WHERE users.id = notifications.user_id)`,
-		row.ID, request.UserID, row.Category, row.MessageID, row.Data, row.Subject.Type, row.Subject.ID,
-		request.SMS, row.CreatedAt).Scan(&language).Error
+	var stored struct {
+		Language   user.Language
+		IsMuted    bool
+		PendingSMS SMSPolicy
+	}
+	err = tx.WithContext(ctx).Raw(insertNotification, map[string]any{
+		"id": row.ID, "userID": request.UserID, "category": row.Category, "messageID": row.MessageID, "data": row.Data,
+		"subjectType": row.Subject.Type, "subjectID": row.Subject.ID, "sms": request.SMS, "isRead": row.IsRead, "createdAt": row.CreatedAt,
+	}).Scan(&stored).Error
 	if err != nil {
 		return fmt.Errorf("store notification %s: %w", request.MessageID, err)
 	}
 
 	tx.AfterCommit(func() {
-		s.events.Publish(request.UserID, event.Event{
-			ChangedTags:  append([]string{event.TagNotification}, request.ChangedTags...),
-			Notification: row.render(user.Language(language)),
-		})
-		if request.SMS != SMSNever {
+		change := event.Event{ChangedTags: append([]string{event.TagNotification}, request.ChangedTags...)}
+		if !stored.IsMuted {
+			change.Notification = row.render(stored.Language)
+		}
+		s.events.Publish(request.UserID, change)
+		if stored.PendingSMS != SMSNever {
 			s.queue.Enqueue(ctx, TaskSendSMS, row.ID)
 		}
 	})

@@ -67,6 +67,7 @@ func describeTransaction(transaction Transaction, balance int64) notification.Re
 		Subject:     notification.Subject{Type: notification.SubjectTransaction, ID: transaction.ID},
 		ChangedTags: []string{event.TagWallet},
 		SMS:         smsPolicy,
+		IsRead:      transaction.Status == StatusSuccess && smsPolicy == notification.SMSNever,
 	}
 }
 

@@ -12,6 +12,7 @@ import (
 	"agaseke/server/internal/auth"
 	"agaseke/server/internal/clock"
 	"agaseke/server/internal/database"
+	"agaseke/server/internal/mail"
 	"agaseke/server/internal/provider"
 	"agaseke/server/internal/sms"
 )
@@ -40,16 +41,18 @@ func OpenApp(settings Settings) (application *app.App, closeApplication func(), 
 	redisClient := redis.NewClient(redisOptions)
 
 	application = app.New(app.Config{
-		PublicURL:      settings.PublicURL,
-		RedisNamespace: settings.RedisNamespace,
-		Auth:           auth.Config{JWTSecret: []byte(settings.JWTSecret), HashSecret: []byte(settings.HashSecret), BcryptCost: bcryptCost},
-		HTTP:           settings.HTTP,
+		PublicURL:           settings.PublicURL,
+		RedisNamespace:      settings.RedisNamespace,
+		AttachmentDirectory: settings.AttachmentDirectory,
+		Auth:                auth.Config{JWTSecret: []byte(settings.JWTSecret), HashSecret: []byte(settings.HashSecret), BcryptCost: bcryptCost},
+		HTTP:                settings.HTTP,
 	}, app.Dependencies{
-		DB:         db,
-		Redis:      redisClient,
-		Clock:      clock.System{},
-		Providers:  provider.NewClient(settings.providers),
-		SMSGateway: sms.NewKannelClient(settings.Kannel),
+		DB:          db,
+		Redis:       redisClient,
+		Clock:       clock.System{},
+		Providers:   provider.NewClient(settings.providers),
+		SMSGateway:  sms.NewKannelClient(settings.Kannel),
+		MailGateway: mail.NewSMTPClient(settings.SMTP),
 	})
 	return application, func() {
 		application.Close()

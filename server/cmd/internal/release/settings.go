@@ -3,12 +3,14 @@ package release
 import (
 	"errors"
 	"fmt"
+	"path/filepath"
 	"slices"
 	"strings"
 
 	"github.com/caarlos0/env/v11"
 
 	"agaseke/server/internal/httpapi"
+	"agaseke/server/internal/mail"
 	"agaseke/server/internal/provider"
 	"agaseke/server/internal/sms"
 )
@@ -39,6 +41,9 @@ type Settings struct {
 	HashSecret     string `env:"HASH_SECRET,notEmpty"`
 	HTTP           httpapi.Config
 	Kannel         sms.KannelConfig
+	SMTP           mail.SMTPConfig
+
+	AttachmentDirectory string `env:"ATTACHMENT_DIRECTORY,notEmpty"`
 
 	providers map[provider.Name]provider.Config
 }
@@ -56,7 +61,10 @@ func LoadSettings() (Settings, error) {
 }
 
 func (s Settings) validate() error {
-	errs := []error{checkSecret("JWT_SECRET", s.JWTSecret), checkSecret("HASH_SECRET", s.HashSecret), s.Kannel.Validate()}
+	errs := []error{checkSecret("JWT_SECRET", s.JWTSecret), checkSecret("HASH_SECRET", s.HashSecret), s.Kannel.Validate(), s.SMTP.Validate()}
+	if !filepath.IsAbs(s.AttachmentDirectory) {
+		errs = append(errs, errors.New("ATTACHMENT_DIRECTORY must be an absolute path"))
+	}
 	if s.JWTSecret == s.HashSecret {
 		errs = append(errs, errors.New("JWT_SECRET and HASH_SECRET must differ"))
 	}
