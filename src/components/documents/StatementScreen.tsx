@@ -2,7 +2,7 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { RootScreenProps } from '../../navigation/stack';
+import { useRootNavigation } from '../../navigation/stack';
 import { useIsOffline } from '../../store';
 import { spacing } from '../../theme';
 import { getPresetRange, isWithinMonths } from '../../utils';
@@ -29,8 +29,9 @@ const formatOptions = [
   { value: 'csv', label: 'CSV' },
 ] as const;
 
-export function StatementScreen({ navigation }: RootScreenProps<'Statement'>) {
+export function StatementScreen() {
   const { t } = useTranslation();
+  const navigation = useRootNavigation();
   const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
   const [range, setRange] = useState(() => getPresetRange('thisMonth'));

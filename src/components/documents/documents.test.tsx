@@ -7,10 +7,6 @@ import {
 import { createTransaction } from '../../../dev/testing/createTransaction';
 import { readFont } from '../../../dev/testing/readFont';
 import { renderTabScreen } from '../../../dev/testing/renderTabScreen';
-import {
-  type RootScreenProps,
-  useRootNavigation,
-} from '../../navigation/stack';
 import { selectSavedReceipts, signOut } from '../../store';
 import { ReceiptButtons } from './components/ReceiptButtons';
 import { StatementScreen } from './StatementScreen';
@@ -73,19 +69,14 @@ describe('receipts', () => {
 });
 
 describe('statements', () => {
-  function StatementTab() {
-    const props = { navigation: useRootNavigation() };
-    return <StatementScreen {...(props as RootScreenProps<'Statement'>)} />;
-  }
-
   async function requestCsv(services: ReturnType<typeof createServices>) {
-    await renderTabScreen(StatementTab, services);
+    await renderTabScreen(StatementScreen, services);
     fireEvent.press(screen.getByRole('radio', { name: 'CSV' }));
     await act(async () => pressButton('Get statement'));
   }
 
   test('a period over 12 months is refused with the limit', async () => {
-    await renderTabScreen(StatementTab);
+    await renderTabScreen(StatementScreen);
 
     pressButton('Custom');
     fireEvent.changeText(screen.getByLabelText('YYYY-MM-DD'), '2020-01-01');
