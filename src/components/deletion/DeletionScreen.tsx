@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { useGetDeletionStatusQuery, type DeletionStatus } from '../../api';
 import type { RootScreenProps } from '../../navigation/stack';
 import { spacing } from '../../theme';
-import { formatDate } from '../../utils';
 import {
   AppText,
   IconBadge,
@@ -17,6 +16,7 @@ import { BlockerCard } from './components/BlockerCard';
 import { CancelDeletionButton } from './components/CancelDeletionButton';
 import { DeletionTerms } from './components/DeletionTerms';
 import { RequestDeletionButton } from './components/RequestDeletionButton';
+import { formatUnbrokenDate } from './utils/date';
 
 export function DeletionScreen({ navigation }: RootScreenProps<'Deletion'>) {
   const { t } = useTranslation();
@@ -57,7 +57,7 @@ function DeletionHeading({ dueAt, blockers }: DeletionStatus) {
     ? (['scheduled', 'scheduledBlocked'] as const)
     : (['ready', 'blocked'] as const);
   const state = isBlocked ? states[1] : states[0];
-  const date = dueAt && formatDate(dueAt, language);
+  const date = dueAt && formatUnbrokenDate(dueAt, language);
   const title = t(`deletion.states.${state}.title`, { date });
   useAnnouncement(title);
 

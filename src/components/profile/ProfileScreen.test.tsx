@@ -1,19 +1,19 @@
 import {
-  act,
   fireEvent,
   screen,
   waitFor,
   waitForElementToBeRemoved,
 } from '@testing-library/react-native';
+import { createFakeServices } from '../../../dev/testing';
 import { renderTabScreen } from '../../../dev/testing/renderTabScreen';
 import { selectSessionStatus } from '../../store';
 import { ProfileScreen } from './ProfileScreen';
 
-async function renderProfile() {
-  const app = await renderTabScreen(ProfileScreen);
-  // The biometrics row reads the sensor and the keychain.
-  await act(async () => undefined);
-  return app;
+function renderProfile() {
+  const services = createFakeServices();
+  // A sensor that never answers keeps the biometrics row from updating outside act.
+  services.biometrics.getSensor = () => new Promise(() => undefined);
+  return renderTabScreen(ProfileScreen, services);
 }
 
 function pressButton(name: string) {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useRootNavigation } from '../../../navigation/stack';
 import { selectUser, useAppSelector } from '../../../store';
-import { formatDate } from '../../../utils';
 import { Notice, useLanguage } from '../../common';
+import { formatUnbrokenDate } from '../utils/date';
 
 /** Shown while a deletion request can be cancelled. */
 export function DeletionNotice() {
@@ -14,7 +14,9 @@ export function DeletionNotice() {
   return dueAt ? (
     <Notice
       tone="warning"
-      message={t('deletion.notice', { date: formatDate(dueAt, language) })}
+      message={t('deletion.notice', {
+        date: formatUnbrokenDate(dueAt, language),
+      })}
       action={{
         label: t('deletion.review'),
         onPress: () => navigation.navigate('Deletion'),

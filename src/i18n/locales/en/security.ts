@@ -2,7 +2,7 @@ export const security = {
   biometrics: {
     title: 'Fingerprint or face',
     description: 'Sign in and pay without your PIN',
-    notEnrolled: 'First add a fingerprint or face in your phone’s settings',
+    notEnrolled: 'First set it up in your phone’s settings',
     unavailable: 'Not available on this phone',
     pinTitle: 'Enter your PIN to turn on fingerprint or face',
     prompt: 'Turn on for Agaseke',

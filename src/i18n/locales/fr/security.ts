@@ -5,8 +5,7 @@ export const security: Translation<typeof english> = {
   biometrics: {
     title: 'Empreinte ou visage',
     description: 'Connexion et paiement sans PIN',
-    notEnrolled:
-      'Ajoutez d’abord une empreinte ou un visage dans les réglages du téléphone',
+    notEnrolled: 'À configurer dans les réglages du téléphone',
     unavailable: 'Indisponible sur ce téléphone',
     pinTitle: 'Saisissez votre PIN pour activer l’empreinte ou le visage',
     prompt: 'Activer pour Agaseke',

@@ -5,8 +5,7 @@ export const security: Translation<typeof english> = {
   biometrics: {
     title: 'Igikumwe cyangwa isura',
     description: 'Injira kandi wishyure nta PIN',
-    notEnrolled:
-      'Banza ushyire igikumwe cyangwa isura mu igenamiterere rya telefoni',
+    notEnrolled: 'Banza ubishyire muri telefoni yawe',
     unavailable: 'Ntibiboneka kuri iyi telefoni',
     pinTitle: 'Andika PIN ngo ukoreshe igikumwe cyangwa isura',
     prompt: 'Bikoreshe muri Agaseke',
