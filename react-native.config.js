@@ -2,6 +2,6 @@ const path = require('node:path');
 
 module.exports = {
   dependencies: {
-    'agaseke-uptime': { root: path.join(__dirname, 'modules/uptime') },
+    'agaseke-device': { root: path.join(__dirname, 'modules/device') },
   },
 };

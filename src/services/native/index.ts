@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import Config from 'react-native-config';
 import { getManufacturerSync, getModel } from 'react-native-device-info';
 import { getLocales } from 'react-native-localize';
-import NativeUptime from '../../../modules/uptime/src/NativeUptime';
+import NativeUptime from '../../../modules/device/src/NativeUptime';
 import type { AppConfig } from '../../config';
 import type { Services } from '../types';
 import { createWebSocketPushGateway } from '../webSocketPushGateway';

@@ -1,9 +1,13 @@
 <resources>
-
-    <!-- Base application theme. -->
-    <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <!-- Customize your theme here. -->
-        <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+    <style name="BaseTheme" parent="Theme.AppCompat.NoActionBar">
+        <item name="android:windowBackground">@drawable/launch_screen</item>
+        <item name="android:statusBarColor">@color/background</item>
+        <item name="android:navigationBarColor">@color/background</item>
+        <!-- The app draws each field's box, so the default underline is removed. -->
+        <item name="android:editTextBackground">@android:color/transparent</item>
+        <item name="editTextBackground">@android:color/transparent</item>
+        <item name="colorAccent">@color/accent</item>
     </style>
 
+    <style name="AppTheme" parent="BaseTheme" />
 </resources>
