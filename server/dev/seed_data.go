@@ -3,7 +3,6 @@ package main
 import (
 	"agaseke/server/dev/fakeprovider"
 	"agaseke/server/dev/fixture"
-	"agaseke/server/internal/bill"
 	"agaseke/server/internal/payment"
 	"agaseke/server/internal/user"
 )
@@ -51,7 +50,7 @@ var seeds = []seedAccount{
 		description:    "English; pays tax, with enough for every sample bill",
 		payments: []seedPayment{
 			{12, "10h15m", payment.TypeTopUp, josianePhone, 250_000, payment.StatusSuccess},
-			{12, "10h24m", bill.TypeTax, "2000004417", 40_000, payment.StatusSuccess},
+			{12, "10h24m", payment.TypeTax, "2000004417", 40_000, payment.StatusSuccess},
 		},
 	},
 	// seedLoans creates these two, with their longer history.

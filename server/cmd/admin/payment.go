@@ -11,6 +11,7 @@ import (
 	"agaseke/server/internal/database"
 	"agaseke/server/internal/operation"
 	"agaseke/server/internal/payment"
+	"agaseke/server/internal/reversal"
 	"agaseke/server/internal/user"
 )
 
@@ -28,8 +29,8 @@ func (f commandFactory) newPaymentCommand() *cobra.Command {
 func (f commandFactory) newReverseCommand() *cobra.Command {
 	var refundReference string
 	command := f.newChange("reverse <reference>", "Undo a successful payment, fee included", func(ctx context.Context, tx *database.Tx, call invocation) error {
-		reversal, err := call.Payments.Reverse(ctx, tx, call.args[0], refundReference)
-		printReversal(call, reversal)
+		record, err := call.Reversals.Reverse(ctx, tx, call.args[0], refundReference)
+		printReversal(call, record)
 		return err
 	})
 	command.Flags().StringVar(&refundReference, "refund-reference", "", "the provider's reference of its refund, if a provider took part")
@@ -47,12 +48,12 @@ func showPayment(ctx context.Context, call invocation) error {
 		}
 		call.printRow()
 	}
-	reversals, err := payment.ListReversals(ctx, call.DB, transactions[0].Reference)
+	reversals, err := reversal.List(ctx, call.DB, transactions[0].Reference)
 	if err != nil {
 		return err
 	}
-	for _, reversal := range reversals {
-		printReversal(call, reversal)
+	for _, record := range reversals {
+		printReversal(call, record)
 	}
 	operations, err := operation.ListByTransaction(ctx, call.DB, transactions[0].ID)
 	if len(operations) > 0 {
@@ -85,10 +86,10 @@ func joinWords(texts ...string) string {
 	return strings.Join(strings.Fields(strings.Join(texts, " ")), " ")
 }
 
-func printReversal(call invocation, reversal payment.Reversal) {
-	call.printRow(fmt.Sprintf("Payment %s is reversed by %s.", reversal.OriginalReference, reversal.Reference))
-	if reversal.RefundReference != "" {
-		call.printRow("Provider's refund: " + reversal.RefundReference)
+func printReversal(call invocation, record reversal.Reversal) {
+	call.printRow(fmt.Sprintf("Payment %s is reversed by %s.", record.OriginalReference, record.Reference))
+	if record.RefundReference != "" {
+		call.printRow("Provider's refund: " + record.RefundReference)
 	}
 }
 

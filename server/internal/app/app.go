@@ -19,6 +19,7 @@ import (
 	"agaseke/server/internal/paymentrequest"
 	"agaseke/server/internal/queue"
 	"agaseke/server/internal/ratelimit"
+	"agaseke/server/internal/reversal"
 	"agaseke/server/internal/sms"
 	"agaseke/server/internal/support"
 	"agaseke/server/internal/transfer"
@@ -27,6 +28,7 @@ import (
 // App is one server instance.
 type App struct {
 	httpapi.Services
+	Reversals  *reversal.Service
 	config     Config
 	deps       Dependencies
 	smsOutbox  *sms.Outbox
@@ -55,9 +57,11 @@ func New(config Config, deps Dependencies) *App {
 		Limiter:       a.Limiter,
 		Notifications: a.Notifications,
 		Operations:    a.Operations,
-		Providers:     deps.Providers,
 		SMSOutbox:     a.smsOutbox,
 	})
+	a.Payments.Register(bill.DefineAirtime())
+	a.Payments.Register(bill.DefineElectricity(deps.Providers))
+	a.Reversals = reversal.NewService(deps.Clock, a.Notifications)
 	a.Payments.Register(transfer.Define(deps.DB, deps.Providers))
 	a.PaymentRequests = paymentrequest.NewService(paymentrequest.Dependencies{
 		DB:            deps.DB,

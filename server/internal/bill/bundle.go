@@ -1,4 +1,4 @@
-// Package bill defines the bundle and tax payment types.
+// Package bill defines the airtime, electricity, bundle and tax payment types.
 package bill
 
 import (
@@ -15,11 +15,8 @@ import (
 	"agaseke/server/internal/user"
 )
 
-// The transaction types of this package.
-const (
-	TypeBundle payment.Type = "bundle"
-	TypeTax    payment.Type = "tax"
-)
+// TypeBundle is the payment type of a bundle.
+const TypeBundle payment.Type = "bundle"
 
 // DefineBundle returns the purchase of a catalog bundle for a phone number.
 func DefineBundle(db *gorm.DB) payment.Definition {

@@ -28,7 +28,7 @@ type taxPayment struct {
 // DefineTax returns the payment of a tax declaration. The recipient's MaxAmount is the amount due.
 func DefineTax(db *gorm.DB, providers *provider.Client) payment.Definition {
 	return payment.Definition{
-		Type:          TypeTax,
+		Type:          payment.TypeTax,
 		Direction:     payment.DirectionOut,
 		MinAmount:     1,
 		MaxAmount:     payment.MaxAmount,

@@ -9,7 +9,6 @@ import (
 	"agaseke/server/dev/fakeprovider"
 	"agaseke/server/internal/apitest"
 	"agaseke/server/internal/apperror"
-	"agaseke/server/internal/bill"
 	"agaseke/server/internal/database"
 	"agaseke/server/internal/httpapi"
 	"agaseke/server/internal/payment"
@@ -110,7 +109,7 @@ func TestConcurrentTaxPaymentsPostOne(t *testing.T) {
 func TestTaxOrderIsRefusedIfAnotherPaymentSettledSinceItsLookup(t *testing.T) {
 	server := apitest.NewServer(t)
 	first, second := server.CreateUser(t, apitest.WithBalance(30_000)), server.CreateUser(t, apitest.WithBalance(30_000))
-	details := payment.Details{Target: payment.Target{Type: bill.TypeTax, Account: fullReference}, Amount: 30_000}
+	details := payment.Details{Target: payment.Target{Type: payment.TypeTax, Account: fullReference}, Amount: 30_000}
 	staleOrder, err := server.Payments.PrepareOrder(t.Context(), second.User, details)
 	require.NoError(t, err)
 	first.WaitForSettlement(t, payTax(t, first, fullReference, 30_000))

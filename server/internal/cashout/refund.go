@@ -2,8 +2,6 @@ package cashout
 
 import (
 	"context"
-	"errors"
-	"fmt"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -16,9 +14,17 @@ import (
 
 const expiryBatchSize = 1000
 
+type cashOutKey struct {
+	UserID        uuid.UUID
+	TransactionID uuid.UUID
+}
+
 // Cancel refunds the user's cash-out and returns its failed transaction. It is safe to repeat.
 func (s *Service) Cancel(ctx context.Context, userID, transactionID uuid.UUID) (payment.Transaction, error) {
-	if err := s.refundIfActive(ctx, userID, transactionID, statusCancelled); err != nil {
+	err := database.Transact(ctx, s.db, func(tx *database.Tx) error {
+		return s.refundIfActive(ctx, tx, cashOutKey{UserID: userID, TransactionID: transactionID}, statusCancelled)
+	})
+	if err != nil {
 		return payment.Transaction{}, err
 	}
 	transaction, err := s.payments.GetTransaction(ctx, userID, transactionID)
@@ -30,29 +36,26 @@ func (s *Service) Cancel(ctx context.Context, userID, transactionID uuid.UUID) (
 
 // RefundExpired refunds at most expiryBatchSize expired cash-outs, oldest first.
 func (s *Service) RefundExpired(ctx context.Context) error {
-	rows, err := gorm.G[cashOut](s.db).
-		Where("status = 'active' AND expires_at <= ?", s.clock.Now()).
-		Order("expires_at").Limit(expiryBatchSize).Find(ctx)
-	errs := []error{err}
-	for _, row := range rows {
-		if err := s.refundIfActive(ctx, row.UserID, row.TransactionID, statusExpired); err != nil {
-			errs = append(errs, fmt.Errorf("refund cash-out %s: %w", row.TransactionID, err))
-		}
+	var keys []cashOutKey
+	err := s.db.WithContext(ctx).Model(&cashOut{}).Where("status = 'active' AND expires_at <= ?", s.clock.Now()).
+		Order("expires_at").Limit(expiryBatchSize).Find(&keys).Error
+	if err != nil {
+		return err
 	}
-	return errors.Join(errs...)
+	return database.TransactEach(ctx, s.db, keys, func(ctx context.Context, tx *database.Tx, key cashOutKey) error {
+		return s.refundIfActive(ctx, tx, key, statusExpired)
+	})
 }
 
-func (s *Service) refundIfActive(ctx context.Context, userID, transactionID uuid.UUID, finalStatus status) error {
-	return database.Transact(ctx, s.db, func(tx *database.Tx) error {
-		if _, err := ledger.LockWallets(ctx, tx, userID); err != nil {
-			return err
-		}
-		row, err := gorm.G[cashOut](tx.DB).Where("transaction_id = ? AND user_id = ?", transactionID, userID).Take(ctx)
-		if err != nil || row.Status != statusActive {
-			return err
-		}
-		return s.refund(ctx, tx, row, finalStatus)
-	})
+func (s *Service) refundIfActive(ctx context.Context, tx *database.Tx, key cashOutKey, finalStatus status) error {
+	if _, err := ledger.LockWallets(ctx, tx, key.UserID); err != nil {
+		return err
+	}
+	row, err := gorm.G[cashOut](tx.DB).Where("transaction_id = ? AND user_id = ?", key.TransactionID, key.UserID).Take(ctx)
+	if err != nil || row.Status != statusActive {
+		return err
+	}
+	return s.refund(ctx, tx, row, finalStatus)
 }
 
 func (s *Service) refund(ctx context.Context, tx *database.Tx, row cashOut, finalStatus status) error {

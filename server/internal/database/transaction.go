@@ -2,6 +2,8 @@ package database
 
 import (
 	"context"
+	"errors"
+	"fmt"
 
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
@@ -9,6 +11,9 @@ import (
 
 // RowLock locks selected rows without blocking the foreign key checks of other transactions.
 var RowLock = clause.Locking{Strength: "NO KEY UPDATE"}
+
+// RowLockOrSkip is RowLock for a job: it omits the rows that another transaction has locked.
+var RowLockOrSkip = clause.Locking{Strength: RowLock.Strength, Options: clause.LockingOptionsSkipLocked}
 
 // Tx is an open database transaction.
 type Tx struct {
@@ -37,4 +42,19 @@ func Transact(ctx context.Context, db *gorm.DB, run func(tx *Tx) error) error {
 		callback()
 	}
 	return nil
+}
+
+// TransactEach calls run for each key in a transaction of its own, so that a row that fails
+// does not block the rest of a job's batch. It returns every error, with its key.
+func TransactEach[Key any](ctx context.Context, db *gorm.DB, keys []Key, run func(context.Context, *Tx, Key) error) error {
+	var errs []error
+	for _, key := range keys {
+		if err := Transact(ctx, db, func(tx *Tx) error { return run(ctx, tx, key) }); err != nil {
+			errs = append(errs, fmt.Errorf("row %v: %w", key, err))
+		}
+		if ctx.Err() != nil {
+			return ctx.Err()
+		}
+	}
+	return errors.Join(errs...)
 }

@@ -4,8 +4,8 @@ import (
 	"context"
 	"time"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"agaseke/server/internal/clock"
 	"agaseke/server/internal/database"
@@ -16,38 +16,35 @@ import (
 const (
 	reminderLeadDays = 2
 	// Notices wait for the morning, because they can go by SMS.
-	noticeHour      = 7
-	noticeBatchSize = 100
+	noticeHour       = 7
+	maxNoticesPerRun = 10_000
 )
 
-// SendNotices sends each due reminder and late notice once, in batches.
-func (s *Service) SendNotices(ctx context.Context) error {
-	now := s.deps.Clock.Now()
-	for {
-		var sentCount int
-		err := database.Transact(ctx, s.deps.DB, func(tx *database.Tx) (err error) {
-			sentCount, err = s.sendNoticeBatch(ctx, tx, now)
-			return err
-		})
-		if err != nil || sentCount < noticeBatchSize {
-			return err
-		}
-	}
+type installmentKey struct {
+	LoanID uuid.UUID
+	Number int
 }
 
-// sendNoticeBatch skips locked rows and so waits for no repayment, which lets it omit the loans' locks.
-func (s *Service) sendNoticeBatch(ctx context.Context, tx *database.Tx, now time.Time) (int, error) {
-	lock := clause.Locking{Strength: database.RowLock.Strength, Options: clause.LockingOptionsSkipLocked}
-	rows, err := gorm.G[installmentRow](tx.DB, lock).Where("next_notice_at <= ?", now).Order("next_notice_at").Limit(noticeBatchSize).Find(ctx)
+// SendNotices sends each due reminder and late notice once, oldest first.
+func (s *Service) SendNotices(ctx context.Context) error {
+	var keys []installmentKey
+	err := s.deps.DB.WithContext(ctx).Model(&installmentRow{}).Where("next_notice_at <= ?", s.deps.Clock.Now()).
+		Order("next_notice_at").Limit(maxNoticesPerRun).Find(&keys).Error
 	if err != nil {
-		return 0, err
+		return err
 	}
-	for _, row := range rows {
-		if err := s.sendNotice(ctx, tx, row, now); err != nil {
-			return 0, err
-		}
+	return database.TransactEach(ctx, s.deps.DB, keys, s.sendNoticeIfDue)
+}
+
+// sendNoticeIfDue skips a locked row and so waits for no repayment, which lets it omit the loan's lock.
+func (s *Service) sendNoticeIfDue(ctx context.Context, tx *database.Tx, key installmentKey) error {
+	now := s.deps.Clock.Now()
+	rows, err := gorm.G[installmentRow](tx.DB, database.RowLockOrSkip).
+		Where("loan_id = ? AND number = ? AND next_notice_at <= ?", key.LoanID, key.Number, now).Find(ctx)
+	if err != nil || len(rows) == 0 {
+		return err
 	}
-	return len(rows), nil
+	return s.sendNotice(ctx, tx, rows[0], now)
 }
 
 func (s *Service) sendNotice(ctx context.Context, tx *database.Tx, row installmentRow, now time.Time) error {

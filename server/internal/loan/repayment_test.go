@@ -115,6 +115,18 @@ func TestReminderIsSentOnceTwoDaysBefore(t *testing.T) {
 	assert.Equal(t, expected, listNotificationBodies(t, borrower.User, "Installment due soon"))
 }
 
+func TestNoticeThatCannotBeStoredDoesNotBlockOtherNotices(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewLoanServer(t)
+	server.RejectWrites(t, "installments", "loan_id", server.CreateBorrower(t).LoanID)
+	borrower := server.CreateBorrower(t)
+	server.Clock.Set(apitest.ParseKigaliTime(t, "2027-02-08 07:00"))
+
+	require.Error(t, server.Loans.SendNotices(t.Context()))
+
+	assert.Len(t, listNotificationBodies(t, borrower.User, "Installment due soon"), 1)
+}
+
 func TestLateNoticeIsSentOnce(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewLoanServer(t)

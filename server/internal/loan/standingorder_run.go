@@ -2,8 +2,6 @@ package loan
 
 import (
 	"context"
-	"errors"
-	"fmt"
 	"slices"
 	"time"
 
@@ -69,15 +67,9 @@ func (s *Service) RunStandingOrders(ctx context.Context, _ uuid.UUID) error {
 	if err != nil || len(loanIDs) == 0 {
 		return err
 	}
-	var errs []error
-	for _, loanID := range loanIDs {
-		err := database.Transact(ctx, s.deps.DB, func(tx *database.Tx) error { return s.runStandingOrder(ctx, tx, loanID) })
-		if err != nil {
-			errs = append(errs, fmt.Errorf("run standing order of loan %s: %w", loanID, err))
-		}
-	}
+	err = database.TransactEach(ctx, s.deps.DB, loanIDs, s.runStandingOrder)
 	s.deps.Queue.Enqueue(ctx, TaskRunStandingOrders, uuid.Nil)
-	return errors.Join(errs...)
+	return err
 }
 
 // runStandingOrder makes one attempt. The payment and the order's next attempt time commit

@@ -2,8 +2,6 @@ package partner
 
 import (
 	"context"
-	"errors"
-	"fmt"
 
 	"github.com/google/uuid"
 
@@ -30,13 +28,10 @@ func (s *Service) PayOutFees(ctx context.Context) error {
 		Raw("SELECT DISTINCT partner_id, month FROM partner_fees WHERE "+isUnpaid+" AND month < ? ORDER BY month LIMIT ?",
 			s.getMonthStart().Format(monthLayout), maxPayoutsPerRun).
 		Scan(&payouts).Error
-	errs := []error{err}
-	for _, due := range payouts {
-		if err := database.Transact(ctx, s.db, func(tx *database.Tx) error { return s.payOut(ctx, tx, due) }); err != nil {
-			errs = append(errs, fmt.Errorf("pay out %s to partner %s: %w", due.Month, due.PartnerID, err))
-		}
+	if err != nil {
+		return err
 	}
-	return errors.Join(errs...)
+	return database.TransactEach(ctx, s.db, payouts, s.payOut)
 }
 
 func (s *Service) payOut(ctx context.Context, tx *database.Tx, due payout) error {

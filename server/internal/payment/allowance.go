@@ -19,7 +19,7 @@ func (a Allowance) GetRemainingAmount() int64 {
 
 // GetAllowance returns the wallet's daily limit, or its PIN reset cap if less of that remains.
 func (s *Service) GetAllowance(ctx context.Context, wallet ledger.Wallet) (Allowance, error) {
-	debits, err := s.sumTodayDebits(ctx, s.deps.DB, wallet.UserID)
+	debits, err := sumDayDebits(ctx, s.deps.DB, wallet.UserID, s.deps.Clock.Now())
 	daily := Allowance{LimitAmount: wallet.DailyOutLimit, SpentAmount: debits.TotalAmount}
 	capped := Allowance{LimitAmount: ledger.PINResetDailyLimit, SpentAmount: debits.CappedAmount}
 	if wallet.IsCapped(s.deps.Clock.Now()) && capped.GetRemainingAmount() < daily.GetRemainingAmount() {

@@ -29,7 +29,8 @@ type Submission struct {
 // the original transaction. A refusal moves no money and leaves the key unused.
 func (s *Service) CreatePayment(ctx context.Context, payer auth.Principal, submission Submission) (*Transaction, error) {
 	return s.postOnce(ctx, payer.User.ID, submission.Key, submission, func(key paymentKey) (*Transaction, error) {
-		return s.authorizeAndPost(ctx, payer, submission, key)
+		transaction, err := s.authorizeAndPost(ctx, payer, submission, key)
+		return transaction, s.limitRefusal(ctx, payer.User.ID, err)
 	})
 }
 

@@ -2,12 +2,10 @@ package payment
 
 import (
 	"context"
-	"errors"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"agaseke/server/internal/apperror"
 	"agaseke/server/internal/database"
@@ -20,6 +18,11 @@ const (
 	OwedRefundPageSize = 100
 	refundBatchSize    = 100
 )
+
+// isRefundDue excludes a purchase with an operation that awaits review: the provider may have paid it.
+const isRefundDue = `next_refund_at <= ? AND NOT EXISTS (
+	SELECT FROM provider_operations o WHERE o.transaction_id = guest_purchases.transaction_id AND flag <> ''
+)`
 
 // refundRetryDelays follow the first failed refunds. After the last one, only an operator retries.
 var refundRetryDelays = []time.Duration{10 * time.Minute, time.Hour, 6 * time.Hour, 24 * time.Hour}
@@ -56,28 +59,24 @@ func (s *Service) RetryRefund(ctx context.Context, tx *database.Tx, transactionI
 	return s.startRefund(ctx, tx, &purchase, GuestRefundFailed)
 }
 
-// RetryDueRefunds retries at most refundBatchSize failed refunds. It skips a purchase with an
-// operation that awaits review, because the provider may have paid it after all.
+// RetryDueRefunds retries at most refundBatchSize failed refunds.
 func (s *Service) RetryDueRefunds(ctx context.Context) error {
-	for range refundBatchSize {
-		err := database.Transact(ctx, s.deps.DB, func(tx *database.Tx) error {
-			due, err := gorm.G[GuestPurchase](tx.DB, clause.Locking{Strength: "NO KEY UPDATE", Options: clause.LockingOptionsSkipLocked}).
-				Where("next_refund_at <= ?", s.deps.Clock.Now()).
-				Where("NOT EXISTS (SELECT FROM provider_operations o WHERE o.transaction_id = guest_purchases.transaction_id AND flag <> '')").
-				Order("next_refund_at").Take(ctx)
-			if err != nil {
-				return err
-			}
-			return s.RetryRefund(ctx, tx, due.TransactionID)
-		})
-		if errors.Is(err, gorm.ErrRecordNotFound) {
-			return nil
-		}
-		if err != nil {
-			return err
-		}
+	var transactionIDs []uuid.UUID
+	err := s.deps.DB.WithContext(ctx).Model(&GuestPurchase{}).Where(isRefundDue, s.deps.Clock.Now()).
+		Order("next_refund_at").Limit(refundBatchSize).Pluck("transaction_id", &transactionIDs).Error
+	if err != nil {
+		return err
 	}
-	return nil
+	return database.TransactEach(ctx, s.deps.DB, transactionIDs, s.retryRefundIfDue)
+}
+
+func (s *Service) retryRefundIfDue(ctx context.Context, tx *database.Tx, transactionID uuid.UUID) error {
+	due, err := gorm.G[GuestPurchase](tx.DB, database.RowLockOrSkip).
+		Where("transaction_id = ?", transactionID).Where(isRefundDue, s.deps.Clock.Now()).Find(ctx)
+	if err != nil || len(due) == 0 {
+		return err
+	}
+	return s.RetryRefund(ctx, tx, transactionID)
 }
 
 func (s *Service) startRefund(ctx context.Context, tx *database.Tx, purchase *GuestPurchase, expectedStage GuestStage) error {

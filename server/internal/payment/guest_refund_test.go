@@ -126,3 +126,20 @@ func TestVerifyReportsGuestFundsThatAreNoLongerOwed(t *testing.T) {
 	require.Len(t, violations, 1)
 	assert.Contains(t, violations[0], "clearing holds 1000")
 }
+
+func TestRefundThatCannotBeRetriedDoesNotBlockLaterRefunds(t *testing.T) {
+	server := apitest.NewServer(t)
+	startOwedRefund(t, server)
+	later := startGuestPurchase(t, server, guestAirtime)
+	apitest.WaitUntil(t, func() bool {
+		owed := listOwedRefunds(t, server)
+		return len(owed) == 2 && owed[1].Stage == payment.GuestRefundFailed
+	})
+	server.RejectWrites(t, "guest_purchases", "transaction_id", listOwedRefunds(t, server)[0].TransactionID)
+	server.Provider.ResetOutcomes()
+	server.Clock.Advance(10 * time.Minute)
+
+	require.Error(t, server.Payments.RetryDueRefunds(t.Context()))
+
+	later.WaitForStage(t, httpapi.GuestStageRefunded)
+}

@@ -119,7 +119,7 @@ func (s *Service) sendGuestSMS(ctx context.Context, tx *database.Tx, purchase *G
 		"Amount":    transaction.Amount,
 		"Fee":       transaction.Fee,
 		"Total":     transaction.GetTotal(),
-		"Account":   describeCounterparty(transaction),
+		"Account":   transaction.DescribeCounterparty(),
 		"Reference": transaction.Reference,
 		"Time":      transaction.CreatedAt,
 	})

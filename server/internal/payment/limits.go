@@ -2,6 +2,7 @@ package payment
 
 import (
 	"context"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -13,7 +14,8 @@ import (
 
 // checkWallet refuses an order that the wallet's status, limits or balance forbid.
 // Limits come before the balance, because adding money would not lift them.
-func (s *Service) checkWallet(ctx context.Context, db *gorm.DB, wallet ledger.Wallet, order Order) error {
+// createdAt selects the day whose limit applies: the wait for the wallet's lock can pass midnight.
+func checkWallet(ctx context.Context, db *gorm.DB, wallet ledger.Wallet, order Order, createdAt time.Time) error {
 	if wallet.Status == ledger.WalletClosed {
 		return apperror.Refused("wallet_closed", "wallet %s is closed", wallet.UserID)
 	}
@@ -24,11 +26,11 @@ func (s *Service) checkWallet(ctx context.Context, db *gorm.DB, wallet ledger.Wa
 		return apperror.Refused("wallet_frozen", "wallet %s is frozen", wallet.UserID)
 	}
 	total := order.GetTotal()
-	debits, err := s.sumTodayDebits(ctx, db, wallet.UserID)
+	debits, err := sumDayDebits(ctx, db, wallet.UserID, createdAt)
 	if err != nil {
 		return err
 	}
-	if wallet.IsCapped(s.deps.Clock.Now()) && order.Definition.Type != TypeLoanRepayment {
+	if wallet.IsCapped(createdAt) && order.Definition.Type != TypeLoanRepayment {
 		if err := checkLimit("pin_reset_cap_exceeded", ledger.PINResetDailyLimit, debits.CappedAmount, total); err != nil {
 			return err
 		}
@@ -53,21 +55,21 @@ func checkLimit(code string, limitAmount, spentAmount, total int64) error {
 		With("remainingAmount", remainingAmount)
 }
 
-// debitSums is what a wallet has spent today.
+// debitSums is what a wallet has spent since the start of a day.
 type debitSums struct {
 	TotalAmount int64
 	// CappedAmount counts towards the PIN reset cap, from which loan repayments are exempt.
 	CappedAmount int64
 }
 
-func (s *Service) sumTodayDebits(ctx context.Context, db *gorm.DB, userID uuid.UUID) (debitSums, error) {
+func sumDayDebits(ctx context.Context, db *gorm.DB, userID uuid.UUID, instant time.Time) (debitSums, error) {
 	var sums debitSums
 	err := db.WithContext(ctx).Raw(`
 		SELECT coalesce(sum(amount + fee), 0) AS total_amount,
 		       coalesce(sum(amount + fee) FILTER (WHERE type <> ?), 0) AS capped_amount
 		FROM transactions
 		WHERE user_id = ? AND direction = 'out' AND created_at >= ? AND status IN ('pending', 'success') AND type <> ?`,
-		TypeLoanRepayment, userID, clock.GetDayStart(s.deps.Clock.Now()), TypeReversal,
+		TypeLoanRepayment, userID, clock.GetDayStart(instant), TypeReversal,
 	).Scan(&sums).Error
 	return sums, err
 }

@@ -10,7 +10,9 @@ import (
 	"agaseke/server/dev/fakeprovider"
 	"agaseke/server/internal/apitest"
 	"agaseke/server/internal/clock"
+	"agaseke/server/internal/database"
 	"agaseke/server/internal/httpapi"
+	"agaseke/server/internal/ledger"
 )
 
 func updateWallet(t *testing.T, server *apitest.Server, owner *apitest.User, column string, value any) {
@@ -54,6 +56,24 @@ func TestDailyLimitResetsAtKigaliMidnight(t *testing.T) {
 	assert.Equal(t, "daily_limit_exceeded", payer.BuyAirtime(t, 1000).ErrorCode)
 	server.Clock.Set(midnight)
 	assert.Empty(t, payer.BuyAirtime(t, 1000).ErrorCode)
+}
+
+func TestPaymentThatWaitsPastMidnightUsesTheLimitOfItsOwnDay(t *testing.T) {
+	server := apitest.NewServer(t)
+	payer := server.CreateUser(t, apitest.WithBalance(5000))
+	updateWallet(t, server, payer, "daily_out_limit", 1000)
+	payer.WaitForSettlement(t, payer.BuyAirtime(t, 1000))
+	responses := make(chan apitest.Response, 1)
+
+	require.NoError(t, database.Transact(t.Context(), server.DB, func(tx *database.Tx) error {
+		_, err := ledger.LockWallets(t.Context(), tx, payer.ID)
+		go func() { responses <- payer.BuyAirtime(t, 1000) }()
+		server.WaitForBlockedQuery(t)
+		server.Clock.Set(clock.GetDayStart(apitest.StartTime).AddDate(0, 0, 1))
+		return err
+	}))
+
+	assert.Equal(t, "daily_limit_exceeded", (<-responses).ErrorCode)
 }
 
 func TestConcurrentPaymentsNeverExceedDailyLimit(t *testing.T) {

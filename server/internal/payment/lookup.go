@@ -1,10 +1,13 @@
 package payment
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"log/slog"
 	"time"
+
+	"github.com/google/uuid"
 
 	"agaseke/server/internal/apperror"
 	"agaseke/server/internal/provider"
@@ -12,7 +15,7 @@ import (
 	"agaseke/server/internal/user"
 )
 
-// Lookups and quotes reveal account holders' names, so they share one limit.
+// Lookups, quotes and refused payments reveal other people's accounts, so they share one limit.
 var lookupRule = ratelimit.Rule{Name: "lookup", MaxCount: 100, Window: 10 * time.Minute}
 
 // LookupRecipient validates the target and resolves its holder's name.
@@ -25,6 +28,15 @@ func (s *Service) LookupRecipient(ctx context.Context, payer user.User, target T
 		return Recipient{}, err
 	}
 	return definition.FindRecipient(ctx, payer, target)
+}
+
+// limitRefusal counts a payment's refusal as a lookup, and replaces it above the limit: its code
+// says whether an account exists, or what a taxpayer owes. An accepted payment is not counted.
+func (s *Service) limitRefusal(ctx context.Context, payerID uuid.UUID, err error) error {
+	if apperror.GetCode(err) == "" {
+		return err
+	}
+	return cmp.Or(s.deps.Limiter.Consume(ctx, lookupRule, payerID.String()), err)
 }
 
 // ConvertLookupError turns the error of a provider lookup into a refusal.

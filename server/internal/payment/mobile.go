@@ -31,18 +31,6 @@ func defineTopUp() Definition {
 	}
 }
 
-func defineAirtime() Definition {
-	return Definition{
-		Type:          TypeAirtime,
-		Direction:     DirectionOut,
-		MinAmount:     100,
-		MaxAmount:     100_000,
-		FindRecipient: FindSubscriber,
-		OperationKind: operation.KindVending,
-		Product:       provider.ProductAirtime,
-	}
-}
-
 // FindSubscriber returns the account of a phone number at its network, without a lookup.
 func FindSubscriber(_ context.Context, _ user.User, target Target) (Recipient, error) {
 	number, err := phone.Parse(target.Account)

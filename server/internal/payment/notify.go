@@ -17,7 +17,7 @@ func (s *Service) notifySettlement(ctx context.Context, tx *database.Tx, transac
 	if err != nil {
 		return err
 	}
-	request := describeTransaction(transaction, wallet.Balance)
+	request := BuildNotification(transaction, wallet.Balance)
 	if len(transaction.Tokens) > 0 {
 		payer, err := user.Get(ctx, tx.DB, transaction.UserID)
 		if err != nil {
@@ -33,10 +33,10 @@ func (s *Service) notifySettlement(ctx context.Context, tx *database.Tx, transac
 	return s.deps.Notifications.Notify(ctx, tx, request)
 }
 
-// describeTransaction returns the notification of a final transaction. Its message is
+// BuildNotification returns the notification of a final transaction. Its message is
 // payment.<type>.<direction> after a success, and payment.failed.<direction> after a failure.
 // A refunded cash-out has a message for each failure reason.
-func describeTransaction(transaction Transaction, balance int64) notification.Request {
+func BuildNotification(transaction Transaction, balance int64) notification.Request {
 	topic := string(transaction.Type)
 	if transaction.Status == StatusFailed {
 		topic = "failed"
@@ -59,7 +59,7 @@ func describeTransaction(transaction Transaction, balance int64) notification.Re
 			"Fee":          transaction.Fee,
 			"Total":        transaction.GetTotal(),
 			"Balance":      balance,
-			"Counterparty": describeCounterparty(transaction),
+			"Counterparty": transaction.DescribeCounterparty(),
 			"Description":  transaction.Description,
 			"Reference":    transaction.Reference,
 			"Time":         transaction.CreatedAt,
@@ -71,12 +71,13 @@ func describeTransaction(transaction Transaction, balance int64) notification.Re
 	}
 }
 
-func describeCounterparty(transaction Transaction) string {
-	if transaction.CounterpartyName != "" {
-		return transaction.CounterpartyName
+// DescribeCounterparty returns the counterparty's name, or else its account as people write it.
+func (t Transaction) DescribeCounterparty() string {
+	if t.CounterpartyName != "" {
+		return t.CounterpartyName
 	}
-	if number, err := phone.Parse(transaction.Counterparty); err == nil {
+	if number, err := phone.Parse(t.Counterparty); err == nil {
 		return phone.FormatNational(number)
 	}
-	return transaction.Counterparty
+	return t.Counterparty
 }

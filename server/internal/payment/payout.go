@@ -11,14 +11,6 @@ import (
 	"agaseke/server/internal/operation"
 )
 
-// The transaction types that involve a merchant or an agent.
-const (
-	TypeMerchant Type = "merchant"
-	TypeCashOut  Type = "cashout"
-	// TypePayout has no user, so it is in no history.
-	TypePayout Type = "payout"
-)
-
 // PostPayout holds amount of an append-only account in clearing, and sends it to the
 // recipient's ProviderAccount. The caller holds ledger.LockAccount on source.
 func (s *Service) PostPayout(ctx context.Context, tx *database.Tx, source ledger.Account, recipient Recipient, amount int64) (*Transaction, error) {
@@ -60,8 +52,4 @@ func (s *Service) releasePayout(ctx context.Context, tx *database.Tx, transactio
 		}
 	}
 	return s.postEntries(ctx, tx, transaction.ID, listTransferEntries(ledger.ClearingAccount, account, transaction.Amount)...)
-}
-
-func listTransferEntries(debited, credited ledger.Account, amount int64) []ledger.Entry {
-	return []ledger.Entry{{Account: debited, Amount: -amount}, {Account: credited, Amount: amount}}
 }

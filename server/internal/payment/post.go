@@ -58,7 +58,7 @@ func (s *Service) post(ctx context.Context, tx *database.Tx, order Order, transa
 	if err != nil {
 		return err
 	}
-	if err := s.checkWallet(ctx, tx.DB, wallets[order.Payer.ID], order); err != nil {
+	if err := checkWallet(ctx, tx.DB, wallets[order.Payer.ID], order, transaction.CreatedAt); err != nil {
 		return err
 	}
 	if order.Recipient.LedgerAccount.Kind == "" {
@@ -114,7 +114,7 @@ func (s *Service) postInternal(ctx context.Context, tx *database.Tx, order Order
 		}
 		credit := buildPayeeTransaction(order, *debit)
 		transactions = append(transactions, credit)
-		if err := s.deps.Notifications.Notify(ctx, tx, describeTransaction(credit, wallets[payee.OwnerID].Balance+credit.Amount)); err != nil {
+		if err := s.deps.Notifications.Notify(ctx, tx, BuildNotification(credit, wallets[payee.OwnerID].Balance+credit.Amount)); err != nil {
 			return err
 		}
 	}
@@ -142,4 +142,8 @@ func buildPayeeTransaction(order Order, debit Transaction) Transaction {
 
 func (s *Service) postEntries(ctx context.Context, tx *database.Tx, transactionID uuid.UUID, entries ...ledger.Entry) error {
 	return ledger.Post(ctx, tx, ledger.Posting{TransactionID: transactionID, PostedAt: s.deps.Clock.Now(), Entries: entries})
+}
+
+func listTransferEntries(debited, credited ledger.Account, amount int64) []ledger.Entry {
+	return []ledger.Entry{{Account: debited, Amount: -amount}, {Account: credited, Amount: amount}}
 }

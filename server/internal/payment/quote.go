@@ -36,7 +36,7 @@ func (s *Service) CreateQuote(ctx context.Context, payer user.User, details Deta
 	if order.Definition.Direction == DirectionIn {
 		quote.BalanceAfter = wallet.Balance + order.Amount
 	}
-	if err := s.checkWallet(ctx, s.deps.DB, wallet, order); err != nil && !errors.As(err, &quote.Refusal) {
+	if err := checkWallet(ctx, s.deps.DB, wallet, order, s.deps.Clock.Now()); err != nil && !errors.As(err, &quote.Refusal) {
 		return Quote{}, err
 	}
 	quote.Warnings, err = s.findWarnings(ctx, order)

@@ -2,6 +2,7 @@ package payment
 
 import (
 	"context"
+	"crypto/rand"
 	"strings"
 
 	"gorm.io/gorm"
@@ -32,4 +33,16 @@ func ListByReference(ctx context.Context, db *gorm.DB, text string) ([]Transacti
 
 func formatReference(characters string) string {
 	return characters[:4] + "-" + characters[4:8] + "-" + characters[8:]
+}
+
+// CreateReference returns 50 random bits as "7K2M-94QD-X8". Crockford's alphabet
+// omits I, L, O and U, which are mistaken for other characters.
+func CreateReference() string {
+	const alphabet = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
+	characters := make([]byte, referenceLength)
+	rand.Read(characters)
+	for index, value := range characters {
+		characters[index] = alphabet[int(value)%len(alphabet)]
+	}
+	return formatReference(string(characters))
 }

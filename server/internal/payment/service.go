@@ -10,7 +10,6 @@ import (
 	"agaseke/server/internal/event"
 	"agaseke/server/internal/notification"
 	"agaseke/server/internal/operation"
-	"agaseke/server/internal/provider"
 	"agaseke/server/internal/ratelimit"
 	"agaseke/server/internal/sms"
 )
@@ -24,7 +23,6 @@ type Dependencies struct {
 	Limiter       *ratelimit.Limiter
 	Notifications *notification.Service
 	Operations    *operation.Service
-	Providers     *provider.Client
 	SMSOutbox     *sms.Outbox
 }
 
@@ -34,11 +32,9 @@ type Service struct {
 	definitions []Definition
 }
 
-// NewService returns a pipeline with the payment types of this package.
+// NewService returns a pipeline whose only payment type is the top-up.
 func NewService(deps Dependencies) *Service {
 	service := &Service{deps: deps}
 	service.Register(defineTopUp())
-	service.Register(defineAirtime())
-	service.Register(service.defineElectricity())
 	return service
 }

@@ -23,7 +23,7 @@ const (
 
 // CountResendsLeft returns how many more times the token's SMS can be sent at now.
 func (t Transaction) CountResendsLeft(now time.Time) int {
-	if len(t.Tokens) == 0 || now.Sub(*t.SettledAt) > tokenResendWindow {
+	if len(t.Tokens) == 0 || t.Status != StatusSuccess || now.Sub(*t.SettledAt) > tokenResendWindow {
 		return 0
 	}
 	return maxTokenResendCount - t.TokenResendCount

@@ -9,6 +9,7 @@ import (
 
 	"agaseke/server/dev/fakeprovider"
 	"agaseke/server/internal/apitest"
+	"agaseke/server/internal/database"
 	"agaseke/server/internal/httpapi"
 	"agaseke/server/internal/input"
 )
@@ -79,6 +80,19 @@ func TestTokenIsNotResentAfter24Hours(t *testing.T) {
 	transaction := payer.WaitForSettlement(t, buyElectricityForTenant(t, payer, fakeprovider.MeterNumber))
 
 	server.AdvanceClock(t, 24*time.Hour+time.Second)
+
+	assert.Equal(t, "token_resend_unavailable", resendToken(t, payer, transaction).ErrorCode)
+}
+
+func TestTokenOfAReversedPurchaseIsNotResent(t *testing.T) {
+	server := apitest.NewServer(t)
+	payer := server.CreateUser(t, apitest.WithBalance(5000))
+	transaction := payer.WaitForSettlement(t, buyElectricityForTenant(t, payer, fakeprovider.MeterNumber))
+
+	require.NoError(t, database.Transact(t.Context(), server.DB, func(tx *database.Tx) error {
+		_, err := server.Reversals.Reverse(t.Context(), tx, transaction.Reference, "PRV-R-1")
+		return err
+	}))
 
 	assert.Equal(t, "token_resend_unavailable", resendToken(t, payer, transaction).ErrorCode)
 }

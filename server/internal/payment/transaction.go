@@ -1,7 +1,6 @@
 package payment
 
 import (
-	"crypto/rand"
 	"time"
 
 	"github.com/google/uuid"
@@ -12,18 +11,21 @@ import (
 // Type is the kind of a transaction.
 type Type string
 
-// The transaction types of this package.
+// The transaction types that more than one package names. Any other is declared beside its Definition.
 const (
-	TypeTopUp       Type = "topup"
-	TypeAirtime     Type = "airtime"
-	TypeElectricity Type = "electricity"
-)
-
-// The transaction types of lending.
-const (
+	TypeTopUp            Type = "topup"
+	TypeAirtime          Type = "airtime"
+	TypeElectricity      Type = "electricity"
+	TypeTax              Type = "tax"
+	TypeMerchant         Type = "merchant"
+	TypeCashOut          Type = "cashout"
 	TypeLoanDisbursement Type = "loan_disbursement"
 	TypeLoanRepayment    Type = "loan_repayment"
 	TypePartnerFee       Type = "partner_fee"
+	// TypePayout sends a merchant or an agent its money. It has no user, so it is in no history.
+	TypePayout Type = "payout"
+	// TypeReversal undoes another transaction, whose reference is its Counterparty.
+	TypeReversal Type = "reversal"
 )
 
 // Direction says whether a transaction credits or debits its user's wallet.
@@ -115,16 +117,4 @@ func (t Transaction) IsDelayed(now time.Time) bool {
 // GetPageKey implements page.Keyed.
 func (t Transaction) GetPageKey() (time.Time, uuid.UUID) {
 	return t.CreatedAt, t.ID
-}
-
-// CreateReference returns 50 random bits as "7K2M-94QD-X8". Crockford's alphabet
-// omits I, L, O and U, which are mistaken for other characters.
-func CreateReference() string {
-	const alphabet = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
-	characters := make([]byte, referenceLength)
-	rand.Read(characters)
-	for index, value := range characters {
-		characters[index] = alphabet[int(value)%len(alphabet)]
-	}
-	return formatReference(string(characters))
 }

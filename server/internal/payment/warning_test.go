@@ -5,8 +5,10 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"agaseke/server/dev/fakeprovider"
+	"agaseke/server/dev/fixture"
 	"agaseke/server/internal/apitest"
 	"agaseke/server/internal/httpapi"
 	"agaseke/server/internal/payment"
@@ -56,4 +58,19 @@ func TestQuoteIgnoresAFailedPayment(t *testing.T) {
 	payer.WaitForSettlement(t, payer.Pay(t, airtimeForFriend))
 
 	assert.Equal(t, payment.Warnings{IsFirstPayment: true}, quoteWarnings(t, payer, airtimeForFriend))
+}
+
+func TestQuoteWarnsAboutANumberWithANewHolder(t *testing.T) {
+	server := apitest.NewServer(t)
+	payer := server.CreateUser(t, apitest.WithBalance(5_000))
+	payee := server.CreateUser(t, apitest.WithName("Eric Mugisha"))
+	payer.SendMoney(t, payee, 500)
+	details := apitest.NewTransferDetails(httpapi.TransferDestinationUser, payee.Phone, 600)
+	require.Zero(t, quoteWarnings(t, payer, details))
+
+	require.NoError(t, server.DB.Exec("UPDATE users SET closed_at = now() WHERE id = ?", payee.ID).Error)
+	_, err := server.CreateAccount(t.Context(), fixture.AccountOptions{Phone: payee.Phone, FullName: "Claudine Ingabire"})
+	require.NoError(t, err)
+
+	assert.True(t, quoteWarnings(t, payer, details).IsFirstPayment)
 }

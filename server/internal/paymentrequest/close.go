@@ -24,21 +24,13 @@ func (s *Service) Cancel(ctx context.Context, requesterID, id uuid.UUID) (Reques
 // ExpireOverdue stores the expiry of pending requests and notifies their requesters.
 // No rule depends on it: a request is expired from ExpiresAt on.
 func (s *Service) ExpireOverdue(ctx context.Context) error {
-	overdue, err := gorm.G[Request](s.deps.DB).
-		Select("id").
-		Where("status = 'pending' AND expires_at <= ?", s.deps.Clock.Now()).
-		Order("expires_at").
-		Limit(maxExpiriesPerRun).
-		Find(ctx)
+	var ids []uuid.UUID
+	err := s.deps.DB.WithContext(ctx).Model(&Request{}).Where("status = 'pending' AND expires_at <= ?", s.deps.Clock.Now()).
+		Order("expires_at").Limit(maxExpiriesPerRun).Pluck("id", &ids).Error
 	if err != nil {
 		return err
 	}
-	for _, request := range overdue {
-		if err := s.storeExpiry(ctx, request.ID); err != nil {
-			return err
-		}
-	}
-	return nil
+	return database.TransactEach(ctx, s.deps.DB, ids, s.storeExpiry)
 }
 
 func (s *Service) closeRequest(ctx context.Context, status Status, declineReason, condition string, args ...any) (Request, error) {
@@ -60,18 +52,16 @@ func (s *Service) closeRequest(ctx context.Context, status Status, declineReason
 }
 
 // storeExpiry expires an overdue request, unless another status was stored first.
-func (s *Service) storeExpiry(ctx context.Context, id uuid.UUID) error {
-	return database.Transact(ctx, s.deps.DB, func(tx *database.Tx) error {
-		request, err := lockRequest(ctx, tx, "id = ?", id)
-		if err != nil || request.Status != StatusPending {
-			return err
-		}
-		request.Status = StatusExpired
-		if err := storeStatus(ctx, tx, request); err != nil {
-			return err
-		}
-		return s.announceChange(ctx, tx, request)
-	})
+func (s *Service) storeExpiry(ctx context.Context, tx *database.Tx, id uuid.UUID) error {
+	request, err := lockRequest(ctx, tx, "id = ?", id)
+	if err != nil || request.Status != StatusPending {
+		return err
+	}
+	request.Status = StatusExpired
+	if err := storeStatus(ctx, tx, request); err != nil {
+		return err
+	}
+	return s.announceChange(ctx, tx, request)
 }
 
 func lockRequest(ctx context.Context, tx *database.Tx, condition string, args ...any) (Request, error) {

@@ -123,7 +123,7 @@ func (s *Service) storeRequest(ctx context.Context, requester Requester, draft D
 		ExpiresAt:      now.Add(draft.Lifetime),
 	}
 	return request, database.Transact(ctx, s.deps.DB, func(tx *database.Tx) error {
-		if err := s.checkOpenCount(ctx, tx, request); err != nil {
+		if err := s.checkPayer(ctx, tx, request); err != nil {
 			return err
 		}
 		if err := gorm.G[Request](tx.DB).Create(ctx, &request); err != nil {
@@ -133,10 +133,15 @@ func (s *Service) storeRequest(ctx context.Context, requester Requester, draft D
 	})
 }
 
-// checkOpenCount locks the payer's wallet, so that concurrent requests are counted in turn.
-func (s *Service) checkOpenCount(ctx context.Context, tx *database.Tx, request Request) error {
-	if _, err := ledger.LockWallets(ctx, tx, request.PayerID); err != nil {
+// checkPayer locks the payer's wallet, so that concurrent requests are counted in turn.
+func (s *Service) checkPayer(ctx context.Context, tx *database.Tx, request Request) error {
+	wallets, err := ledger.LockWallets(ctx, tx, request.PayerID)
+	if err != nil {
 		return err
+	}
+	// The account may have been erased since the lookup.
+	if wallets[request.PayerID].Status == ledger.WalletClosed {
+		return apperror.NotFound("recipient_has_no_wallet", "wallet %s is closed", request.PayerID)
 	}
 	openCount, err := s.selectPending(tx.DB, request.PayerID).Where("requester_id = ?", request.Requester.ID).Count(ctx, "*")
 	if err == nil && openCount >= maxOpenPerPair {

@@ -105,3 +105,10 @@ func TestKeyOfAnotherRequestIsRefused(t *testing.T) {
 
 	assert.Equal(t, "idempotency_key_reused", f.submitDraft(t, key, draft).ErrorCode)
 }
+
+func TestRequestToAWalletThatClosedAfterTheLookupIsRefused(t *testing.T) {
+	f := newFixture(t)
+	require.NoError(t, f.server.DB.Exec("UPDATE wallets SET status = 'closed' WHERE user_id = ?", f.payer.ID).Error)
+
+	assert.Equal(t, "recipient_has_no_wallet", f.submitDraft(t, uuid.New(), f.newDraft()).ErrorCode)
+}

@@ -5,6 +5,7 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"agaseke/server/internal/apitest"
 	"agaseke/server/internal/httpapi"
@@ -84,6 +85,17 @@ func TestExpiryNotifiesTheRequesterOnce(t *testing.T) {
 	notifications := listNotifications(t, f.requester)
 	assert.Len(t, notifications, 1)
 	assert.Equal(t, "Request expired", notifications[0].Title)
+}
+
+func TestRequestThatCannotExpireDoesNotBlockLaterRequests(t *testing.T) {
+	f := newFixture(t)
+	f.server.RejectWrites(t, "payment_requests", "id", f.createRequest(t))
+	f.createRequest(t)
+	f.server.Clock.Advance(defaultLifetime)
+
+	require.Error(t, f.server.PaymentRequests.ExpireOverdue(t.Context()))
+
+	assert.Len(t, listNotifications(t, f.requester), 1)
 }
 
 func TestOnlyTheRightSideCanActOnARequest(t *testing.T) {

@@ -48,7 +48,7 @@ func (s *Service) Get(ctx context.Context, partyID, id uuid.UUID) (Request, erro
 		return request, err
 	}
 	// Storing the expiry waits for an approval in progress, so "expired" is a final answer.
-	if err := s.storeExpiry(ctx, id); err != nil {
+	if err := database.Transact(ctx, s.deps.DB, func(tx *database.Tx) error { return s.storeExpiry(ctx, tx, id) }); err != nil {
 		return Request{}, err
 	}
 	return query.Take(ctx)

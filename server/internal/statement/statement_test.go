@@ -95,7 +95,7 @@ func createRandomHistory(t *testing.T, server *apitest.Server, owner *apitest.Us
 		server.WaitForTasks(t)
 		if transaction.Destination == httpapi.TransferDestinationUser && random.IntN(3) == 0 {
 			require.NoError(t, database.Transact(t.Context(), server.DB, func(tx *database.Tx) error {
-				_, err := server.Payments.Reverse(t.Context(), tx, transaction.Reference, "")
+				_, err := server.Reversals.Reverse(t.Context(), tx, transaction.Reference, "")
 				return err
 			}))
 		}

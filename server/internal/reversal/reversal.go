@@ -1,4 +1,5 @@
-package payment
+// Package reversal undoes a successful payment with a new posting, for operations.
+package reversal
 
 import (
 	"context"
@@ -9,15 +10,14 @@ import (
 	"gorm.io/gorm"
 
 	"agaseke/server/internal/apperror"
+	"agaseke/server/internal/clock"
 	"agaseke/server/internal/database"
 	"agaseke/server/internal/ledger"
 	"agaseke/server/internal/notification"
+	"agaseke/server/internal/payment"
 )
 
-// TypeReversal is a transaction that undoes another. Its Counterparty is the other's reference.
-const TypeReversal Type = "reversal"
-
-var irreversibleTypes = []Type{TypeReversal, TypeLoanDisbursement, TypeLoanRepayment, TypePartnerFee}
+var irreversibleTypes = []payment.Type{payment.TypeReversal, payment.TypeLoanDisbursement, payment.TypeLoanRepayment, payment.TypePartnerFee}
 
 // Reversal links a reversed payment to its reversal transactions.
 type Reversal struct {
@@ -26,10 +26,21 @@ type Reversal struct {
 	RefundReference   string
 }
 
+// Service reverses payments.
+type Service struct {
+	clock         clock.Clock
+	notifications *notification.Service
+}
+
+// NewService returns a service that tells each wallet's holder of a reversal.
+func NewService(clock clock.Clock, notifications *notification.Service) *Service {
+	return &Service{clock: clock, notifications: notifications}
+}
+
 // Reverse undoes the successful payment with the typed reference, fee included, at most once.
 // refundReference is required if a provider took part, because Reverse calls no provider.
 func (s *Service) Reverse(ctx context.Context, tx *database.Tx, reference, refundReference string) (Reversal, error) {
-	originals, err := ListByReference(ctx, tx.DB, reference)
+	originals, err := payment.ListByReference(ctx, tx.DB, reference)
 	if err != nil {
 		return Reversal{}, err
 	}
@@ -38,7 +49,7 @@ func (s *Service) Reverse(ctx context.Context, tx *database.Tx, reference, refun
 	}
 	reversal := Reversal{
 		OriginalReference: originals[0].Reference,
-		Reference:         CreateReference(),
+		Reference:         payment.CreateReference(),
 		RefundReference:   strings.TrimSpace(refundReference),
 	}
 	entries, err := ledger.ListReversingEntries(ctx, tx.DB, originals[0].ID)
@@ -66,37 +77,37 @@ func (s *Service) Reverse(ctx context.Context, tx *database.Tx, reference, refun
 	return reversal, s.postReversal(ctx, tx, reversal, originals, entries)
 }
 
-// ListReversals returns the reversal in which reference is either side, if there is one.
-func ListReversals(ctx context.Context, db *gorm.DB, reference string) ([]Reversal, error) {
+// List returns the reversal in which reference is either side, if there is one.
+func List(ctx context.Context, db *gorm.DB, reference string) ([]Reversal, error) {
 	return gorm.G[Reversal](db).Where("original_reference = ? OR reference = ?", reference, reference).Find(ctx)
 }
 
-func checkReversible(original Transaction) error {
+func checkReversible(original payment.Transaction) error {
 	switch {
 	case slices.Contains(irreversibleTypes, original.Type):
 		return apperror.Refused("invalid_request", "a transaction of type %s cannot be reversed", original.Type)
 	case original.IsGuest():
 		return apperror.Refused("invalid_request", "payment %s is a guest purchase, which has no wallet to credit", original.Reference)
-	case original.Status != StatusSuccess:
+	case original.Status != payment.StatusSuccess:
 		return createStatusError(original.Reference, original.Status)
 	}
 	return nil
 }
 
-func createStatusError(reference string, status Status) error {
+func createStatusError(reference string, status payment.Status) error {
 	return apperror.Conflict("invalid_request", "payment %s has status %s; only a successful payment can be reversed", reference, status)
 }
 
 // markReversed succeeds for only one of several concurrent reversals.
 func markReversed(ctx context.Context, tx *database.Tx, reversal Reversal) error {
-	rowCount, err := gorm.G[Transaction](tx.DB).
-		Where("reference = ? AND status = ?", reversal.OriginalReference, StatusSuccess).
-		Update(ctx, "status", StatusReversed)
+	rowCount, err := gorm.G[payment.Transaction](tx.DB).
+		Where("reference = ? AND status = ?", reversal.OriginalReference, payment.StatusSuccess).
+		Update(ctx, "status", payment.StatusReversed)
 	if err != nil {
 		return err
 	}
 	if rowCount == 0 {
-		return createStatusError(reversal.OriginalReference, StatusReversed)
+		return createStatusError(reversal.OriginalReference, payment.StatusReversed)
 	}
 	return gorm.G[Reversal](tx.DB).Create(ctx, &reversal)
 }
@@ -132,15 +143,15 @@ func lockBalance(ctx context.Context, tx *database.Tx, account ledger.Account) (
 }
 
 // postReversal adds one transaction for each side of the payment, and notifies its user.
-func (s *Service) postReversal(ctx context.Context, tx *database.Tx, reversal Reversal, originals []Transaction, entries []ledger.Entry) error {
-	transactions := make([]Transaction, len(originals))
+func (s *Service) postReversal(ctx context.Context, tx *database.Tx, reversal Reversal, originals []payment.Transaction, entries []ledger.Entry) error {
+	transactions := make([]payment.Transaction, len(originals))
 	for index, original := range originals {
 		transactions[index] = s.buildReversalTransaction(original, reversal.Reference)
 	}
 	if err := tx.WithContext(ctx).Create(&transactions).Error; err != nil {
 		return err
 	}
-	if err := s.postEntries(ctx, tx, transactions[0].ID, entries...); err != nil {
+	if err := ledger.Post(ctx, tx, ledger.Posting{TransactionID: transactions[0].ID, PostedAt: transactions[0].CreatedAt, Entries: entries}); err != nil {
 		return err
 	}
 	for _, transaction := range transactions {
@@ -151,10 +162,10 @@ func (s *Service) postReversal(ctx context.Context, tx *database.Tx, reversal Re
 		if err != nil {
 			return err
 		}
-		request := describeTransaction(transaction, wallet.Balance)
+		request := payment.BuildNotification(transaction, wallet.Balance)
 		request.Data["OriginalReference"] = reversal.OriginalReference
 		request.SMS = notification.SMSWhenDisconnected
-		if err := s.deps.Notifications.Notify(ctx, tx, request); err != nil {
+		if err := s.notifications.Notify(ctx, tx, request); err != nil {
 			return err
 		}
 	}
@@ -162,24 +173,24 @@ func (s *Service) postReversal(ctx context.Context, tx *database.Tx, reversal Re
 }
 
 // buildReversalTransaction has the opposite effect of original on its wallet. A returned fee is part of Amount.
-func (s *Service) buildReversalTransaction(original Transaction, reference string) Transaction {
-	now := s.deps.Clock.Now()
-	transaction := Transaction{
+func (s *Service) buildReversalTransaction(original payment.Transaction, reference string) payment.Transaction {
+	now := s.clock.Now()
+	transaction := payment.Transaction{
 		ID:               database.NewID(),
 		Reference:        reference,
 		UserID:           original.UserID,
-		Type:             TypeReversal,
-		Direction:        DirectionIn,
-		Channel:          ChannelWallet,
-		Status:           StatusSuccess,
+		Type:             payment.TypeReversal,
+		Direction:        payment.DirectionIn,
+		Channel:          payment.ChannelWallet,
+		Status:           payment.StatusSuccess,
 		Counterparty:     original.Reference,
-		CounterpartyName: describeCounterparty(original),
+		CounterpartyName: original.DescribeCounterparty(),
 		Amount:           original.GetTotal(),
 		CreatedAt:        now,
 		SettledAt:        &now,
 	}
-	if original.Direction == DirectionIn {
-		transaction.Direction = DirectionOut
+	if original.Direction == payment.DirectionIn {
+		transaction.Direction = payment.DirectionOut
 		transaction.Amount = original.Amount
 	}
 	return transaction
