@@ -3,7 +3,6 @@ const path = require('node:path');
 
 const deviceLibraries = [
   '@dr.pogodin/react-native-fs',
-  '@notifee/react-native',
   '@react-native-async-storage/async-storage',
   '@react-native-clipboard/clipboard',
   '@react-native-community/datetimepicker',
@@ -17,6 +16,7 @@ const deviceLibraries = [
   'react-native-get-random-values',
   'react-native-keychain',
   'react-native-localize',
+  'react-native-notify-kit',
   'react-native-permissions',
   'react-native-share',
 ];

@@ -7,6 +7,12 @@ export interface SmsMessage {
   sentAt: string;
 }
 
+export interface MailMessage {
+  to: string;
+  subject: string;
+  text: string;
+}
+
 interface Login {
   phone: string;
   fullName: string;
@@ -71,6 +77,10 @@ export function findOneTimeCode(text: string): string | undefined {
   return text.match(ONE_TIME_CODE_PATTERN)?.[0];
 }
 
+export function findTicketNumber({ subject }: MailMessage): number {
+  return Number(subject.match(/\d+/)?.[0]);
+}
+
 export type ControlClient = ReturnType<typeof createControlClient>;
 
 /** Calls the dev server's control routes, for the dev panel and the tests. */
@@ -83,6 +93,7 @@ export function createControlClient(origin: string) {
 
   return {
     listSms: (to?: string) => get<SmsMessage[]>('/sms', { to }),
+    listMail: () => get<MailMessage[]>('/mail'),
     listAccounts: () => get<SeedAccount[]>('/accounts'),
     getProvider: () => get<ProviderState>('/provider'),
     listLoanApplications: () => get<LoanApplicationRow[]>('/loans'),
@@ -118,6 +129,19 @@ export function createControlClient(origin: string) {
         options
       );
       return response.data.programCode;
+    },
+    async answerTicket(number: number, text: string) {
+      await client.post('/ticket-replies', { number, text });
+    },
+    async closeTicket(number: number) {
+      await client.post('/ticket-closures', { number });
+    },
+    /** Returns the count of users who receive the sample promotion. */
+    async sendPromotion() {
+      const response = await client.post<{ recipientCount: number }>(
+        '/promotions'
+      );
+      return response.data.recipientCount;
     },
     async reversePayment(reference: string) {
       await client.post('/reversals', { reference });

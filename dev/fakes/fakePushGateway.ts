@@ -22,6 +22,9 @@ export function createFakePushGateway(upstream?: PushGateway): FakePushGateway {
         unsubscribeUpstream?.();
       };
     },
+    async setCategoryPreferences(sessionToken, preferences) {
+      await upstream?.setCategoryPreferences(sessionToken, preferences);
+    },
     emitEvent(event) {
       listeners.forEach((listener) => listener.onEvent(event));
     },

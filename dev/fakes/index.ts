@@ -6,6 +6,7 @@ import { createFakeCamera } from './fakeCamera';
 import { FakeDatePicker } from './FakeDatePicker';
 import { createFakeFiles, createFakeShareSheet } from './fakeFiles';
 import { createFakeFlag } from './fakeFlag';
+import { createFakeNotificationDisplay } from './fakeNotificationDisplay';
 import { createFakePushGateway } from './fakePushGateway';
 import { createFakeStorage } from './fakeStorage';
 
@@ -47,6 +48,7 @@ export function createFakeServices() {
   const fakeApi = createFakeApi();
   const services = {
     appLifecycle: createFakeFlag(true),
+    attachmentPicker: { pickFiles: async () => [] },
     biometrics: createFakeBiometrics(),
     camera: createFakeCamera(),
     clipboard: createFakeClipboard(),
@@ -59,6 +61,7 @@ export function createFakeServices() {
     httpAdapter: fakeApi.adapter,
     locale: { getLanguageCodes: () => ['en'] },
     network: createFakeFlag(true),
+    notificationDisplay: createFakeNotificationDisplay(),
     push: createFakePushGateway(),
     random: { createUuid: () => uuid.v4(), createSecretKey: () => uuid.v4() },
     screenLock: createFakeScreenLock(),

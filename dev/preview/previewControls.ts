@@ -1,21 +1,26 @@
-import type { Language, PushEvent, Session } from '../../src/api';
+import type { Language, Notification, PushEvent, Session } from '../../src/api';
 import type {
   BiometricSensor,
   CameraPermission,
   ScreenLockResult,
 } from '../../src/services';
+import type { FakeNotificationPermission } from '../fakes/fakeNotificationDisplay';
 
 /** What the dev panel and the end-to-end tests can do to the simulated phone. */
 export interface PreviewControls {
   emitEvent(event: PushEvent): void;
   /** Adds a fingerprint in the phone's settings, which invalidates the biometric key. */
   enrollFingerprint(): Promise<void>;
+  /** The notifications that the phone shows, newest first. */
+  listNotifications(): Notification[];
+  pressNotification(notification: Notification): void;
   readClipboard(): Promise<string>;
   setBiometricPromptRefused(isRefused: boolean): Promise<void>;
   setBiometricSensor(sensor: BiometricSensor): Promise<void>;
   setCameraPermission(permission: CameraPermission): void;
   setLanguage(language: Language): void;
   setNetworkConnected(isConnected: boolean): void;
+  setNotificationPermission(permission: FakeNotificationPermission): void;
   setScreenLockResult(result: ScreenLockResult): void;
   /** Makes the open scanner read a QR code with this text. */
   showQrCode(text: string): void;
@@ -33,3 +38,6 @@ declare global {
 
 /** A sessionStorage key, so that the network stays off through a restart. */
 export const NETWORK_OFF_KEY = 'isNetworkOff';
+
+/** A query parameter with the JSON of the notification whose press launches the app. */
+export const LAUNCH_PRESS_PARAM = 'press';

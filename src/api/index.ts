@@ -8,8 +8,10 @@ export {
   type ApiErrorCode,
   isRefusal,
   toApiError,
+  UNREACHABLE_ERROR,
 } from './errors';
 export * from './generated';
 export type { Event as PushEvent } from './generated';
 export { createAuthorizationHeader, createHttpClient } from './httpClient';
+export { useNotificationPages, useTicketPages } from './pages';
 export { invalidateAllTags, invalidateTags } from './tags';

@@ -11,12 +11,17 @@ import {
 import { GuestRecovery, guestScreens } from '../components/guest';
 import { historyScreens } from '../components/history';
 import { loansScreens } from '../components/loans';
+import {
+  NotificationRouter,
+  notificationsScreens,
+} from '../components/notifications';
 import { partnerScreens } from '../components/partner';
 import { paymentScreens, renderPaymentLayout } from '../components/payment';
 import { recipientsScreens } from '../components/recipients';
 import { scanScreens } from '../components/scan';
 import { requestsScreens } from '../components/requests';
 import { securityScreens } from '../components/security';
+import { supportScreens } from '../components/support';
 import { transferScreens } from '../components/transfer';
 import { selectSessionStatus, useAppSelector } from '../store';
 import { LaunchScreen } from './LaunchScreen';
@@ -41,12 +46,14 @@ const signedInScreens = (
     {historyScreens}
     {documentsScreens}
     {loansScreens}
+    {notificationsScreens}
     {partnerScreens}
     {deletionScreens}
     {paymentScreens}
     {securityScreens}
     {recipientsScreens}
     {requestsScreens}
+    {supportScreens}
     {transferScreens}
   </>
 );
@@ -70,6 +77,7 @@ export function RootNavigator() {
             {status === 'signedOut' ? signedOutScreens : signedInScreens}
           </Stack.Navigator>
           {status === 'signedOut' && <GuestRecovery />}
+          <NotificationRouter />
         </NavigationContainer>
       </SheetHost>
     </AppLock>

@@ -11,12 +11,14 @@ import type { DeletionParamList } from '../components/deletion';
 import type { GuestParamList } from '../components/guest';
 import type { HistoryParamList } from '../components/history';
 import type { LoansParamList } from '../components/loans';
+import type { NotificationsParamList } from '../components/notifications';
 import type { PartnerParamList } from '../components/partner';
 import type { PaymentParamList } from '../components/payment';
 import type { RecipientsParamList } from '../components/recipients';
 import type { ScanParamList } from '../components/scan';
 import type { RequestsParamList } from '../components/requests';
 import type { SecurityParamList } from '../components/security';
+import type { SupportParamList } from '../components/support';
 import type { TransferParamList } from '../components/transfer';
 
 export type TabParamList = {
@@ -38,10 +40,12 @@ export type RootParamList = {
   HistoryParamList &
   LoansParamList &
   RecipientsParamList &
+  NotificationsParamList &
   PartnerParamList &
   PaymentParamList &
   RequestsParamList &
   SecurityParamList &
+  SupportParamList &
   TransferParamList;
 
 export type RootNavigation = NativeStackNavigationProp<RootParamList>;

@@ -1,8 +1,15 @@
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
-import type { DeviceDescription, Language, PushEvent } from '../api';
+import type {
+  DeviceDescription,
+  Language,
+  NotificationPreferences,
+  PushEvent,
+} from '../api';
+import type { AttachmentPicker } from './attachmentPicker';
 import type { Biometrics } from './biometrics';
 import type { Camera } from './camera';
+import type { NotificationDisplay } from './notificationDisplay';
 
 export type Unsubscribe = () => void;
 
@@ -71,6 +78,11 @@ export interface PushListener {
 export interface PushGateway {
   /** Delivers the session's events to `listener` until unsubscribed. */
   registerDevice(sessionToken: string, listener: PushListener): Unsubscribe;
+  /** Applies to all of the user's devices. Rejects unless it is stored. */
+  setCategoryPreferences(
+    sessionToken: string | null,
+    preferences: NotificationPreferences
+  ): Promise<void>;
 }
 
 /** The app's private files. Content is Base64, and a name has no directory. */
@@ -107,6 +119,7 @@ export interface DatePickerProps {
 /** Every device capability of the app. An entry point supplies them. */
 export interface Services {
   appLifecycle: AppLifecycle;
+  attachmentPicker: AttachmentPicker;
   biometrics: Biometrics;
   camera: Camera;
   clipboard: Clipboard;
@@ -117,6 +130,7 @@ export interface Services {
   httpAdapter: AxiosAdapter;
   locale: DeviceLocale;
   network: NetworkStatus;
+  notificationDisplay: NotificationDisplay;
   push: PushGateway;
   random: RandomSource;
   screenLock: ScreenLock;

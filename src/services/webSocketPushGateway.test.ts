@@ -25,7 +25,8 @@ function registerDevice() {
   Object.assign(globalThis, { WebSocket: FakeWebSocket });
   const listener = { onEvent: jest.fn(), onReconnect: jest.fn() };
   const unregister = createWebSocketPushGateway(
-    'https://api.test'
+    'https://api.test',
+    jest.fn()
   ).registerDevice('token', listener);
   return { listener, sockets: FakeWebSocket.instances, unregister };
 }

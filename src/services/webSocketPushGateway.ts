@@ -1,11 +1,24 @@
+import type { AxiosAdapter } from 'axios';
+import { createAuthorizationHeader, createHttpClient } from '../api';
 import { calculateRetryDelayMs } from '../utils/retryDelay';
 import type { PushGateway } from './types';
 
 /** Receives events from `GET /v1/events`, and reconnects with backoff. */
-export function createWebSocketPushGateway(apiUrl: string): PushGateway {
+export function createWebSocketPushGateway(
+  apiUrl: string,
+  httpAdapter: AxiosAdapter
+): PushGateway {
   const eventsUrl = `${apiUrl.replace(/^http/, 'ws')}/v1/events`;
+  const httpClient = createHttpClient(apiUrl, httpAdapter);
 
   return {
+    async setCategoryPreferences(sessionToken, preferences) {
+      await httpClient.put('/v1/notification-preferences', preferences, {
+        headers: createAuthorizationHeader(sessionToken),
+        validateStatus: (status) => status === 204,
+      });
+    },
+
     registerDevice(sessionToken, listener) {
       let socket: WebSocket;
       let retryCount = 0;

@@ -22,6 +22,7 @@ export const connectivitySlice = createSlice({
     });
   },
   selectors: {
+    selectIsForeground: (state) => state.isForeground,
     selectIsOffline: (state) =>
       !state.isNetworkConnected || !state.isApiReachable,
     selectShouldProbeApi: (state) =>
@@ -30,5 +31,5 @@ export const connectivitySlice = createSlice({
 });
 
 export const { foregroundChanged, networkChanged } = connectivitySlice.actions;
-export const { selectIsOffline, selectShouldProbeApi } =
+export const { selectIsForeground, selectIsOffline, selectShouldProbeApi } =
   connectivitySlice.selectors;

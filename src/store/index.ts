@@ -1,6 +1,10 @@
-export { selectIsOffline } from './connectivitySlice';
+export { selectIsForeground, selectIsOffline } from './connectivitySlice';
 export { createAppStore } from './createAppStore';
 export { useAppDispatch, useAppSelector, useIsOffline } from './hooks';
+export {
+  notificationHandled,
+  selectNextNotification,
+} from './notificationsSlice';
 export {
   selectIsBalanceHidden,
   selectLanguage,
@@ -20,4 +24,10 @@ export {
 } from './sessionSlice';
 export { signOut, startSession } from './sessionThunks';
 export { StoreProvider } from './StoreProvider';
+export {
+  selectTicketDraft,
+  ticketDraftEdited,
+  ticketDraftSent,
+  type TicketValues,
+} from './ticketDraftsSlice';
 export type { AppDispatch, AppStore, AppThunk, RootState } from './types';

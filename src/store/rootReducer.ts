@@ -8,9 +8,11 @@ import {
 import { api } from '../api';
 import type { KeyValueStorage } from '../services';
 import { connectivitySlice } from './connectivitySlice';
+import { notificationsSlice } from './notificationsSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { receiptsSlice } from './receiptsSlice';
 import { sessionSlice } from './sessionSlice';
+import { ticketDraftsSlice } from './ticketDraftsSlice';
 
 /** Increase this when a response changes shape, to discard stored responses. */
 const CACHE_VERSION = 1;
@@ -42,6 +44,7 @@ export function createRootReducer(storage: KeyValueStorage) {
 
   return combineReducers({
     connectivity: connectivitySlice.reducer,
+    notifications: notificationsSlice.reducer,
     preferences: persistReducer(
       { ...persistence, key: preferencesSlice.name },
       preferencesSlice.reducer
@@ -53,6 +56,10 @@ export function createRootReducer(storage: KeyValueStorage) {
     session: persistReducer(
       { ...persistence, key: sessionSlice.name, whitelist: ['user'] },
       sessionSlice.reducer
+    ),
+    ticketDrafts: persistReducer(
+      { ...persistence, key: ticketDraftsSlice.name },
+      ticketDraftsSlice.reducer
     ),
     [api.reducerPath]: persistReducer<ReturnType<typeof api.reducer>>(
       {

@@ -24,12 +24,15 @@ export function PreviewBridge({ services }: Props) {
     window.previewControls = {
       emitEvent: services.push.emitEvent,
       enrollFingerprint: services.biometrics.enrollFingerprint,
+      listNotifications: services.notificationDisplay.listDisplayed,
+      pressNotification: services.notificationDisplay.press,
       readClipboard: services.clipboard.readText,
       setBiometricPromptRefused: services.biometrics.setPromptRefused,
       setBiometricSensor: services.biometrics.setSensor,
       setCameraPermission: services.camera.setPermission,
       setLanguage: (language) => dispatch(setLanguage(language)),
       setNetworkConnected: services.network.setValue,
+      setNotificationPermission: services.notificationDisplay.setPermission,
       setScreenLockResult: services.screenLock.setResult,
       showQrCode: services.camera.showCode,
       simulateBackground(seconds) {

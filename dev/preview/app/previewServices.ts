@@ -4,8 +4,10 @@ import type { KeyValueStorage, Services } from '../../../src/services';
 import { createWebSocketPushGateway } from '../../../src/services/webSocketPushGateway';
 import { createFakeServices } from '../../fakes';
 import { createFakeBiometrics } from '../../fakes/fakeBiometrics';
+import { createFakeNotificationDisplay } from '../../fakes/fakeNotificationDisplay';
 import { createFakePushGateway } from '../../fakes/fakePushGateway';
-import { NETWORK_OFF_KEY } from '../previewControls';
+import { LAUNCH_PRESS_PARAM, NETWORK_OFF_KEY } from '../previewControls';
+import { previewAttachmentPicker } from './previewAttachmentPicker';
 import { previewFiles, previewShareSheet } from './previewFiles';
 
 function createBrowserStorage(prefix: string): KeyValueStorage {
@@ -33,8 +35,13 @@ export function createPreviewServices({ apiUrl }: AppConfig) {
     return axios.getAdapter('xhr')(request);
   };
 
+  const launchPress = new URLSearchParams(location.search).get(
+    LAUNCH_PRESS_PARAM
+  );
+
   return {
     ...fakes,
+    attachmentPicker: previewAttachmentPicker,
     biometrics: createFakeBiometrics(createBrowserStorage('biometrics:')),
     device: {
       getDescription: () => ({ name: 'Browser preview', platform: 'web' }),
@@ -45,7 +52,12 @@ export function createPreviewServices({ apiUrl }: AppConfig) {
       getLanguageCodes: () =>
         navigator.languages.map((tag) => new Intl.Locale(tag).language),
     },
-    push: createFakePushGateway(createWebSocketPushGateway(apiUrl)),
+    notificationDisplay: createFakeNotificationDisplay(
+      launchPress ? JSON.parse(launchPress) : undefined
+    ),
+    push: createFakePushGateway(
+      createWebSocketPushGateway(apiUrl, httpAdapter)
+    ),
     secureStorage: createBrowserStorage('keychain:'),
     shareSheet: previewShareSheet,
     storage: createBrowserStorage('storage:'),

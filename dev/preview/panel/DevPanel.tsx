@@ -6,11 +6,13 @@ import { CameraSection } from './sections/CameraSection';
 import { ClockSection } from './sections/ClockSection';
 import { LoansSection } from './sections/LoansSection';
 import { GuestSection } from './sections/GuestSection';
+import { NotificationsSection } from './sections/NotificationsSection';
 import { PhoneSection } from './sections/PhoneSection';
 import { ProviderSection } from './sections/ProviderSection';
 import { RequestsSection } from './sections/RequestsSection';
 import { ReversalSection } from './sections/ReversalSection';
 import { SmsSection } from './sections/SmsSection';
+import { SupportSection } from './sections/SupportSection';
 
 export function DevPanel() {
   return (
@@ -35,6 +37,8 @@ export function DevPanel() {
         <GuestSection />
         <ReversalSection />
         <LoansSection />
+        <NotificationsSection />
+        <SupportSection />
       </div>
     </aside>
   );

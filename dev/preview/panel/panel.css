@@ -185,3 +185,7 @@ button.value {
     display: none;
   }
 }
+
+.mail {
+  white-space: pre-wrap;
+}

@@ -41,12 +41,13 @@ func (config SMTPConfig) createEnvelope() (*gomail.Msg, error) {
 	return envelope, nil
 }
 
-// createClient requires TLS, except for a relay on this machine.
+// createClient requires TLS, except for a relay on this machine that takes no password.
 func (config SMTPConfig) createClient() (*gomail.Client, error) {
 	options := []gomail.Option{gomail.WithPort(config.Port), gomail.WithTimeout(sendTimeout), gomail.WithoutRset()}
+	isLoopback := config.Host == "localhost" || net.ParseIP(config.Host).IsLoopback()
 	if config.Port == gomail.DefaultPortSSL {
 		options = append(options, gomail.WithSSL())
-	} else if config.Host == "localhost" || net.ParseIP(config.Host).IsLoopback() {
+	} else if isLoopback && config.Username == "" {
 		options = append(options, gomail.WithTLSPolicy(gomail.NoTLS))
 	}
 	if config.Username != "" {

@@ -19,6 +19,7 @@ export * from './LinkButton';
 export * from './ListRow';
 export * from './Logo';
 export * from './Notice';
+export * from './PagedListScreen';
 export * from './PeriodPicker';
 export * from './PinPad';
 export * from './QueryScreen';

@@ -8,3 +8,4 @@ export {
 } from './screens';
 export type { PdfBlock, PdfDescription } from './types';
 export { getReceiptTitle, listReceiptDetails } from './utils/describeReceipt';
+export { useDocumentTask } from './hooks/useDocumentTask';

@@ -16,6 +16,7 @@ import {
 } from '../common';
 import { DeletionNotice } from '../deletion';
 import { DueLoanCard } from '../loans';
+import { InboxButton, PermissionOffer } from '../notifications';
 import { RequestsCard } from '../requests';
 import { BalanceCard } from './components/BalanceCard';
 import { Greeting } from './components/Greeting';
@@ -67,7 +68,12 @@ export function HomeScreen() {
       refreshControl={refreshControl}
       testID="home-screen"
     >
-      {user && <Greeting fullName={user.fullName} />}
+      {user && (
+        <Greeting
+          fullName={user.fullName}
+          action={<InboxButton hasUnread={home?.hasUnreadNotifications} />}
+        />
+      )}
       <BalanceCard balance={home?.wallet.balance} hasError={Boolean(error)} />
       {home && <RefreshError error={error} onRetry={refetch} />}
       <DeletionNotice />
@@ -76,6 +82,7 @@ export function HomeScreen() {
       <ActiveCashOutCard />
       <QuickActions />
       <RequestsCard pendingCount={home?.pendingRequestCount} />
+      {Boolean(home?.recentTransactions.length) && <PermissionOffer />}
       {home?.lastElectricityPurchase && (
         <LastTokenCard purchase={home.lastElectricityPurchase} />
       )}

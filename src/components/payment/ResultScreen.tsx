@@ -9,6 +9,7 @@ import {
   useErrorMessage,
 } from '../common';
 import { ReceiptButtons } from '../documents';
+import { GetHelpButton } from '../support';
 import { OutcomeScreen } from './components/OutcomeScreen';
 import { PendingStatus } from './components/PendingStatus';
 import { Receipt } from './components/Receipt';
@@ -70,6 +71,7 @@ export function ResultScreen({ navigation, route }: RootScreenProps<'Result'>) {
           <RepeatActions transaction={transaction} />
         </>
       )}
+      <GetHelpButton transaction={transaction} />
     </OutcomeScreen>
   );
 }

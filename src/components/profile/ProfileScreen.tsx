@@ -1,4 +1,6 @@
+import Bell from 'lucide-react-native/icons/bell';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import UserX from 'lucide-react-native/icons/user-x';
@@ -47,6 +49,19 @@ export function ProfileScreen() {
           icon={ReceiptText}
           color="brandGold"
           onPress={() => navigation.navigate('FeesAndLimits')}
+        />
+      </SettingsSection>
+      <SettingsSection title={t('support.section')}>
+        <SettingsLink
+          title={t('notifications.settings.title')}
+          icon={Bell}
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
+        <SettingsLink
+          title={t('support.title')}
+          icon={MessageCircle}
+          color="success"
+          onPress={() => navigation.navigate('ContactUs')}
         />
       </SettingsSection>
       <SettingsSection title={t('profile.account')}>

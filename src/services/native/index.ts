@@ -10,11 +10,13 @@ import type { AppConfig } from '../../config';
 import type { Services } from '../types';
 import { createWebSocketPushGateway } from '../webSocketPushGateway';
 import { appLifecycle } from './appLifecycle';
+import { attachmentPicker } from './attachmentPicker';
 import { biometrics } from './biometrics';
 import { camera } from './camera';
 import { DatePicker } from './DatePicker';
 import { files, shareSheet } from './files';
 import { createNetworkStatus } from './network';
+import { createNotificationDisplay } from './notificationDisplay';
 import { random } from './random';
 import { screenLock } from './screenLock';
 import { secureStorage } from './secureStorage';
@@ -29,8 +31,10 @@ export function readNativeConfig(): AppConfig {
 }
 
 export function createNativeServices({ apiUrl }: AppConfig): Services {
+  const httpAdapter = axios.getAdapter('xhr');
   return {
     appLifecycle,
+    attachmentPicker,
     biometrics,
     camera,
     clipboard: {
@@ -46,12 +50,13 @@ export function createNativeServices({ apiUrl }: AppConfig): Services {
       }),
     },
     files,
-    httpAdapter: axios.getAdapter('xhr'),
+    httpAdapter,
     locale: {
       getLanguageCodes: () => getLocales().map((locale) => locale.languageCode),
     },
     network: createNetworkStatus(apiUrl),
-    push: createWebSocketPushGateway(apiUrl),
+    notificationDisplay: createNotificationDisplay(),
+    push: createWebSocketPushGateway(apiUrl, httpAdapter),
     random,
     screenLock,
     secureStorage,

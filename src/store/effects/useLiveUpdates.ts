@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { invalidateAllTags, invalidateTags } from '../../api';
 import type { Unsubscribe } from '../../services';
 import { useAppDispatch, useAppSelector, useIsOffline } from '../hooks';
+import { notificationReceived } from '../notificationsSlice';
 import { selectSessionStatus, selectSignInCount } from '../sessionSlice';
 import type { AppThunk } from '../types';
 
@@ -12,7 +13,12 @@ function subscribeToEvents(): AppThunk<Unsubscribe | undefined> {
       return undefined;
     }
     return services.push.registerDevice(sessionToken, {
-      onEvent: (event) => dispatch(invalidateTags(event.changedTags)),
+      onEvent({ changedTags, notification }) {
+        dispatch(invalidateTags(changedTags));
+        if (notification) {
+          dispatch(notificationReceived(notification));
+        }
+      },
       onReconnect: () => dispatch(invalidateAllTags()),
     });
   };

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
@@ -13,19 +14,21 @@ function getDayPeriod(hour: number) {
 
 interface GreetingProps {
   fullName: string;
+  action: ReactNode;
 }
 
-export function Greeting({ fullName }: GreetingProps) {
+export function Greeting({ fullName, action }: GreetingProps) {
   const { t } = useTranslation();
   return (
-    <View accessible role="heading" style={styles.row}>
+    <View style={styles.row}>
       <Avatar name={fullName} color="brandGold" size={40} />
-      <View style={styles.text}>
+      <View accessible role="heading" style={styles.text}>
         <AppText variant="secondary" color="textSecondary">
           {t(`home.greeting.${getDayPeriod(getHour(Date.now()))}`)}
         </AppText>
         <AppText weight="semibold">{getFirstName(fullName)}</AppText>
       </View>
+      {action}
     </View>
   );
 }
@@ -35,7 +38,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingTop: spacing.sm,
+    paddingTop: spacing.xs,
   },
   text: { flex: 1 },
 });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { PinResetCap, Wallet } from '../../../api';
+import { useRootNavigation } from '../../../navigation/stack';
 import { formatAmount, formatDateTime } from '../../../utils';
 import { Notice, useLanguage } from '../../common';
 
@@ -10,6 +11,11 @@ interface WalletNoticesProps {
 export function WalletNotices({ wallet }: WalletNoticesProps) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const navigation = useRootNavigation();
+  const contactUs = {
+    label: t('support.title'),
+    onPress: () => navigation.navigate('ContactUs'),
+  };
 
   function describeCap({ limitAmount, endsAt }: PinResetCap) {
     const limit = formatAmount(limitAmount, language);
@@ -23,10 +29,11 @@ export function WalletNotices({ wallet }: WalletNoticesProps) {
       <Notice
         tone="warning"
         message={t(`errors.codes.wallet_${wallet.status}`)}
+        action={contactUs}
       />
     );
   }
   return wallet.pinResetCap ? (
-    <Notice message={describeCap(wallet.pinResetCap)} />
+    <Notice message={describeCap(wallet.pinResetCap)} action={contactUs} />
   ) : null;
 }

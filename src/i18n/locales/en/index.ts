@@ -10,12 +10,14 @@ import { guest } from './guest';
 import { history } from './history';
 import { home } from './home';
 import { loans } from './loans';
+import { notifications } from './notifications';
 import { partner } from './partner';
 import { payment } from './payment';
 import { profile } from './profile';
 import { recipients } from './recipients';
 import { requests } from './requests';
 import { security } from './security';
+import { support } from './support';
 import { transfer } from './transfer';
 import { scan } from './scan';
 
@@ -32,12 +34,14 @@ export const en = {
   history,
   home,
   loans,
+  notifications,
   partner,
   payment,
   profile,
   recipients,
   requests,
   security,
+  support,
   transfer,
   scan,
 };

@@ -1,0 +1,97 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsOffline } from '../../store';
+import { spacing } from '../../theme';
+import { ErrorState } from './EmptyState';
+import { useErrorMessage } from './hooks/useErrorMessage';
+import { usePullToRefresh } from './hooks/usePullToRefresh';
+import { RefreshError } from './RefreshError';
+import { Screen } from './Screen';
+import type { ScreenHeaderProps } from './ScreenHeader';
+import { ShimmerRows } from './Shimmer';
+
+interface PagedListScreenProps<Item> extends ScreenHeaderProps {
+  /** The result of an RTK Query infinite query hook. */
+  query: {
+    currentData?: { pages: { items: Item[] }[] };
+    error?: unknown;
+    isFetching: boolean;
+    isFetchingNextPage: boolean;
+    hasNextPage: boolean;
+    fulfilledTimeStamp?: number;
+    fetchNextPage: () => unknown;
+    refetch: () => PromiseLike<unknown>;
+  };
+  renderItem: (item: Item) => ReactElement;
+  emptyState: ReactElement;
+  listHeader?: ReactNode;
+  footer?: ReactNode;
+}
+
+/** A screen of one paged list, with its loading, empty, error and offline states. */
+export function PagedListScreen<Item extends { id: string }>({
+  query,
+  renderItem,
+  emptyState,
+  listHeader,
+  ...screenProps
+}: PagedListScreenProps<Item>) {
+  const { currentData: data, error, isFetching, refetch } = query;
+  const getErrorMessage = useErrorMessage();
+  const isOffline = useIsOffline();
+  const refreshControl = usePullToRefresh(refetch);
+
+  function loadNextPage() {
+    if (query.hasNextPage && !isFetching && !isOffline) {
+      query.fetchNextPage();
+    }
+  }
+
+  const placeholder = error ? (
+    <ErrorState
+      message={getErrorMessage(error)}
+      onRetry={refetch}
+      isRetrying={isFetching}
+    />
+  ) : (
+    <ShimmerRows rowCount={4} />
+  );
+
+  return (
+    <Screen
+      {...screenProps}
+      isScrollable={false}
+      cachedAtMs={data && query.fulfilledTimeStamp}
+    >
+      <FlashList
+        data={data?.pages.flatMap((page) => page.items)}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item }) => (
+          <View style={styles.item}>{renderItem(item)}</View>
+        )}
+        ListHeaderComponent={
+          <View style={[styles.item, styles.header]}>
+            {listHeader}
+            {data && <RefreshError error={error} onRetry={refetch} />}
+          </View>
+        }
+        ListEmptyComponent={data ? emptyState : placeholder}
+        ListFooterComponent={
+          query.isFetchingNextPage ? <ShimmerRows rowCount={1} /> : null
+        }
+        onEndReached={loadNextPage}
+        refreshControl={refreshControl}
+        // By default a new item would be inserted above the viewport.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.screen },
+  item: { paddingBottom: spacing.md },
+  header: { gap: spacing.md },
+});

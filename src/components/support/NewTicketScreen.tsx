@@ -1,0 +1,120 @@
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { TicketThread } from '../../api';
+import type { RootScreenProps } from '../../navigation/stack';
+import type { PickedFile } from '../../services';
+import { type TicketValues, useIsOffline } from '../../store';
+import { spacing } from '../../theme';
+import {
+  Button,
+  Card,
+  IconBadge,
+  ListRow,
+  Notice,
+  Screen,
+  useErrorMessage,
+} from '../common';
+import { AttachmentField } from './components/AttachmentField';
+import { DraftForm } from './components/DraftForm';
+import { TicketField } from './components/TicketField';
+import { useSubmitTicket } from './hooks/useSubmitTicket';
+
+export function NewTicketScreen({
+  navigation,
+  route,
+}: RootScreenProps<'NewTicket'>) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const isOffline = useIsOffline();
+  const [files, setFiles] = useState<PickedFile[]>([]);
+  const [submitTicket, { isLoading, error }] = useSubmitTicket();
+  const transaction = route.params?.transaction;
+  const fixedSubject =
+    transaction &&
+    t('support.paymentSubject', { reference: transaction.reference });
+
+  async function send(values: Required<TicketValues>, idempotencyKey: string) {
+    const { data } = await submitTicket({
+      idempotencyKey,
+      subject: fixedSubject ?? values.subject,
+      body: values.body,
+      transactionId: transaction?.id,
+      files,
+    });
+    return data;
+  }
+
+  function openTicket({ ticket }: TicketThread) {
+    if (navigation.isFocused()) {
+      navigation.replace('Ticket', { ticketId: ticket.id });
+    }
+  }
+
+  return (
+    <DraftForm
+      draftId={transaction?.id ?? 'new'}
+      send={send}
+      onSent={openTicket}
+    >
+      {(submit) => (
+        <Screen
+          title={t('support.form.title')}
+          onBack={navigation.goBack}
+          footer={
+            <>
+              {error && (
+                <Notice tone="error" message={getErrorMessage(error)} />
+              )}
+              <Button
+                label={t('support.form.send')}
+                isLoading={isLoading}
+                disabledReason={
+                  isOffline ? t('common.offline.disabledReason') : undefined
+                }
+                onPress={submit}
+              />
+            </>
+          }
+        >
+          {fixedSubject ? (
+            <Card>
+              <ListRow
+                leading={<IconBadge icon={ReceiptText} color="brandGold" />}
+                title={fixedSubject}
+              />
+            </Card>
+          ) : (
+            <TicketField
+              name="subject"
+              label={t('support.form.subject')}
+              editable={!isLoading}
+            />
+          )}
+          <TicketField
+            name="body"
+            label={t('support.form.body')}
+            placeholder={t('support.form.bodyPlaceholder')}
+            editable={!isLoading}
+            style={styles.body}
+          />
+          <AttachmentField
+            files={files}
+            onChange={setFiles}
+            disabled={isLoading}
+          />
+        </Screen>
+      )}
+    </DraftForm>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: {
+    minHeight: 132,
+    maxHeight: 220,
+    paddingVertical: spacing.md,
+    textAlignVertical: 'top',
+  },
+});

@@ -1,0 +1,115 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { type PickedFile, useServices } from '../../../services';
+import { spacing } from '../../../theme';
+import {
+  AppText,
+  Button,
+  Card,
+  IconBadge,
+  IconButton,
+  ListRow,
+  Notice,
+} from '../../common';
+import {
+  MAX_ATTACHMENT_COUNT,
+  MAX_ATTACHMENT_MEGABYTES,
+} from '../utils/limits';
+
+const LIMITS = {
+  maxCount: MAX_ATTACHMENT_COUNT,
+  maxMegabytes: MAX_ATTACHMENT_MEGABYTES,
+};
+
+const PROBLEM_MESSAGES = {
+  tooLarge: 'errors.codes.attachment_too_large',
+  tooMany: 'errors.codes.attachment_limit',
+  pickerFailed: 'support.attachments.pickerFailed',
+} as const;
+
+function isWithinSizeLimit({ sizeBytes }: PickedFile) {
+  return (sizeBytes ?? 0) <= MAX_ATTACHMENT_MEGABYTES * 1024 * 1024;
+}
+
+interface AttachmentFieldProps {
+  files: PickedFile[];
+  onChange: (files: PickedFile[]) => void;
+  disabled: boolean;
+}
+
+export function AttachmentField({
+  files,
+  onChange,
+  disabled,
+}: AttachmentFieldProps) {
+  const { t } = useTranslation();
+  const { attachmentPicker } = useServices();
+  const [problem, setProblem] = useState<keyof typeof PROBLEM_MESSAGES>();
+
+  async function pickFiles() {
+    setProblem(undefined);
+    try {
+      const picked = await attachmentPicker.pickFiles();
+      const accepted = [...files, ...picked.filter(isWithinSizeLimit)];
+      onChange(accepted.slice(0, MAX_ATTACHMENT_COUNT));
+      if (!picked.every(isWithinSizeLimit)) {
+        setProblem('tooLarge');
+      } else if (accepted.length > MAX_ATTACHMENT_COUNT) {
+        setProblem('tooMany');
+      }
+    } catch {
+      setProblem('pickerFailed');
+    }
+  }
+
+  function removeFile(removed: PickedFile) {
+    setProblem(undefined);
+    onChange(files.filter((file) => file !== removed));
+  }
+
+  return (
+    <View style={styles.field}>
+      {problem && (
+        <Notice tone="error" message={t(PROBLEM_MESSAGES[problem], LIMITS)} />
+      )}
+      {files.map((file, index) => (
+        <Card key={index} style={styles.file}>
+          <ListRow
+            leading={<IconBadge icon={FileText} size={36} />}
+            title={file.name}
+            trailing={
+              <IconButton
+                icon={X}
+                color="textSecondary"
+                label={t('support.attachments.remove', { name: file.name })}
+                disabled={disabled}
+                onPress={() => removeFile(file)}
+              />
+            }
+          />
+        </Card>
+      ))}
+      {files.length < MAX_ATTACHMENT_COUNT && (
+        <Button
+          variant="secondary"
+          icon={Paperclip}
+          label={t('support.attachments.add')}
+          disabled={disabled}
+          onPress={pickFiles}
+        />
+      )}
+      <AppText variant="secondary" color="textSecondary">
+        {t('support.attachments.hint', LIMITS)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
+  file: { paddingVertical: 0, paddingRight: spacing.xs },
+});

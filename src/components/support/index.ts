@@ -1,0 +1,2 @@
+export { GetHelpButton } from './components/GetHelpButton';
+export { supportScreens, type SupportParamList } from './screens';
