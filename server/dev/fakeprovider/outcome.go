@@ -1,6 +1,7 @@
 package fakeprovider
 
 import (
+	"maps"
 	"math/rand/v2"
 
 	"agaseke/server/internal/provider"
@@ -98,6 +99,13 @@ func (server *Server) ResetOutcomes() {
 	defer server.mutex.Unlock()
 	clear(server.outcomes)
 	server.faultPercent = 0
+}
+
+// CountOutcomes returns how many submissions got each outcome.
+func (server *Server) CountOutcomes() map[Outcome]int {
+	server.mutex.Lock()
+	defer server.mutex.Unlock()
+	return maps.Clone(server.outcomeCounts)
 }
 
 func (server *Server) findOutcome(scope Scope) Outcome {

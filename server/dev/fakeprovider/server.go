@@ -46,11 +46,12 @@ type Server struct {
 	ctx            context.Context
 	cancel         context.CancelFunc
 
-	mutex        sync.Mutex
-	outcomes     map[Scope]Outcome
-	random       *rand.Rand
-	faultPercent int
-	operations   []*operation
+	mutex         sync.Mutex
+	outcomes      map[Scope]Outcome
+	outcomeCounts map[Outcome]int
+	random        *rand.Rand
+	faultPercent  int
+	operations    []*operation
 	// operationsByID indexes each operation by its client correlation ID,
 	// server correlation ID and transaction reference.
 	operationsByID map[string]*operation
@@ -72,6 +73,7 @@ func New(options Options) *Server {
 			Transport: &http.Transport{MaxIdleConnsPerHost: 64},
 		},
 		outcomes:       map[Scope]Outcome{},
+		outcomeCounts:  map[Outcome]int{},
 		operationsByID: map[string]*operation{},
 		taxPaid:        map[string]int64{},
 		meterSpending:  map[meterMonth]int64{},

@@ -94,6 +94,7 @@ func (server *Server) createTransaction(name provider.Name, request *http.Reques
 	}
 
 	operation.outcome = server.selectOutcome(Scope{AccountNumber: operation.AccountNumber, Kind: operation.Kind})
+	server.outcomeCounts[operation.outcome]++
 	switch operation.outcome {
 	case OutcomeRefuse:
 		return response{statusCode: http.StatusBadRequest, body: genericFailure}
