@@ -10,6 +10,8 @@ export function createHttpClient(
   return axios.create({
     adapter,
     baseURL: apiUrl,
+    // Android's HTTP client would keep responses on disk after sign-out.
+    headers: { 'Cache-Control': 'no-store' },
     paramsSerializer: { indexes: null },
     timeout: REQUEST_TIMEOUT_MS,
     validateStatus: null,

@@ -14,10 +14,7 @@ export type AuthParamList = {
 export const authScreens = (
   <>
     <Stack.Screen name="Welcome" component={WelcomeScreen} />
-    {/* The iOS back swipe would discard every step of a flow. */}
-    <Stack.Group screenOptions={{ gestureEnabled: false }}>
-      <Stack.Screen name="SignUp" component={SignUpScreen} />
-      <Stack.Screen name="SignIn" component={SignInScreen} />
-    </Stack.Group>
+    <Stack.Screen name="SignUp" component={SignUpScreen} />
+    <Stack.Screen name="SignIn" component={SignInScreen} />
   </>
 );

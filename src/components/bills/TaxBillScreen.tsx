@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,7 +13,7 @@ import {
   LargeAmount,
   Screen,
   transactionIcons,
-  useHardwareBack,
+  useScreenBack,
   useIsCompactWindow,
   useLanguage,
 } from '../common';
@@ -35,7 +34,7 @@ export function TaxBillScreen({
   const amountInput = useAmountInput('tax', 0, { minAmount, maxAmount });
   const [isPayingPart, setIsPayingPart] = useState(false);
   const showBill = () => setIsPayingPart(false);
-  useHardwareBack(showBill, useIsFocused() && isPayingPart);
+  useScreenBack(showBill, isPayingPart);
 
   const title = t('payment.types.tax.title');
   const allowsPart = minAmount < amountDue;

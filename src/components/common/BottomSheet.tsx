@@ -4,9 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Animated,
   Keyboard,
-  KeyboardAvoidingView,
   Pressable,
-  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -14,9 +12,11 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, durationsMs, radii, sizes, spacing } from '../../theme';
 import { AppText } from './AppText';
+import { FormScrollView } from './FormScrollView';
 import { useAnnouncement } from './hooks/useAnnouncement';
 import { useHardwareBack } from './hooks/useHardwareBack';
 import { useReducedMotion } from './hooks/useReducedMotion';
+import { KeyboardAvoider } from './KeyboardAvoider';
 import { useSheetRegistration } from './SheetHost';
 
 interface BottomSheetProps {
@@ -73,9 +73,16 @@ export function BottomSheet({
   useAnnouncement(isOpen ? title : undefined);
 
   useEffect(() => {
-    if (isOpen) {
-      Keyboard.dismiss();
+    if (!isOpen) {
+      return undefined;
     }
+    Keyboard.dismiss();
+    return () => {
+      // The sheet's own field would keep the keyboard open.
+      if (Keyboard.isVisible()) {
+        Keyboard.dismiss();
+      }
+    };
   }, [isOpen]);
 
   if (!isMounted) {
@@ -88,8 +95,8 @@ export function BottomSheet({
   });
   return (
     <Portal>
-      <KeyboardAvoidingView
-        behavior="padding"
+      <KeyboardAvoider
+        bottomInset={insets.bottom}
         aria-hidden={!isOpen}
         style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
       >
@@ -116,6 +123,7 @@ export function BottomSheet({
           style={[styles.sheet, { transform: [{ translateY }] }]}
         >
           <Pressable
+            aria-hidden
             accessible={false}
             focusable={false}
             onPress={() => onClose()}
@@ -123,10 +131,9 @@ export function BottomSheet({
           >
             <View style={styles.handle} />
           </Pressable>
-          <ScrollView
+          <FormScrollView
             style={styles.scroll}
             alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               styles.content,
               { paddingBottom: insets.bottom + spacing.md },
@@ -136,9 +143,9 @@ export function BottomSheet({
               {title}
             </AppText>
             {children}
-          </ScrollView>
+          </FormScrollView>
         </Animated.View>
-      </KeyboardAvoidingView>
+      </KeyboardAvoider>
     </Portal>
   );
 }

@@ -73,6 +73,7 @@ export const Keypad = memo(KeypadView);
 const styles = StyleSheet.create({
   keypad: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap' },
   disabled: { opacity: opacities.disabled },
+  // Three times 100/3 % can exceed the row in Yoga's floats, and wrap.
   key: { width: '33.33%', minHeight: sizes.button, alignItems: 'center' },
   compactKey: { minHeight: sizes.touchTarget },
   digit: { fontSize: 26, lineHeight: 32 },

@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +15,8 @@ interface ListRowProps {
   leading?: ReactNode;
   trailing?: ReactNode;
   hasChevron?: boolean;
+  /** For an option in a list: a selected one has a check mark. */
+  isSelected?: boolean;
   onPress?: () => void;
   testID?: string;
 }
@@ -26,6 +29,7 @@ export function ListRow({
   leading,
   trailing,
   hasChevron,
+  isSelected,
   onPress,
   testID,
 }: ListRowProps) {
@@ -54,12 +58,18 @@ export function ListRow({
       {!isStacked && trailing ? (
         <View style={styles.trailing}>{trailing}</View>
       ) : null}
+      {isSelected && <Check size={20} color={colors.accent} />}
       {hasChevron && <ChevronRight size={20} color={colors.textSecondary} />}
     </>
   );
 
   return onPress ? (
-    <Touchable onPress={() => onPress()} style={styles.row} testID={testID}>
+    <Touchable
+      aria-selected={isSelected}
+      onPress={() => onPress()}
+      style={styles.row}
+      testID={testID}
+    >
       {content}
     </Touchable>
   ) : (

@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
 import {
-  KeyboardAvoidingView,
-  ScrollView,
   StyleSheet,
   View,
   type ScrollViewProps,
@@ -9,6 +7,8 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../theme';
+import { FormScrollView } from './FormScrollView';
+import { KeyboardAvoider } from './KeyboardAvoider';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
@@ -39,11 +39,8 @@ export function Screen({
   const bottomInset = headerProps.isTab ? 0 : insets.bottom;
 
   return (
-    // An edge-to-edge Android window is not resized for the keyboard, so both
-    // platforms need padding. The keyboard already covers the bottom inset.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottomInset}
+    <KeyboardAvoider
+      bottomInset={bottomInset}
       style={styles.screen}
       testID={testID}
     >
@@ -61,19 +58,18 @@ export function Screen({
         <OfflineBanner cachedAtMs={cachedAtMs} />
         <ScreenHeader {...headerProps} />
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <FormScrollView
             refreshControl={refreshControl}
             contentContainerStyle={[styles.content, contentStyle]}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={[styles.fill, contentStyle]}>{children}</View>
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardAvoider>
   );
 }
 

@@ -2,7 +2,7 @@ import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, fonts, radii, sizes, spacing, typography } from '../../theme';
 import { AppText } from './AppText';
-import { useAnnouncement } from './hooks/useAnnouncement';
+import { FieldError } from './FieldError';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -23,8 +23,6 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
-  const message = errorMessage ?? hint;
-  useAnnouncement(errorMessage);
 
   return (
     <View style={styles.field}>
@@ -45,7 +43,7 @@ export function TextField({
       >
         <TextInput
           aria-label={label}
-          accessibilityHint={message}
+          accessibilityHint={errorMessage ?? hint}
           keyboardAppearance="dark"
           placeholderTextColor={colors.outline}
           selectionColor={colors.accent}
@@ -58,17 +56,18 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, style]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            style,
+          ]}
         />
         {trailing}
       </View>
-      {message ? (
-        <AppText
-          role={errorMessage ? 'alert' : undefined}
-          variant="secondary"
-          color={errorMessage ? 'error' : 'textSecondary'}
-        >
-          {message}
+      {errorMessage ? <FieldError message={errorMessage} /> : null}
+      {hint && !errorMessage ? (
+        <AppText variant="secondary" color="textSecondary">
+          {hint}
         </AppText>
       ) : null}
     </View>
@@ -89,6 +88,8 @@ const styles = StyleSheet.create({
     backgroundColor: `${colors.text}12`,
   },
   focused: { borderColor: colors.accent },
+  // Android centers multiline text vertically, and iOS adds little padding.
+  multiline: { paddingVertical: spacing.lg, textAlignVertical: 'top' },
   invalid: { borderColor: colors.error },
   input: {
     flex: 1,

@@ -10,6 +10,7 @@ export * from './CounterpartyBadge';
 export * from './ConfirmSheet';
 export * from './DetailRow';
 export * from './EmptyState';
+export * from './FieldError';
 export * from './FormFields';
 export * from './IconBadge';
 export * from './IconButton';

@@ -9,7 +9,7 @@ import {
   Notice,
   RefreshError,
   Screen,
-  useHardwareBack,
+  useScreenBack,
   useLanguage,
 } from '../common';
 import { QuoteSummary, RecipientCard } from '../payment';
@@ -46,7 +46,7 @@ export function GuestConfirmScreen({
       navigation.pop(screenCount);
     }
   }
-  useHardwareBack(() => closeScreens(1), isSubmitting);
+  useScreenBack(() => closeScreens(1), isSubmitting);
 
   return (
     <Screen

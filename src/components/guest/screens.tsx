@@ -19,12 +19,7 @@ export const guestScreens = (
     <Stack.Screen name="Guest" component={GuestScreen} />
     <Stack.Screen name="GuestEntry" component={GuestEntryScreen} />
     <Stack.Screen name="GuestPayer" component={GuestPayerScreen} />
-    {/* The iOS back swipe would leave a request that is being sent. */}
-    <Stack.Screen
-      name="GuestConfirm"
-      component={GuestConfirmScreen}
-      options={{ gestureEnabled: false }}
-    />
+    <Stack.Screen name="GuestConfirm" component={GuestConfirmScreen} />
     <Stack.Screen name="GuestResult" component={GuestResultScreen} />
   </>
 );

@@ -19,6 +19,7 @@ function AndroidDialog({ day, maxDay, onChange, onClose }: DatePickerProps) {
         onChange(formatLocalDay(date));
       },
       onDismiss: onClose,
+      onError: onClose,
     })
   );
 

@@ -1,6 +1,6 @@
-import { useEffect, type ReactNode } from 'react';
+import { useContext, useEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { SheetHost } from '../../common';
+import { IsCoveredContext, SheetHost } from '../../common';
 
 interface CoverProps {
   /** A full screen, or nothing. Its own sheets open above it. */
@@ -14,6 +14,7 @@ interface CoverProps {
  */
 export function Cover({ screen, children }: CoverProps) {
   const isCovered = Boolean(screen);
+  const isUnderOuterCover = useContext(IsCoveredContext);
 
   useEffect(() => {
     if (isCovered) {
@@ -28,7 +29,9 @@ export function Cover({ screen, children }: CoverProps) {
         collapsable={false}
         style={[styles.fill, isCovered && styles.covered]}
       >
-        {children}
+        <IsCoveredContext value={isCovered || isUnderOuterCover}>
+          {children}
+        </IsCoveredContext>
       </View>
       {isCovered && (
         <View style={StyleSheet.absoluteFill}>

@@ -9,7 +9,7 @@ import {
   Screen,
   useAnnouncement,
   useErrorMessage,
-  useHardwareBack,
+  useScreenBack,
   useLanguage,
 } from '../../common';
 import { hasErrorCode } from '../utils/errors';
@@ -31,7 +31,7 @@ export function PinResetDone({ signInError, onClose }: PinResetDoneProps) {
     home.isSuccess && !home.isFetching
       ? home.data.wallet.pinResetCap
       : undefined;
-  useHardwareBack(onClose);
+  useScreenBack(onClose);
   useAnnouncement(t('auth.pinReset.doneTitle'));
 
   return (

@@ -1,12 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
-import {
-  AppText,
-  Screen,
-  useAnnouncement,
-  useHardwareBack,
-} from '../../common';
+import { AppText, Screen, useAnnouncement, useScreenBack } from '../../common';
 import { HelpButton } from './HelpButton';
 
 interface StepScreenProps {
@@ -32,7 +27,7 @@ export function StepScreen({
   children,
 }: StepScreenProps) {
   const align = hasKeypad ? 'center' : 'left';
-  useHardwareBack(onBack);
+  useScreenBack(onBack);
   useAnnouncement(title);
 
   return (

@@ -8,8 +8,11 @@ export function usePullToRefresh(refetch: () => PromiseLike<unknown>) {
 
   async function refresh() {
     setIsRefreshing(true);
-    await refetch();
-    setIsRefreshing(false);
+    try {
+      await refetch();
+    } finally {
+      setIsRefreshing(false);
+    }
   }
 
   return (

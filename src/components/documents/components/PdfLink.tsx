@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../../services';
-import { AppText, LinkButton } from '../../common';
+import { FieldError, LinkButton } from '../../common';
 import { useDocumentTask } from '../hooks/useDocumentTask';
 import type { PdfDescription } from '../types';
 import { createPdfFile } from '../utils/createPdfFile';
@@ -28,11 +28,7 @@ export function PdfLink({ label, describePdf }: PdfLinkProps) {
         disabled={Boolean(runningName)}
         onPress={() => run('share', share)}
       />
-      {errorMessage && (
-        <AppText role="alert" variant="secondary" color="error" align="right">
-          {errorMessage}
-        </AppText>
-      )}
+      {errorMessage && <FieldError message={errorMessage} align="right" />}
     </View>
   );
 }

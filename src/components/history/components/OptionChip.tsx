@@ -1,7 +1,5 @@
-import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { colors } from '../../../theme';
 import { BottomSheet, Chip, ListRow } from '../../common';
 
 interface OptionChipProps<Value> {
@@ -44,11 +42,7 @@ export function OptionChip<Value extends string>({
               title={option.label}
               titleColor={option.value === value ? 'accent' : undefined}
               leading={option.leading}
-              trailing={
-                option.value === value && (
-                  <Check size={20} color={colors.accent} />
-                )
-              }
+              isSelected={option.value === value}
               onPress={() => {
                 setIsOpen(false);
                 onChange(option.value);

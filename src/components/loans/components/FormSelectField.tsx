@@ -4,7 +4,7 @@ import { useField } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../../theme';
-import { AppText, BottomSheet, Touchable } from '../../common';
+import { AppText, FieldError, BottomSheet, Touchable } from '../../common';
 import { OptionGrid, type OptionGridProps } from './OptionGrid';
 
 interface FormSelectFieldProps<Value> extends Omit<
@@ -58,11 +58,7 @@ export function FormSelectField<Value extends string | number>({
         </AppText>
         <ChevronDown size={20} color={colors.textSecondary} />
       </Touchable>
-      {hasError && (
-        <AppText role="alert" variant="secondary" color="error">
-          {t('loans.choiceRequired')}
-        </AppText>
-      )}
+      {hasError && <FieldError message={t('loans.choiceRequired')} />}
       <BottomSheet
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}

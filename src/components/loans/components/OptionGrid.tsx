@@ -24,6 +24,8 @@ export function OptionGrid<Value extends string | number>({
   onChange,
 }: OptionGridProps<Value>) {
   const cellsPerRow = Math.ceil(columnCount / (useHasLargeText() ? 2 : 1));
+  // Rounded down: Yoga wraps a row whose floats add up to more than its width.
+  const cellWidthPercent = Math.floor(9_999 / cellsPerRow) / 100;
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
@@ -33,7 +35,7 @@ export function OptionGrid<Value extends string | number>({
           role="radio"
           aria-checked={option === value}
           onPress={() => onChange(option)}
-          style={{ width: `${100 / cellsPerRow}%` }}
+          style={{ width: `${cellWidthPercent}%` }}
         >
           <View style={[styles.cell, option === value && styles.selected]}>
             <AppText

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useRootNavigation } from '../../../navigation/stack';
 import { spacing } from '../../../theme';
-import { Button, Screen, useHardwareBack } from '../../common';
+import { Button, Screen, useScreenBack } from '../../common';
 import { useGoHome } from '../hooks/useGoHome';
 import { findInterruptedPaymentIndex } from '../utils/paymentRoutes';
 
@@ -32,7 +32,7 @@ export function OutcomeScreen({
   const hasInterruptedPayment = useNavigationState(
     (state) => findInterruptedPaymentIndex(state) >= 0
   );
-  useHardwareBack(goHome, hasInterruptedPayment);
+  useScreenBack(goHome, hasInterruptedPayment);
 
   return (
     <Screen

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { Form } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +10,7 @@ import {
 } from '../../../api';
 import { useRootNavigation } from '../../../navigation/stack';
 import { useIsOffline } from '../../../store';
-import { Button, Screen, useErrorMessage, useHardwareBack } from '../../common';
+import { Button, Screen, useErrorMessage, useScreenBack } from '../../common';
 import { useAmountInput } from '../hooks/useAmountInput';
 import type { EntryOverrides, EntryStep, PaymentDraft } from '../types';
 import { AmountStep, type ContinueState } from './AmountStep';
@@ -69,7 +68,7 @@ export function PaymentEntry<Values extends { account?: string }>({
 
   const isFirstStep = isFormShown !== hasDefaultRecipient;
   const toggleStep = () => setIsFormShown(!isFormShown);
-  useHardwareBack(toggleStep, useIsFocused() && !isFirstStep);
+  useScreenBack(toggleStep, !isFirstStep);
   const header = {
     title: title ?? t(`payment.types.${type}.title`),
     onBack: isFirstStep ? navigation.goBack : toggleStep,

@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -9,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../../theme';
 import {
   AppText,
+  FieldError,
   BottomSheet,
   Card,
   EmptyState,
@@ -66,9 +66,7 @@ export function InstitutionField({ destination }: InstitutionFieldProps) {
         key={code}
         title={name}
         leading={badge}
-        trailing={
-          code === input.value && <Check size={20} color={colors.accent} />
-        }
+        isSelected={code === input.value}
         onPress={() => {
           input.onChange(code);
           setIsOpen(false);
@@ -92,9 +90,9 @@ export function InstitutionField({ destination }: InstitutionFieldProps) {
         />
       </Card>
       {meta.touched && meta.error ? (
-        <AppText role="alert" variant="secondary" color="error">
-          {t(`transfer.institution.${destination}.required`)}
-        </AppText>
+        <FieldError
+          message={t(`transfer.institution.${destination}.required`)}
+        />
       ) : null}
       <BottomSheet
         isOpen={isOpen}
