@@ -41,3 +41,10 @@ export const NETWORK_OFF_KEY = 'isNetworkOff';
 
 /** A query parameter with the JSON of the notification whose press launches the app. */
 export const LAUNCH_PRESS_PARAM = 'press';
+
+/** A sessionStorage key for the phone's font size setting, which is read at launch. */
+export const FONT_SCALE_KEY = 'fontScale';
+
+export function getFontScale(): number {
+  return Number(sessionStorage.getItem(FONT_SCALE_KEY) ?? 1);
+}

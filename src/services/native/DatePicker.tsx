@@ -9,7 +9,12 @@ import { formatLocalDay } from '../../utils';
 import type { DatePickerProps } from '../types';
 
 // The library's Android component reopens its dialog on every render.
-function AndroidDialog({ day, maxDay, onChange, onClose }: DatePickerProps) {
+export function AndroidDialog({
+  day,
+  maxDay,
+  onChange,
+  onClose,
+}: DatePickerProps) {
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       value: parseISO(day),
@@ -33,7 +38,12 @@ function AndroidDialog({ day, maxDay, onChange, onClose }: DatePickerProps) {
   return null;
 }
 
-function InlineCalendar({ day, maxDay, language, onChange }: DatePickerProps) {
+export function InlineCalendar({
+  day,
+  maxDay,
+  language,
+  onChange,
+}: DatePickerProps) {
   return (
     <DateTimePicker
       display="inline"

@@ -1,5 +1,14 @@
+import { Platform } from 'react-native';
 import ReactNativeBiometrics from 'react-native-biometrics';
 import { screenLock } from './screenLock';
+
+const mockKeyguard = { requestUnlock: jest.fn() };
+
+jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () =>
+  require('../../../dev/testing/nativeModules').createRegistry({
+    KeyguardAndroid: () => mockKeyguard,
+  })
+);
 
 const LABELS = { title: 'Unlock', cancel: 'Cancel' };
 
@@ -12,7 +21,12 @@ const simplePrompt = jest.spyOn(
   'simplePrompt'
 );
 
-beforeEach(() => isSensorAvailable.mockResolvedValue({ available: true }));
+const getApiLevel = jest.spyOn(Platform, 'Version', 'get');
+
+beforeEach(() => {
+  getApiLevel.mockReturnValue(30);
+  isSensorAvailable.mockResolvedValue({ available: true });
+});
 
 it.each([
   [true, 'unlocked'],
@@ -34,3 +48,13 @@ it('is unavailable on a phone without a screen lock', async () => {
 
   expect(await screenLock.requestUnlock(LABELS)).toBe('unavailable');
 });
+
+it.each(['unlocked', 'refused', 'unavailable'])(
+  'returns the keyguard’s result %s on Android 10',
+  async (expected) => {
+    getApiLevel.mockReturnValue(29);
+    mockKeyguard.requestUnlock.mockResolvedValue(expected);
+
+    expect(await screenLock.requestUnlock(LABELS)).toBe(expected);
+  }
+);
