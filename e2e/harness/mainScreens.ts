@@ -93,6 +93,10 @@ export const test = baseTest.extend<TourFixtures>({
 
     async function tourTabs(visit: Visitor) {
       await loans.borrow(await startSignedIn({ balance: 50_000 }));
+      await visit('loan');
+      await goBack();
+      await visit('loans');
+      await openTab(t('common.tabs.home'));
       await visit('home');
       await openTab(t('common.tabs.history'));
       await visit('history');
@@ -100,8 +104,6 @@ export const test = baseTest.extend<TourFixtures>({
         summary: t('history.summary.title'),
         statement: t('documents.statement.title'),
       });
-      await openTab(t('common.tabs.loans'));
-      await visit('loans');
       await openTab(t('common.tabs.profile'));
       await visit('profile');
       await visitEach(visit, {

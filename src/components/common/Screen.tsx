@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import {
   StyleSheet,
+  useWindowDimensions,
   View,
   type ScrollViewProps,
   type ViewProps,
@@ -12,9 +13,12 @@ import { KeyboardAvoider } from './KeyboardAvoider';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
+// Above this font scale, a fixed footer can leave no room for the content.
+const MAX_FIXED_FOOTER_FONT_SCALE = 1.5;
+
 interface ScreenProps extends ScreenHeaderProps {
   children: ReactNode;
-  /** Stays above the keyboard and the bottom inset. */
+  /** Stays above the keyboard and the bottom inset. With very large text, it ends the scrolled content. */
   footer?: ReactNode;
   /** When false, `children` fill the screen without margins, as a list does. */
   isScrollable?: boolean;
@@ -37,6 +41,12 @@ export function Screen({
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const bottomInset = headerProps.isTab ? 0 : insets.bottom;
+  const { fontScale } = useWindowDimensions();
+  const isFooterScrolled =
+    isScrollable && fontScale > MAX_FIXED_FOOTER_FONT_SCALE;
+  const footerView = footer ? (
+    <View style={styles.footer}>{footer}</View>
+  ) : null;
 
   return (
     <KeyboardAvoider
@@ -60,14 +70,15 @@ export function Screen({
         {isScrollable ? (
           <FormScrollView
             refreshControl={refreshControl}
-            contentContainerStyle={[styles.content, contentStyle]}
+            contentContainerStyle={styles.scrolled}
           >
-            {children}
+            <View style={[styles.content, contentStyle]}>{children}</View>
+            {isFooterScrolled && footerView}
           </FormScrollView>
         ) : (
           <View style={[styles.fill, contentStyle]}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {!isFooterScrolled && footerView}
       </View>
     </KeyboardAvoider>
   );
@@ -76,6 +87,7 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
+  scrolled: { flexGrow: 1 },
   content: {
     flexGrow: 1,
     gap: spacing.lg,
