@@ -24,6 +24,8 @@ interface PagedListScreenProps<Item> extends ScreenHeaderProps {
     refetch: () => PromiseLike<unknown>;
   };
   renderItem: (item: Item) => ReactElement;
+  /** The pages' items by default. */
+  items?: Item[];
   emptyState: ReactElement;
   listHeader?: ReactNode;
   footer?: ReactNode;
@@ -32,6 +34,7 @@ interface PagedListScreenProps<Item> extends ScreenHeaderProps {
 /** A screen of one paged list, with its loading, empty, error and offline states. */
 export function PagedListScreen<Item extends { id: string }>({
   query,
+  items = query.currentData?.pages.flatMap((page) => page.items),
   renderItem,
   emptyState,
   listHeader,
@@ -65,7 +68,7 @@ export function PagedListScreen<Item extends { id: string }>({
       cachedAtMs={data && query.fulfilledTimeStamp}
     >
       <FlashList
-        data={data?.pages.flatMap((page) => page.items)}
+        data={items}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => (
           <View style={styles.item}>{renderItem(item)}</View>

@@ -25,9 +25,7 @@ export function ContactUsScreen({ navigation }: RootScreenProps<'ContactUs'>) {
       query={query}
       listHeader={
         <View>
-          <Card>
-            <SupportContacts />
-          </Card>
+          <SupportContacts />
           <SectionHeader title={t('support.listTitle')} />
         </View>
       }
