@@ -146,7 +146,7 @@ export const errors = {
       'This conversation has reached {{maxCount}} messages. Please start a new one.',
     attachment_limit: 'You can attach at most {{maxCount}} files.',
     attachment_too_large:
-      'This file is too large. Each file can be at most {{maxMegabytes}} MB.',
+      'We can’t attach a file that large. Each file can be at most {{maxMegabytes}} MB.',
     attachment_type_unsupported:
       'Attach only pictures (JPEG, PNG, WebP) or PDF files.',
     note_too_long:

@@ -157,7 +157,7 @@ export const errors: Translation<typeof english> = {
       'Cette conversation a atteint {{maxCount}} messages. Veuillez en commencer une autre.',
     attachment_limit: 'Vous pouvez joindre {{maxCount}} fichiers au plus.',
     attachment_too_large:
-      'Ce fichier est trop volumineux. La limite est de {{maxMegabytes}} Mo par fichier.',
+      'Un fichier est trop volumineux pour être joint. La limite est de {{maxMegabytes}} Mo par fichier.',
     attachment_type_unsupported:
       'Joignez uniquement des images (JPEG, PNG, WebP) ou des fichiers PDF.',
     note_too_long:

@@ -149,7 +149,7 @@ export const errors: Translation<typeof english> = {
       'Iki kiganiro kigeze ku butumwa {{maxCount}}. Tangira ikindi.',
     attachment_limit: 'Ushobora komekaho dosiye zitarenze {{maxCount}}.',
     attachment_too_large:
-      'Iyi dosiye ni nini cyane. Buri dosiye ntigomba kurenza MB {{maxMegabytes}}.',
+      'Hari dosiye nini cyane idashobora komekwa. Buri dosiye ntigomba kurenza MB {{maxMegabytes}}.',
     attachment_type_unsupported:
       'Omekaho amafoto (JPEG, PNG, WebP) cyangwa dosiye za PDF gusa.',
     note_too_long:
