@@ -90,10 +90,11 @@ func TestNoMoneyIsLostUnderFaults(t *testing.T) {
 
 // startCluster runs two instances against a fake provider that the test controls.
 func startCluster(t *testing.T) (*deployment, *fakeprovider.Server) {
-	fakes := fakeservices.New()
+	fakes, err := fakeservices.Start()
+	require.NoError(t, err)
 	fakesServer := httptest.NewServer(fakes)
 	t.Cleanup(fakesServer.Close)
-	t.Cleanup(fakes.Provider.Close)
+	t.Cleanup(fakes.Close)
 	settings := fakes.ListSettings(fakesServer.URL)
 	for _, name := range provider.Names {
 		settings = append(settings, "PROVIDER_"+strings.ToUpper(string(name))+"_TIMEOUT=2s")

@@ -1,4 +1,4 @@
-// Command fakes runs the fake provider and the fake SMS gateway on loopback, for trying the
+// Command fakes runs the fake provider, SMS gateway and mail server on loopback, for trying the
 // release binary. It prints the settings that point a server at them, and then FAKES_URL.
 package main
 
@@ -27,7 +27,11 @@ func serve(port string) error {
 	if err != nil {
 		return err
 	}
-	fakes, baseURL := fakeservices.New(), "http://"+listener.Addr().String()
+	fakes, err := fakeservices.Start()
+	if err != nil {
+		return err
+	}
+	baseURL := "http://" + listener.Addr().String()
 	fmt.Printf("%s\nFAKES_URL=%s\n", strings.Join(fakes.ListSettings(baseURL), "\n"), baseURL)
 	return (&http.Server{Handler: fakes, ReadHeaderTimeout: 10 * time.Second}).Serve(listener)
 }
