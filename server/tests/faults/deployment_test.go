@@ -35,16 +35,17 @@ const (
 // Every address is a free loopback port or a socket in a temporary directory.
 type deployment struct {
 	// url is the load balancer's address.
-	url          string
-	fakesURL     string
-	databaseURL  string
-	db           *gorm.DB
-	proxy        *databaseProxy
-	redis        *redis.Client
-	settings     []string
-	logDirectory string
-	instances    [instanceCount]atomic.Pointer[instance]
-	requestCount atomic.Int64
+	url                 string
+	fakesURL            string
+	databaseURL         string
+	db                  *gorm.DB
+	proxy               *databaseProxy
+	redis               *redis.Client
+	settings            []string
+	logDirectory        string
+	attachmentDirectory string
+	instances           [instanceCount]atomic.Pointer[instance]
+	requestCount        atomic.Int64
 	// personalData holds the values that no log may contain.
 	personalData sync.Map
 }
@@ -56,7 +57,7 @@ type instance struct {
 
 // newDeployment starts everything but the instances. When the test ends, it checks their logs.
 func newDeployment(t *testing.T, fakesURL string, fakeSettings []string) *deployment {
-	d := &deployment{fakesURL: fakesURL, databaseURL: testdb.NewURL(t), logDirectory: t.TempDir()}
+	d := &deployment{fakesURL: fakesURL, databaseURL: testdb.NewURL(t), logDirectory: t.TempDir(), attachmentDirectory: t.TempDir()}
 	t.Cleanup(func() { d.checkLogs(t) })
 	var err error
 	d.db, err = database.Open(d.databaseURL, 4)
@@ -78,7 +79,7 @@ func newDeployment(t *testing.T, fakesURL string, fakeSettings []string) *deploy
 		"HASH_SECRET=" + rand.Text() + rand.Text(),
 		"SUPPORT_PHONE=+250780000100",
 		"SUPPORT_EMAIL=support@agaseke.example",
-		"ATTACHMENT_DIRECTORY=" + t.TempDir(),
+		"ATTACHMENT_DIRECTORY=" + d.attachmentDirectory,
 		"ADMIN_OPERATOR=test",
 	})
 	return d

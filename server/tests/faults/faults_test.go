@@ -51,6 +51,7 @@ func TestNoMoneyIsLostUnderFaults(t *testing.T) {
 	t.Logf("%d payments, -seed=%d, -time-scale=%d", paymentCount, *seed, *timeScale)
 	random := rand.New(rand.NewPCG(*seed, 0))
 	d, fakeProvider := startCluster(t)
+	d.runAdmin(t, "bundle", "add", bundleCode, "netA", "data", "--name", "2 GB", "--days", "1", "--price", "500", "--reason", "Test")
 	d.createBusiness(t, merchant.KindMerchant, merchantCode)
 	clients := load{agent: d.createBusiness(t, merchant.KindAgent, agentCode), events: &counter{counts: map[string]int{}}}
 	customers := make([]customer, customerCount)

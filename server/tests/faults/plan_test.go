@@ -15,6 +15,7 @@ import (
 
 const (
 	merchantCode = "100001"
+	bundleCode   = "A-DATA-2GB"
 	agentCode    = "200001"
 	// The provider executes every submission for timeoutPhone, and never answers it.
 	timeoutPhone = "+250788000504"
@@ -91,7 +92,7 @@ func planPayment(random *rand.Rand, index int, customers []customer) *plannedPay
 		payment.details = apitest.NewDetails(httpapi.PaymentTypeElectricity, fakeprovider.MeterNumber, amount)
 	case percentile < 80:
 		payment.details = apitest.NewDetails(httpapi.PaymentTypeBundle, payment.payer.phone, 500)
-		payment.details.Target.ProductCode = "A-DATA-1500MB"
+		payment.details.Target.ProductCode = bundleCode
 	case percentile < 83:
 		payment.details = apitest.NewDetails(httpapi.PaymentTypeTax, fmt.Sprintf("2%09d", index), amount)
 	case percentile < 88:

@@ -79,15 +79,20 @@ func TestSIGTERMFinishesThePaymentInProgress(t *testing.T) {
 
 func TestRestoredBackupVerifiesAndTakesPayments(t *testing.T) {
 	d, account := startRelease(t)
-	dumpPath := filepath.Join(t.TempDir(), "agaseke.dump")
+	attachment := apitest.CreatePDF(1_000)
+	ticket := apitest.Decode[httpapi.TicketThread](t, apitest.NewClient(d.url).WithToken(account.token).SubmitTicket(t, apitest.NewTicketForm(attachment)))
+	dumpPath, archivePath := filepath.Join(t.TempDir(), "agaseke.dump"), filepath.Join(t.TempDir(), "attachments.tar")
 	runCommand(t, os.Environ(), "pg_dump", "--format=custom", "--file", dumpPath, d.databaseURL)
+	runCommand(t, os.Environ(), "tar", "-C", d.attachmentDirectory, "-cf", archivePath, ".")
 	original := d.instances[0].Swap(nil)
 	require.NoError(t, original.Process.Kill())
 	require.NoError(t, d.redis.FlushAll(t.Context()).Err())
 
 	restoredURL := createEmptyDatabase(t)
 	runCommand(t, os.Environ(), "pg_restore", "--no-owner", "--single-transaction", "--dbname", restoredURL, dumpPath)
-	d.settings = append(d.settings, "DATABASE_URL="+startDatabaseProxy(t, restoredURL).url)
+	restoredDirectory := t.TempDir()
+	runCommand(t, os.Environ(), "tar", "-C", restoredDirectory, "-xf", archivePath)
+	d.settings = append(d.settings, "DATABASE_URL="+startDatabaseProxy(t, restoredURL).url, "ATTACHMENT_DIRECTORY="+restoredDirectory)
 	d.runAdmin(t, "ledger", "verify")
 	require.NoError(t, d.startInstance(t, 0))
 
@@ -96,6 +101,8 @@ func TestRestoredBackupVerifiesAndTakesPayments(t *testing.T) {
 	}).SessionToken
 	account.pay(t, apitest.NewDetails(httpapi.PaymentTypeAirtime, account.phone, 1_000))
 	assert.EqualValues(t, 4_000, account.getBalance(t))
+	download := apitest.NewClient(d.url).WithToken(account.token).Get(t, "/v1/attachments/"+ticket.Attachments[0].ID.String())
+	assert.Equal(t, attachment, download.Body)
 }
 
 func createEmptyDatabase(t *testing.T) (databaseURL string) {

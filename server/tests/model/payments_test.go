@@ -115,7 +115,10 @@ func (m *machine) StartCashOut(r *rapid.T) {
 	if slices.ContainsFunc(m.payments, func(other *payment) bool { return other.payer == payer && other.isActiveCashOut() }) {
 		p.refusal = "cashout_already_active"
 	}
-	m.submitPayment(p)
+	// Few cash-outs would outlast the other actions.
+	if m.submitPayment(p) && rapid.Bool().Draw(r, "is redeemed at once") {
+		m.RedeemCashOut(r)
+	}
 }
 
 func (m *machine) RedeemCashOut(r *rapid.T) {
