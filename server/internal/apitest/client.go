@@ -46,7 +46,12 @@ type Response struct {
 
 // NewClient returns a client without a credential.
 func (s *Server) NewClient() Client {
-	return Client{baseURL: s.URL, header: http.Header{"Content-Type": {"application/json"}}}
+	return NewClient(s.URL)
+}
+
+// NewClient returns a client of the server at baseURL, without a credential.
+func NewClient(baseURL string) Client {
+	return Client{baseURL: baseURL, header: http.Header{"Content-Type": {"application/json"}}}
 }
 
 // WithHeader returns a copy of the client that sends the header.

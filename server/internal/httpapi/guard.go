@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"context"
+	"encoding/json"
 	"errors"
 	"slices"
 	"strings"
@@ -67,7 +68,12 @@ func isUpload(operation *openapi3.Operation) bool {
 func createValidator(route *routers.Route) fiber.Handler {
 	options := &openapi3filter.Options{AuthenticationFunc: openapi3filter.NoopAuthenticationFunc, KeepValidatedValue: true}
 	options.ExcludeRequestBody = isUpload(route.Operation)
+	hasJSONBody := route.Operation.RequestBody != nil && !isUpload(route.Operation)
 	return func(c fiber.Ctx) error {
+		// The validator stops reading after the first JSON value.
+		if hasJSONBody && !json.Valid(c.BodyRaw()) {
+			return apperror.Invalid("invalid_request", "request body is not one JSON value")
+		}
 		request, err := adaptor.ConvertRequest(c, false)
 		if err != nil {
 			return fiber.ErrBadRequest

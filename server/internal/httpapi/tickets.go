@@ -21,6 +21,9 @@ func (h *handlers) ListTickets(ctx context.Context, request ListTicketsRequestOb
 func (h *handlers) CreateTicket(ctx context.Context, request CreateTicketRequestObject) (CreateTicketResponseObject, error) {
 	caller, form := getPrincipal(ctx).User, getForm(ctx)
 	fields := url.Values(form.Value)
+	if fields.Has("attachments") {
+		return nil, apperror.Invalid("invalid_request", "field attachments has a part without a filename")
+	}
 	draft := support.Draft{Subject: fields.Get("subject"), Body: fields.Get("body"), Files: form.File["attachments"]}
 	if fields.Has("transactionId") {
 		id, err := uuid.Parse(fields.Get("transactionId"))
