@@ -10,18 +10,6 @@ CREATE TABLE bundles (
     is_on_sale    boolean NOT NULL
 );
 
-INSERT INTO bundles (network, code, kind, name, validity_days, price, is_on_sale)
-SELECT network, prefix || suffix, kind, name, validity_days, price, true
-FROM (VALUES ('netA', 'A-'), ('netB', 'B-')) AS prefixes (network, prefix),
-     (VALUES
-         ('VOICE-250', 'voice', '250 min', 1, 200),
-         ('VOICE-1000', 'voice', '1000 min', 30, 2000),
-         ('DATA-1500MB', 'data', '1.5 GB', 1, 500),
-         ('DATA-3GB', 'data', '3 GB', 7, 2000),
-         ('DATA-7GB', 'data', '7 GB', 30, 5000),
-         ('DATA-30GB', 'data', '30 GB', 30, 10000)
-     ) AS offers (suffix, kind, name, validity_days, price);
-
 -- Of the payments that follow the same previous payment, the primary key admits one.
 CREATE TABLE tax_payments (
     tax_reference   text NOT NULL,

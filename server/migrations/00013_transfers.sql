@@ -17,8 +17,7 @@ INSERT INTO institutions (code, name, destination) VALUES
     ('EQBLRWRW', 'Equity Bank', 'bank'),
     ('GTBIRWRK', 'GTBank', 'bank'),
     ('IMRWRWRW', 'I&M Bank', 'bank'),
-    ('UOBRRWRW', 'Urwego', 'bank'),
-    ('PARTNER', 'Partner e-wallet', 'ewallet');
+    ('UOBRRWRW', 'Urwego', 'bank');
 
 INSERT INTO fee_tiers (payment_type, min_amount, fee) VALUES
     ('transfer_user', 0, 0),

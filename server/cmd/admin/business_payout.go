@@ -3,13 +3,13 @@ package main
 import (
 	"context"
 	"fmt"
-	"strconv"
 
 	"github.com/spf13/cobra"
 
 	"agaseke/server/internal/database"
 	"agaseke/server/internal/ledger"
 	"agaseke/server/internal/merchant"
+	"agaseke/server/internal/payment"
 )
 
 func (c businessCommands) newPayoutAccountCommand() *cobra.Command {
@@ -25,9 +25,9 @@ func (c businessCommands) newPayoutAccountCommand() *cobra.Command {
 }
 
 func payOutBusiness(ctx context.Context, tx *database.Tx, call invocation, business merchant.Business) error {
-	amount, err := strconv.ParseInt(call.args[1], 10, 64)
+	amount, err := parseFrancs("amount", call.args[1], payment.MaxAmount)
 	if err != nil {
-		return fmt.Errorf("amount %q is not whole RWF in digits", call.args[1])
+		return err
 	}
 	transaction, err := call.Merchants.PayOut(ctx, tx, business, amount, call.args[2])
 	if err != nil {

@@ -10,9 +10,12 @@ import (
 
 	"agaseke/server/internal/catalog"
 	"agaseke/server/internal/database"
+	"agaseke/server/internal/deletion"
 	"agaseke/server/internal/payment"
 	"agaseke/server/internal/transfer"
 )
+
+var freeTypes = []payment.Type{payment.TypeTopUp, payment.TypeLoanRepayment, deletion.TypeClosingTransfer}
 
 func (f commandFactory) newFeeCommand() *cobra.Command {
 	return newGroupCommand("fee", "Edit the fee table",
@@ -73,7 +76,7 @@ func parseFeeTier(call invocation) (tier catalog.FeeTier, err error) {
 	return tier, err
 }
 
-// listFeeTypes returns what can carry a fee. Top-ups and loan repayments are always free.
+// listFeeTypes returns what can carry a fee.
 func listFeeTypes(payments *payment.Service) []string {
 	var feeTypes []string
 	for _, definition := range payments.ListDefinitions() {
@@ -82,7 +85,7 @@ func listFeeTypes(payments *payment.Service) []string {
 			for _, destination := range payment.Destinations {
 				feeTypes = append(feeTypes, payment.GetFeeType(definition.Type, destination))
 			}
-		case definition.Direction == payment.DirectionOut && definition.Type != payment.TypeLoanRepayment:
+		case !slices.Contains(freeTypes, definition.Type):
 			feeTypes = append(feeTypes, payment.GetFeeType(definition.Type, ""))
 		}
 	}

@@ -42,7 +42,7 @@ func TestFeeSetReplacesATiersFee(t *testing.T) {
 func TestFeeChangeRefusesBadArguments(t *testing.T) {
 	server := apitest.NewServer(t)
 
-	for _, feeType := range []string{"airtme", "transfer", "topup", "loan_repayment"} {
+	for _, feeType := range []string{"airtme", "transfer", "topup", "loan_repayment", "closing_transfer"} {
 		requireRefused(t, server, "is not one of airtime", "fee", "set", feeType, "0", "10")
 	}
 	for _, fee := range []string{"500.50", "1e3", "", "10000001"} {

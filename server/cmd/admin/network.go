@@ -4,13 +4,13 @@ import (
 	"context"
 	"fmt"
 	"strings"
-	"unicode/utf8"
 
 	"github.com/spf13/cobra"
 	"gorm.io/gorm"
 
 	"agaseke/server/internal/catalog"
 	"agaseke/server/internal/database"
+	"agaseke/server/internal/input"
 	"agaseke/server/internal/phone"
 )
 
@@ -53,11 +53,6 @@ func checkNetwork(network phone.Network) error {
 	return nil
 }
 
-// parseCatalogLabel collapses the white space of text and checks its length.
 func parseCatalogLabel(argumentName, text string) (string, error) {
-	label := strings.Join(strings.Fields(text), " ")
-	if length := utf8.RuneCountInString(label); length < 1 || length > maxCatalogLabelLength {
-		return "", fmt.Errorf("%s has %d characters, expected 1 to %d", argumentName, length, maxCatalogLabelLength)
-	}
-	return label, nil
+	return input.ParseText(text, argumentName, "invalid_request", maxCatalogLabelLength)
 }

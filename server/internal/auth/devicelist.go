@@ -2,7 +2,6 @@ package auth
 
 import (
 	"context"
-	"unicode/utf8"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -27,10 +26,9 @@ func (s *Service) ListDevices(ctx context.Context, principal Principal) ([]Devic
 
 // RenameDevice sets the name of one of the user's devices.
 func (s *Service) RenameDevice(ctx context.Context, userID, deviceID uuid.UUID, typedName string) error {
-	name := input.NormalizeText(typedName)
-	if length := utf8.RuneCountInString(name); length == 0 || length > maxNameLength {
-		return apperror.Invalid("device_name_invalid", "name has %d characters, expected 1 to %d", length, maxNameLength).
-			With("maxLength", maxNameLength)
+	name, err := input.ParseText(typedName, "name", "device_name_invalid", maxNameLength)
+	if err != nil {
+		return err
 	}
 	return database.Transact(ctx, s.db, func(tx *database.Tx) error {
 		rowCount, err := gorm.G[Device](tx.DB).Where("id = ? AND user_id = ?", deviceID, userID).Update(ctx, "name", name)

@@ -112,7 +112,7 @@ func (s *Service) acquirePINLease(ctx context.Context, userID uuid.UUID) (pinLea
 	return lease, errNoPINLease
 }
 
-// comparePIN reveals the result only after storing it, so an interrupted guess teaches nothing.
+// comparePIN reveals the result only after storing it, so an interrupted attempt discloses nothing.
 func (s *Service) comparePIN(ctx context.Context, lease pinLease, pin string) error {
 	isMatch, err := s.hasher.compareSecret(ctx, lease.UserID, pin, lease.PINHash)
 

@@ -50,21 +50,9 @@ func Close(db *gorm.DB) {
 	}
 }
 
-// Migrate applies the pending migrations. An advisory lock lets instances start together.
+// Migrate applies the pending migrations.
 func Migrate(ctx context.Context, db *gorm.DB) error {
-	pool, err := db.DB()
-	if err != nil {
-		return err
-	}
-	migrations, err := fs.Sub(server.Migrations, "migrations")
-	if err != nil {
-		return err
-	}
-	locker, err := lock.NewPostgresSessionLocker()
-	if err != nil {
-		return err
-	}
-	migrator, err := goose.NewProvider(goose.DialectPostgres, pool, migrations, goose.WithSessionLocker(locker))
+	migrator, err := NewMigrator(db)
 	if err != nil {
 		return fmt.Errorf("read migrations: %w", err)
 	}
@@ -72,6 +60,23 @@ func Migrate(ctx context.Context, db *gorm.DB) error {
 		return fmt.Errorf("apply migrations: %w", err)
 	}
 	return nil
+}
+
+// NewMigrator returns the runner of the embedded migrations. An advisory lock lets instances start together.
+func NewMigrator(db *gorm.DB) (*goose.Provider, error) {
+	pool, err := db.DB()
+	if err != nil {
+		return nil, err
+	}
+	migrations, err := fs.Sub(server.Migrations, "migrations")
+	if err != nil {
+		return nil, err
+	}
+	locker, err := lock.NewPostgresSessionLocker()
+	if err != nil {
+		return nil, err
+	}
+	return goose.NewProvider(goose.DialectPostgres, pool, migrations, goose.WithSessionLocker(locker))
 }
 
 // NewID returns a time-ordered UUID, which keeps index inserts on the last page.

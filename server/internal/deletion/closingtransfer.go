@@ -15,6 +15,9 @@ import (
 	"agaseke/server/internal/user"
 )
 
+// TypeClosingTransfer is the payment type of DefineClosingTransfer.
+const TypeClosingTransfer payment.Type = "closing_transfer"
+
 const mobileMoneyFeeType = string(transfer.Type) + "_" + string(payment.DestinationMobileMoney)
 
 var errClosingTransferUnavailable = apperror.Refused("closing_transfer_unavailable",
@@ -23,7 +26,7 @@ var errClosingTransferUnavailable = apperror.Refused("closing_transfer_unavailab
 // DefineClosingTransfer returns the free payment that empties a wallet whose balance is too small to transfer.
 func DefineClosingTransfer(db *gorm.DB) payment.Definition {
 	return payment.Definition{
-		Type:          "closing_transfer",
+		Type:          TypeClosingTransfer,
 		Direction:     payment.DirectionOut,
 		MinAmount:     1,
 		MaxAmount:     payment.MaxAmount,

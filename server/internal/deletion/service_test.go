@@ -64,6 +64,16 @@ func TestStatusListsEveryBlockerAtOnce(t *testing.T) {
 	assertBlocked(t, holder, "wallet_frozen", "transaction_pending", "application_open", "balance_remaining")
 }
 
+func TestPaymentUnderReviewBlocksDeletion(t *testing.T) {
+	server := newServer(t)
+	holder := server.CreateUser(t, apitest.WithBalance(1000))
+	transaction := holder.WaitForSettlement(t, holder.BuyAirtime(t, 1000))
+
+	require.NoError(t, server.DB.Exec("UPDATE provider_operations SET flag = 'contradictory_result' WHERE transaction_id = ?", transaction.ID).Error)
+
+	assertBlocked(t, holder, "transaction_pending")
+}
+
 func TestActiveLoanBlocksItsBorrowerAndItsSponsor(t *testing.T) {
 	server := newServer(t)
 	borrower, sponsor := server.CreateUser(t), server.CreateUser(t)

@@ -8,7 +8,6 @@ import (
 
 	"agaseke/server/internal/ledger"
 	"agaseke/server/internal/loan"
-	"agaseke/server/internal/payment"
 )
 
 // Blocker is a value of DeletionBlocker in openapi.yaml.
@@ -36,7 +35,7 @@ func (s *Service) GetStatus(ctx context.Context, userID uuid.UUID) (Status, erro
 }
 
 func listBlockers(ctx context.Context, db *gorm.DB, wallet ledger.Wallet) ([]Blocker, error) {
-	pendingCount, err := gorm.G[payment.Transaction](db).Where("user_id = ? AND status = 'pending'", wallet.UserID).Count(ctx, "*")
+	isPaymentUnresolved, err := hasUnresolvedPayment(ctx, db, wallet.UserID)
 	if err != nil {
 		return nil, err
 	}
@@ -52,11 +51,23 @@ func listBlockers(ctx context.Context, db *gorm.DB, wallet ledger.Wallet) ([]Blo
 	}
 	// In the order that a user can resolve them: the balance may have to repay a loan.
 	addIf(wallet.Status == ledger.WalletFrozen, "wallet_frozen")
-	addIf(pendingCount > 0, "transaction_pending")
+	addIf(isPaymentUnresolved, "transaction_pending")
 	addIf(obligations.HasOpenApplication, "application_open")
 	addIf(obligations.HasActiveLoan, "loan_active")
 	addIf(obligations.HasActiveSponsoredLoan, "sponsored_loan_active")
 	addIf(obligations.HasUnpaidPartnerFees, "partner_fees_unpaid")
 	addIf(wallet.Balance > 0, "balance_remaining")
 	return blockers, nil
+}
+
+// hasUnresolvedPayment includes a settled payment that its provider contradicts: the review
+// may end in a reversal, which a closed wallet would refuse.
+func hasUnresolvedPayment(ctx context.Context, db *gorm.DB, userID uuid.UUID) (isUnresolved bool, err error) {
+	err = db.WithContext(ctx).Raw(`
+		SELECT EXISTS (SELECT FROM transactions WHERE user_id = @user AND status = 'pending')
+		    OR EXISTS (
+		        SELECT FROM provider_operations o JOIN transactions t ON t.id = o.transaction_id
+		        WHERE o.flag <> '' AND t.user_id = @user
+		    )`, map[string]any{"user": userID}).Scan(&isUnresolved).Error
+	return isUnresolved, err
 }

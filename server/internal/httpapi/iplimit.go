@@ -17,14 +17,15 @@ type clientIPKey struct{}
 
 // limitByIP guards the operations that run bcrypt, send an SMS or call a provider for a caller without a session.
 func (h *handlers) limitByIP(c fiber.Ctx) error {
-	if err := h.Limiter.Consume(c.Context(), ipRule, c.IP()); err != nil {
+	subject := ratelimit.GetAddressSubject(c.IP())
+	if err := h.Limiter.Consume(c.Context(), ipRule, subject); err != nil {
 		return err
 	}
-	c.SetContext(context.WithValue(c.Context(), clientIPKey{}, c.IP()))
+	c.SetContext(context.WithValue(c.Context(), clientIPKey{}, subject))
 	return c.Next()
 }
 
-// getClientIP returns the caller's address in an operation that limitByIP guards.
+// getClientIP returns the caller's address, or its IPv6 network, in an operation that limitByIP guards.
 func getClientIP(ctx context.Context) string {
 	return ctx.Value(clientIPKey{}).(string)
 }

@@ -66,10 +66,7 @@ type Services struct {
 type handlers struct {
 	Services
 	config Config
-	unimplemented
 }
-
-type unimplemented struct{ StrictServerInterface }
 
 // New returns the Fiber application that serves openapi.yaml.
 func New(config Config, services Services) (*fiber.App, error) {

@@ -22,7 +22,7 @@ func (h *handlers) GetMonthlySummary(ctx context.Context, _ GetMonthlySummaryReq
 }
 
 func (h *handlers) GetStatement(ctx context.Context, request GetStatementRequestObject) (GetStatementResponseObject, error) {
-	period, err := h.admitStatementRequest(ctx, request.Params.From, request.Params.To)
+	period, err := h.limitAndParsePeriod(ctx, request.Params.From, request.Params.To)
 	if err != nil {
 		return nil, err
 	}
@@ -44,7 +44,7 @@ func (h *handlers) GetStatement(ctx context.Context, request GetStatementRequest
 }
 
 func (h *handlers) DownloadStatementCsv(ctx context.Context, request DownloadStatementCsvRequestObject) (DownloadStatementCsvResponseObject, error) {
-	period, err := h.admitStatementRequest(ctx, request.Params.From, request.Params.To)
+	period, err := h.limitAndParsePeriod(ctx, request.Params.From, request.Params.To)
 	if err != nil {
 		return nil, err
 	}
@@ -55,8 +55,8 @@ func (h *handlers) DownloadStatementCsv(ctx context.Context, request DownloadSta
 	return csvResponse{body: file, sizeBytes: sizeBytes}, nil
 }
 
-// admitStatementRequest counts the request against the rate limit, and returns its period.
-func (h *handlers) admitStatementRequest(ctx context.Context, firstDay FirstDay, lastDay LastDay) (statement.Period, error) {
+// limitAndParsePeriod counts the request against the rate limit, and returns its period.
+func (h *handlers) limitAndParsePeriod(ctx context.Context, firstDay FirstDay, lastDay LastDay) (statement.Period, error) {
 	if err := h.Limiter.Consume(ctx, statement.RateLimit, getPrincipal(ctx).User.ID.String()); err != nil {
 		return statement.Period{}, err
 	}

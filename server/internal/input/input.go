@@ -5,8 +5,11 @@ import (
 	"slices"
 	"strings"
 	"unicode"
+	"unicode/utf8"
 
 	"golang.org/x/text/unicode/norm"
+
+	"agaseke/server/internal/apperror"
 )
 
 // NormalizeText composes accents, removes invisible characters and collapses white space.
@@ -44,4 +47,13 @@ func GroupDigits(digits string) string {
 		groups = append(groups, string(group))
 	}
 	return strings.Join(groups, " ")
+}
+
+// ParseText normalizes a required text field, and refuses it with errorCode if it is empty or too long.
+func ParseText(text, fieldName, errorCode string, maxLength int) (string, error) {
+	text = NormalizeText(text)
+	if length := utf8.RuneCountInString(text); length == 0 || length > maxLength {
+		return "", apperror.Invalid(errorCode, "%s has %d characters, expected 1 to %d", fieldName, length, maxLength).With("maxLength", maxLength)
+	}
+	return text, nil
 }

@@ -3,7 +3,6 @@ package loan
 import (
 	"context"
 	"time"
-	"unicode/utf8"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -136,7 +135,7 @@ func (s *Service) buildLoan(ctx context.Context, userID uuid.UUID, application A
 		return Loan{}, apperror.Conflict("loan_terms_changed", "fee and total are %d and %d, but expectedFee and expectedTotalAmount are %d and %d",
 			loan.Fee, loan.CalculateTotal(), application.ExpectedFee, application.ExpectedTotalAmount)
 	}
-	if loan.Purpose, err = parseText(application.Purpose, "purpose", "loan_purpose_invalid", maxPurposeLength); err != nil {
+	if loan.Purpose, err = input.ParseText(application.Purpose, "purpose", "loan_purpose_invalid", maxPurposeLength); err != nil {
 		return Loan{}, err
 	}
 	if product.IsBusiness {
@@ -147,7 +146,7 @@ func (s *Service) buildLoan(ctx context.Context, userID uuid.UUID, application A
 
 func parseBusiness(business Business) (*Business, error) {
 	var err error
-	if business.Name, err = parseText(business.Name, "business.name", "business_name_invalid", maxBusinessNameLength); err != nil {
+	if business.Name, err = input.ParseText(business.Name, "business.name", "business_name_invalid", maxBusinessNameLength); err != nil {
 		return nil, err
 	}
 	if business.MonthlySales < 1 || business.MonthlySales > maxMonthlySales {
@@ -160,13 +159,4 @@ func parseBusiness(business Business) (*Business, error) {
 	}
 	business.TIN = tin
 	return &business, nil
-}
-
-// parseText normalizes a required text field, and refuses it with errorCode if it is empty or too long.
-func parseText(text, fieldName, errorCode string, maxLength int) (string, error) {
-	text = input.NormalizeText(text)
-	if length := utf8.RuneCountInString(text); length == 0 || length > maxLength {
-		return "", apperror.Invalid(errorCode, "%s has %d characters, expected 1 to %d", fieldName, length, maxLength).With("maxLength", maxLength)
-	}
-	return text, nil
 }

@@ -8,6 +8,7 @@ import (
 
 	"agaseke/server/internal/apperror"
 	"agaseke/server/internal/database"
+	"agaseke/server/internal/input"
 	"agaseke/server/internal/ledger"
 	"agaseke/server/internal/loan/schedule"
 	"agaseke/server/internal/notification"
@@ -36,7 +37,7 @@ func (s *Service) Reject(ctx context.Context, tx *database.Tx, id uuid.UUID, rea
 	if err != nil {
 		return err
 	}
-	if loan.RejectionReason, err = parseText(reason, "rejection reason", "invalid_request", maxRejectionReasonLength); err != nil {
+	if loan.RejectionReason, err = input.ParseText(reason, "rejection reason", "invalid_request", maxRejectionReasonLength); err != nil {
 		return err
 	}
 	if err := s.changeStatus(ctx, tx, &loan, StatusRejected); err != nil {

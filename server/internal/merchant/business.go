@@ -7,7 +7,6 @@ import (
 	"regexp"
 	"strings"
 	"time"
-	"unicode/utf8"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -68,11 +67,15 @@ type Registration struct {
 
 // Create stores an active business.
 func Create(ctx context.Context, db *gorm.DB, registration Registration) (Business, error) {
+	name, err := input.ParseText(registration.Name, "name", "invalid_request", maxNameLength)
+	if err != nil {
+		return Business{}, err
+	}
 	business := Business{
 		ID:         database.NewID(),
 		Kind:       registration.Kind,
 		Code:       input.RemoveSeparators(registration.Code),
-		Name:       strings.Join(strings.Fields(registration.Name), " "),
+		Name:       name,
 		City:       strings.TrimSpace(registration.City),
 		IsActive:   true,
 		APIKeyHash: hashAPIKey(registration.APIKey),
@@ -81,10 +84,7 @@ func Create(ctx context.Context, db *gorm.DB, registration Registration) (Busine
 	if !codePattern.MatchString(business.Code) {
 		return Business{}, apperror.Invalid("invalid_request", "code %q is not 6 digits", registration.Code)
 	}
-	if length := utf8.RuneCountInString(business.Name); length == 0 || length > maxNameLength {
-		return Business{}, apperror.Invalid("invalid_request", "name has %d characters, expected 1 to %d", length, maxNameLength)
-	}
-	err := gorm.G[Business](db).Create(ctx, &business)
+	err = gorm.G[Business](db).Create(ctx, &business)
 	if errors.Is(err, gorm.ErrDuplicatedKey) {
 		return Business{}, apperror.Conflict("invalid_request", "%s code %s is taken", business.Kind, business.Code)
 	}

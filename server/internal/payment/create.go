@@ -14,7 +14,7 @@ import (
 	"agaseke/server/internal/ratelimit"
 )
 
-// promptRule keeps a stranger from flooding a phone with mobile money prompts.
+// promptRule limits the mobile money prompts that other people can send to one phone number.
 var promptRule = ratelimit.Rule{Name: "prompt", MaxCount: 5, Window: 10 * time.Minute}
 
 // Submission is a confirmed payment. Its JSON form is the request that the key is bound to.

@@ -12,6 +12,9 @@ import (
 	"agaseke/server/internal/apitest"
 	"agaseke/server/internal/httpapi"
 	"agaseke/server/internal/ledger"
+	"agaseke/server/internal/message"
+	"agaseke/server/internal/payment"
+	"agaseke/server/internal/user"
 )
 
 func sendCallback(t *testing.T, server *apitest.Server) {
@@ -115,4 +118,21 @@ func TestDelayedResultGoesBySMSWhenNoDeviceIsConnected(t *testing.T) {
 	server.AdvanceClock(t, 121*time.Second)
 
 	assert.Contains(t, server.ListSMS(t, payer.Phone)[0], "New balance 4,000 RWF. Ref "+transaction.Reference)
+}
+
+func TestEveryProviderPaymentTypeHasItsNotifications(t *testing.T) {
+	for _, definition := range apitest.NewServer(t).Payments.ListDefinitions() {
+		if definition.OperationKind == "" {
+			continue
+		}
+		for _, status := range []payment.Status{payment.StatusSuccess, payment.StatusFailed} {
+			transaction := payment.Transaction{Type: definition.Type, Direction: definition.Direction, Status: status, SettledAt: &apitest.StartTime}
+			request := payment.BuildNotification(transaction, 0)
+
+			for _, id := range []string{request.MessageID + ".title", request.MessageID + ".body"} {
+				_, err := message.Render(user.English, id, request.Data)
+				assert.NoError(t, err, id)
+			}
+		}
+	}
 }

@@ -27,7 +27,7 @@ const (
 var (
 	// userRule limits the names that a user can learn from the responses.
 	userRule = ratelimit.Rule{Name: "request", MaxCount: 100, Window: time.Hour}
-	// pairRule keeps a requester from flooding a payer by cancelling and asking again.
+	// pairRule limits the notifications that a requester can cause by cancelling and asking again.
 	pairRule = ratelimit.Rule{Name: "request_pair", MaxCount: 20, Window: time.Hour}
 )
 

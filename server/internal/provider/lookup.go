@@ -24,9 +24,6 @@ type Bill struct {
 // IsPaid reports whether nothing is due.
 func (bill Bill) IsPaid() bool { return bill.AmountDue == 0 }
 
-// AllowsPartialPayment reports whether less than AmountDue may be paid.
-func (bill Bill) AllowsPartialPayment() bool { return bill.MinimumAmount < bill.AmountDue }
-
 // LookupName returns the name of the account's holder, or ErrNotFound. Any
 // other error means that the provider is unavailable.
 func (client *Client) LookupName(ctx context.Context, account Account) (string, error) {

@@ -6,6 +6,7 @@ import (
 	"context"
 	"fmt"
 	"log/slog"
+	"net/netip"
 	"time"
 
 	"github.com/redis/go-redis/v9"
@@ -13,6 +14,11 @@ import (
 	"agaseke/server/internal/apperror"
 	"agaseke/server/internal/clock"
 )
+
+// redisTimeout leaves a request most of its own deadline when Redis does not answer.
+const redisTimeout = 2 * time.Second
+
+const subscriberPrefixBits = 64
 
 // Rule allows MaxCount requests per subject in each fixed Window.
 type Rule struct {
@@ -36,6 +42,8 @@ func New(redisClient *redis.Client, namespace string, clock clock.Clock) *Limite
 // Consume counts one request by subject, and returns rate_limited above the rule's maximum.
 // While Redis is unreachable it allows the request, so that payments continue.
 func (l *Limiter) Consume(ctx context.Context, rule Rule, subject string) error {
+	ctx, cancel := context.WithTimeout(ctx, redisTimeout)
+	defer cancel()
 	now := l.clock.Now()
 	windowEnd := now.Truncate(rule.Window).Add(rule.Window)
 	key := fmt.Sprintf("%s:rate:%s:%s:%d", l.namespace, rule.Name, subject, windowEnd.Unix())
@@ -52,4 +60,17 @@ func (l *Limiter) Consume(ctx context.Context, rule Rule, subject string) error 
 			WithRetryAfter(windowEnd.Sub(now))
 	}
 	return nil
+}
+
+// GetAddressSubject returns the subject under which a client's IP address is counted. For IPv6
+// it is the /64 network, because one subscriber can use every address in it.
+func GetAddressSubject(text string) string {
+	address, err := netip.ParseAddr(text)
+	if err != nil {
+		return text
+	}
+	if address = address.Unmap(); address.Is4() {
+		return address.String()
+	}
+	return netip.PrefixFrom(address, subscriberPrefixBits).Masked().String()
 }

@@ -5,7 +5,6 @@ import (
 	"context"
 	"strings"
 	"time"
-	"unicode/utf8"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -128,10 +127,5 @@ func buildSavedRecipient(transaction payment.Transaction) (SavedRecipient, error
 }
 
 func parseNickname(text string) (string, error) {
-	nickname := input.NormalizeText(text)
-	if length := utf8.RuneCountInString(nickname); length == 0 || length > maxNicknameLength {
-		return "", apperror.Invalid("nickname_invalid", "nickname has %d characters, expected 1 to %d", length, maxNicknameLength).
-			With("maxLength", maxNicknameLength)
-	}
-	return nickname, nil
+	return input.ParseText(text, "nickname", "nickname_invalid", maxNicknameLength)
 }

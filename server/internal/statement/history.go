@@ -2,8 +2,6 @@ package statement
 
 import (
 	"context"
-	"regexp"
-	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -40,12 +38,6 @@ const matchingNamesSQL = `
 	) AS names
 	GROUP BY name HAVING count(*) = cardinality(split_search_words(@search))`
 
-var (
-	referencePrefixPattern = regexp.MustCompile(`^([0-9A-Z]{4})([0-9A-Z]{0,4})([0-9A-Z]{0,2})$`)
-	// A reference has no O, I or L: they are misread digits.
-	misreadDigitReplacer = strings.NewReplacer("O", "0", "I", "1", "L", "1")
-)
-
 // ListTransactions returns a page of the user's transactions that match filter, newest first.
 func ListTransactions(ctx context.Context, db *gorm.DB, userID uuid.UUID, filter Filter, request page.Request) (page.Page[payment.Transaction], error) {
 	db = db.WithContext(ctx)
@@ -70,7 +62,7 @@ func ListTransactions(ctx context.Context, db *gorm.DB, userID uuid.UUID, filter
 	}
 	names := db.Raw(matchingNamesSQL, map[string]any{"user": userID, "search": search})
 	matches := db.Raw("SELECT named.* FROM (?) AS matching CROSS JOIN LATERAL (?) AS named", names, namePage)
-	if prefix, isReference := parseReferencePrefix(search); isReference {
+	if prefix, isReference := payment.ParseReferencePrefix(search); isReference {
 		// OFFSET 0 makes PostgreSQL read the reference range first, instead of the user's history.
 		referenced := db.Raw("SELECT * FROM transactions WHERE reference >= ? AND reference < ? OFFSET 0", prefix, prefix+"~")
 		matches = db.Raw("? UNION ?", matches, filtered.Table("(?) AS referenced", referenced).Select("id, created_at"))
@@ -80,13 +72,4 @@ func ListTransactions(ctx context.Context, db *gorm.DB, userID uuid.UUID, filter
 		return page.Page[payment.Transaction]{}, err
 	}
 	return payment.FindPage(db.Where("id = ANY (ARRAY(?))", pageIDs), request)
-}
-
-// parseReferencePrefix returns search in the stored form of a reference, such as "7K2M-94".
-func parseReferencePrefix(search string) (prefix string, isReference bool) {
-	groups := referencePrefixPattern.FindStringSubmatch(misreadDigitReplacer.Replace(strings.ToUpper(input.RemoveSeparators(search))))
-	if groups == nil {
-		return "", false
-	}
-	return strings.TrimRight(strings.Join(groups[1:], "-"), "-"), true
 }
