@@ -18,13 +18,14 @@ func TestQuoteReturnsRecipientFeeAndBalanceAfter(t *testing.T) {
 	response := payer.CreateQuote(t, apitest.NewDetails(httpapi.PaymentTypeAirtime, "0730-000-123", 1000))
 
 	assert.Equal(t, httpapi.Quote{
-		Recipient:    httpapi.Recipient{Account: "+250730000123", Network: httpapi.NetworkCodeNetB},
-		Direction:    httpapi.DirectionOut,
-		Amount:       1000,
-		Fee:          20,
-		Total:        1020,
-		Balance:      5000,
-		BalanceAfter: 3980,
+		Recipient:      httpapi.Recipient{Account: "+250730000123", Network: httpapi.NetworkCodeNetB},
+		Direction:      httpapi.DirectionOut,
+		Amount:         1000,
+		Fee:            20,
+		Total:          1020,
+		Balance:        5000,
+		BalanceAfter:   3980,
+		IsFirstPayment: true,
 	}, apitest.Decode[httpapi.Quote](t, response))
 }
 
