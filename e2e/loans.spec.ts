@@ -126,6 +126,7 @@ test('the dev panel decides an application', async ({
   // The preview hides the panel at a phone's width.
   await page.setViewportSize({ width: 1280, height: 900 });
   await page.goto('/');
+  await page.getByRole('tab', { name: 'Operations' }).click();
 
   await page.getByLabel('Sponsor of an approval').selectOption('tuzamurane');
   await page

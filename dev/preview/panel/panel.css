@@ -49,7 +49,19 @@ ul {
 }
 
 .panel {
-  flex: 0 1 820px;
+  display: grid;
+  flex: 0 1 860px;
+  grid-template: auto auto minmax(0, 1fr) / minmax(0, 4fr) minmax(0, 3fr);
+  gap: 16px;
+}
+
+.panel header,
+[role='tablist'] {
+  grid-column: 1 / -1;
+}
+
+[role='tabpanel'],
+.pinned {
   overflow-y: auto;
 }
 
@@ -57,7 +69,6 @@ ul {
   display: flex;
   align-items: center;
   gap: 12px;
-  margin-bottom: 20px;
 }
 
 .panel header img {
@@ -84,11 +95,6 @@ strong {
   font: 14px Inter-SemiBold;
 }
 
-.sections {
-  columns: 340px;
-  column-gap: 16px;
-}
-
 section {
   display: grid;
   gap: 10px;
@@ -97,7 +103,6 @@ section {
   border: 1px solid #ffffff14;
   border-radius: 16px;
   background: #ffffff0a;
-  break-inside: avoid;
 }
 
 li {
@@ -108,11 +113,6 @@ li {
 
 li .buttons {
   margin-top: 6px;
-}
-
-.messages {
-  max-height: 260px;
-  overflow-y: auto;
 }
 
 .row {
@@ -147,6 +147,14 @@ button {
   cursor: pointer;
 }
 
+input {
+  cursor: text;
+}
+
+option {
+  color: initial;
+}
+
 button:hover {
   filter: brightness(1.25);
 }
@@ -155,7 +163,8 @@ button:active {
   opacity: 0.6;
 }
 
-button[aria-pressed='true'] {
+button[aria-pressed='true'],
+button[aria-selected='true'] {
   background: #81b0ff;
   color: #10192b;
 }

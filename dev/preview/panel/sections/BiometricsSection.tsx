@@ -16,6 +16,7 @@ function getControls() {
 export function BiometricsSection() {
   return (
     <Section title="Biometrics">
+      <p>The phone’s sensor:</p>
       <div className="buttons">
         {Object.entries(sensorLabels).map(([sensor, label]) => (
           <button
@@ -27,6 +28,9 @@ export function BiometricsSection() {
             {label}
           </button>
         ))}
+      </div>
+      <p>What its owner does:</p>
+      <div className="buttons">
         <button onClick={() => getControls()?.setBiometricPromptRefused(false)}>
           Accept prompts
         </button>

@@ -5,6 +5,7 @@ const STEPS = [
   { label: '2 minutes', seconds: 120 },
   { label: '30 minutes', seconds: 1_800 },
   { label: '1 day', seconds: 86_400 },
+  { label: '7 days', seconds: 7 * 86_400 },
 ];
 
 export function ClockSection() {
@@ -23,6 +24,7 @@ export function ClockSection() {
           </button>
         ))}
       </div>
+      <p>Scheduled jobs run at once. The phone keeps the real date.</p>
     </Section>
   );
 }

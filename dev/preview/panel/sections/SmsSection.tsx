@@ -9,7 +9,7 @@ export function SmsSection() {
   return (
     <Section title="SMS log" isLoading={!messages}>
       {messages?.length === 0 && <p>Sign-up codes and tokens appear here.</p>}
-      <ul className="messages">
+      <ul>
         {messages?.map(({ to, text, sentAt }, index) => {
           const code = findOneTimeCode(text);
           return (
