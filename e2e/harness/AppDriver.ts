@@ -12,6 +12,17 @@ export class AppDriver {
     await this.page.waitForFunction(() => window.previewControls);
   }
 
+  /** Opens a page of the same origin without the app, which closes its socket. */
+  async close() {
+    await this.page.goto('/dev/clock');
+  }
+
+  /** Closes the app and clears its storage. The next launch is a new device's. */
+  async uninstall() {
+    await this.close();
+    await this.page.evaluate(() => localStorage.clear());
+  }
+
   /** Finds visible text; the screens under the current one stay in the DOM. */
   getText(text: string | RegExp) {
     return this.page.getByText(text, { exact: true }).filter({ visible: true });

@@ -120,11 +120,9 @@ export const test = baseTest.extend<LoanFixtures>({
   loans: ({ page, app, control }, provide) =>
     provide(new LoanSteps(page, app, control)),
 
-  signInAgain: ({ app, page, readCode, request }, provide) =>
+  signInAgain: ({ app, readCode, request }, provide) =>
     provide(async (account) => {
-      // A page without the app, which would otherwise write its state back.
-      await page.goto('/dev/clock');
-      await page.evaluate(() => localStorage.clear());
+      await app.uninstall();
       await app.launch();
       const session = await createSession(request, account, readCode);
       await app.callControl('startSession', session);

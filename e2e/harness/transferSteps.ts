@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
 import type { AppDriver } from '../fixtures';
 import { test as baseTest } from './paymentSteps';
 
@@ -10,11 +11,12 @@ export const accounts = {
   merchantCode: '012345',
 };
 
-/** The steps of Send money, in English. */
+/** The steps of Send money, in the test's language. */
 class TransferSteps {
   constructor(
     private readonly page: Page,
-    private readonly app: AppDriver
+    private readonly app: AppDriver,
+    private readonly t: TFunction
   ) {}
 
   async chooseSegment(name: string) {
@@ -26,24 +28,24 @@ class TransferSteps {
   }
 
   async submitPhone(phone: string) {
-    await this.fillField('Phone number', phone);
-    await this.app.pressButton('Continue');
+    await this.fillField(this.t('common.phoneNumber'), phone);
+    await this.app.pressButton(this.t('common.continue'));
   }
 
   async submitAccount(institutionName: string, account: string) {
-    await this.app.pressButton(/^Choose an? /);
+    await this.app.pressButton(new RegExp(`^(${this.t('transfer.institution.bank.choose')}|${this.t('transfer.institution.ewallet.choose')})`));
     await this.app.pressButton(institutionName);
-    await this.fillField('Account number', account);
-    await this.app.pressButton('Continue');
+    await this.fillField(this.t('transfer.accountNumber'), account);
+    await this.app.pressButton(this.t('common.continue'));
   }
 
   async addNote(note: string) {
-    await this.app.pressButton('Add a note');
-    await this.fillField('Note', note);
-    await this.app.pressButton('Done');
+    await this.app.pressButton(this.t('transfer.note.add'));
+    await this.fillField(this.t('transfer.note.label'), note);
+    await this.app.pressButton(this.t('common.done'));
   }
 }
 
 export const test = baseTest.extend<{ transfer: TransferSteps }>({
-  transfer: ({ page, app }, provide) => provide(new TransferSteps(page, app)),
+  transfer: ({ page, app, t }, provide) => provide(new TransferSteps(page, app, t)),
 });
