@@ -18,7 +18,7 @@ const (
 var seeds = []seedAccount{
 	{
 		AccountOptions: fixture.AccountOptions{Phone: alinePhone, FullName: "Aline Uwase", NationalID: "1199470012345021", Language: user.English},
-		description:    "English; four weeks of airtime and electricity",
+		description:    "Four weeks of airtime and electricity",
 		payments: []seedPayment{
 			{27, "8h12m", payment.TypeTopUp, alinePhone, 60_000, payment.StatusSuccess},
 			{27, "8h20m", payment.TypeElectricity, fakeprovider.MeterNumber, 10_000, payment.StatusSuccess},
@@ -34,7 +34,7 @@ var seeds = []seedAccount{
 	},
 	{
 		AccountOptions: fixture.AccountOptions{Phone: ericPhone, FullName: "Eric Niyonzima", NationalID: "1198880045678034", Language: user.Kinyarwanda},
-		description:    "Kinyarwanda; a low balance",
+		description:    "A low balance",
 		payments: []seedPayment{
 			{6, "16h3m", payment.TypeTopUp, ericPhone, 3_000, payment.StatusSuccess},
 			{6, "16h7m", payment.TypeElectricity, fakeprovider.KeyChangeMeterNumber, 2_000, payment.StatusSuccess},
@@ -43,17 +43,17 @@ var seeds = []seedAccount{
 	},
 	{
 		AccountOptions: fixture.AccountOptions{Phone: claudinePhone, FullName: "Claudine Mukamana", NationalID: "1200170078901047", Language: user.French},
-		description:    "French; a new, empty wallet",
+		description:    "An empty wallet and a request to approve",
 	},
 	{
 		AccountOptions: fixture.AccountOptions{Phone: josianePhone, FullName: "Josiane Uwimana", NationalID: "1198570024680058", Language: user.English},
-		description:    "English; pays tax, with enough for every sample bill",
+		description:    "Pays tax, with enough for every sample bill",
 		payments: []seedPayment{
 			{12, "10h15m", payment.TypeTopUp, josianePhone, 250_000, payment.StatusSuccess},
 			{12, "10h24m", payment.TypeTax, "2000004417", 40_000, payment.StatusSuccess},
 		},
 	},
 	// seedLoans creates these two, with their longer history.
-	{AccountOptions: borrowerSeed, description: "English; a loan with 2 of 6 installments paid"},
-	{AccountOptions: sponsorSeed, description: "English; a partner with sponsored loans and months of fees"},
+	{AccountOptions: borrowerSeed, description: "A loan with 2 of 6 installments paid"},
+	{AccountOptions: sponsorSeed, description: "A partner with sponsored loans and months of fees"},
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import logoUrl from '../../../assets/logo.svg';
 import { AccountsSection } from './sections/AccountsSection';
 import { BiometricsSection } from './sections/BiometricsSection';
@@ -14,7 +15,19 @@ import { ReversalSection } from './sections/ReversalSection';
 import { SmsSection } from './sections/SmsSection';
 import { SupportSection } from './sections/SupportSection';
 
+const sectionsByTab = {
+  'Test logins': [AccountsSection],
+  Phone: [PhoneSection, NotificationsSection, CameraSection, BiometricsSection],
+  Providers: [ProviderSection, GuestSection],
+  'People and shops': [RequestsSection, BusinessesSection],
+  Operations: [LoansSection, ReversalSection, SupportSection],
+};
+
+type TabName = keyof typeof sectionsByTab;
+
 export function DevPanel() {
+  const [selectedTab, setSelectedTab] = useState<TabName>('Test logins');
+
   return (
     <aside className="panel" aria-label="Dev panel">
       <header>
@@ -24,21 +37,26 @@ export function DevPanel() {
           <p>SMS and providers are fakes. No real money moves.</p>
         </div>
       </header>
-      <div className="sections">
-        <SmsSection />
-        <PhoneSection />
-        <BiometricsSection />
+      <div role="tablist" className="buttons">
+        {(Object.keys(sectionsByTab) as TabName[]).map((tabName) => (
+          <button
+            key={tabName}
+            role="tab"
+            aria-selected={tabName === selectedTab}
+            onClick={() => setSelectedTab(tabName)}
+          >
+            {tabName}
+          </button>
+        ))}
+      </div>
+      <div key={selectedTab} role="tabpanel" aria-label={selectedTab}>
+        {sectionsByTab[selectedTab].map((TabSection, index) => (
+          <TabSection key={index} />
+        ))}
+      </div>
+      <div className="pinned">
         <ClockSection />
-        <AccountsSection />
-        <CameraSection />
-        <BusinessesSection />
-        <ProviderSection />
-        <RequestsSection />
-        <GuestSection />
-        <ReversalSection />
-        <LoansSection />
-        <NotificationsSection />
-        <SupportSection />
+        <SmsSection />
       </div>
     </aside>
   );

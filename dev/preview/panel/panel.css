@@ -115,6 +115,11 @@ li .buttons {
   margin-top: 6px;
 }
 
+.messages {
+  max-height: 260px;
+  overflow-y: auto;
+}
+
 .row {
   display: flex;
   align-items: center;

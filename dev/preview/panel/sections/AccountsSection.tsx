@@ -7,7 +7,10 @@ export function AccountsSection() {
 
   return (
     <Section title="Test logins" isLoading={!accounts}>
-      <p>Choose Sign in, then paste a number and its code from the SMS log. Click a value to copy it.</p>
+      <p>
+        Choose Sign in, then paste a number and its code from the SMS log. Click
+        a value to copy it.
+      </p>
       <ul>
         {accounts?.map((account) => (
           <li key={account.phone}>
