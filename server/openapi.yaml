@@ -2218,9 +2218,10 @@ components:
     Loan:
       type: object
       description: standingOrder is absent until one is first saved.
-      required: [summary, keyFacts, purpose, timeline, installments]
+      required: [summary, productId, keyFacts, purpose, timeline, installments]
       properties:
         summary: { $ref: '#/components/schemas/LoanSummary' }
+        productId: { type: string, format: uuid }
         keyFacts: { $ref: '#/components/schemas/LoanKeyFacts' }
         purpose: { type: string }
         business: { $ref: '#/components/schemas/BusinessDetails' }

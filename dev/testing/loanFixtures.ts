@@ -37,6 +37,7 @@ const createdAt = '2027-01-05T08:12:00Z';
 
 /** Its first installment is paid, and its second is late and partly paid. */
 export const lateLoan: Loan = {
+  productId: personalProduct.id,
   summary: {
     id: 'loan',
     reference: 'LN-7K2M-94QD',

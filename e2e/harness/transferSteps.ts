@@ -33,7 +33,11 @@ class TransferSteps {
   }
 
   async submitAccount(institutionName: string, account: string) {
-    await this.app.pressButton(new RegExp(`^(${this.t('transfer.institution.bank.choose')}|${this.t('transfer.institution.ewallet.choose')})`));
+    await this.app.pressButton(
+      new RegExp(
+        `^(${this.t('transfer.institution.bank.choose')}|${this.t('transfer.institution.ewallet.choose')})`
+      )
+    );
     await this.app.pressButton(institutionName);
     await this.fillField(this.t('transfer.accountNumber'), account);
     await this.app.pressButton(this.t('common.continue'));
@@ -47,5 +51,6 @@ class TransferSteps {
 }
 
 export const test = baseTest.extend<{ transfer: TransferSteps }>({
-  transfer: ({ page, app, t }, provide) => provide(new TransferSteps(page, app, t)),
+  transfer: ({ page, app, t }, provide) =>
+    provide(new TransferSteps(page, app, t)),
 });

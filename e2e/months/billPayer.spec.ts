@@ -81,7 +81,10 @@ test('a month of a salaried bill payer', async ({
 
   await test.step('day 15: she pays the saved meter again', async () => {
     await month.resumeOn(15, pin);
-    await page.getByTestId('transaction-row').getByText(/Maison/).click();
+    await page
+      .getByTestId('transaction-row')
+      .getByText(/Maison/)
+      .click();
     await app.pressButton(t('recipients.payAgain.out'));
     await payment.authorize(10_000, pin);
     await payment.expectSuccess('electricity');
@@ -107,7 +110,7 @@ test('a month of a salaried bill payer', async ({
     await auth.openFlow('signIn');
     await auth.verifyPhone(phone);
     await auth.resetPin(account);
-    await auth.getHeading(t('auth.pinReset.doneTitle')).waitFor();
+    await app.getText(t('auth.pinReset.doneTitle')).waitFor();
     await app.pressButton(t('common.continue'));
     await month.expectBalance(97_980);
   });

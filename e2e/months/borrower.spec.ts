@@ -25,12 +25,16 @@ test('a month of a borrower', async ({
     await loans.apply(borrower);
     await loans.decide(borrower, { decision: 'reject', reason: 'No history.' });
     await expect(app.getText(/Reason: No history\.$/)).toBeVisible();
-    await app.pressButton('Back');
   });
 
-  await test.step('day 10: he borrows, with a standing order', async () => {
+  await test.step('day 10: he applies again, with a standing order', async () => {
     await month.resumeOn(DUE_DAY, pin);
-    await loans.borrow(borrower);
+    await app.pressButton('Apply again');
+    await loans.enterTerms();
+    await app.pressButton('Continue');
+    await loans.submitPurpose(pin);
+    await loans.expectStatus('Submitted');
+    await loans.decide(borrower, { decision: 'approve' });
     await loans.enableStandingOrder(borrower);
     await app.pressButton('Back');
     await month.openTab('home');
@@ -58,7 +62,7 @@ test('a month of a borrower', async ({
   });
 
   await test.step('day 13: his session has expired, and he signs in', async () => {
-    await app.launch();
+    await auth.openFlow('signIn');
     await app.typeOnKeypad(pin);
     await auth.expectHome();
     await expect(page.getByTestId('due-loan')).toContainText('Late');
@@ -83,7 +87,9 @@ test('a month of a borrower', async ({
     await payment.expectSuccess('loan_repayment');
     await app.pressButton('Done');
     await loans.openTab();
-    await expect(page.getByTestId('loan-row').getByText('Repaid')).toBeVisible();
+    await expect(
+      page.getByTestId('loan-row').getByText('Repaid')
+    ).toBeVisible();
   });
 
   await month.expectRecords({

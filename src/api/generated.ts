@@ -1732,6 +1732,7 @@ export type StandingOrder = {
 };
 export type Loan = {
   summary: LoanSummary;
+  productId: string;
   keyFacts: LoanKeyFacts;
   purpose: string;
   business?: BusinessDetails;

@@ -67,6 +67,7 @@ func (h *handlers) convertLoanSummary(record loan.Loan) LoanSummary {
 func (h *handlers) convertLoan(record loan.Loan, order *loan.StandingOrder) Loan {
 	converted := Loan{
 		Summary:         h.convertLoanSummary(record),
+		ProductID:       record.ProductID,
 		KeyFacts:        convertKeyFacts(record.Terms),
 		Purpose:         record.Purpose,
 		Timeline:        convertAll(record.Timeline, convertLoanStatusChange),

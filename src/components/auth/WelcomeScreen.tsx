@@ -34,11 +34,12 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
       footer={
         <>
           <Button
+            variant={hasSessionExpired ? 'secondary' : 'primary'}
             label={t('auth.welcome.createAccount')}
             onPress={() => navigation.navigate('SignUp')}
           />
           <Button
-            variant="secondary"
+            variant={hasSessionExpired ? 'primary' : 'secondary'}
             label={t('auth.welcome.signIn')}
             onPress={() => navigation.navigate('SignIn')}
           />

@@ -10,6 +10,7 @@ import { selectUser, useAppSelector } from '../../store';
 import { colors, radii, spacing } from '../../theme';
 import { formatPhoneNumber, normalizePhoneInput } from '../../utils';
 import { AppText, BrandCard, Button, Screen, useAnnouncement } from '../common';
+import { ReceivedNotice } from './components/ReceivedNotice';
 import { encodeUserCode } from './utils/paymentCode';
 
 const MAX_CODE_SIZE = 264;
@@ -42,11 +43,14 @@ export function ReceiveScreen({ navigation }: RootScreenProps<'Receive'>) {
       onBack={navigation.goBack}
       contentStyle={styles.content}
       footer={
-        <Button
-          label={t(isCopied ? 'common.copied' : 'scan.receive.copyNumber')}
-          icon={isCopied ? Check : Copy}
-          onPress={copyNumber}
-        />
+        <>
+          <ReceivedNotice />
+          <Button
+            label={t(isCopied ? 'common.copied' : 'scan.receive.copyNumber')}
+            icon={isCopied ? Check : Copy}
+            onPress={copyNumber}
+          />
+        </>
       }
     >
       <BrandCard hasZigzag>

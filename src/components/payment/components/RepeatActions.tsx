@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Transaction } from '../../../api';
 import { useRootNavigation } from '../../../navigation/stack';
+import { selectUser, useAppSelector } from '../../../store';
 import { spacing } from '../../../theme';
 import { Button, LinkButton } from '../../common';
 import { canSaveCounterparty, SaveRecipientButton } from '../../recipients';
@@ -42,7 +43,8 @@ export function RetryButton({ transaction }: RepeatActionsProps) {
 export function RepeatActions({ transaction }: RepeatActionsProps) {
   const { t } = useTranslation();
   const openConfirm = useRepeat(transaction);
-  const canSave = canSaveCounterparty(transaction);
+  const ownPhone = useAppSelector(selectUser)?.phone;
+  const canSave = canSaveCounterparty(transaction, ownPhone);
 
   if (transaction.status !== 'success' || !(openConfirm || canSave)) {
     return null;

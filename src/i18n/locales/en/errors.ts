@@ -83,7 +83,7 @@ export const errors = {
     insufficient_balance:
       'Your balance is too low. Add {{missingAmount}} to make this payment.',
     daily_limit_exceeded:
-      'This is over your daily limit of {{limitAmount}}. You can still pay {{remainingAmount}} today.',
+      'This is over your daily limit of {{limitAmount}}. You can still pay {{remainingAmount}} today. The limit starts again at midnight.',
     pin_reset_cap_exceeded:
       'After a PIN reset, payments are limited to {{limitAmount}} a day. You can still pay {{remainingAmount}} today.',
     wallet_frozen:

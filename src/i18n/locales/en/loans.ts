@@ -98,6 +98,7 @@ export const loans = {
     repayment: 'Repayment',
   },
   application: {
+    applyAgain: 'Apply again',
     waiting:
       'We have your application. We’ll notify you as soon as there is a decision.',
     cancelled: 'You cancelled this application. You owe nothing.',

@@ -37,6 +37,7 @@ export const scan = {
     action: 'Receive',
     codeLabel: 'Your QR code',
     instruction: 'Anyone with Agaseke can scan this code to send you money.',
+    received: '{{amount}} received from {{name}} · {{time}}',
     copyNumber: 'Copy my number',
   },
 };

@@ -9,7 +9,7 @@ export const documents: Translation<typeof english> = {
     'Votre téléphone n’a pas pu préparer le fichier. Libérez de l’espace et réessayez.',
   receipt: {
     fileName: 'recu',
-    save: 'Enregistrer',
+    save: 'Garder le reçu',
     open: 'Ouvrir',
     share: 'Partager',
     saved: 'Reçu enregistré sur ce téléphone.',

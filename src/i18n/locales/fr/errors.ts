@@ -92,7 +92,7 @@ export const errors: Translation<typeof english> = {
     insufficient_balance:
       'Solde insuffisant. Ajoutez {{missingAmount}} pour effectuer ce paiement.',
     daily_limit_exceeded:
-      'Ce paiement dépasse votre plafond journalier de {{limitAmount}}. Vous pouvez encore payer {{remainingAmount}} aujourd’hui.',
+      'Ce paiement dépasse votre plafond journalier de {{limitAmount}}. Vous pouvez encore payer {{remainingAmount}} aujourd’hui. Le plafond repart à zéro à minuit.',
     pin_reset_cap_exceeded:
       'Après une réinitialisation du PIN, les paiements sont limités à {{limitAmount}} par jour. Vous pouvez encore payer {{remainingAmount}} aujourd’hui.',
     wallet_frozen:

@@ -103,6 +103,7 @@ export const loans: Translation<typeof english> = {
     repayment: 'Remboursement',
   },
   application: {
+    applyAgain: 'Faire une nouvelle demande',
     waiting:
       'Nous avons reçu votre demande. Nous vous préviendrons dès qu’une décision sera prise.',
     cancelled: 'Vous avez annulé cette demande. Vous ne devez rien.',

@@ -42,6 +42,7 @@ export const scan: Translation<typeof english> = {
     codeLabel: 'Votre code QR',
     instruction:
       'Tout client Agaseke peut scanner ce code pour vous envoyer de l’argent.',
+    received: '{{amount}} reçus de {{name}} · {{time}}',
     copyNumber: 'Copier mon numéro',
   },
 };

@@ -89,7 +89,7 @@ export const errors: Translation<typeof english> = {
     insufficient_balance:
       'Amafaranga ntahagije. Ongeraho {{missingAmount}} kugira ngo wishyure.',
     daily_limit_exceeded:
-      'Urengeje amafaranga ntarengwa ku munsi, ari yo {{limitAmount}}. Uyu munsi usigaje {{remainingAmount}}.',
+      'Urengeje amafaranga ntarengwa ku munsi, ari yo {{limitAmount}}. Uyu munsi usigaje {{remainingAmount}}. Bitangira bushya saa sita z’ijoro.',
     pin_reset_cap_exceeded:
       'Nyuma yo guhindura PIN wibagiwe, nturenza {{limitAmount}} ku munsi. Uyu munsi usigaje {{remainingAmount}}.',
     wallet_frozen:

@@ -101,6 +101,7 @@ export const loans: Translation<typeof english> = {
     repayment: 'Kwishyura',
   },
   application: {
+    applyAgain: 'Ongera usabe',
     waiting:
       'Twakiriye ubusabe bwawe. Tuzakumenyesha icyemezo nikimara gufatwa.',
     cancelled: 'Wahagaritse ubu busabe. Nta deni ufite.',

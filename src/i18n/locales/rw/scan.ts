@@ -42,6 +42,7 @@ export const scan: Translation<typeof english> = {
     codeLabel: 'Kode QR yawe',
     instruction:
       'Ufite Agaseke wese ashobora gusikana iyi kode akakoherereza amafaranga.',
+    received: 'Wakiriye {{amount}} avuye kwa {{name}} · {{time}}',
     copyNumber: 'Koporora nimero yanjye',
   },
 };

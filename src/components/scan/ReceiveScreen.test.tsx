@@ -1,0 +1,57 @@
+import { act, screen } from '@testing-library/react-native';
+import { createHome } from '../../../dev/testing';
+import { createTransaction } from '../../../dev/testing/createTransaction';
+import {
+  createPaymentServices,
+  pressButton,
+  renderApp,
+} from '../../../dev/testing/payment';
+import type { Transaction } from '../../api';
+
+const NOTICE = /^1,000\sRWF received from Eric Mugisha/;
+
+const transfer = createTransaction({
+  type: 'transfer',
+  direction: 'in',
+  counterpartyName: 'Eric Mugisha',
+});
+
+jest.useFakeTimers();
+
+/** Returns a function that delivers new transactions by a live update. */
+async function openReceive(initialTransactions: Transaction[]) {
+  const services = createPaymentServices();
+  const setTransactions = (recentTransactions: Transaction[]) =>
+    services.fakeApi.setResponse('GET /v1/home', {
+      ...createHome(5_000),
+      recentTransactions,
+    });
+  setTransactions(initialTransactions);
+  await renderApp(services);
+  await screen.findByText(/^5,000/);
+  await pressButton('Receive');
+
+  return async (transactions: Transaction[]) => {
+    setTransactions(transactions);
+    await act(async () => {
+      services.push.emitEvent({ changedTags: ['Wallet'] });
+      await jest.advanceTimersByTimeAsync(1_000);
+    });
+  };
+}
+
+test('names a transfer that arrives while the code is shown', async () => {
+  const deliverTransactions = await openReceive([]);
+
+  await deliverTransactions([transfer]);
+
+  expect(await screen.findByText(NOTICE)).toBeVisible();
+});
+
+test('omits a transfer that arrived earlier', async () => {
+  const deliverTransactions = await openReceive([transfer]);
+
+  await deliverTransactions([createTransaction({ id: 'airtime' }), transfer]);
+
+  expect(screen.queryByText(NOTICE)).toBeNull();
+});
