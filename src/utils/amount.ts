@@ -18,6 +18,11 @@ export function formatNumber(value: number, language: Language): string {
   return String(value).replace(/\B(?=(\d{3})+$)/g, separator);
 }
 
+/** Formats the decimal `19.5`, as `19,5` in French. */
+export function formatDecimal(decimal: string, language: Language): string {
+  return language === 'fr' ? decimal.replace('.', ',') : decimal;
+}
+
 /** Formats whole francs as `12,500 RWF`, with no line break opportunity. */
 export function formatAmount(amount: number, language: Language): string {
   return `${formatNumber(amount, language)}${NO_BREAK_SPACE}${CURRENCY}`;

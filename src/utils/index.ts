@@ -4,3 +4,5 @@ export * from './dayRange';
 export * from './digits';
 export * from './name';
 export * from './phone';
+export * from './taxType';
+export * from './text';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { RootScreenProps } from '../../navigation/stack';
 import { spacing } from '../../theme';
-import { formatAmount, MAX_AMOUNT } from '../../utils';
+import { formatAmount, formatTaxType, MAX_AMOUNT } from '../../utils';
 import {
   AppText,
   Button,
@@ -97,7 +97,10 @@ export function TaxBillScreen({
           <DetailRow label={t('payment.types.tax.nameLabel')} value={name} />
         ) : null}
         {description ? (
-          <DetailRow label={t('bills.tax.type')} value={description} />
+          <DetailRow
+            label={t('bills.tax.type')}
+            value={formatTaxType(description, t)}
+          />
         ) : null}
         <DetailRow
           label={t('payment.types.tax.accountLabel')}

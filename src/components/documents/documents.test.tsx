@@ -45,6 +45,25 @@ describe('receipts', () => {
     expect(selectSavedReceipts(store.getState())).toEqual([]);
   });
 
+  test('a sign-out during the build saves nothing', async () => {
+    const services = createServices();
+    const { store } = await renderWithProviders(receiptButtons, {
+      services,
+      user: testUser,
+    });
+
+    pressButton('Save receipt');
+    await act(() => store.dispatch(signOut()));
+
+    await screen.findByRole(
+      'button',
+      { name: 'Save receipt', busy: false },
+      BUILD_TIMEOUT
+    );
+    expect(services.files.listNames()).toEqual([]);
+    expect(selectSavedReceipts(store.getState())).toEqual([]);
+  });
+
   test('a failed write is shown, and leaves no record', async () => {
     const services = createServices();
     services.files.writeFile = () => Promise.reject(new Error('ENOSPC'));

@@ -7,5 +7,9 @@ export {
   guestDocumentsScreens,
 } from './screens';
 export type { PdfBlock, PdfDescription } from './types';
-export { getReceiptTitle, listReceiptDetails } from './utils/describeReceipt';
+export {
+  getReceiptTitle,
+  listProductRows,
+  listReceiptDetails,
+} from './utils/receiptDetails';
 export { useDocumentTask } from './hooks/useDocumentTask';

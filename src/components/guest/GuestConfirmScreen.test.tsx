@@ -5,11 +5,14 @@ import {
   pressButton,
 } from '../../../dev/testing/payment';
 import { RootNavigator } from '../../navigation';
-import { createPurchaseStore } from './utils/purchaseStore';
+import {
+  createPurchaseStore,
+  type StoredPurchase,
+} from './utils/purchaseStore';
 
 const PURCHASES = 'POST /v1/guest/purchase';
 
-async function payForAirtime(services: FakeServices) {
+async function openGuestConfirm(services: FakeServices) {
   services.fakeApi.setResponse('POST /v1/guest/quotes', {
     recipient: { account: '+250780000123' },
     amount: 500,
@@ -28,7 +31,27 @@ async function payForAirtime(services: FakeServices) {
   await pressButton('Continue');
   await screen.findByText('Who pays?');
   await pressButton('Continue');
+  await screen.findByRole('button', { name: /^Pay 500/ });
+}
+
+async function payForAirtime(services: FakeServices) {
+  await openGuestConfirm(services);
   await pressButton(/^Pay 500/);
+}
+
+function storePurchase(
+  services: FakeServices,
+  fields: Partial<StoredPurchase> = {}
+) {
+  return createPurchaseStore(services.storage).addPurchase({
+    key: 'earlier-key',
+    type: 'airtime',
+    account: '+250780000123',
+    amount: 500,
+    createdAt: new Date().toISOString(),
+    isDismissed: true,
+    ...fields,
+  });
 }
 
 test('sends nothing if the key cannot be stored', async () => {
@@ -60,4 +83,32 @@ test('shows a refusal on Confirm and keeps no key', async () => {
   expect(await createPurchaseStore(services.storage).listPurchases()).toEqual(
     []
   );
+});
+
+test('warns about the same purchase within five minutes', async () => {
+  const services = createPaymentServices();
+  await storePurchase(services);
+
+  await openGuestConfirm(services);
+
+  expect(screen.getByText(/Continue only to pay twice/)).toBeVisible();
+});
+
+test('does not warn about a purchase that failed', async () => {
+  const services = createPaymentServices();
+  await storePurchase(services, { hasFailed: true });
+
+  await openGuestConfirm(services);
+
+  expect(screen.queryByText(/Continue only to pay twice/)).toBeNull();
+});
+
+test('a restart reopens an unresolved purchase that is not the newest', async () => {
+  const services = createPaymentServices();
+  await storePurchase(services, { isDismissed: false });
+  await storePurchase(services, { key: 'newer-key' });
+
+  await renderWithProviders(<RootNavigator />, { services });
+
+  expect(await screen.findByText(/Checking your payment/)).toBeVisible();
 });

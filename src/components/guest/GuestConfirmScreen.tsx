@@ -12,8 +12,10 @@ import {
   useScreenBack,
   useLanguage,
 } from '../common';
-import { QuoteSummary, RecipientCard } from '../payment';
+import { QuoteSummary, QuoteWarning, RecipientCard } from '../payment';
 import { useGuestSubmission } from './hooks/useGuestSubmission';
+import { useStoredPurchases } from './hooks/useStoredPurchases';
+import { hasDuplicatePurchase } from './utils/hasDuplicatePurchase';
 
 export function GuestConfirmScreen({
   navigation,
@@ -23,6 +25,10 @@ export function GuestConfirmScreen({
   const language = useLanguage();
   const isOffline = useIsOffline();
   const { order, recipientName } = route.params;
+  const isPossibleDuplicate = hasDuplicatePurchase(
+    useStoredPurchases(),
+    order.details
+  );
   const [createQuote, { data, error, isLoading }] =
     useCreateGuestQuoteMutation();
   const quote = isLoading || error ? undefined : data;
@@ -55,6 +61,7 @@ export function GuestConfirmScreen({
       footer={
         <>
           {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
+          <QuoteWarning quote={{ direction: 'out', isPossibleDuplicate }} />
           <RefreshError error={error} onRetry={refreshQuote} />
           <Button
             label={

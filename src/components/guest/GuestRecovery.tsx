@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useRootNavigation } from '../../navigation/stack';
 import { usePurchaseStore } from './hooks/usePurchaseStore';
 
-/** Reopens the newest guest purchase, unless the guest has closed its final result. */
+/** Reopens the newest guest purchase whose final result the guest has not closed. */
 export function GuestRecovery() {
   const navigation = useRootNavigation();
   const store = usePurchaseStore();
@@ -10,8 +10,9 @@ export function GuestRecovery() {
   useEffect(() => {
     let isActive = true;
     store.listPurchases().then(
-      ([newest]) => {
-        if (isActive && newest && !newest.isDismissed) {
+      (purchases) => {
+        const newest = purchases.find(({ isDismissed }) => !isDismissed);
+        if (isActive && newest) {
           navigation.navigate('GuestResult', { purchaseKey: newest.key });
         }
       },

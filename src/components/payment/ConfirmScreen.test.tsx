@@ -102,3 +102,17 @@ test('disables the payment offline', async () => {
 
   expect(button).toBeDisabled();
 });
+
+test('keeps the duplicate warning beside the refusal of an attempt', async () => {
+  services.fakeApi.setHandler(QUOTES, ({ body }) => ({
+    status: 200,
+    data: { ...createQuote(body as PaymentDetails), isPossibleDuplicate: true },
+  }));
+  services.fakeApi.setError(PAYMENTS, 'total_changed', { totalAmount: 1_020 });
+  await renderConfirm();
+
+  await submitPin();
+
+  await screen.findByText(/The total is now/);
+  expect(await screen.findByText(/Continue only to pay twice/)).toBeVisible();
+});

@@ -81,11 +81,8 @@ export function ConfirmScreen({
       onBack={navigation.goBack}
       footer={
         <>
-          {errorMessage ? (
-            <Notice tone="error" message={errorMessage} />
-          ) : (
-            <QuoteWarning quote={quote} />
-          )}
+          {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
+          {!refusal && <QuoteWarning quote={quote} />}
           <RefreshError error={quoteError} onRetry={payment.refreshQuote} />
           <Button {...action} disabledReason={getDisabledReason()} />
         </>

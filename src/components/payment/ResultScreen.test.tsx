@@ -106,3 +106,13 @@ test('offers no Resend when none is left', async () => {
 
   expect(screen.queryByRole('button', { name: 'Resend' })).toBeNull();
 });
+
+test('offers a new code for an expired cash-out', async () => {
+  await openFromHome({
+    type: 'cashout',
+    status: 'failed',
+    failureReason: 'cashout_expired',
+  });
+
+  expect(screen.getByRole('button', { name: 'Get a new code' })).toBeEnabled();
+});

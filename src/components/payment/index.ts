@@ -7,11 +7,12 @@ export { OutcomeScreen } from './components/OutcomeScreen';
 export { PaymentEntry } from './components/PaymentEntry';
 export {
   PhoneFields,
-  PhonePaymentEntry,
   resolvePhone,
   type PhoneValues,
-} from './components/PhonePaymentEntry';
+} from './components/PhoneFields';
+export { PhonePaymentEntry } from './components/PhonePaymentEntry';
 export { QuoteSummary } from './components/QuoteSummary';
+export { QuoteWarning } from './components/QuoteWarning';
 export { Receipt } from './components/Receipt';
 export { RecipientCard } from './components/RecipientCard';
 export { StatusMessage } from './components/StatusMessage';

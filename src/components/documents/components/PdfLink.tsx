@@ -17,8 +17,11 @@ export function PdfLink({ label, describePdf }: PdfLinkProps) {
   const { files, shareSheet } = useServices();
   const { run, runningName, errorMessage } = useDocumentTask();
 
-  async function share() {
-    await shareSheet.shareFile(await createPdfFile(describePdf(), files, t));
+  async function share(signal: AbortSignal) {
+    const file = await createPdfFile(describePdf(), files, t);
+    if (!signal.aborted) {
+      await shareSheet.shareFile(file);
+    }
   }
 
   return (

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
 import type { Transaction } from '../../../api';
 import { useServices } from '../../../services';
 import {
   receiptSaved,
   selectSavedReceipts,
-  useAppDispatch,
+  selectUser,
   useAppSelector,
+  type RootState,
 } from '../../../store';
 import { useLanguage } from '../../common';
 import { createPdfFile, toPdfFile } from '../utils/createPdfFile';
@@ -16,7 +18,7 @@ import { useDocumentTask } from './useDocumentTask';
 export function useReceipt(transaction: Transaction) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
   const { files, random, shareSheet } = useServices();
   const { run, runningName, errorMessage } = useDocumentTask<
     'file' | 'share'
@@ -33,9 +35,14 @@ export function useReceipt(transaction: Transaction) {
   }
 
   async function save() {
+    const userId = selectUser(store.getState())?.id;
     const { name, content } = await createFile();
+    // After a sign-out during the build, the next person could open the receipt.
+    if (selectUser(store.getState())?.id !== userId) {
+      return;
+    }
     await files.writeFile(name, content);
-    dispatch(
+    store.dispatch(
       receiptSaved({
         id: random.createUuid(),
         transactionId: transaction.id,
@@ -51,8 +58,11 @@ export function useReceipt(transaction: Transaction) {
     await shareSheet.shareFile(toPdfFile(localPath, content));
   }
 
-  async function share() {
-    await shareSheet.shareFile(await createFile());
+  async function share(signal: AbortSignal) {
+    const file = await createFile();
+    if (!signal.aborted) {
+      await shareSheet.shareFile(file);
+    }
   }
 
   return {

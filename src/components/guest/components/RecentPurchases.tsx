@@ -1,5 +1,3 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRootNavigation } from '../../../navigation/stack';
@@ -10,24 +8,18 @@ import {
   IconBadge,
   ListRow,
   SectionHeader,
+  StatusBadge,
+  statusColors,
   transactionIcons,
   useLanguage,
 } from '../../common';
-import { usePurchaseStore } from '../hooks/usePurchaseStore';
-import type { StoredPurchase } from '../utils/purchaseStore';
+import { useStoredPurchases } from '../hooks/useStoredPurchases';
 
 export function RecentPurchases() {
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useRootNavigation();
-  const store = usePurchaseStore();
-  const [purchases, setPurchases] = useState<StoredPurchase[]>([]);
-
-  useFocusEffect(
-    useCallback(() => {
-      store.listPurchases().then(setPurchases, () => setPurchases([]));
-    }, [store])
-  );
+  const purchases = useStoredPurchases();
 
   if (purchases.length === 0) {
     return null;
@@ -36,13 +28,23 @@ export function RecentPurchases() {
   return (
     <View>
       <SectionHeader title={t('guest.recent')} />
-      {purchases.map(({ key, type, account, amount, createdAt }) => (
+      {purchases.map(({ key, type, account, amount, createdAt, hasFailed }) => (
         <ListRow
           key={key}
           title={formatAccount(type, account)}
           subtitle={formatDateTime(createdAt, language)}
           leading={<IconBadge {...transactionIcons[type]} />}
-          trailing={<AmountText amount={amount} />}
+          trailing={
+            <>
+              <AmountText amount={amount} isVoid={hasFailed} />
+              {hasFailed && (
+                <StatusBadge
+                  label={t('common.status.failed')}
+                  color={statusColors.failed}
+                />
+              )}
+            </>
+          }
           onPress={() =>
             navigation.navigate('GuestResult', { purchaseKey: key })
           }

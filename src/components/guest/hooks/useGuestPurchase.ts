@@ -49,7 +49,7 @@ export function useGuestPurchase(key: string) {
         if (isVoided) {
           store.removePurchase(key);
         } else if (purchase && purchase.transaction.status !== 'pending') {
-          store.dismissPurchase(key);
+          store.dismissPurchase(key, purchase.stage !== 'delivered');
         }
       }),
     [navigation, store, key, isVoided, purchase]

@@ -13,6 +13,8 @@ export interface StoredPurchase {
   createdAt: string;
   /** The guest has closed its final result. */
   isDismissed: boolean;
+  /** Known once it is dismissed. */
+  hasFailed?: boolean;
 }
 
 export type PurchaseStore = ReturnType<typeof createPurchaseStore>;
@@ -43,10 +45,12 @@ export function createPurchaseStore(storage: KeyValueStorage) {
       updatePurchases((purchases) =>
         purchases.filter((purchase) => purchase.key !== key)
       ).catch(ignoreError),
-    dismissPurchase: (key: string) =>
+    dismissPurchase: (key: string, hasFailed: boolean) =>
       updatePurchases((purchases) =>
         purchases.map((purchase) =>
-          purchase.key === key ? { ...purchase, isDismissed: true } : purchase
+          purchase.key === key
+            ? { ...purchase, isDismissed: true, hasFailed }
+            : purchase
         )
       ).catch(ignoreError),
   };

@@ -20,6 +20,10 @@ export function getRowLabels(transaction: Transaction, t: TFunction) {
   if (counterpartyName && isPersonalPayment(type)) {
     return { title: counterpartyName, detail: describeRoute(transaction, t) };
   }
+  // An agent's code has six digits, and would be read as the withdrawal code.
+  if (counterpartyName && type === 'cashout') {
+    return { title: typeLabel, detail: counterpartyName };
+  }
   return subject
     ? { title: subject, detail: typeLabel }
     : {

@@ -10,3 +10,17 @@ test.each([
 ])('formats %s', (_name, previousText, text, expected) => {
   expect(formatAmountEdit(previousText, text, 'en')).toBe(expected);
 });
+
+test.each([
+  ['500,50', '500,50'],
+  ['5,000', '5,000'],
+  ['5.000', '5,000'],
+  ['120000', '120,000'],
+])('typing %s key by key gives %s', (keys, expected) => {
+  const actual = Array.from(keys).reduce(
+    (text, key) => formatAmountEdit(text, text + key, 'en'),
+    ''
+  );
+
+  expect(actual).toBe(expected);
+});

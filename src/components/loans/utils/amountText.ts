@@ -13,8 +13,8 @@ function isOneCharacterEdit(firstText: string, secondText: string): boolean {
 
 /**
  * Regroups an amount field's digits after an edit. A keystroke may misplace a
- * separator, so only its digits count. Pasted text that is not a whole amount
- * stays as it is, so that validation can name the problem.
+ * separator, so only its digits count. Text that is not a whole amount, pasted or
+ * typed after a comma, stays as it is, so that validation can name the problem.
  */
 export function formatAmountEdit(
   previousText: string,
@@ -22,7 +22,9 @@ export function formatAmountEdit(
   language: Language
 ): string {
   const isKeystroke =
-    isOneCharacterEdit(previousText, text) && /^[\d,\s]*\d[,\s]?$/.test(text);
+    isOneCharacterEdit(previousText, text) &&
+    !parseAmount(previousText, Number.MAX_SAFE_INTEGER).error &&
+    /^[\d,\s]*\d$/.test(text);
   const { amount } = parseAmount(
     isKeystroke ? normalizeDigits(text) : text,
     Number.MAX_SAFE_INTEGER

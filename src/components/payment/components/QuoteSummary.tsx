@@ -12,6 +12,7 @@ import {
   Shimmer,
   useLanguage,
 } from '../../common';
+import { listProductRows } from '../../documents';
 import { FeeRow } from './FeeRow';
 
 interface QuoteSummaryProps {
@@ -33,20 +34,22 @@ export function QuoteSummary({ details, quote, isLoading }: QuoteSummaryProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const isBalanceHidden = useAppSelector(selectIsBalanceHidden);
+  const { type, destination } = details.target;
 
   return (
     <>
       <Card>
         <DetailRow
           label={t('payment.confirm.purpose')}
-          value={t(`payment.types.${details.target.type}.title`)}
+          value={t(`payment.types.${type}.title`)}
         />
-        {quote?.recipient.description && !details.target.destination ? (
-          <DetailRow
-            label={t('payment.description')}
-            value={quote.recipient.description}
-          />
-        ) : null}
+        {quote &&
+          listProductRows(type, { ...quote.recipient, destination }, t).map(
+            ([labelKey, value]) =>
+              value ? (
+                <DetailRow key={labelKey} label={t(labelKey)} value={value} />
+              ) : null
+          )}
         {details.note ? (
           <DetailRow label={t('transfer.note.label')} value={details.note} />
         ) : null}

@@ -2,8 +2,14 @@ import { useTranslation } from 'react-i18next';
 import type { Quote } from '../../../api';
 import { Notice, useAnnouncement } from '../../common';
 
+interface QuoteWarningProps {
+  quote:
+    | Pick<Quote, 'direction' | 'isFirstPayment' | 'isPossibleDuplicate'>
+    | undefined;
+}
+
 /** Asks the user to check a payment. It never blocks it. */
-export function QuoteWarning({ quote }: { quote: Quote | undefined }) {
+export function QuoteWarning({ quote }: QuoteWarningProps) {
   const { t } = useTranslation();
 
   function getMessage() {

@@ -32,7 +32,9 @@ export function RetryButton({ transaction }: RepeatActionsProps) {
   return openConfirm && transaction.status === 'failed' ? (
     <Button
       variant="secondary"
-      label={t('recipients.retry')}
+      label={t(
+        transaction.type === 'cashout' ? 'cashout.retry' : 'recipients.retry'
+      )}
       icon={RotateCw}
       onPress={openConfirm}
     />

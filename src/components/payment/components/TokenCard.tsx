@@ -7,7 +7,7 @@ import type { ElectricityDelivery } from '../../../api';
 import { useServices } from '../../../services';
 import { useIsOffline } from '../../../store';
 import { colors, radii, spacing } from '../../../theme';
-import { formatPhoneNumber, groupDigits } from '../../../utils';
+import { formatDecimal, formatPhoneNumber, groupDigits } from '../../../utils';
 import {
   AppText,
   LinkButton,
@@ -100,7 +100,7 @@ export function TokenCard({
             style={styles.label}
           >
             {t('payment.token.units', {
-              units: language === 'fr' ? units.replace('.', ',') : units,
+              units: formatDecimal(units, language),
             })}
           </AppText>
           {resendsLeft > 0 && (

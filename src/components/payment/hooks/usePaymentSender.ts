@@ -10,8 +10,8 @@ import {
 import { calculateRetryDelayMs } from '../../../utils/retryDelay';
 import { createPaymentKeyStore } from '../utils/paymentKeyStore';
 import {
+  postPayment,
   resolvePaymentKey,
-  sendPayment,
   type PaymentOutcome,
 } from '../utils/paymentThunks';
 
@@ -101,7 +101,7 @@ export function usePaymentSender(
     } catch {
       return { status: 'storageFailed' };
     }
-    const outcome = await dispatch(sendPayment(key, submission));
+    const outcome = await dispatch(postPayment(key, submission));
     if (outcome.status === 'unknown') {
       setUnresolvedKey(key);
     } else {

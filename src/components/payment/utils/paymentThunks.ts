@@ -30,7 +30,7 @@ function recordPosted(transaction: Transaction): AppThunk<PaymentOutcome> {
   };
 }
 
-export function sendPayment(
+export function postPayment(
   key: string,
   paymentSubmission: PaymentSubmission
 ): AppThunk<Promise<PaymentOutcome>> {

@@ -9,6 +9,9 @@ export const bills = {
     kinds: { data: 'Internet', voice: 'Voice calls' },
     validity_one: 'Valid {{count}} day',
     validity_other: 'Valid {{count}} days',
+    validityLabel: 'Valid for',
+    days_one: '{{count}} day',
+    days_other: '{{count}} days',
     empty: {
       data: 'No internet bundles are on sale for this network.',
       voice: 'No voice bundles are on sale for this network.',
@@ -22,6 +25,13 @@ export const bills = {
     referenceRequired: 'Enter the tax reference.',
     amountDue: 'Amount due',
     type: 'Tax type',
+    types: {
+      PAYE: 'PAYE',
+      VAT: 'VAT',
+      'Income tax': 'Income tax',
+      'Trading licence': 'Trading licence',
+      'Rental income': 'Rental income tax',
+    },
     payInFull: 'Pay in full',
     payPart: 'Pay part of it',
     partAllowed: 'You can pay in parts, from {{min}}.',

@@ -17,6 +17,7 @@ export const cashout = {
   expired: 'The code has expired',
   expiredMessage:
     'If the agent didn’t use it, the amount and the fee return to your wallet.',
+  retry: 'Get a new code',
   refundedTitle: 'Withdrawal cancelled',
   cancel: {
     title: 'Cancel this withdrawal?',

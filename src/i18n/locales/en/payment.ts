@@ -177,6 +177,7 @@ export const payment = {
     reference: 'Reference',
     failed: {
       title: 'Payment failed',
+      topupTitle: 'Money not added',
       in: 'No money was taken, and your balance is unchanged.',
       out: 'Your {{total}} is back in your wallet.',
     },

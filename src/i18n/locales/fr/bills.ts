@@ -13,6 +13,9 @@ export const bills: Translation<typeof english> = {
     kinds: { data: 'Internet', voice: 'Appels' },
     validity_one: 'Valable {{count}} jour',
     validity_other: 'Valable {{count}} jours',
+    validityLabel: 'Validité',
+    days_one: '{{count}} jour',
+    days_other: '{{count}} jours',
     empty: {
       data: 'Aucun forfait internet n’est en vente pour ce réseau.',
       voice: 'Aucun forfait d’appels n’est en vente pour ce réseau.',
@@ -26,6 +29,13 @@ export const bills: Translation<typeof english> = {
     referenceRequired: 'Saisissez la référence fiscale.',
     amountDue: 'Montant dû',
     type: 'Type d’impôt',
+    types: {
+      PAYE: 'Impôt sur les salaires',
+      VAT: 'TVA',
+      'Income tax': 'Impôt sur le revenu',
+      'Trading licence': 'Patente',
+      'Rental income': 'Impôt sur les loyers',
+    },
     payInFull: 'Payer la totalité',
     payPart: 'Payer une partie',
     partAllowed: 'Vous pouvez payer en plusieurs fois, à partir de {{min}}.',

@@ -20,6 +20,7 @@ export const cashout: Translation<typeof english> = {
   expired: 'Le code a expiré',
   expiredMessage:
     'Si l’agent ne l’a pas utilisé, le montant et les frais reviennent dans votre portefeuille.',
+  retry: 'Obtenir un nouveau code',
   refundedTitle: 'Retrait annulé',
   cancel: {
     title: 'Annuler ce retrait\u00a0?',

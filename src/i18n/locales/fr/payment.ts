@@ -180,6 +180,7 @@ export const payment: Translation<typeof english> = {
     reference: 'Référence',
     failed: {
       title: 'Le paiement a échoué',
+      topupTitle: 'Argent non ajouté',
       in: 'Rien n’a été prélevé et votre solde est inchangé.',
       out: 'Vos {{total}} sont de retour dans votre portefeuille.',
     },

@@ -13,6 +13,9 @@ export const bills: Translation<typeof english> = {
     kinds: { data: 'Interineti', voice: 'Guhamagara' },
     validity_one: 'Imara umunsi {{count}}',
     validity_other: 'Imara iminsi {{count}}',
+    validityLabel: 'Igihe imara',
+    days_one: 'Umunsi {{count}}',
+    days_other: 'Iminsi {{count}}',
     empty: {
       data: 'Nta mapaki ya interineti agurishwa kuri uyu muyoboro.',
       voice: 'Nta mapaki yo guhamagara agurishwa kuri uyu muyoboro.',
@@ -26,6 +29,13 @@ export const bills: Translation<typeof english> = {
     referenceRequired: 'Andika nimero ya RRA.',
     amountDue: 'Ayo kwishyura',
     type: 'Ubwoko bw’umusoro',
+    types: {
+      PAYE: 'Umusoro ku mushahara',
+      VAT: 'TVA',
+      'Income tax': 'Umusoro ku nyungu',
+      'Trading licence': 'Ipatante',
+      'Rental income': 'Umusoro ku bukode',
+    },
     payInFull: 'Ishyura yose',
     payPart: 'Ishyura igice',
     partAllowed: 'Ushobora kwishyura mu bice, uhereye kuri {{min}}.',

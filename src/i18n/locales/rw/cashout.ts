@@ -20,6 +20,7 @@ export const cashout: Translation<typeof english> = {
   expired: 'Igihe cya kode cyarangiye',
   expiredMessage:
     'Niba umu-agent atayikoresheje, amafaranga n’ikiguzi birasubira mu ikofi yawe.',
+  retry: 'Saba indi kode',
   refundedTitle: 'Kubikuza byahagaritswe',
   cancel: {
     title: 'Uhagarike uku kubikuza?',

@@ -179,6 +179,7 @@ export const payment: Translation<typeof english> = {
     reference: 'Nimero y’igikorwa',
     failed: {
       title: 'Kwishyura byanze',
+      topupTitle: 'Amafaranga ntiyabikijwe',
       in: 'Nta mafaranga yakuweho, n’ayo mu ikofi ntiyahindutse.',
       out: '{{total}} yasubijwe mu ikofi yawe.',
     },
