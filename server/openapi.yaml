@@ -1694,6 +1694,7 @@ components:
         network: { $ref: '#/components/schemas/NetworkCode' }
         destination: { $ref: '#/components/schemas/TransferDestination' }
         description: { type: string, description: 'What is paid for or through, such as a bundle, a tax or a bank.' }
+        validityDays: { type: integer, description: How long a bundle lasts. }
         minAmount: { $ref: '#/components/schemas/Amount' }
         maxAmount: { $ref: '#/components/schemas/Amount' }
       description: minAmount and maxAmount, when present, replace the payment type's range.
@@ -1972,6 +1973,7 @@ components:
         institutionCode: { type: string }
         productCode: { type: string }
         description: { type: string }
+        validityDays: { type: integer, description: How long a bundle lasts. }
         note: { type: string }
         amount: { $ref: '#/components/schemas/Amount' }
         fee: { $ref: '#/components/schemas/Amount' }

@@ -1369,6 +1369,8 @@ export type Transaction = {
   institutionCode?: string;
   productCode?: string;
   description?: string;
+  /** How long a bundle lasts. */
+  validityDays?: number;
   note?: string;
   amount: Amount;
   fee: Amount;
@@ -1446,6 +1448,8 @@ export type Recipient = {
   destination?: TransferDestination;
   /** What is paid for or through, such as a bundle, a tax or a bank. */
   description?: string;
+  /** How long a bundle lasts. */
+  validityDays?: number;
   minAmount?: Amount;
   maxAmount?: Amount;
 };
