@@ -52,6 +52,7 @@ func (f bundleFinder) findRecipient(ctx context.Context, payer user.User, target
 	}
 	recipient.ProductCode = bundle.Code
 	recipient.Description = bundle.Name
+	recipient.ValidityDays = bundle.ValidityDays
 	recipient.MinAmount, recipient.MaxAmount = bundle.Price, bundle.Price
 	recipient.AmountRefusal = apperror.Conflict("bundle_price_changed", "amount is not the price %d of bundle %s", bundle.Price, bundle.Code).
 		With("priceAmount", bundle.Price)

@@ -51,6 +51,17 @@ func TestBundleForPortedNumberGoesToChosenNetwork(t *testing.T) {
 	assert.Equal(t, "B-DATA-3GB", record.ProductCode)
 }
 
+func TestBundleQuoteAndTransactionHaveTheValidity(t *testing.T) {
+	payer := apitest.NewServer(t).CreateUser(t, apitest.WithBalance(5000))
+	details := newBundleDetails(networkAPhone, "A-DATA-3GB", 2000)
+
+	quote := apitest.Decode[httpapi.Quote](t, payer.CreateQuote(t, details))
+	transaction := payer.WaitForSettlement(t, payer.Pay(t, details))
+
+	assert.Equal(t, 7, quote.Recipient.ValidityDays)
+	assert.Equal(t, 7, transaction.ValidityDays)
+}
+
 func TestBundleRefusalsMoveNoMoney(t *testing.T) {
 	server := apitest.NewServer(t)
 	payer := server.CreateUser(t, apitest.WithBalance(5000))

@@ -89,12 +89,13 @@ func parseDetails(details PaymentDetails) payment.Details {
 
 func convertRecipient(recipient payment.Recipient) Recipient {
 	return Recipient{
-		Account:     recipient.Account,
-		Name:        recipient.Name,
-		Network:     NetworkCode(recipient.Network),
-		Destination: TransferDestination(recipient.Destination),
-		Description: recipient.Description,
-		MinAmount:   recipient.MinAmount,
-		MaxAmount:   recipient.MaxAmount,
+		Account:      recipient.Account,
+		Name:         recipient.Name,
+		Network:      NetworkCode(recipient.Network),
+		Destination:  TransferDestination(recipient.Destination),
+		Description:  recipient.Description,
+		ValidityDays: recipient.ValidityDays,
+		MinAmount:    recipient.MinAmount,
+		MaxAmount:    recipient.MaxAmount,
 	}
 }

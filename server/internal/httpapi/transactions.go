@@ -55,6 +55,7 @@ func (h *handlers) convertTransaction(transaction payment.Transaction) Transacti
 		InstitutionCode:  transaction.InstitutionCode,
 		ProductCode:      transaction.ProductCode,
 		Description:      transaction.Description,
+		ValidityDays:     transaction.ValidityDays,
 		Note:             transaction.Note,
 		Amount:           transaction.Amount,
 		Fee:              transaction.Fee,

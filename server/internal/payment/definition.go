@@ -46,6 +46,8 @@ type Recipient struct {
 	ProductCode     string
 	// Description names what is paid for or through, such as a bundle, a tax or a bank.
 	Description string
+	// ValidityDays is how long a bundle lasts, and 0 for other types.
+	ValidityDays int
 	// MinAmount and MaxAmount, when not 0, replace the type's range for this recipient.
 	MinAmount int64
 	MaxAmount int64

@@ -36,6 +36,7 @@ func (s *Service) buildTransaction(order Order) *Transaction {
 		InstitutionCode:  order.Recipient.InstitutionCode,
 		ProductCode:      order.Recipient.ProductCode,
 		Description:      order.Recipient.Description,
+		ValidityDays:     order.Recipient.ValidityDays,
 		Note:             order.Note,
 		Amount:           order.Amount,
 		Fee:              order.Fee,

@@ -90,6 +90,7 @@ type Transaction struct {
 	InstitutionCode  string
 	ProductCode      string
 	Description      string
+	ValidityDays     int
 	Note             string
 	Amount           int64
 	Fee              int64

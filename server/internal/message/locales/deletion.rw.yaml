@@ -13,4 +13,4 @@ payment:
   closing_transfer:
     out:
       title: Asigaye yoherejwe
-      body: '{{amount .Amount}} yari asigaye yoherejwe kuri {{.Counterparty}} ku wa {{dateTime .Time}}, nta kiguzi. Nimero {{.Reference}}'
+      body: '{{amount .Amount}} yari asigaye yoherejwe kuri {{.Counterparty}} ku wa {{dateTime .Time}}, nta kiguzi. Nimero y''igikorwa {{.Reference}}'

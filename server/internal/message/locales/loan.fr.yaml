@@ -26,8 +26,8 @@ loan:
 payment:
   partner_fee:
     in:
-      title: Commissions reçues
-      body: 'Vos commissions de partenaire pour {{.Counterparty}}, {{amount .Amount}}, sont dans votre portefeuille. Réf. {{.Reference}}'
+      title: Gains de partenaire reçus
+      body: 'Vos gains de partenaire pour {{.Counterparty}}, {{amount .Amount}}, sont dans votre portefeuille. Réf. {{.Reference}}'
     out:
       title: Frais de prêt payés
       body: 'Vous avez payé {{amount .Amount}} de frais pour le prêt parrainé {{.Counterparty}}. Réf. {{.Reference}}'

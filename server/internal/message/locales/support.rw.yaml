@@ -1,5 +1,5 @@
 ticket:
   answered:
-    title: Abakozi b’ubufasha bagusubije
+    title: Abashinzwe ubufasha bagusubije
     body: 'Ubutumwa bwawe “{{.Subject}}” bwasubijwe.'
     sms: 'Agaseke: ubutumwa bwawe nimero {{.Number}} bwasubijwe. Fungura porogaramu usome igisubizo.'
