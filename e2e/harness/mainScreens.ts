@@ -98,6 +98,7 @@ export const test = baseTest.extend<TourFixtures>({
       await visit('loans');
       await openTab(t('common.tabs.home'));
       await visit('home');
+      await visitEach(visit, { inbox: t('notifications.title') });
       await openTab(t('common.tabs.history'));
       await visit('history');
       await visitEach(visit, {

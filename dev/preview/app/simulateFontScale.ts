@@ -23,25 +23,32 @@ function getMaxFontScale(element: Element): number {
   return Infinity;
 }
 
-function scaleTexts(fontScale: number) {
-  const scaledElements = new WeakSet<Element>();
-
-  new MutationObserver(() => {
-    for (const element of document.querySelectorAll<HTMLElement>(
-      TEXT_SELECTOR
-    )) {
-      if (scaledElements.has(element)) {
-        continue;
-      }
-      scaledElements.add(element);
+/** Multiplies a length, unless it already is a product. */
+function scaleLength(
+  element: HTMLElement,
+  property: 'fontSize' | 'lineHeight',
+  fontScale: number
+) {
+  if (!element.style[property].startsWith('calc(')) {
+    const length = getComputedStyle(element)[property];
+    if (length !== 'normal') {
       const scale = Math.min(fontScale, getMaxFontScale(element));
-      const { fontSize, lineHeight } = getComputedStyle(element);
-      element.style.fontSize = `calc(${fontSize} * ${scale})`;
-      if (lineHeight !== 'normal') {
-        element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
-      }
+      element.style[property] = `calc(${length} * ${scale})`;
     }
-  }).observe(document.body, { childList: true, subtree: true });
+  }
+}
+
+function scaleTexts(fontScale: number) {
+  new MutationObserver(() => {
+    for (const text of document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)) {
+      scaleLength(text, 'fontSize', fontScale);
+      scaleLength(text, 'lineHeight', fontScale);
+    }
+  }).observe(document.body, {
+    attributeFilter: ['style'],
+    childList: true,
+    subtree: true,
+  });
 }
 
 function reportFontScale(fontScale: number) {

@@ -8,6 +8,14 @@ import {
   type TextVariant,
 } from '../../theme';
 
+// Text that is already large grows less, so that its words still fit a line.
+const maxFontScales: Partial<Record<TextVariant, number>> = {
+  balance: 1.3,
+  title: 1.3,
+  heading: 1.5,
+  section: 1.8,
+};
+
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -25,6 +33,7 @@ export function AppText({
 }: AppTextProps) {
   return (
     <Text
+      maxFontSizeMultiplier={maxFontScales[variant]}
       {...textProps}
       style={[
         typography[variant],

@@ -28,6 +28,7 @@ export function Chip({ label, onPress, isSelected = false }: ChipProps) {
 
 const styles = StyleSheet.create({
   chip: {
+    marginVertical: spacing.xs,
     paddingHorizontal: 14,
     paddingVertical: spacing.sm,
     borderRadius: radii.pill,

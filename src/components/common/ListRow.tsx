@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing, type ColorName } from '../../theme';
 import { AppText } from './AppText';
-import { useHasLargeText } from './hooks/useHasLargeText';
+import { useHasLargeText, useHasVeryLargeText } from './hooks/useHasLargeText';
 import { Touchable } from './Touchable';
 
 interface ListRowProps {
@@ -35,10 +35,12 @@ export function ListRow({
 }: ListRowProps) {
   // Large text leaves no room for a third column.
   const isStacked = useHasLargeText();
+  const isLeadingStacked = useHasVeryLargeText();
   const content = (
     <>
-      {leading}
+      {!isLeadingStacked && leading}
       <View style={styles.text}>
+        {isLeadingStacked && leading}
         <AppText
           weight="semibold"
           color={titleColor}

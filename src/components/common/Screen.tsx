@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import {
   StyleSheet,
-  useWindowDimensions,
   View,
   type ScrollViewProps,
   type ViewProps,
@@ -9,12 +8,10 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../theme';
 import { FormScrollView } from './FormScrollView';
+import { useHasVeryLargeText } from './hooks/useHasLargeText';
 import { KeyboardAvoider } from './KeyboardAvoider';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
-
-// Above this font scale, a fixed footer can leave no room for the content.
-const MAX_FIXED_FOOTER_FONT_SCALE = 1.5;
 
 interface ScreenProps extends ScreenHeaderProps {
   children: ReactNode;
@@ -41,9 +38,8 @@ export function Screen({
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const bottomInset = headerProps.isTab ? 0 : insets.bottom;
-  const { fontScale } = useWindowDimensions();
-  const isFooterScrolled =
-    isScrollable && fontScale > MAX_FIXED_FOOTER_FONT_SCALE;
+  // A fixed footer would leave no room for the content.
+  const isFooterScrolled = useHasVeryLargeText() && isScrollable;
   const footerView = footer ? (
     <View style={styles.footer}>{footer}</View>
   ) : null;

@@ -6,6 +6,9 @@ import { sizes, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+// The header never scrolls away, so its height is limited.
+const MAX_TITLE_FONT_SCALE = 1.3;
+
 export interface ScreenHeaderProps {
   title?: string;
   /** Shows the back button. */
@@ -44,6 +47,7 @@ export function ScreenHeader({
         role={title ? 'heading' : undefined}
         variant={isTab ? 'title' : 'section'}
         align={isTab ? 'left' : 'center'}
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
         style={styles.title}
       >
         {title}

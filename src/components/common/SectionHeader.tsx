@@ -24,7 +24,9 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: spacing.md,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

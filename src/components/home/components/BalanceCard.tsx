@@ -105,7 +105,7 @@ const styles = StyleSheet.create({
     marginBottom: -spacing.md,
     zIndex: 1,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, paddingVertical: spacing.md },
   balance: {
     minHeight: 55,
     alignItems: 'center',

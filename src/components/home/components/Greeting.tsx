@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
 import { getFirstName, getHour } from '../../../utils';
-import { AppText, Avatar } from '../../common';
+import { AppText, Avatar, useHasVeryLargeText } from '../../common';
 
 function getDayPeriod(hour: number) {
   if (hour < 12) {
@@ -19,9 +19,10 @@ interface GreetingProps {
 
 export function Greeting({ fullName, action }: GreetingProps) {
   const { t } = useTranslation();
+  const hasAvatar = !useHasVeryLargeText();
   return (
     <View style={styles.row}>
-      <Avatar name={fullName} color="brandGold" size={40} />
+      {hasAvatar && <Avatar name={fullName} color="brandGold" size={40} />}
       <View accessible role="heading" style={styles.text}>
         <AppText variant="secondary" color="textSecondary">
           {t(`home.greeting.${getDayPeriod(getHour(Date.now()))}`)}

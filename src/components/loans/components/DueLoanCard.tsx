@@ -6,7 +6,13 @@ import type { LoanSummary } from '../../../api';
 import { useRootNavigation } from '../../../navigation/stack';
 import { selectIsBalanceHidden, useAppSelector } from '../../../store';
 import { getTint, spacing } from '../../../theme';
-import { Card, IconBadge, LinkButton, ListRow } from '../../common';
+import {
+  Card,
+  IconBadge,
+  LinkButton,
+  ListRow,
+  useHasLargeText,
+} from '../../common';
 import { useLoanFormat } from '../hooks/useLoanFormat';
 import { RepaySheet } from './RepaySheet';
 
@@ -17,6 +23,7 @@ export function DueLoanCard({ loan }: { loan: LoanSummary }) {
   const isBalanceHidden = useAppSelector(selectIsBalanceHidden);
   const { language, formatDue, formatFrancs } = useLoanFormat();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isStacked = useHasLargeText();
   const { nextDue } = loan;
   if (!nextDue) {
     return null;
@@ -26,10 +33,10 @@ export function DueLoanCard({ loan }: { loan: LoanSummary }) {
 
   return (
     <Card
-      style={[styles.card, { backgroundColor: getTint(color) }]}
+      style={[!isStacked && styles.row, { backgroundColor: getTint(color) }]}
       testID="due-loan"
     >
-      <View style={styles.summary}>
+      <View style={!isStacked && styles.summary}>
         <ListRow
           title={isBalanceHidden ? name : formatFrancs(nextDue.amount)}
           subtitle={
@@ -55,6 +62,6 @@ export function DueLoanCard({ loan }: { loan: LoanSummary }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   summary: { flex: 1 },
 });

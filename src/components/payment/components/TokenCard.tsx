@@ -139,8 +139,10 @@ const styles = StyleSheet.create({
     minHeight: 44,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: spacing.sm,
   },
-  label: { flex: 1 },
+  label: { flexGrow: 1, flexShrink: 1 },
   token: { lineHeight: 28, fontVariant: ['tabular-nums'] },
 });
