@@ -98,7 +98,6 @@ export const test = baseTest.extend<TourFixtures>({
       await visit('loans');
       await openTab(t('common.tabs.home'));
       await visit('home');
-      await visitEach(visit, { inbox: t('notifications.title') });
       await openTab(t('common.tabs.history'));
       await visit('history');
       await visitEach(visit, {
@@ -111,6 +110,9 @@ export const test = baseTest.extend<TourFixtures>({
         'change-pin': t('security.changePin.title'),
         devices: t('security.devices.title'),
         fees: t('security.fees.title'),
+        'notification-settings': t('notifications.settings.title'),
+        support: t('support.title'),
+        deletion: t('deletion.title'),
       });
     }
 

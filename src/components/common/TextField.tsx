@@ -88,8 +88,12 @@ const styles = StyleSheet.create({
     backgroundColor: `${colors.text}12`,
   },
   focused: { borderColor: colors.accent },
-  // Android centers multiline text vertically, and iOS adds little padding.
-  multiline: { paddingVertical: spacing.lg, textAlignVertical: 'top' },
+  // A multiline field grows with its text, and could push a button under the keyboard.
+  multiline: {
+    maxHeight: 160,
+    paddingVertical: spacing.lg,
+    textAlignVertical: 'top',
+  },
   invalid: { borderColor: colors.error },
   input: {
     flex: 1,
