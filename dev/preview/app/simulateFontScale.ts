@@ -16,8 +16,11 @@ function getMaxFontScale(element: Element): number {
   for (; fiber; fiber = fiber.return) {
     const { allowFontScaling, maxFontSizeMultiplier } =
       fiber.memoizedProps ?? {};
-    if (allowFontScaling === false || maxFontSizeMultiplier) {
-      return maxFontSizeMultiplier ?? 1;
+    if (allowFontScaling === false) {
+      return 1;
+    }
+    if (maxFontSizeMultiplier) {
+      return maxFontSizeMultiplier;
     }
   }
   return Infinity;

@@ -18,7 +18,7 @@ export function DetailRow({ label, value, isTotal, testID }: DetailRowProps) {
         variant={variant}
         weight="regular"
         color={isTotal ? 'text' : 'textSecondary'}
-        style={!isTotal && styles.compact}
+        style={[styles.label, !isTotal && styles.compact]}
       >
         {label}
       </AppText>
@@ -42,5 +42,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   compact: { fontSize: 15 },
+  label: { flexShrink: 1 },
   value: { flexGrow: 1, flexShrink: 1, fontVariant: ['tabular-nums'] },
 });

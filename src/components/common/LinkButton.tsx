@@ -39,6 +39,11 @@ export function LinkButton({
 }
 
 const styles = StyleSheet.create({
-  link: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  link: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
   label: { flexShrink: 1 },
 });
