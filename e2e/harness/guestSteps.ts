@@ -16,7 +16,7 @@ export const test = baseTest.extend<{ guest: GuestSteps }>({
     const payerPhone = `+25079${randomInt(1_000_000, 10_000_000)}`;
 
     async function openEntry(type: 'airtime' | 'electricity') {
-      await app.pressButton(t('guest.title'));
+      await app.pressButton(t('guest.action'));
       await app.getText(t(`guest.products.${type}`)).click();
     }
 

@@ -55,7 +55,7 @@ export const test = baseTest.extend<TourFixtures>({
       await visitEach(visit, {
         'sign-up': t('auth.welcome.createAccount'),
         'sign-in': t('auth.welcome.signIn'),
-        guest: t('guest.title'),
+        guest: t('guest.action'),
       });
     }
 
@@ -107,7 +107,7 @@ export const test = baseTest.extend<TourFixtures>({
       await openTab(t('common.tabs.profile'));
       await visit('profile');
       await visitEach(visit, {
-        'change-pin': t('security.changePin.title'),
+        'change-pin': t('security.changePin.action'),
         devices: t('security.devices.title'),
         fees: t('security.fees.title'),
         'notification-settings': t('notifications.settings.title'),

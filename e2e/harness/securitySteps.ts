@@ -36,7 +36,7 @@ class ProfileSteps {
   }
 
   async requestDeletion(pin: string) {
-    await this.openRow(this.t('deletion.title'));
+    await this.openRow(this.t('deletion.action'));
     await this.app.pressButton(this.t('deletion.request'));
     await this.app.typeOnKeypad(pin);
     await expect(this.app.getButton(this.t('deletion.cancel'))).toBeVisible();

@@ -9,4 +9,4 @@ export function useRootNavigation(): RootNavigation {
   return useNavigation<RootNavigation>();
 }
 
-export type { RootNavigation, RootParamList, RootScreenProps } from './types';
+export type { RootParamList, RootScreenProps } from './types';

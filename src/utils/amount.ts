@@ -8,7 +8,7 @@ const NO_BREAK_SPACE = '\u00a0';
 export type AmountError =
   'empty' | 'negative' | 'fractional' | 'invalidFormat' | 'tooLarge';
 
-export type AmountParseResult =
+type AmountParseResult =
   | { amount: number; error?: undefined }
   | { amount?: undefined; error: AmountError };
 

@@ -3,7 +3,7 @@ import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { i18n, type Language } from '../i18n';
 
 /** An ISO 8601 string, or milliseconds since the Unix epoch. */
-export type Instant = string | number;
+type Instant = string | number;
 
 // Africa/Kigali has no daylight saving time, and a fixed offset needs no Intl.
 const KIGALI_OFFSET = '+02:00';

@@ -14,7 +14,7 @@ export interface DayRange {
 
 export const rangePresets = ['thisMonth', 'lastMonth', 'threeMonths'] as const;
 
-export type RangePreset = (typeof rangePresets)[number];
+type RangePreset = (typeof rangePresets)[number];
 
 /** Formats a date's calendar day in the phone's zone; `parseISO` reverses it. */
 export function formatLocalDay(date: Date): string {

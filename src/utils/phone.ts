@@ -1,15 +1,15 @@
 import { groupDigits, normalizeDigits, removeSeparators } from './digits';
 
-export type Network = 'netA' | 'netB';
+type Network = 'netA' | 'netB';
 
-export type PhoneError =
+type PhoneError =
   | 'empty'
   | 'invalidCharacters'
   | 'foreignNumber'
   | 'invalidLength'
   | 'unsupportedPrefix';
 
-export type PhoneParseResult =
+type PhoneParseResult =
   | { phone: string; network: Network; error?: undefined }
   | { phone?: undefined; network?: undefined; error: PhoneError };
 

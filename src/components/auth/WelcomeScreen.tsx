@@ -45,7 +45,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
           />
           <Button
             variant="text"
-            label={t('guest.title')}
+            label={t('guest.action')}
             onPress={() => navigation.navigate('Guest')}
           />
         </>

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { toApiError, useLookupRecipientMutation } from '../../api';
 import type { RootScreenProps } from '../../navigation/stack';
-import { useIsOffline } from '../../store';
 import {
-  Button,
   FormDigitsField,
   Notice,
   Screen,
+  SubmitButton,
   useErrorMessage,
 } from '../common';
 
@@ -26,7 +25,6 @@ const BILL_STATE_TONES: Partial<Record<string, 'success' | 'warning'>> = {
 export function TaxScreen({ navigation }: RootScreenProps<'Tax'>) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const isOffline = useIsOffline();
   const [lookupRecipient, lookup] = useLookupRecipientMutation();
   const billStateTone = BILL_STATE_TONES[toApiError(lookup.error).code];
   const errorMessage = lookup.error && getErrorMessage(lookup.error);
@@ -48,13 +46,10 @@ export function TaxScreen({ navigation }: RootScreenProps<'Tax'>) {
           title={t('payment.types.tax.title')}
           onBack={navigation.goBack}
           footer={
-            <Button
+            <SubmitButton
               label={t('bills.tax.lookup')}
               onPress={form.submit}
               isLoading={submitting}
-              disabledReason={
-                isOffline ? t('common.offline.disabledReason') : undefined
-              }
             />
           }
         >

@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { invalidateTags } from '../../api';
 import type { RootScreenProps } from '../../navigation/stack';
 import { selectUser, useAppDispatch, useAppSelector } from '../../store';
-import { formatAmount, formatPhoneNumber } from '../../utils';
+import {
+  formatAmount,
+  formatPhoneNumber,
+  preventLineBreaks,
+} from '../../utils';
 import {
   AppText,
   Button,
@@ -72,7 +76,7 @@ export function CashOutCodeScreen({
         <CodeCard code={code} remainingSeconds={remainingSeconds} />
         <AppText align="center">
           {t('cashout.instruction', {
-            phone: formatPhoneNumber(phone).replaceAll(' ', '\u00a0'),
+            phone: preventLineBreaks(formatPhoneNumber(phone)),
           })}
         </AppText>
       </>

@@ -3,8 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsOffline } from '../../store';
 import { spacing } from '../../theme';
-import { ErrorState } from './EmptyState';
-import { useErrorMessage } from './hooks/useErrorMessage';
+import { QueryPlaceholder } from './QueryPlaceholder';
 import { usePullToRefresh } from './hooks/usePullToRefresh';
 import { RefreshError } from './RefreshError';
 import { Screen } from './Screen';
@@ -41,7 +40,6 @@ export function PagedListScreen<Item extends { id: string }>({
   ...screenProps
 }: PagedListScreenProps<Item>) {
   const { currentData: data, error, isFetching, refetch } = query;
-  const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
   const refreshControl = usePullToRefresh(refetch);
 
@@ -51,14 +49,13 @@ export function PagedListScreen<Item extends { id: string }>({
     }
   }
 
-  const placeholder = error ? (
-    <ErrorState
-      message={getErrorMessage(error)}
+  const placeholder = (
+    <QueryPlaceholder
+      error={error}
       onRetry={refetch}
       isRetrying={isFetching}
+      rowCount={4}
     />
-  ) : (
-    <ShimmerRows rowCount={4} />
   );
 
   return (

@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
-import { ErrorState } from './EmptyState';
-import { useErrorMessage } from './hooks/useErrorMessage';
+import { QueryPlaceholder } from './QueryPlaceholder';
 import { usePullToRefresh } from './hooks/usePullToRefresh';
 import { RefreshError } from './RefreshError';
 import { Screen } from './Screen';
 import type { ScreenHeaderProps } from './ScreenHeader';
-import { ShimmerRows } from './Shimmer';
 
 interface QueryScreenProps<Data> extends ScreenHeaderProps {
   /** The result of an RTK Query hook. */
@@ -27,7 +25,6 @@ export function QueryScreen<Data>({
   children,
   ...screenProps
 }: QueryScreenProps<Data>) {
-  const getErrorMessage = useErrorMessage();
   const refreshControl = usePullToRefresh(refetch);
 
   function renderContent() {
@@ -39,14 +36,13 @@ export function QueryScreen<Data>({
         </>
       );
     }
-    return error ? (
-      <ErrorState
-        message={getErrorMessage(error)}
+    return (
+      <QueryPlaceholder
+        error={error}
         onRetry={refetch}
         isRetrying={isFetching}
+        rowCount={5}
       />
-    ) : (
-      <ShimmerRows rowCount={5} />
     );
   }
 

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRootNavigation } from '../../navigation/stack';
-import { useIsOffline } from '../../store';
 import { spacing } from '../../theme';
 import { getPresetRange, isWithinMonths } from '../../utils';
 import {
@@ -14,6 +13,7 @@ import {
   Screen,
   SectionHeader,
   SegmentedControl,
+  SubmitButton,
   useErrorMessage,
 } from '../common';
 import { ExportProgressBar } from './components/ExportProgressBar';
@@ -33,7 +33,6 @@ export function StatementScreen() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const getErrorMessage = useErrorMessage();
-  const isOffline = useIsOffline();
   const [range, setRange] = useState(() => getPresetRange('thisMonth'));
   const [format, setFormat] = useState<StatementFormat>('pdf');
   const { exportStatement, cancel, progress, errorMessage } =
@@ -48,13 +47,10 @@ export function StatementScreen() {
   ) : (
     <>
       {errorMessage && <Notice tone="error" message={errorMessage} />}
-      <Button
+      <SubmitButton
         icon={FileDown}
         label={t('documents.statement.submit')}
         disabled={isTooLong}
-        disabledReason={
-          isOffline ? t('common.offline.disabledReason') : undefined
-        }
         onPress={() => exportStatement(format, range)}
       />
     </>

@@ -3,12 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { useCreateGuestQuoteMutation } from '../../api';
 import type { RootScreenProps } from '../../navigation/stack';
 import { useIsOffline } from '../../store';
-import { formatAmount, formatPhoneNumber } from '../../utils';
 import {
-  Button,
+  formatAmount,
+  formatPhoneNumber,
+  preventLineBreaks,
+} from '../../utils';
+import {
   Notice,
   RefreshError,
   Screen,
+  SubmitButton,
   useScreenBack,
   useLanguage,
 } from '../common';
@@ -56,14 +60,14 @@ export function GuestConfirmScreen({
 
   return (
     <Screen
-      title={t('common.confirm')}
+      title={t('payment.confirm.title')}
       onBack={() => closeScreens(1)}
       footer={
         <>
           {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
           <QuoteWarning quote={{ direction: 'out', isPossibleDuplicate }} />
           <RefreshError error={error} onRetry={refreshQuote} />
-          <Button
+          <SubmitButton
             label={
               quote
                 ? t('payment.confirm.submit.out', {
@@ -72,9 +76,6 @@ export function GuestConfirmScreen({
                 : t('common.confirm')
             }
             disabled={!quote}
-            disabledReason={
-              isOffline ? t('common.offline.disabledReason') : undefined
-            }
             isLoading={isSubmitting}
             onPress={() => quote && submitOrder(quote.total)}
           />
@@ -92,7 +93,7 @@ export function GuestConfirmScreen({
       />
       <Notice
         message={t('guest.confirm.prompt', {
-          payer: formatPhoneNumber(order.payerPhone).replaceAll(' ', '\u00a0'),
+          payer: preventLineBreaks(formatPhoneNumber(order.payerPhone)),
         })}
       />
     </Screen>

@@ -1,6 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import type { RootScreenProps } from '../../navigation/stack';
-import { formatAmount, formatPhoneNumber } from '../../utils';
+import {
+  formatAmount,
+  formatPhoneNumber,
+  preventLineBreaks,
+} from '../../utils';
 import { Notice, RefreshError, useLanguage } from '../common';
 import { ReceiptButtons } from '../documents';
 import {
@@ -26,7 +30,7 @@ export function GuestResultScreen({ route }: RootScreenProps<'GuestResult'>) {
   const { stage, transaction } = purchase;
   const labels = {
     total: formatAmount(transaction.amount + transaction.fee, language),
-    payer: formatPhoneNumber(purchase.payerPhone).replaceAll(' ', '\u00a0'),
+    payer: preventLineBreaks(formatPhoneNumber(purchase.payerPhone)),
   };
   if (stage === 'collecting' || stage === 'vending') {
     return (

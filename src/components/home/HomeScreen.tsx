@@ -5,13 +5,11 @@ import { useRootNavigation } from '../../navigation/stack';
 import { selectUser, useAppSelector } from '../../store';
 import { ActiveCashOutCard } from '../cashout';
 import {
-  ErrorState,
   LinkButton,
+  QueryPlaceholder,
   RefreshError,
   Screen,
   SectionHeader,
-  ShimmerRows,
-  useErrorMessage,
   usePullToRefresh,
 } from '../common';
 import { DeletionNotice } from '../deletion';
@@ -28,7 +26,6 @@ import { WalletNotices } from './components/WalletNotices';
 export function HomeScreen() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const getErrorMessage = useErrorMessage();
   const user = useAppSelector(selectUser);
   const {
     data: home,
@@ -43,14 +40,13 @@ export function HomeScreen() {
     if (home) {
       return <RecentTransactions transactions={home.recentTransactions} />;
     }
-    return error ? (
-      <ErrorState
-        message={getErrorMessage(error)}
+    return (
+      <QueryPlaceholder
+        error={error}
         onRetry={refetch}
         isRetrying={isFetching}
+        rowCount={5}
       />
-    ) : (
-      <ShimmerRows rowCount={5} />
     );
   }
 

@@ -2,16 +2,15 @@ import { Form } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { useGetLoanQuery, type Loan } from '../../api';
 import type { RootScreenProps } from '../../navigation/stack';
-import { useIsOffline } from '../../store';
 import { parseAmount } from '../../utils';
 import { PinSheet } from '../auth';
 import {
   AppText,
-  Button,
+  ErrorNotice,
   Notice,
   QueryScreen,
   Screen,
-  useErrorMessage,
+  SubmitButton,
 } from '../common';
 import { FormAmountField } from './components/FormAmountField';
 import { FormSelectField } from './components/FormSelectField';
@@ -34,8 +33,6 @@ interface StandingOrderFormProps {
 
 function StandingOrderForm({ loan, ...header }: StandingOrderFormProps) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
-  const isOffline = useIsOffline();
   const { formatFrancs } = useLoanFormat();
   const { order, error, ...flow } = useStandingOrderForm(loan);
   const { installmentAmount, totalAmount } = loan.keyFacts;
@@ -56,19 +53,14 @@ function StandingOrderForm({ loan, ...header }: StandingOrderFormProps) {
           {...header}
           footer={
             <>
-              {error && (
-                <Notice tone="error" message={getErrorMessage(error)} />
-              )}
-              <Button
+              <ErrorNotice error={error} />
+              <SubmitButton
                 label={t(
                   loan.standingOrder?.isActive
                     ? 'loans.standingOrder.save'
                     : 'loans.standingOrder.turnOn'
                 )}
                 onPress={form.submit}
-                disabledReason={
-                  isOffline ? t('common.offline.disabledReason') : undefined
-                }
               />
             </>
           }

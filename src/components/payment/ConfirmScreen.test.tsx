@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import type { FakeServices } from '../../../dev/testing';
 import {
   createPaymentServices,
@@ -10,7 +10,7 @@ import {
   renderApp,
   submitPin,
 } from '../../../dev/testing/payment';
-import type { PaymentDetails, Quote } from '../../api';
+import type { Notification, PaymentDetails, Quote } from '../../api';
 
 jest.useFakeTimers();
 
@@ -115,4 +115,16 @@ test('keeps the duplicate warning beside the refusal of an attempt', async () =>
 
   await screen.findByText(/The total is now/);
   expect(await screen.findByText(/Continue only to pay twice/)).toBeVisible();
+});
+
+test('closes the PIN sheet when a notification opens another screen', async () => {
+  await renderConfirm();
+  await pressButton(/^Pay/);
+  await screen.findByText(/Enter your PIN to pay/);
+
+  await act(async () => services.notificationDisplay.press({} as Notification));
+
+  await waitFor(() =>
+    expect(screen.queryByText(/Enter your PIN to pay/)).toBeNull()
+  );
 });

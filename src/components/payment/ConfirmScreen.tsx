@@ -77,7 +77,7 @@ export function ConfirmScreen({
 
   return (
     <Screen
-      title={t('common.confirm')}
+      title={t('payment.confirm.title')}
       onBack={navigation.goBack}
       footer={
         <>

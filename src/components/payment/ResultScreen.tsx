@@ -1,13 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RootScreenProps } from '../../navigation/stack';
-import {
-  ErrorState,
-  RefreshError,
-  Screen,
-  ShimmerRows,
-  useErrorMessage,
-} from '../common';
+import { QueryPlaceholder, RefreshError, Screen } from '../common';
 import { ReceiptButtons } from '../documents';
 import { GetHelpButton } from '../support';
 import { OutcomeScreen } from './components/OutcomeScreen';
@@ -18,7 +12,6 @@ import { useTransaction } from './hooks/useTransaction';
 
 export function ResultScreen({ navigation, route }: RootScreenProps<'Result'>) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const { transaction, error, isFetching, fetchedAtMs, refetch } =
     useTransaction(route.params.transactionId);
   const hasWithdrawalCode =
@@ -33,15 +26,12 @@ export function ResultScreen({ navigation, route }: RootScreenProps<'Result'>) {
   if (!transaction || hasWithdrawalCode) {
     return (
       <Screen title={t('payment.receipt.title')} onBack={navigation.goBack}>
-        {error ? (
-          <ErrorState
-            message={getErrorMessage(error)}
-            onRetry={refetch}
-            isRetrying={isFetching}
-          />
-        ) : (
-          <ShimmerRows rowCount={5} />
-        )}
+        <QueryPlaceholder
+          error={error}
+          onRetry={refetch}
+          isRetrying={isFetching}
+          rowCount={5}
+        />
       </Screen>
     );
   }

@@ -15,6 +15,7 @@ export { QuoteSummary } from './components/QuoteSummary';
 export { QuoteWarning } from './components/QuoteWarning';
 export { Receipt } from './components/Receipt';
 export { RecipientCard } from './components/RecipientCard';
+export { ReferenceText } from './components/ReferenceText';
 export { StatusMessage } from './components/StatusMessage';
 export { useAmountInput } from './hooks/useAmountInput';
 export { NotPaidOutcome } from './NotPaidScreen';

@@ -32,7 +32,7 @@ export function ProfileScreen() {
       <SettingsSection title={t('profile.security')}>
         <BiometricsRow phone={user.phone} />
         <SettingsLink
-          title={t('security.changePin.title')}
+          title={t('security.changePin.action')}
           icon={KeyRound}
           onPress={() => navigation.navigate('ChangePin')}
         />
@@ -66,7 +66,7 @@ export function ProfileScreen() {
       </SettingsSection>
       <SettingsSection title={t('profile.account')}>
         <SettingsLink
-          title={t('deletion.title')}
+          title={t('deletion.action')}
           icon={UserX}
           color="textSecondary"
           onPress={() => navigation.navigate('Deletion')}

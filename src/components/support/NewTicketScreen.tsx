@@ -5,16 +5,15 @@ import { StyleSheet } from 'react-native';
 import type { TicketThread } from '../../api';
 import type { RootScreenProps } from '../../navigation/stack';
 import type { PickedFile } from '../../services';
-import { type TicketValues, useIsOffline } from '../../store';
+import { type TicketValues } from '../../store';
 import { spacing } from '../../theme';
 import {
-  Button,
   Card,
+  ErrorNotice,
   IconBadge,
   ListRow,
-  Notice,
   Screen,
-  useErrorMessage,
+  SubmitButton,
 } from '../common';
 import { AttachmentField } from './components/AttachmentField';
 import { DraftForm } from './components/DraftForm';
@@ -26,8 +25,6 @@ export function NewTicketScreen({
   route,
 }: RootScreenProps<'NewTicket'>) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
-  const isOffline = useIsOffline();
   const [files, setFiles] = useState<PickedFile[]>([]);
   const [submitTicket, { isLoading, error }] = useSubmitTicket();
   const transaction = route.params?.transaction;
@@ -64,15 +61,10 @@ export function NewTicketScreen({
           onBack={navigation.goBack}
           footer={
             <>
-              {error && (
-                <Notice tone="error" message={getErrorMessage(error)} />
-              )}
-              <Button
+              <ErrorNotice error={error} />
+              <SubmitButton
                 label={t('support.form.send')}
                 isLoading={isLoading}
-                disabledReason={
-                  isOffline ? t('common.offline.disabledReason') : undefined
-                }
                 onPress={submit}
               />
             </>

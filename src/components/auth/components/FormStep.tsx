@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Form } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../../store';
-import { Button, Notice, useErrorMessage } from '../../common';
+import { ErrorNotice, SubmitButton, useErrorMessage } from '../../common';
 import { findRefusedField, type FieldName } from '../utils/errors';
 import { StepScreen } from './StepScreen';
 
@@ -60,18 +60,15 @@ export function FormStep<Values extends Partial<Record<FieldName, string>>>({
           {...heading}
           onBack={() => onBack(values)}
           footer={
-            <Button
+            <SubmitButton
               label={submitLabel ?? t('common.continue')}
               onPress={form.submit}
               isLoading={submitting}
-              disabledReason={
-                isOffline ? t('common.offline.disabledReason') : undefined
-              }
             />
           }
         >
           {Boolean(attempt.refusal) && !refusedField && (
-            <Notice tone="error" message={getErrorMessage(attempt.refusal)} />
+            <ErrorNotice error={attempt.refusal} />
           )}
           {children({
             submit: () => isOffline || form.submit(),

@@ -5,10 +5,10 @@ import { formatAmount, formatDateTime } from '../../../utils';
 import {
   Button,
   EmptyState,
+  ErrorNotice,
   Notice,
   Screen,
   useAnnouncement,
-  useErrorMessage,
   useScreenBack,
   useLanguage,
 } from '../../common';
@@ -24,7 +24,6 @@ interface PinResetDoneProps {
 export function PinResetDone({ signInError, onClose }: PinResetDoneProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const getErrorMessage = useErrorMessage();
   const home = useGetHomeQuery(undefined, { skip: Boolean(signInError) });
   // The cached response predates the reset.
   const cap =
@@ -48,7 +47,7 @@ export function PinResetDone({ signInError, onClose }: PinResetDoneProps) {
         )}
       />
       {hasErrorCode(signInError, 'account_locked') && (
-        <Notice tone="error" message={getErrorMessage(signInError)} />
+        <ErrorNotice error={signInError} />
       )}
       <Notice
         tone="warning"

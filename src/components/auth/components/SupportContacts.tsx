@@ -5,18 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 import { useGetCatalogQuery } from '../../../api';
 import { formatPhoneNumber, removeSeparators } from '../../../utils';
-import {
-  ErrorState,
-  IconBadge,
-  ListRow,
-  Notice,
-  ShimmerRows,
-  useErrorMessage,
-} from '../../common';
+import { IconBadge, ListRow, Notice, QueryPlaceholder } from '../../common';
 
 export function SupportContacts() {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const { data: catalog, error, isFetching, refetch } = useGetCatalogQuery();
   const [hasLinkFailed, setHasLinkFailed] = useState(false);
 
@@ -46,14 +38,13 @@ export function SupportContacts() {
             onPress={() => openLink(`mailto:${catalog.support.email}`)}
           />
         </>
-      ) : error ? (
-        <ErrorState
-          message={getErrorMessage(error)}
+      ) : (
+        <QueryPlaceholder
+          error={error}
           onRetry={refetch}
           isRetrying={isFetching}
+          rowCount={2}
         />
-      ) : (
-        <ShimmerRows rowCount={2} />
       )}
       {hasLinkFailed && <Notice tone="error" message={t('auth.help.noApp')} />}
     </View>

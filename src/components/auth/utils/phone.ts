@@ -1,6 +1,6 @@
-import { formatPhoneNumber } from '../../../utils';
+import { formatPhoneNumber, preventLineBreaks } from '../../../utils';
 
 /** Formats `phone` with no-break spaces, so that a sentence does not wrap inside it. */
 export function formatUnbrokenPhone(phone: string): string {
-  return formatPhoneNumber(phone).replace(/ /g, '\u00a0');
+  return preventLineBreaks(formatPhoneNumber(phone));
 }

@@ -16,13 +16,11 @@ import {
   Card,
   Divider,
   EmptyState,
-  ErrorState,
   ListRow,
+  QueryPlaceholder,
   RefreshError,
   Screen,
   SegmentedControl,
-  ShimmerRows,
-  useErrorMessage,
   useLanguage,
 } from '../../common';
 import { RecipientCard, type EntryStep } from '../../payment';
@@ -33,7 +31,6 @@ const KINDS: BundleKind[] = ['data', 'voice'];
 export function BundleStep({ draft, onChangeRecipient, ...header }: EntryStep) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const getErrorMessage = useErrorMessage();
   const navigation = useRootNavigation();
   const [kind, setKind] = useState<BundleKind>('data');
   const { data, error, isFetching, fulfilledTimeStamp, refetch } =
@@ -58,14 +55,13 @@ export function BundleStep({ draft, onChangeRecipient, ...header }: EntryStep) {
 
   function renderCatalog() {
     if (!bundles) {
-      return error ? (
-        <ErrorState
-          message={getErrorMessage(error)}
+      return (
+        <QueryPlaceholder
+          error={error}
           onRetry={refetch}
           isRetrying={isFetching}
+          rowCount={4}
         />
-      ) : (
-        <ShimmerRows rowCount={4} />
       );
     }
     if (bundles.length === 0) {

@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCancelCashOutMutation, type Transaction } from '../../../api';
-import { useIsOffline } from '../../../store';
 import { spacing } from '../../../theme';
 import { formatAmount } from '../../../utils';
 import {
   AppText,
   BottomSheet,
   Button,
-  Notice,
-  useErrorMessage,
+  ErrorNotice,
+  SubmitButton,
   useLanguage,
 } from '../../common';
 
@@ -26,8 +25,6 @@ export function CancelCashOutSheet({
 }: CancelCashOutSheetProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const getErrorMessage = useErrorMessage();
-  const isOffline = useIsOffline();
   const [cancelCashOut, { error, isLoading, isSuccess }] =
     useCancelCashOutMutation();
   const total = formatAmount(transaction.amount + transaction.fee, language);
@@ -38,17 +35,12 @@ export function CancelCashOutSheet({
         <AppText color="textSecondary" align="center">
           {t('cashout.cancel.message', { total })}
         </AppText>
-        {error ? (
-          <Notice tone="error" message={getErrorMessage(error)} />
-        ) : null}
+        <ErrorNotice error={error} />
       </View>
-      <Button
+      <SubmitButton
         variant="danger"
         label={t('cashout.cancel.action')}
         isLoading={isLoading || isSuccess}
-        disabledReason={
-          isOffline ? t('common.offline.disabledReason') : undefined
-        }
         onPress={() => cancelCashOut({ id: transaction.id })}
       />
       <Button

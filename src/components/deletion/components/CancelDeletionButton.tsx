@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useCancelDeletionMutation } from '../../../api';
 import { useIsOffline } from '../../../store';
-import { Button, Notice, useErrorMessage } from '../../common';
+import { ErrorNotice, SubmitButton } from '../../common';
 
 interface CancelDeletionButtonProps {
   onCancelled: () => void;
@@ -11,7 +11,6 @@ export function CancelDeletionButton({
   onCancelled,
 }: CancelDeletionButtonProps) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
   const [cancelDeletion, { error, isLoading }] = useCancelDeletionMutation();
 
@@ -23,16 +22,11 @@ export function CancelDeletionButton({
 
   return (
     <>
-      {error && !isOffline ? (
-        <Notice tone="error" message={getErrorMessage(error)} />
-      ) : null}
-      <Button
+      {error && !isOffline && <ErrorNotice error={error} />}
+      <SubmitButton
         label={t('deletion.cancel')}
         onPress={submitCancellation}
         isLoading={isLoading}
-        disabledReason={
-          isOffline ? t('common.offline.disabledReason') : undefined
-        }
       />
     </>
   );

@@ -5,13 +5,11 @@ import {
   useRequestDeletionMutation,
   type Credential,
 } from '../../../api';
-import { useIsOffline } from '../../../store';
 import { PinSheet } from '../../auth';
-import { Button } from '../../common';
+import { SubmitButton } from '../../common';
 
 export function RequestDeletionButton() {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
   const [requestDeletion] = useRequestDeletionMutation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -26,13 +24,10 @@ export function RequestDeletionButton() {
 
   return (
     <>
-      <Button
+      <SubmitButton
         variant="danger"
         label={t('deletion.request')}
         onPress={() => setIsSheetOpen(true)}
-        disabledReason={
-          isOffline ? t('common.offline.disabledReason') : undefined
-        }
       />
       <PinSheet
         isPinOnly

@@ -36,7 +36,7 @@ interface Line {
   offset: number;
 }
 
-export interface Row {
+interface Row {
   lines: Line[];
   height: number;
 }

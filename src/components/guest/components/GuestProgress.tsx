@@ -2,8 +2,8 @@ import Clock from 'lucide-react-native/icons/clock';
 import Vibrate from 'lucide-react-native/icons/vibrate';
 import { useTranslation } from 'react-i18next';
 import type { Transaction } from '../../../api';
-import { AmountText, AppText, formatAccount, Timeline } from '../../common';
-import { StatusMessage } from '../../payment';
+import { AmountText, formatAccount, Timeline } from '../../common';
+import { ReferenceText, StatusMessage } from '../../payment';
 
 interface GuestProgressProps {
   stage: 'collecting' | 'vending';
@@ -47,14 +47,7 @@ export function GuestProgress({
           },
         ]}
       />
-      <AppText
-        selectable
-        variant="secondary"
-        color="textSecondary"
-        align="center"
-      >
-        {`${t('payment.receipt.reference')} ${reference}`}
-      </AppText>
+      <ReferenceText reference={reference} />
     </>
   );
 }

@@ -1,12 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import type {
   ListTransactionsApiArg,
   TransactionStatus,
   TransactionType,
 } from '../../../api';
 import type { DayRange } from '../../../utils';
-
-const SEARCH_DEBOUNCE_MS = 300;
+import { useDebouncedValue } from '../../common';
 
 export type HistoryQuery = Omit<ListTransactionsApiArg, 'cursor' | 'limit'>;
 
@@ -19,20 +18,13 @@ export interface HistoryFilter {
 export function useHistoryFilter() {
   const [filter, setFilter] = useState<HistoryFilter>({});
   const [searchText, setSearchText] = useState('');
-  const [search, setSearch] = useState('');
-
-  useEffect(() => {
-    const timer = setTimeout(
-      () => setSearch(searchText.trim()),
-      SEARCH_DEBOUNCE_MS
-    );
-    return () => clearTimeout(timer);
-  }, [searchText]);
+  const debouncedText = useDebouncedValue(searchText.trim());
+  // An emptied field applies at once.
+  const search = searchText && debouncedText;
 
   function clearFilters() {
     setFilter({});
     setSearchText('');
-    setSearch('');
   }
 
   const { type, status, range } = filter;

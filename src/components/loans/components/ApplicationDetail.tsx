@@ -2,14 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCancelLoanMutation, type Loan } from '../../../api';
-import { useIsOffline } from '../../../store';
 import { spacing } from '../../../theme';
 import {
-  Button,
   ConfirmSheet,
+  ErrorNotice,
   LargeAmount,
   Notice,
-  useErrorMessage,
+  SubmitButton,
 } from '../../common';
 import { LoanRecord } from './LoanRecord';
 import { LoanStatusBadge } from './LoanStatusBadge';
@@ -17,8 +16,6 @@ import { LoanTimeline } from './LoanTimeline';
 
 export function ApplicationDetail({ loan }: { loan: Loan }) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
-  const isOffline = useIsOffline();
   const [cancelLoan, { error, isLoading }] = useCancelLoanMutation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { id, status, amount } = loan.summary;
@@ -55,15 +52,12 @@ export function ApplicationDetail({ loan }: { loan: Loan }) {
       <LoanTimeline loan={loan} />
       {isUndecided && (
         <>
-          {error && <Notice tone="error" message={getErrorMessage(error)} />}
-          <Button
+          <ErrorNotice error={error} />
+          <SubmitButton
             variant="secondary"
             label={t('loans.application.cancel')}
             onPress={() => setIsSheetOpen(true)}
             isLoading={isLoading}
-            disabledReason={
-              isOffline ? t('common.offline.disabledReason') : undefined
-            }
           />
         </>
       )}

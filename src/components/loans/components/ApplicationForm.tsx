@@ -4,15 +4,14 @@ import { useForm, useFormState } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import type { LoanProduct } from '../../../api';
 import { useRootNavigation } from '../../../navigation/stack';
-import { useIsOffline } from '../../../store';
 import { PinSheet } from '../../auth';
 import {
-  Button,
   ConfirmSheet,
+  ErrorNotice,
   Notice,
   RefreshError,
   Screen,
-  useErrorMessage,
+  SubmitButton,
 } from '../../common';
 import { useApplicationSubmission } from '../hooks/useApplicationSubmission';
 import { useKeyFacts } from '../hooks/useKeyFacts';
@@ -26,8 +25,6 @@ import { TermsFields } from './TermsFields';
 export function ApplicationForm({ product }: { product: LoanProduct }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const getErrorMessage = useErrorMessage();
-  const isOffline = useIsOffline();
   const { language, formatFrancs } = useLoanFormat();
   const form = useForm<ApplicationValues>();
   const { values = { termMonths: 0 }, hasValidationErrors } =
@@ -76,9 +73,7 @@ export function ApplicationForm({ product }: { product: LoanProduct }) {
         onBack={navigation.goBack}
         footer={
           <>
-            {refusal && (
-              <Notice tone="error" message={getErrorMessage(refusal)} />
-            )}
+            <ErrorNotice error={refusal} />
             {submission.isOutcomeUnknown && !refusal && (
               <Notice
                 tone="warning"
@@ -89,15 +84,12 @@ export function ApplicationForm({ product }: { product: LoanProduct }) {
               error={keyFactsQuery.error}
               onRetry={keyFactsQuery.refetch}
             />
-            <Button
+            <SubmitButton
               label={t(isTermsStep ? 'common.continue' : 'loans.apply.submit')}
               onPress={submitStep}
               isLoading={submission.isBusy || isLoading}
               disabled={
                 Boolean(product.refusal) || (!hasValidationErrors && !keyFacts)
-              }
-              disabledReason={
-                isOffline ? t('common.offline.disabledReason') : undefined
               }
             />
           </>

@@ -14,10 +14,9 @@ import {
   AppText,
   Card,
   Divider,
+  ErrorNotice,
   ListRow,
-  Notice,
   Toggle,
-  useErrorMessage,
 } from '../../common';
 import { useLoanFormat } from '../hooks/useLoanFormat';
 import { LateDayWarning } from './LateDayWarning';
@@ -56,7 +55,6 @@ function RunStatus({ order }: { order: StandingOrder }) {
 export function StandingOrderCard({ loan }: { loan: Loan }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
   const { formatFrancs } = useLoanFormat();
   const [stopOrder, { error, isLoading }] = useStopStandingOrderMutation();
@@ -98,9 +96,7 @@ export function StandingOrderCard({ loan }: { loan: Loan }) {
           </>
         )}
       </Card>
-      {error && isOn && (
-        <Notice tone="error" message={getErrorMessage(error)} />
-      )}
+      {error && isOn && <ErrorNotice error={error} />}
       {order?.isActive && (
         <LateDayWarning loan={loan} dayOfMonth={order.dayOfMonth} />
       )}

@@ -1,10 +1,8 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useEffect, useState } from 'react';
 import { api, useGetLoanKeyFactsQuery, type LoanProduct } from '../../../api';
 import { parseAmount } from '../../../utils';
+import { useDebouncedValue } from '../../common';
 import type { ApplicationValues } from '../utils/application';
-
-const DEBOUNCE_DELAY_MS = 300;
 
 // Otherwise the response for every amount ever typed would stay cached.
 api.enhanceEndpoints({
@@ -17,12 +15,7 @@ export function useKeyFacts(
   { amount: amountText = '', termMonths }: ApplicationValues
 ) {
   const { amount = 0 } = parseAmount(amountText);
-  const [debouncedAmount, setDebouncedAmount] = useState(amount);
-
-  useEffect(() => {
-    const timer = setTimeout(setDebouncedAmount, DEBOUNCE_DELAY_MS, amount);
-    return () => clearTimeout(timer);
-  }, [amount]);
+  const debouncedAmount = useDebouncedValue(amount);
 
   const isInRange = amount >= minAmount && amount <= maxAmount;
   const isRequested = isInRange && amount === debouncedAmount;

@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { SponsoredLoanPage } from '../../../api';
-import { useIsOffline } from '../../../store';
 import {
   AmountText,
   Avatar,
-  Button,
   ListRow,
   RefreshError,
   SectionHeader,
+  SubmitButton,
   useLanguage,
 } from '../../common';
 import { LoanStatusBadge } from '../../loans';
@@ -21,7 +20,6 @@ interface SponsoredLoansProps {
 export function SponsoredLoans({ firstPage }: SponsoredLoansProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const isOffline = useIsOffline();
   const { loans, hasNextPage, error, isFetching, loadNextPage } =
     useSponsoredLoans(firstPage);
 
@@ -50,14 +48,11 @@ export function SponsoredLoans({ firstPage }: SponsoredLoansProps) {
       </View>
       <RefreshError error={error} onRetry={loadNextPage} />
       {hasNextPage && (
-        <Button
+        <SubmitButton
           variant="secondary"
           label={t('partner.showMore')}
           onPress={loadNextPage}
           isLoading={isFetching}
-          disabledReason={
-            isOffline ? t('common.offline.disabledReason') : undefined
-          }
         />
       )}
     </>

@@ -2,15 +2,19 @@ import Clock from 'lucide-react-native/icons/clock';
 import Vibrate from 'lucide-react-native/icons/vibrate';
 import { useTranslation } from 'react-i18next';
 import type { Transaction } from '../../../api';
-import { formatAmount, formatRecentTime } from '../../../utils';
+import {
+  formatAmount,
+  formatRecentTime,
+  preventLineBreaks,
+} from '../../../utils';
 import {
   AmountText,
-  AppText,
   formatAccount,
   Timeline,
   useLanguage,
   type TimelineStep,
 } from '../../common';
+import { ReferenceText } from './ReferenceText';
 import { StatusMessage } from './StatusMessage';
 
 interface PendingStatusProps {
@@ -80,18 +84,11 @@ export function PendingStatus({
         title={t(`payment.pending.${stage}.${direction}.title`)}
         message={t(`payment.pending.${stage}.${direction}.message`, {
           total: formatAmount(total, language),
-          account: formatAccount(type, counterparty).replaceAll(' ', '\u00a0'),
+          account: preventLineBreaks(formatAccount(type, counterparty)),
         })}
       />
       {(isDelayed || needsApproval) && <Timeline steps={steps} />}
-      <AppText
-        selectable
-        variant="secondary"
-        color="textSecondary"
-        align="center"
-      >
-        {`${t('payment.receipt.reference')} ${transaction.reference}`}
-      </AppText>
+      <ReferenceText reference={transaction.reference} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Credential, PaymentDetails } from '../../../api';
 import { useRootNavigation } from '../../../navigation/stack';
@@ -24,6 +24,13 @@ export function useConfirmPayment(details: PaymentDetails) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [submitError, setSubmitError] = useState<string>();
   const isSubmittingRef = useRef(false);
+
+  // A notification can open a screen under the sheet, which would then seem to
+  // ask for the PIN of that screen.
+  useEffect(
+    () => navigation.addListener('blur', () => setIsSheetOpen(false)),
+    [navigation]
+  );
 
   function openSheet(total: number) {
     setApprovedTotal(total);

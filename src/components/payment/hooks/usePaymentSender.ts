@@ -16,7 +16,7 @@ import {
 } from '../utils/paymentThunks';
 
 /** `busy` and `storageFailed` mean that no request was sent. */
-export type SubmitResult =
+type SubmitResult =
   PaymentOutcome | { status: 'busy' } | { status: 'storageFailed' };
 
 /**

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { selectUser, useAppSelector } from '../../../store';
+import { preventLineBreaks } from '../../../utils';
 import { formatAccount } from '../../common';
 import { useNickname } from '../../recipients';
 import type { PaymentDraft } from '../types';
@@ -31,7 +32,7 @@ export function useRecipientLabels({ details, recipientName }: PaymentDraft) {
   return name
     ? {
         title: name,
-        subtitle: `${accountKind} · ${accountText.replaceAll(' ', '\u00a0')}`,
+        subtitle: `${accountKind} · ${preventLineBreaks(accountText)}`,
       }
     : { title: accountText, subtitle: accountKind };
 }

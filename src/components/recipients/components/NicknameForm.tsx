@@ -1,7 +1,6 @@
 import { Form } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
-import { useIsOffline } from '../../../store';
-import { Button, FormTextField, useErrorMessage } from '../../common';
+import { FormTextField, SubmitButton, useErrorMessage } from '../../common';
 
 export const MAX_NICKNAME_LENGTH = 40;
 
@@ -20,7 +19,6 @@ export function NicknameForm({
 }: NicknameFormProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const isOffline = useIsOffline();
 
   async function submitNickname({ nickname = '' }: { nickname?: string }) {
     const { error } = await saveNickname(nickname);
@@ -51,13 +49,10 @@ export function NicknameForm({
             returnKeyType="done"
             autoFocus={!initialNickname}
           />
-          <Button
+          <SubmitButton
             label={t('recipients.save')}
             onPress={form.submit}
             isLoading={submitting}
-            disabledReason={
-              isOffline ? t('common.offline.disabledReason') : undefined
-            }
           />
         </>
       )}

@@ -5,7 +5,7 @@ import {
   type SavedRecipient,
 } from '../../../api';
 import { useIsOffline } from '../../../store';
-import { Button, formatAccount, Notice, useErrorMessage } from '../../common';
+import { Button, ErrorNotice, formatAccount } from '../../common';
 import { NicknameForm } from './NicknameForm';
 
 interface RecipientEditorProps {
@@ -15,7 +15,6 @@ interface RecipientEditorProps {
 
 export function RecipientEditor({ recipient, onDone }: RecipientEditorProps) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
   const [renameRecipient] = useRenameSavedRecipientMutation();
   const [removeRecipient, removal] = useRemoveSavedRecipientMutation();
@@ -38,9 +37,7 @@ export function RecipientEditor({ recipient, onDone }: RecipientEditorProps) {
         }
         onSaved={onDone}
       />
-      {removal.isError && (
-        <Notice tone="error" message={getErrorMessage(removal.error)} />
-      )}
+      <ErrorNotice error={removal.error} />
       <Button
         variant="danger"
         label={t('recipients.remove')}

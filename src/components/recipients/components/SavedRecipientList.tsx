@@ -4,7 +4,11 @@ import { StyleSheet } from 'react-native';
 import type { SavedRecipient, Transaction } from '../../../api';
 import { useRootNavigation } from '../../../navigation/stack';
 import { spacing } from '../../../theme';
-import { formatRecentTime, groupDigits } from '../../../utils';
+import {
+  formatRecentTime,
+  groupDigits,
+  preventLineBreaks,
+} from '../../../utils';
 import {
   AppText,
   Avatar,
@@ -52,7 +56,7 @@ function LastToken({ purchase }: { purchase: Transaction }) {
 }
 
 function describeAccount({ account, institutionName, name }: SavedRecipient) {
-  const number = formatAccount('transfer', account).replaceAll(' ', '\u00a0');
+  const number = preventLineBreaks(formatAccount('transfer', account));
   return [institutionName ?? name, number].filter(Boolean).join(' · ');
 }
 

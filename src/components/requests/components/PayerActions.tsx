@@ -13,8 +13,7 @@ import {
   AppText,
   BottomSheet,
   Button,
-  Notice,
-  useErrorMessage,
+  ErrorNotice,
   useHasLargeText,
 } from '../../common';
 
@@ -32,7 +31,6 @@ interface PayerActionsProps {
 
 export function PayerActions({ request }: PayerActionsProps) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const navigation = useRootNavigation();
   const isOffline = useIsOffline();
   const isStacked = useHasLargeText();
@@ -59,9 +57,7 @@ export function PayerActions({ request }: PayerActionsProps) {
 
   return (
     <View style={styles.container}>
-      {decline.error ? (
-        <Notice tone="error" message={getErrorMessage(decline.error)} />
-      ) : null}
+      <ErrorNotice error={decline.error} />
       {isOffline && isPending && (
         <AppText variant="secondary" color="warning">
           {t('common.offline.disabledReason')}

@@ -23,7 +23,7 @@ const accountTags = { networkId: '00', merchantCode: '01', phone: '02' };
 
 export type PaymentCodeError = 'notPaymentCode' | 'otherNetwork';
 
-export type PaymentCodeParseResult =
+type PaymentCodeParseResult =
   | { target: PaymentTarget; amount?: number; error?: undefined }
   | { target?: undefined; amount?: undefined; error: PaymentCodeError };
 

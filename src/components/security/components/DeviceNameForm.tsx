@@ -6,7 +6,7 @@ import {
   type TrustedDevice,
 } from '../../../api';
 import { useIsOffline } from '../../../store';
-import { Button, FormTextField, useErrorMessage } from '../../common';
+import { FormTextField, SubmitButton, useErrorMessage } from '../../common';
 
 interface DeviceNameFormProps {
   device: TrustedDevice;
@@ -43,13 +43,10 @@ export function DeviceNameForm({ device, onClose }: DeviceNameFormProps) {
             returnKeyType="done"
             onSubmitEditing={() => isOffline || form.submit()}
           />
-          <Button
+          <SubmitButton
             label={t('security.devices.save')}
             onPress={form.submit}
             isLoading={submitting}
-            disabledReason={
-              isOffline ? t('common.offline.disabledReason') : undefined
-            }
           />
         </>
       )}

@@ -10,7 +10,7 @@ import {
 } from '../../../store';
 import { spacing } from '../../../theme';
 import { useAccountActions } from '../../auth';
-import { AppText, Button, Notice, useErrorMessage } from '../../common';
+import { AppText, Button, ErrorNotice, SubmitButton } from '../../common';
 
 interface DeviceRemovalProps {
   device: TrustedDevice;
@@ -20,7 +20,6 @@ interface DeviceRemovalProps {
 export function DeviceRemoval({ device, onClose }: DeviceRemovalProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
   const user = useAppSelector(selectUser);
   const { forgetDevice } = useAccountActions();
@@ -43,17 +42,12 @@ export function DeviceRemoval({ device, onClose }: DeviceRemovalProps) {
           `security.devices.${device.isCurrent ? 'removeCurrent' : 'removeOther'}`
         )}
       </AppText>
-      {error && !isOffline ? (
-        <Notice tone="error" message={getErrorMessage(error)} />
-      ) : null}
-      <Button
+      {error && !isOffline && <ErrorNotice error={error} />}
+      <SubmitButton
         variant="danger"
         label={t('security.devices.confirmRemoval')}
         onPress={confirmRemoval}
         isLoading={isLoading}
-        disabledReason={
-          isOffline ? t('common.offline.disabledReason') : undefined
-        }
       />
       <Button variant="text" label={t('common.cancel')} onPress={onClose} />
     </>

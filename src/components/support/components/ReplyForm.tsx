@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useReplyToTicketMutation } from '../../../api';
 import { useIsOffline } from '../../../store';
 import { colors, spacing } from '../../../theme';
-import { IconButton, Notice, useErrorMessage } from '../../common';
+import { ErrorNotice, IconButton } from '../../common';
 import { DraftForm } from './DraftForm';
 import { TicketField } from './TicketField';
 
@@ -14,7 +14,6 @@ interface ReplyFormProps {
 
 export function ReplyForm({ ticketId }: ReplyFormProps) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
   const [reply, { isLoading, error }] = useReplyToTicketMutation();
 
@@ -31,7 +30,7 @@ export function ReplyForm({ ticketId }: ReplyFormProps) {
     <DraftForm key={ticketId} draftId={ticketId} send={sendReply}>
       {(submit) => (
         <>
-          {error && <Notice tone="error" message={getErrorMessage(error)} />}
+          <ErrorNotice error={error} />
           <TicketField
             name="body"
             label={t('support.reply')}

@@ -12,11 +12,9 @@ import {
   BottomSheet,
   Card,
   EmptyState,
-  ErrorState,
   IconBadge,
   ListRow,
-  ShimmerRows,
-  useErrorMessage,
+  QueryPlaceholder,
 } from '../../common';
 import { useCatalog } from '../../payment';
 import type { InstitutionDestination } from '../utils/transferValues';
@@ -29,7 +27,6 @@ interface InstitutionFieldProps {
 
 export function InstitutionField({ destination }: InstitutionFieldProps) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const catalog = useCatalog();
   const [isOpen, setIsOpen] = useState(false);
   const { input, meta } = useField<string>('institutionCode', {
@@ -44,13 +41,12 @@ export function InstitutionField({ destination }: InstitutionFieldProps) {
       (institution) => institution.destination === destination
     );
     if (!options) {
-      return catalog.error ? (
-        <ErrorState
-          message={getErrorMessage(catalog.error)}
+      return (
+        <QueryPlaceholder
+          error={catalog.error}
           onRetry={catalog.refetch}
+          rowCount={4}
         />
-      ) : (
-        <ShimmerRows rowCount={4} />
       );
     }
     if (options.length === 0) {

@@ -1,5 +1,6 @@
 export const deletion = {
   title: 'Delete my account',
+  action: 'Delete my account',
   request: 'Request deletion',
   pinTitle: 'Enter your PIN to delete your account',
   cancel: 'Keep my account',

@@ -1,5 +1,6 @@
 export const guest = {
   title: 'Buy without account',
+  action: 'Buy without account',
   introduction: 'Pay with mobile money. We send you the result by SMS.',
   products: {
     airtime: 'For any number, on both networks',

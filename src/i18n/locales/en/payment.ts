@@ -107,6 +107,7 @@ export const payment = {
     pasteHint: 'Press and hold to paste an amount',
   },
   confirm: {
+    title: 'Confirm',
     purpose: 'For',
     smsPhone: 'Token SMS to',
     balanceAfter: 'Balance after: {{balance}}',

@@ -12,6 +12,7 @@ export const security = {
   },
   changePin: {
     title: 'Change PIN',
+    action: 'Change PIN',
     description: 'Enter your current PIN.',
   },
   devices: {

@@ -3,6 +3,7 @@ import type { deletion as english } from '../en/deletion';
 
 export const deletion: Translation<typeof english> = {
   title: 'Supprimer mon compte',
+  action: 'Supprimer mon compte',
   request: 'Demander la suppression',
   pinTitle: 'Saisissez votre PIN pour supprimer votre compte',
   cancel: 'Garder mon compte',
@@ -69,7 +70,7 @@ export const deletion: Translation<typeof english> = {
     erased: {
       title: 'Effacé',
       message:
-        'PIN, appareils, réglages, bénéficiaires, notifications et messages à l’assistance.',
+        'PIN, appareils, paramètres, bénéficiaires, notifications et messages à l’assistance.',
     },
     retained: {
       title: 'Conservé 10 ans',

@@ -3,6 +3,7 @@ import type { guest as english } from '../en/guest';
 
 export const guest: Translation<typeof english> = {
   title: 'Acheter sans compte',
+  action: 'Acheter sans compte',
   introduction: 'Payez par mobile money. Le résultat arrive par SMS.',
   products: {
     airtime: 'Pour tout numéro, sur les deux réseaux',

@@ -88,7 +88,7 @@ export const payment: Translation<typeof english> = {
       successTitle: 'Retrait effectué',
     },
   },
-  description: 'Détail',
+  description: 'Détails',
   amountLabel: 'Montant',
   fee: 'Frais',
   total: 'Total',
@@ -110,6 +110,7 @@ export const payment: Translation<typeof english> = {
     pasteHint: 'Appuyez longuement pour coller un montant',
   },
   confirm: {
+    title: 'Confirmer',
     purpose: 'Objet',
     smsPhone: 'Code par SMS au',
     balanceAfter: 'Solde après\u00a0: {{balance}}',
@@ -142,9 +143,9 @@ export const payment: Translation<typeof english> = {
   pending: {
     processing: {
       in: {
-        title: 'Validez sur votre téléphone',
+        title: 'Approuvez sur votre téléphone',
         message:
-          'Nous avons demandé {{total}} au {{account}}. Validez avec le PIN mobile money dans les 5 minutes.',
+          'Nous avons demandé {{total}} au {{account}}. Approuvez avec le PIN mobile money dans les 5 minutes.',
       },
       out: {
         title: 'Paiement en cours',
@@ -156,7 +157,7 @@ export const payment: Translation<typeof english> = {
       in: {
         title: 'Plus long que d’habitude',
         message:
-          'Vérifiez la demande sur le {{account}}. Si vous l’avez validée, ne payez pas à nouveau\u00a0: nous vous préviendrons à l’arrivée de l’argent.',
+          'Vérifiez la demande sur le {{account}}. Si vous l’avez approuvée, ne payez pas à nouveau\u00a0: nous vous préviendrons à l’arrivée de l’argent.',
       },
       out: {
         title: 'Plus long que d’habitude',
@@ -170,7 +171,7 @@ export const payment: Translation<typeof english> = {
       sent: 'Envoyé au fournisseur',
       awaitingProvider: 'En attente du fournisseur',
       requested: 'Demande envoyée',
-      awaitingApproval: 'En attente de validation',
+      awaitingApproval: 'En attente d’approbation',
       credited: 'Ajout au portefeuille',
     },
   },
@@ -193,7 +194,7 @@ export const payment: Translation<typeof english> = {
   failureReasons: {
     insufficient_funds: 'Le solde du compte mobile money est insuffisant.',
     declined: 'La demande a été refusée.',
-    payer_timeout: 'La demande n’a pas été validée à temps.',
+    payer_timeout: 'La demande n’a pas été approuvée à temps.',
     account_not_found: 'Le fournisseur ne connaît pas ce numéro.',
     provider_refused: 'Le fournisseur n’a pas pu effectuer ce paiement.',
     cashout_cancelled: 'Vous avez annulé ce retrait.',

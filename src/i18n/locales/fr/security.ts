@@ -5,7 +5,7 @@ export const security: Translation<typeof english> = {
   biometrics: {
     title: 'Empreinte ou visage',
     description: 'Connexion et paiement sans PIN',
-    notEnrolled: 'À configurer dans les réglages du téléphone',
+    notEnrolled: 'À configurer dans les paramètres du téléphone',
     unavailable: 'Indisponible sur ce téléphone',
     pinTitle: 'Saisissez votre PIN pour activer l’empreinte ou le visage',
     prompt: 'Activer pour Agaseke',
@@ -16,6 +16,7 @@ export const security: Translation<typeof english> = {
   },
   changePin: {
     title: 'Changer le PIN',
+    action: 'Changer le PIN',
     description: 'Saisissez votre PIN actuel.',
   },
   devices: {

@@ -10,7 +10,7 @@ export const auth: Translation<typeof english> = {
   },
   help: {
     open: 'Ubufasha',
-    title: 'Saba ubufasha',
+    title: 'Gusaba ubufasha',
     call: 'Duhamagare',
     email: 'Twandikire',
     fraudWarning: 'Ntituzigera tugusaba PIN yawe cyangwa umubare ngenzuzi.',
@@ -71,7 +71,7 @@ export const auth: Translation<typeof english> = {
   pinReset: {
     title: 'Gushyiraho PIN nshya',
     description: 'Urakenera ibi bintu bibiri.',
-    smsCode: 'Umubare muri SMS',
+    smsCode: 'Umubare ngenzuzi muri SMS',
     sendCode: 'Ohereza umubare',
     nationalIdTitle: 'Emeza ko ari wowe',
     nationalIdDescription: 'Andika nimero y’indangamuntu wafunguje konti.',

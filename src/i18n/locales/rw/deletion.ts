@@ -2,7 +2,8 @@ import type { Translation } from '../../types';
 import type { deletion as english } from '../en/deletion';
 
 export const deletion: Translation<typeof english> = {
-  title: 'Siba konti yanjye',
+  title: 'Gusiba konti yanjye',
+  action: 'Siba konti yanjye',
   request: 'Saba gusiba konti',
   pinTitle: 'Andika PIN ngo usibe konti yawe',
   cancel: 'Gumana konti yanjye',

@@ -77,7 +77,7 @@ export const errors: Translation<typeof english> = {
     loan_installment_late:
       'Banza wishyure ibirarane mbere yo gusaba indi nguzanyo.',
     loan_blocked_by_pin_reset:
-      'Nyuma yo gusimbuza PIN, ntushobora gusaba inguzanyo kugeza igihe imbibi ku ikofi yawe zizaviraho.',
+      'Nyuma yo guhindura PIN wibagiwe, ntushobora gusaba inguzanyo kugeza igihe amafaranga ntarengwa azasubira uko yari.',
     loan_already_decided: 'Ubu busabe ntibugitegereje icyemezo.',
     loan_not_active: 'Nta cyo kwishyura kiri kuri iyi nguzanyo.',
     standing_order_day_invalid:

@@ -2,7 +2,8 @@ import type { Translation } from '../../types';
 import type { guest as english } from '../en/guest';
 
 export const guest: Translation<typeof english> = {
-  title: 'Gura udafite konti',
+  title: 'Kugura udafite konti',
+  action: 'Gura udafite konti',
   introduction: 'Ishyura ukoresheje mobile money. Igisubizo kiza kuri SMS.',
   products: {
     airtime: 'Kuri nimero yose, ku miyoboro yombi',

@@ -60,7 +60,7 @@ export const loans: Translation<typeof english> = {
       monthlyRateBasisPoints: 'Ijanisha ku kwezi',
       aprBasisPoints: 'Ijanisha mbumbe ku mwaka',
     },
-    note: 'Inyungu ibarwa buri kwezi ku nguzanyo yose. Ijanisha mbumbe ku mwaka ririmo n’ikiguzi. Kwishyura mbere nta gihano bigira, kandi nta mande y’ubukererwe.',
+    note: 'Inyungu ibarwa buri kwezi ku nguzanyo yose. Ijanisha mbumbe ku mwaka ririmo n’ikiguzi. Kwishyura mbere nta gihano bigira, kandi nta gihano cy’ubukererwe.',
   },
   details: {
     title: 'Ibisobanuro',
@@ -122,7 +122,7 @@ export const loans: Translation<typeof english> = {
     progress: 'Wishyuye {{paidCount}} kuri {{termMonths}}',
     progressWithNext:
       'Wishyuye {{paidCount}} kuri {{termMonths}} · igikurikira ni ku wa {{date}}',
-    late: '{{amount}} yakerewe; itariki yari {{date}}. Nta mande, ariko ntiwasaba indi nguzanyo utarayishyura.',
+    late: '{{amount}} yakerewe; itariki yari {{date}}. Nta gihano, ariko ntiwasaba indi nguzanyo utarayishyura.',
     closed: 'Iyi nguzanyo yarangiye. Nta deni risigaye.',
     sponsoredFee: 'Umuterankunga yakwishyuriye ikiguzi cya {{fee}}.',
   },

@@ -21,7 +21,7 @@ export const notifications: Translation<typeof english> = {
     postpone: 'Si ubu',
     denied:
       'Telefoni yawe ibuza amamenyesha ya Agaseke. Ushobora kuyasomera muri porogaramu.',
-    openSettings: 'Fungura igenamiterere',
+    openSettings: 'Fungura Igenamiterere',
   },
   settings: {
     title: 'Guhitamo amamenyesha',

@@ -52,13 +52,13 @@ export const payment: Translation<typeof english> = {
       successTitle: 'Amayinite yoherejwe',
     },
     bundle: {
-      title: 'Amapaki',
+      title: 'Kugura ipaki',
       accountLabel: 'Telefoni',
       nameLabel: 'Uwakira',
       successTitle: 'Ipaki yoherejwe',
     },
     tax: {
-      title: 'Imisoro',
+      title: 'Kwishyura umusoro',
       accountLabel: 'Nimero ya RRA',
       nameLabel: 'Usora',
       successTitle: 'Umusoro wishyuwe',
@@ -110,6 +110,7 @@ export const payment: Translation<typeof english> = {
     pasteHint: 'Kanda ugumeho kugira ngo womeke amafaranga',
   },
   confirm: {
+    title: 'Kwemeza',
     purpose: 'Igikorwa',
     smsPhone: 'SMS ijya kuri',
     balanceAfter: 'Hazasigara: {{balance}}',

@@ -14,12 +14,13 @@ export const security: Translation<typeof english> = {
     off: 'Ntibikora',
   },
   changePin: {
-    title: 'Hindura PIN',
+    title: 'Guhindura PIN',
+    action: 'Hindura PIN',
     description: 'Andika PIN usanganywe.',
   },
   devices: {
     title: 'Ibikoresho byizewe',
-    description: 'Izi telefoni zinjira muri konti yawe nta mubare wa SMS.',
+    description: 'Izi telefoni zinjira muri konti yawe nta mubare ngenzuzi.',
     current: 'Iyi telefoni',
     others: 'Ibindi bikoresho',
     noOthers: 'Nta kindi gikoresho cyizewe.',
@@ -32,12 +33,12 @@ export const security: Translation<typeof english> = {
     remove: 'Kuraho igikoresho',
     confirmRemoval: 'Kuraho, gisohoke',
     removeOther:
-      'Iki gikoresho kirahita gisohoka. Kongera kucyinjiriramo bizasaba umubare wa SMS na PIN yawe.',
+      'Iki gikoresho kirahita gisohoka. Kongera kucyinjiriramo bizasaba umubare ngenzuzi na PIN yawe.',
     removeCurrent:
-      'Ni yo telefoni uri gukoresha, urahita usohoka. Kongera kwinjira bizasaba umubare wa SMS na PIN yawe.',
+      'Ni yo telefoni uri gukoresha, urahita usohoka. Kongera kwinjira bizasaba umubare ngenzuzi na PIN yawe.',
   },
   fees: {
-    title: 'Ibiguzi n’imipaka',
+    title: 'Ibiguzi n’ayo ntarengwa',
     remaining: 'Ayo wemerewe asigaye uyu munsi',
     spent: 'Wakoresheje {{spent}} kuri {{limit}}',
     limitRule:
