@@ -1,7 +1,6 @@
 import path from 'node:path';
-import type { Page } from '@playwright/test';
-import { type Language, languages } from '../../src/i18n';
-import { durationsMs } from '../../src/theme';
+import { expect, type Locator, type Page } from '@playwright/test';
+import { i18n, type Language, languages } from '../../src/i18n';
 import { AppDriver } from './AppDriver';
 import { ROOT_DIRECTORY } from './paths';
 
@@ -13,19 +12,46 @@ const VIEWPORTS = [
   { width: 390, height: 844 },
 ];
 
-async function saveContactSheet(page: Page, name: string, images: Buffer[]) {
-  const sheet = await page.context().newPage();
+// A resize takes one frame to reach the app, one to measure and one to paint.
+const LAYOUT_FRAME_COUNT = 3;
+
+export interface CaptureOptions {
+  /** Waits for the loading placeholder, instead of waiting for it to go. */
+  isLoading?: boolean;
+  /** Scrolled to the top at each size and in each language. */
+  scrollTarget?: Locator;
+}
+
+// Opening a page costs more than the six screenshots of a state.
+const sheetPages = new WeakMap<Page, Page>();
+
+/** Saves `images` side by side as `screenshots/<name>.png`. */
+export async function saveContactSheet(
+  page: Page,
+  name: string,
+  images: Buffer[]
+) {
+  const sheet = sheetPages.get(page) ?? (await page.context().newPage());
+  sheetPages.set(page, sheet);
   const imageTags = images.map(
-    (image) => `<img src="data:image/png;base64,${image.toString('base64')}">`
+    (image) =>
+      `<img style="border-radius: 16px" src="data:image/png;base64,${image.toString('base64')}">`
   );
   await sheet.setContent(
-    `<body style="display: flex; align-items: start; gap: 8px; background: #777">${imageTags.join('')}`
+    `<body style="display: flex; align-items: start; gap: 16px; width: max-content; margin: 0; padding: 16px; background: #444">${imageTags.join('')}`
   );
   await sheet.screenshot({
     path: path.join(OUTPUT_DIRECTORY, `${name}.png`),
     fullPage: true,
   });
-  await sheet.close();
+}
+
+export function waitForLayout(page: Page) {
+  return page.evaluate(async (frameCount) => {
+    for (let index = 0; index < frameCount; index++) {
+      await new Promise(requestAnimationFrame);
+    }
+  }, LAYOUT_FRAME_COUNT);
 }
 
 /**
@@ -35,16 +61,25 @@ async function saveContactSheet(page: Page, name: string, images: Buffer[]) {
 export async function captureScreen(
   page: Page,
   name: string,
-  currentLanguage: Language
+  currentLanguage: Language,
+  { isLoading = false, scrollTarget }: CaptureOptions = {}
 ) {
   const app = new AppDriver(page);
   const images: Buffer[] = [];
+  const placeholder = page.getByRole('progressbar', {
+    name: i18n.t('common.loading', { lng: currentLanguage }),
+  });
+  await waitForLayout(page);
+  await expect(placeholder.first()).toBeVisible({ visible: isLoading });
+  // A handle, because a locator's text matches in one language only.
+  const scrollElement = await scrollTarget?.elementHandle();
 
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
     for (const language of languages) {
       await app.setLanguage(language);
-      await page.waitForTimeout(durationsMs.long);
+      await waitForLayout(page);
+      await scrollElement?.evaluate((element) => element.scrollIntoView());
       const fileName = `${viewport.width}x${viewport.height}-${language}.png`;
       images.push(
         await page.screenshot({

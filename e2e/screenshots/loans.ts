@@ -1,14 +1,9 @@
-import type { Locator } from '@playwright/test';
 import { createHome } from '../../dev/testing/fixtures';
 import { lateLoan, loanOverview } from '../../dev/testing/loanFixtures';
 import { expect } from '../fixtures';
 import { test } from '../harness/loanSteps';
 
 const LONG_NAME = 'Nyirahabimana-Mukandayisenga Marie Émile';
-
-function scrollToTop(locator: Locator) {
-  return locator.evaluate((element) => element.scrollIntoView());
-}
 
 test('a business application', async ({
   app,
@@ -44,11 +39,13 @@ test('a business application', async ({
   await app.typeOnKeypad(borrower.pin);
   await loans.expectStatus('Submitted');
   await captureScreen('loan-application');
+  await app.pressButton('Cancel application');
+  await captureScreen('loan-application-cancel');
+  await page.getByRole('button', { name: 'Close' }).click({ position: { x: 8, y: 8 } });
   await loans.decide(borrower, { decision: 'reject', reason: 'No records.' });
   await loans.expectStatus('Not approved');
   await captureScreen('loan-application-rejected');
-  await scrollToTop(app.getText('Details'));
-  await captureScreen('loan-application-record');
+  await captureScreen('loan-application-record', { scrollTarget: app.getText('Details') });
 });
 
 test('a loan, to its closure', async ({
@@ -107,8 +104,7 @@ test('a late loan', async ({
   await expect(loans.getRows()).toHaveCount(6);
   await captureScreen('loan-late');
   await app.setNetworkConnected(false);
-  await scrollToTop(loans.getRows().first());
-  await captureScreen('loan-schedule-offline');
+  await captureScreen('loan-schedule-offline', { scrollTarget: loans.getRows().first() });
 });
 
 test('the seeded partner', async ({
@@ -123,8 +119,19 @@ test('the seeded partner', async ({
   await app.pressButton(/^Partner dashboard/);
   await page.getByTestId('partner-outstanding').waitFor();
   await captureScreen('partner');
-  await scrollToTop(page.getByRole('group'));
-  await captureScreen('partner-chart');
-  await scrollToTop(page.getByTestId('sponsored-loan').first());
-  await captureScreen('partner-loans');
+  await captureScreen('partner-chart', { scrollTarget: app.getText('Fees by month') });
+  await captureScreen('partner-loans', { scrollTarget: page.getByTestId('sponsored-loan').first() });
+});
+
+test('a new partner', async ({ app, captureScreen, control, loans, startSignedIn }) => {
+  const { phone } = await startSignedIn();
+  await control.createProgram({ phone, interestShareBasisPoints: 2_000, paysLoanFee: false });
+  await app.callControl('emitEvent', { changedTags: ['Loans'] });
+  await loans.openTab();
+  await app.getButton(/^Partner dashboard/).waitFor();
+  await captureScreen('loans-partner');
+  await app.pressButton(/^Partner dashboard/);
+  await captureScreen('partner-empty');
+  await app.setNetworkConnected(false);
+  await captureScreen('partner-offline');
 });

@@ -64,6 +64,9 @@ test('electricity', async ({
   await payment.enterAmount(2_000);
   await payment.getSubmitButton(2_000).waitFor();
   await captureScreen('payment-confirm');
+  await app.setNetworkConnected(false);
+  await captureScreen('payment-confirm-offline');
+  await app.setNetworkConnected(true);
   await payment.getSubmitButton(2_000).click();
   await captureScreen('payment-pin');
   await setProviderOutcome('stay_pending');
@@ -73,6 +76,9 @@ test('electricity', async ({
   await advanceClock(121);
   await payment.expectHeading('Taking longer than usual');
   await captureScreen('payment-delayed');
+  await app.setNetworkConnected(false);
+  await captureScreen('payment-delayed-offline');
+  await app.setNetworkConnected(true);
   await control.releasePayments();
   await payment.expectSuccess('electricity');
   await captureScreen('payment-receipt-token');
@@ -128,7 +134,7 @@ test('quote states', async ({
   await startSignedIn({ balance: 9_999_999 });
   await page.route(QUOTES_URL, () => {});
   await payment.openElectricityConfirm(9_999_999);
-  await captureScreen('payment-confirm-loading');
+  await captureScreen('payment-confirm-loading', { isLoading: true });
 
   await app.pressButton('Back');
   await page.route(QUOTES_URL, (route) => route.fulfill({ status: 500 }));

@@ -76,10 +76,14 @@ test('history filters', async ({ app, captureScreen, page, startSignedIn }) => {
   await app.pressButton('All types');
   await captureScreen('records-type-sheet');
   await page.getByRole('dialog').getByText('Cash out').click();
+  await app.pressButton('Any status');
+  await captureScreen('records-status-sheet');
+  await page.getByRole('dialog').getByText('Any status').click();
   await app.pressButton('Any date');
   await captureScreen('records-period-sheet');
   await app.pressButton('Show transactions');
   await page.getByRole('searchbox').fill('Mugisha');
+  await app.getText('No matching transactions').waitFor();
   await captureScreen('records-no-match');
   await app.pressButton('Monthly summary');
   await captureScreen('records-summary-empty');

@@ -26,6 +26,11 @@ test('received requests', async ({
   });
   await app.getButton('1 request to approve').waitFor();
   await captureScreen('requests-home');
+  const [notification] = await app.callControl('listNotifications');
+  await app.callControl('pressNotification', notification!);
+  await app.getButton('Decline').waitFor();
+  await captureScreen('requests-single');
+  await app.pressButton('Back');
   await app.pressButton('1 request to approve');
   await app.getButton('Decline').waitFor();
   await captureScreen('requests-received');

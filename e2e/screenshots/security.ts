@@ -15,8 +15,7 @@ test('biometrics and Change PIN', async ({
   const { pin } = await startSignedIn({ fullName: LONG_NAME });
   await app.callControl('setBiometricSensor', 'notEnrolled');
   await profile.openTab();
-  await app.getButton('Sign out').scrollIntoViewIfNeeded();
-  await captureScreen('security-profile-not-enrolled');
+  await captureScreen('security-profile-not-enrolled', { scrollTarget: app.getText('Security') });
 
   await app.callControl('setBiometricSensor', 'face');
   await profile.openTab('home');
@@ -65,8 +64,7 @@ test('devices and fees', async ({
   await profile.openRow('Fees and limits');
   await app.getText('Sending money').waitFor();
   await captureScreen('security-fees');
-  await app.getText('From 500,001').scrollIntoViewIfNeeded();
-  await captureScreen('security-fees-cashout');
+  await captureScreen('security-fees-cashout', { scrollTarget: app.getText('Adding and withdrawing') });
 });
 
 test('deletion', async ({

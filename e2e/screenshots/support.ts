@@ -28,6 +28,9 @@ test('Contact us', async ({
   await control.answerTicket(number, 'We are sorry. We have sent it again.');
   await app.getText('Agaseke support').waitFor();
   await captureScreen('support-thread');
+  await control.closeTicket(number);
+  await app.getText('Closed').waitFor();
+  await captureScreen('support-thread-closed');
 
   await app.pressButton('Back');
   await app.setNetworkConnected(false);
@@ -37,12 +40,11 @@ test('Contact us', async ({
 test('notifications', async ({ app, captureScreen, page, startSignedIn }) => {
   await startSignedIn({ balance: 9_999_999 });
   await page.getByTestId('transaction-row').click();
-  await app.getButton('Get help with this payment').scrollIntoViewIfNeeded();
-  await captureScreen('support-receipt');
+  await captureScreen('support-receipt', { scrollTarget: app.getButton('Get help with this payment') });
   await app.callControl('setNotificationPermission', 'denied');
   await app.pressButton('Done');
   await app.getButton('Not now').waitFor();
-  await captureScreen('notifications-offer');
+  await captureScreen('notifications-offer', { scrollTarget: app.getButton('Requests') });
 
   await app.pressButton('Allow');
   await app.pressButton('Notifications, some unread');
@@ -52,4 +54,11 @@ test('notifications', async ({ app, captureScreen, page, startSignedIn }) => {
   await app.pressButton('Notification settings');
   await page.getByRole('switch', { name: 'Promotions' }).waitFor();
   await captureScreen('notifications-settings');
+});
+
+test('an empty inbox', async ({ app, captureScreen, page, startSignedIn }) => {
+  await page.route('**/v1/notifications', (route) => route.fulfill({ json: { items: [] } }));
+  await startSignedIn();
+  await app.pressButton(/^Notifications/);
+  await captureScreen('notifications-empty');
 });

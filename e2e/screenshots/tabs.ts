@@ -53,8 +53,6 @@ test('empty tabs', async ({ app, captureScreen, page, startSignedIn }) => {
   await captureScreen('home-empty');
   await openTab(page, 'History');
   await captureScreen('history-empty');
-  await openTab(page, 'Loans');
-  await captureScreen('loans-empty');
   await openTab(page, 'Profile');
   await captureScreen('profile');
   await app.pressButton('Sign out');
@@ -99,14 +97,16 @@ for (const [name, wallet] of Object.entries(restrictedWallets)) {
 }
 
 for (const state of ['loading', 'error']) {
+  const options = { isLoading: state === 'loading' };
+
   test(`${state} tabs`, async ({ captureScreen, page, startSignedIn }) => {
     // An unanswered route stays pending.
     await page.route(/\/v1\/(home|transactions)/, (route) =>
       state === 'error' ? route.fulfill(serverFault) : undefined
     );
     await startSignedIn();
-    await captureScreen(`home-${state}`);
+    await captureScreen(`home-${state}`, options);
     await openTab(page, 'History');
-    await captureScreen(`history-${state}`);
+    await captureScreen(`history-${state}`, options);
   });
 }

@@ -8,6 +8,10 @@ test('send form', async ({ app, captureScreen, startSignedIn, transfer }) => {
   await transfer.submitPhone(accounts.withoutWallet);
   await app.getButton('Send to mobile money').waitFor();
   await captureScreen('transfer-no-wallet');
+  await transfer.chooseSegment('Mobile money');
+  await captureScreen('transfer-mobile-money');
+  await transfer.chooseSegment('E-wallet');
+  await captureScreen('transfer-e-wallet');
   await transfer.chooseSegment('Bank');
   await app.pressButton('Continue');
   await app.setNetworkConnected(false);
