@@ -10,7 +10,7 @@ import {
 } from '../dev/controlClient';
 import { i18n, type Language } from '../src/i18n';
 import { AppDriver } from './harness/AppDriver';
-import { captureScreen } from './harness/captureScreen';
+import { type CaptureOptions, captureScreen } from './harness/captureScreen';
 import { createSession } from './harness/createSession';
 import { startTestServer, type TestServer } from './harness/testServer';
 
@@ -37,7 +37,7 @@ interface TestFixtures {
   /** Sets the fake provider's outcome until the test ends. */
   setProviderOutcome: ControlClient['setProviderOutcome'];
   advanceClock: ControlClient['advanceClock'];
-  captureScreen(name: string): Promise<void>;
+  captureScreen(name: string, options?: CaptureOptions): Promise<void>;
 }
 
 export const test = baseTest.extend<TestFixtures, { server: TestServer }>({
@@ -122,5 +122,5 @@ export const test = baseTest.extend<TestFixtures, { server: TestServer }>({
   },
 
   captureScreen: ({ language, page }, provide) =>
-    provide((name) => captureScreen(page, name, language)),
+    provide((name, options) => captureScreen(page, name, language, options)),
 });

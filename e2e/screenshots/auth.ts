@@ -96,10 +96,18 @@ test('account lock in the PIN sheet', async ({
   await captureScreen('auth-sheet-locked');
 });
 
-test('an expired session', async ({ app, captureScreen, page, startSignedIn }) => {
+test('an expired session', async ({
+  app,
+  captureScreen,
+  page,
+  startSignedIn,
+}) => {
   await startSignedIn();
   await page.route('**/v1/bundles', (route) =>
-    route.fulfill({ status: 401, json: { code: 'session_expired', params: {} } })
+    route.fulfill({
+      status: 401,
+      json: { code: 'session_expired', params: {} },
+    })
   );
   await app.pressButton('Bundles');
   await app.getText(/^Your session has ended/).waitFor();

@@ -41,11 +41,15 @@ test('a business application', async ({
   await captureScreen('loan-application');
   await app.pressButton('Cancel application');
   await captureScreen('loan-application-cancel');
-  await page.getByRole('button', { name: 'Close' }).click({ position: { x: 8, y: 8 } });
+  await page
+    .getByRole('button', { name: 'Close' })
+    .click({ position: { x: 8, y: 8 } });
   await loans.decide(borrower, { decision: 'reject', reason: 'No records.' });
   await loans.expectStatus('Not approved');
   await captureScreen('loan-application-rejected');
-  await captureScreen('loan-application-record', { scrollTarget: app.getText('Details') });
+  await captureScreen('loan-application-record', {
+    scrollTarget: app.getText('Details'),
+  });
 });
 
 test('a loan, to its closure', async ({
@@ -104,7 +108,9 @@ test('a late loan', async ({
   await expect(loans.getRows()).toHaveCount(6);
   await captureScreen('loan-late');
   await app.setNetworkConnected(false);
-  await captureScreen('loan-schedule-offline', { scrollTarget: loans.getRows().first() });
+  await captureScreen('loan-schedule-offline', {
+    scrollTarget: loans.getRows().first(),
+  });
 });
 
 test('the seeded partner', async ({
@@ -119,14 +125,28 @@ test('the seeded partner', async ({
   await app.pressButton(/^Partner dashboard/);
   await page.getByTestId('partner-outstanding').waitFor();
   await captureScreen('partner');
-  await captureScreen('partner-chart', { scrollTarget: app.getText('Fees by month') });
-  await captureScreen('partner-loans', { scrollTarget: page.getByTestId('sponsored-loan').first() });
+  await captureScreen('partner-chart', {
+    scrollTarget: app.getText('Fees by month'),
+  });
+  await captureScreen('partner-loans', {
+    scrollTarget: page.getByTestId('sponsored-loan').first(),
+  });
 });
 
-test('a new partner', async ({ app, captureScreen, control, loans, startSignedIn }) => {
+test('a new partner', async ({
+  app,
+  captureScreen,
+  control,
+  loans,
+  startSignedIn,
+}) => {
   const { phone } = await startSignedIn();
-  await control.createProgram({ phone, interestShareBasisPoints: 2_000, paysLoanFee: false });
-  await app.callControl('emitEvent', { changedTags: ['Loans'] });
+  await control.createProgram({
+    phone,
+    interestShareBasisPoints: 2_000,
+    paysLoanFee: false,
+  });
+  await app.callControl('emitEvent', { changedTags: ['Loan'] });
   await loans.openTab();
   await app.getButton(/^Partner dashboard/).waitFor();
   await captureScreen('loans-partner');

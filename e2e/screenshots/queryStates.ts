@@ -25,7 +25,7 @@ function createSubjectOpener(type: NotificationSubject['type']) {
   return (page: Page) =>
     new AppDriver(page).callControl('pressNotification', {
       id: randomUUID(),
-      category: 'payments',
+      category: 'transactions',
       title: '',
       body: '',
       subject: { type, id: randomUUID() },
@@ -107,7 +107,7 @@ for (const [state, handleRoute] of Object.entries(routeHandlers)) {
       interestShareBasisPoints: 2_000,
       paysLoanFee: false,
     });
-    await app.callControl('emitEvent', { changedTags: ['Loans'] });
+    await app.callControl('emitEvent', { changedTags: ['Loan'] });
     await createTabOpener('Loans')(page);
     await app.getButton(/^Partner dashboard/).waitFor();
     await app.setNetworkConnected(state !== 'offline');

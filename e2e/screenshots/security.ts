@@ -15,7 +15,9 @@ test('biometrics and Change PIN', async ({
   const { pin } = await startSignedIn({ fullName: LONG_NAME });
   await app.callControl('setBiometricSensor', 'notEnrolled');
   await profile.openTab();
-  await captureScreen('security-profile-not-enrolled', { scrollTarget: app.getText('Security') });
+  await captureScreen('security-profile-not-enrolled', {
+    scrollTarget: app.getText('Security'),
+  });
 
   await app.callControl('setBiometricSensor', 'face');
   await profile.openTab('home');
@@ -64,7 +66,9 @@ test('devices and fees', async ({
   await profile.openRow('Fees and limits');
   await app.getText('Sending money').waitFor();
   await captureScreen('security-fees');
-  await captureScreen('security-fees-cashout', { scrollTarget: app.getText('Adding and withdrawing') });
+  await captureScreen('security-fees-cashout', {
+    scrollTarget: app.getText('Adding and withdrawing'),
+  });
 });
 
 test('deletion', async ({

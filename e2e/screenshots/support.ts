@@ -40,11 +40,15 @@ test('Contact us', async ({
 test('notifications', async ({ app, captureScreen, page, startSignedIn }) => {
   await startSignedIn({ balance: 9_999_999 });
   await page.getByTestId('transaction-row').click();
-  await captureScreen('support-receipt', { scrollTarget: app.getButton('Get help with this payment') });
+  await captureScreen('support-receipt', {
+    scrollTarget: app.getButton('Get help with this payment'),
+  });
   await app.callControl('setNotificationPermission', 'denied');
   await app.pressButton('Done');
   await app.getButton('Not now').waitFor();
-  await captureScreen('notifications-offer', { scrollTarget: app.getButton('Requests') });
+  await captureScreen('notifications-offer', {
+    scrollTarget: app.getButton('Requests'),
+  });
 
   await app.pressButton('Allow');
   await app.pressButton('Notifications, some unread');
@@ -57,7 +61,9 @@ test('notifications', async ({ app, captureScreen, page, startSignedIn }) => {
 });
 
 test('an empty inbox', async ({ app, captureScreen, page, startSignedIn }) => {
-  await page.route('**/v1/notifications', (route) => route.fulfill({ json: { items: [] } }));
+  await page.route('**/v1/notifications', (route) =>
+    route.fulfill({ json: { items: [] } })
+  );
   await startSignedIn();
   await app.pressButton(/^Notifications/);
   await captureScreen('notifications-empty');

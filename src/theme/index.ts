@@ -7,6 +7,8 @@ export const colors = {
   border: '#444444',
   outline: '#8a8a8a',
   backdrop: '#00000099',
+  // Light enough for the payment summary to be read behind the PIN sheet.
+  sheetBackdrop: '#00000047',
   brandSurfaceStart: '#233a66',
   brandSurfaceEnd: '#1a2332',
   brandNavy: '#16233f',
@@ -21,7 +23,10 @@ export const colors = {
   error: '#ff8585',
 } as const;
 
-export type ColorName = Exclude<keyof typeof colors, 'backdrop'>;
+export type ColorName = Exclude<
+  keyof typeof colors,
+  'backdrop' | 'sheetBackdrop'
+>;
 
 /** Returns the color at 13% opacity, the background of its icon or label. */
 export function getTint(color: ColorName): string {

@@ -152,7 +152,7 @@ export function BottomSheet({
 
 const styles = StyleSheet.create({
   closing: { pointerEvents: 'none' },
-  backdrop: { backgroundColor: colors.backdrop },
+  backdrop: { backgroundColor: colors.sheetBackdrop },
   closeArea: { flexGrow: 1 },
   sheet: {
     flexShrink: 1,

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { AppText } from './AppText';
+import { useHasLargeText } from './hooks/useHasLargeText';
 
 interface DetailRowProps {
   label: string;
@@ -9,23 +10,26 @@ interface DetailRowProps {
   testID?: string;
 }
 
-/** A label and its value. A long value moves to its own line, never clipped. */
+/** A label and its value. A long label wraps; a long value moves under it. */
 export function DetailRow({ label, value, isTotal, testID }: DetailRowProps) {
   const variant = isTotal ? 'section' : 'body';
+  const isStacked = useHasLargeText();
   return (
     <View accessible style={styles.row} testID={testID}>
       <AppText
         variant={variant}
         weight="regular"
         color={isTotal ? 'text' : 'textSecondary'}
-        style={[styles.label, !isTotal && styles.compact]}
+        style={[
+          isStacked ? styles.stackedLabel : styles.label,
+          !isTotal && styles.compact,
+        ]}
       >
         {label}
       </AppText>
       <AppText
         variant={variant}
         weight="semibold"
-        align="right"
         style={[styles.value, !isTotal && styles.compact]}
       >
         {value}
@@ -38,10 +42,11 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.lg,
+    columnGap: spacing.md,
     paddingVertical: 10,
   },
   compact: { fontSize: 15 },
-  label: { flexShrink: 1 },
-  value: { flexGrow: 1, flexShrink: 1, fontVariant: ['tabular-nums'] },
+  label: { flexGrow: 1, flexBasis: '32%' },
+  stackedLabel: { flexBasis: '100%' },
+  value: { flexShrink: 1, fontVariant: ['tabular-nums'] },
 });

@@ -64,7 +64,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
   },
-  tabHeader: { paddingLeft: spacing.screen },
+  tabHeader: {
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+    paddingLeft: spacing.screen,
+    minHeight: 64,
+  },
   side: { minWidth: sizes.touchTarget },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.xs },
 });

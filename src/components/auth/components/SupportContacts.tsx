@@ -25,7 +25,6 @@ export function SupportContacts() {
             leading={<IconBadge icon={Phone} color="success" />}
             title={t('auth.help.call')}
             subtitle={formatPhoneNumber(catalog.support.phone)}
-            hasChevron
             onPress={() =>
               openLink(`tel:${removeSeparators(catalog.support.phone)}`)
             }
@@ -34,7 +33,6 @@ export function SupportContacts() {
             leading={<IconBadge icon={Mail} />}
             title={t('auth.help.email')}
             subtitle={catalog.support.email}
-            hasChevron
             onPress={() => openLink(`mailto:${catalog.support.email}`)}
           />
         </>

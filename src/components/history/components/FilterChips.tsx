@@ -1,3 +1,4 @@
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { TransactionStatus, TransactionType } from '../../../api';
@@ -36,6 +37,7 @@ export function FilterChips({ filter, onChange, onClear }: FilterChipsProps) {
       <OptionChip
         title={t('history.filters.type')}
         anyLabel={t('history.filters.anyType')}
+        anyLeading={<IconBadge icon={LayoutGrid} color="textSecondary" />}
         options={types
           .map((type) => ({
             value: type,

@@ -6,6 +6,7 @@ interface OptionChipProps<Value> {
   title: string;
   /** The label of the option that applies no filter. */
   anyLabel: string;
+  anyLeading?: ReactNode;
   options: readonly { value: Value; label: string; leading?: ReactNode }[];
   value: Value | undefined;
   onChange: (value: Value | undefined) => void;
@@ -15,13 +16,14 @@ interface OptionChipProps<Value> {
 export function OptionChip<Value extends string>({
   title,
   anyLabel,
+  anyLeading,
   options,
   value,
   onChange,
 }: OptionChipProps<Value>) {
   const [isOpen, setIsOpen] = useState(false);
   const selected = options.find((option) => option.value === value);
-  const anyOption = { value: undefined, label: anyLabel, leading: undefined };
+  const anyOption = { value: undefined, label: anyLabel, leading: anyLeading };
 
   return (
     <>

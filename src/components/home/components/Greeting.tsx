@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.sm,
   },
   text: { flex: 1 },
 });

@@ -10,6 +10,8 @@ import {
   useHasLargeText,
 } from '../../common';
 
+const TILE_SIZE = 56;
+
 const quickActions = [
   { name: 'airtime', route: 'Airtime', ...transactionIcons.airtime },
   {
@@ -67,12 +69,13 @@ const styles = StyleSheet.create({
     rowGap: spacing.md,
     marginHorizontal: -spacing.sm,
   },
-  action: { justifyContent: 'flex-start', gap: spacing.xs },
+  action: { justifyContent: 'flex-start', gap: 6 },
   tile: {
-    height: 56,
+    width: TILE_SIZE,
+    height: TILE_SIZE,
+    alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
-    marginHorizontal: spacing.sm,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },

@@ -31,7 +31,8 @@ export function TermsFields({ product }: { product: LoanProduct }) {
         <OptionGrid
           label={t('loans.apply.term')}
           options={product.termsMonths}
-          formatOption={formatTerm}
+          // Two lines: four terms do not fit in one row at 320 points.
+          formatOption={(months) => formatTerm(months).replace(/\s/, '\n')}
           columnCount={Math.min(
             product.termsMonths.length,
             MAX_TERM_COLUMN_COUNT

@@ -4,7 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useRootNavigation } from '../../../navigation/stack';
 import { spacing } from '../../../theme';
-import { Button, Screen, useScreenBack } from '../../common';
+import {
+  Button,
+  Screen,
+  useIsCompactWindow,
+  useScreenBack,
+} from '../../common';
 import { useGoHome } from '../hooks/useGoHome';
 import { findInterruptedPaymentIndex } from '../utils/paymentRoutes';
 
@@ -14,7 +19,7 @@ interface OutcomeScreenProps {
   isFinal: boolean;
   isCentered?: boolean;
   cachedAtMs?: number;
-  /** Buttons above the exits. */
+  /** Buttons above the exits. In a short window they scroll with the content. */
   actions?: ReactNode;
 }
 
@@ -29,6 +34,7 @@ export function OutcomeScreen({
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const goHome = useGoHome();
+  const isCompact = useIsCompactWindow();
   const hasInterruptedPayment = useNavigationState(
     (state) => findInterruptedPaymentIndex(state) >= 0
   );
@@ -40,7 +46,7 @@ export function OutcomeScreen({
       contentStyle={isCentered ? styles.centered : styles.content}
       footer={
         <>
-          {actions}
+          {!isCompact && actions}
           {isFinal && (
             <Button
               label={t(
@@ -60,6 +66,7 @@ export function OutcomeScreen({
       }
     >
       {children}
+      {isCompact && actions}
     </Screen>
   );
 }
