@@ -1,7 +1,7 @@
+import { mergeTests } from '@playwright/test';
 import { saveContactSheet, waitForLayout } from '../harness/captureScreen';
 import { test as loanTest } from '../harness/loanSteps';
 import { test as transferTest } from '../harness/transferSteps';
-import { mergeTests } from '@playwright/test';
 
 const test = mergeTests(loanTest, transferTest);
 
@@ -43,10 +43,7 @@ test('the picture in the README', async ({
   const confirm = await takeScreenshot();
   await app.typeOnKeypad(pin.slice(3));
   await app.pressButton('Done');
-  await payment.expectHeading('Recent');
   await page.getByTestId('transaction-row').getByText('Eric Mugisha').waitFor();
-  await app.pressButton('Not now');
-  await page.getByTestId('wallet-balance').scrollIntoViewIfNeeded();
   const home = await takeScreenshot();
 
   await payment.openElectricityConfirm(2_000);
