@@ -1,6 +1,7 @@
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { invalidateTags } from '../../api';
 import type { RootScreenProps } from '../../navigation/stack';
 import { selectUser, useAppDispatch, useAppSelector } from '../../store';
@@ -54,12 +55,14 @@ export function CashOutCodeScreen({
   function renderCode() {
     if (isExpired) {
       return (
-        <EmptyState
-          icon={TimerOff}
-          color="warning"
-          title={t('cashout.expired')}
-          message={t('cashout.expiredMessage')}
-        />
+        <View>
+          <EmptyState
+            icon={TimerOff}
+            color="warning"
+            title={t('cashout.expired')}
+            message={t('cashout.expiredMessage')}
+          />
+        </View>
       );
     }
     if (!code && error) {

@@ -40,21 +40,24 @@ export function PeriodPicker({ range, onChange }: PeriodPickerProps) {
     <>
       <View style={styles.presets}>
         {rangePresets.map((preset) => (
-          <Chip
-            key={preset}
-            label={t(`common.period.${preset}`)}
-            isSelected={preset === selectedPreset}
-            onPress={() => {
-              setEditedEnd(undefined);
-              onChange(getPresetRange(preset));
-            }}
-          />
+          <View key={preset} style={styles.preset}>
+            <Chip
+              label={t(`common.period.${preset}`)}
+              isSelected={preset === selectedPreset}
+              onPress={() => {
+                setEditedEnd(undefined);
+                onChange(getPresetRange(preset));
+              }}
+            />
+          </View>
         ))}
-        <Chip
-          label={t('common.period.custom')}
-          isSelected={!selectedPreset}
-          onPress={() => setEditedEnd('from')}
-        />
+        <View style={styles.preset}>
+          <Chip
+            label={t('common.period.custom')}
+            isSelected={!selectedPreset}
+            onPress={() => setEditedEnd('from')}
+          />
+        </View>
       </View>
       <Card style={styles.days}>
         {(['from', 'to'] as const).map((end) => (
@@ -88,5 +91,6 @@ export function PeriodPicker({ range, onChange }: PeriodPickerProps) {
 
 const styles = StyleSheet.create({
   presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  preset: { flexGrow: 1, minWidth: '45%' },
   days: { backgroundColor: colors.surfaceRaised },
 });
