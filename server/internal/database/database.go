@@ -9,6 +9,8 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
 	"gorm.io/driver/postgres"
@@ -20,7 +22,17 @@ import (
 
 // Open connects to the database at url with a pool of maxConnections.
 func Open(url string, maxConnections int) (*gorm.DB, error) {
-	db, err := gorm.Open(postgres.Open(url), &gorm.Config{
+	config, err := pgx.ParseConfig(url)
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	return OpenConfig(*config, maxConnections)
+}
+
+// OpenConfig is Open for a parsed address.
+func OpenConfig(config pgx.ConnConfig, maxConnections int) (*gorm.DB, error) {
+	pool := stdlib.OpenDB(config)
+	db, err := gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
 		SkipDefaultTransaction: true,
 		TranslateError:         true,
 		// Callers log errors. GORM's log would hold the values of failed statements.
@@ -28,10 +40,6 @@ func Open(url string, maxConnections int) (*gorm.DB, error) {
 	})
 	if err != nil {
 		return nil, fmt.Errorf("connect to PostgreSQL (check DATABASE_URL): %w", err)
-	}
-	pool, err := db.DB()
-	if err != nil {
-		return nil, err
 	}
 	pool.SetMaxOpenConns(maxConnections)
 	pool.SetMaxIdleConns(maxConnections)
