@@ -7,6 +7,8 @@ type Platform = (typeof PLATFORMS)[number];
 
 const OUTPUT_DIRECTORY = path.resolve('build/bundle');
 
+const MAX_BYTECODE_BYTES = 6_000_000;
+
 const HERMESC_BY_HOST: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
   linux: 'linux64-bin/hermesc',
@@ -37,8 +39,8 @@ function assertNoDevPaths(artifactName: string, filePaths: string[]) {
   }
 }
 
-function formatSize(filePath: string): string {
-  return `${(statSync(filePath).size / 1_000_000).toFixed(2)} MB`;
+function formatSize(byteCount: number): string {
+  return `${(byteCount / 1_000_000).toFixed(2)} MB`;
 }
 
 function buildBundle(platform: Platform) {
@@ -74,9 +76,15 @@ function buildBundle(platform: Platform) {
       bundlePath,
     ]
   );
+  const byteCount = statSync(bytecodePath).size;
   console.log(
-    `${platform}: ${sources.length} modules, ${formatSize(bytecodePath)} of Hermes bytecode`
+    `${platform}: ${sources.length} modules, ${formatSize(byteCount)} of Hermes bytecode`
   );
+  if (byteCount > MAX_BYTECODE_BYTES) {
+    throw new Error(
+      `The ${platform} bytecode is ${formatSize(byteCount)}, above the limit of ${formatSize(MAX_BYTECODE_BYTES)}`
+    );
+  }
 }
 
 function checkAutolinking() {

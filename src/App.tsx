@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { StatusBar } from 'react-native';
 import { AppProviders } from './AppProviders';
+import { ErrorBoundary } from './components/crash';
 import type { AppConfig } from './config';
 import { RootNavigator } from './navigation';
 import type { Services } from './services';
@@ -19,7 +20,9 @@ export function App({ services, config, children }: Props) {
   return (
     <AppProviders services={services} store={store}>
       <StatusBar barStyle="light-content" />
-      <RootNavigator />
+      <ErrorBoundary onError={services.crashReporter.reportError}>
+        <RootNavigator />
+      </ErrorBoundary>
       {children}
     </AppProviders>
   );

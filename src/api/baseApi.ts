@@ -1,21 +1,21 @@
+import { createAction } from '@reduxjs/toolkit';
 import { createApi } from '@reduxjs/toolkit/query/react';
-import { REHYDRATE } from 'redux-persist';
 import { baseQuery } from './baseQuery';
 
-const REDUCER_PATH = 'api';
+/** Carries the part of the API's state that was stored on the device. */
+export const responsesRestored = createAction<object>('responses/restored');
 
 /** The API without endpoints; generated.ts injects them. */
 export const baseApi = createApi({
-  reducerPath: REDUCER_PATH,
+  reducerPath: 'api',
   baseQuery,
   endpoints: () => ({}),
-  // Responses stay for offline use until a tag invalidates them. A screen draws
-  // the cached response first, and refetches it when it mounts.
+  // A screen draws the cached response first, and refetches it when it mounts.
   keepUnusedDataFor: Infinity,
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   extractRehydrationInfo(action) {
-    if (action.type === REHYDRATE && action.key === REDUCER_PATH) {
+    if (responsesRestored.match(action)) {
       return action.payload as never;
     }
   },

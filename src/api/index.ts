@@ -1,3 +1,4 @@
+export { responsesRestored } from './baseApi';
 export {
   type ApiContext,
   apiReachabilityObserved,

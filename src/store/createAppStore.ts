@@ -4,8 +4,12 @@ import { api, createHttpClient, sessionRejected } from '../api';
 import type { AppConfig } from '../config';
 import { i18n, languages } from '../i18n';
 import type { DeviceLocale, Services } from '../services';
+import { startOfflineListeners } from './offline/offlineListeners';
+import { retainOfflineResponses } from './offline/offlineQueries';
+import { createResponseStorage } from './offline/responseStorage';
 import { selectLanguage, setLanguage } from './preferencesSlice';
 import { createRootReducer } from './rootReducer';
+import { selectUser } from './sessionSlice';
 import { endSession, restoreSession } from './sessionThunks';
 import { createSessionTokens } from './sessionTokens';
 import type { AppDispatch, AppStore, RootState, ThunkContext } from './types';
@@ -17,7 +21,7 @@ function findDeviceLanguage(locale: DeviceLocale) {
     .find(Boolean);
 }
 
-function createListeners() {
+function createListeners({ responseStorage }: ThunkContext) {
   const listeners = createListenerMiddleware<RootState, AppDispatch>();
   listeners.startListening({
     actionCreator: sessionRejected,
@@ -30,6 +34,7 @@ function createListeners() {
       await i18n.changeLanguage(selectLanguage(getState()));
     },
   });
+  startOfflineListeners(listeners.startListening, responseStorage);
   return listeners;
 }
 
@@ -39,11 +44,16 @@ export function createAppStore(
   config: AppConfig
 ): AppStore {
   const context: ThunkContext = {
+    flushSlices: () => persistor.flush(),
     httpClient: createHttpClient(config.apiUrl, services.httpAdapter),
+    responseStorage: createResponseStorage(services, () => ({
+      userId: selectUser(store.getState())?.id,
+      apiState: store.getState().api,
+    })),
     services,
     sessionTokens: createSessionTokens(services.secureStorage),
   };
-  const store = configureStore({
+  const store: AppStore = configureStore({
     reducer: createRootReducer(services.storage),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
@@ -52,7 +62,7 @@ export function createAppStore(
         immutableCheck: false,
         serializableCheck: false,
       })
-        .prepend(createListeners().middleware)
+        .prepend(createListeners(context).middleware, retainOfflineResponses)
         .concat(api.middleware),
     // Notify subscribers in a microtask, instead of a frame later.
     enhancers: (getDefaultEnhancers) =>
@@ -61,6 +71,6 @@ export function createAppStore(
 
   // A stored language replaces this default.
   store.dispatch(setLanguage(findDeviceLanguage(services.locale) ?? 'en'));
-  persistStore(store, null, () => store.dispatch(restoreSession()));
+  const persistor = persistStore(store, null, () => store.dispatch(restoreSession()));
   return store;
 }

@@ -22,7 +22,7 @@ export {
   type SessionStatus,
   unlockApp,
 } from './sessionSlice';
-export { signOut, startSession } from './sessionThunks';
+export { discardResponses, signOut, startSession } from './sessionThunks';
 export { StoreProvider } from './StoreProvider';
 export {
   selectTicketDraft,

@@ -1,4 +1,4 @@
-import { api, createAuthorizationHeader, type Session } from '../api';
+import { api, createAuthorizationHeader, responsesRestored, type Session } from '../api';
 import { receiptsCleared } from './receiptsSlice';
 import {
   lockApp,
@@ -16,24 +16,37 @@ function removeDocuments(): AppThunk {
   };
 }
 
+/** Removes every response from memory and from the device's storage. */
+export function discardResponses(): AppThunk {
+  return async (dispatch, _getState, { responseStorage }) => {
+    dispatch(api.util.resetApiState());
+    await responseStorage.save();
+  };
+}
+
 /** Forgets the session and every cached response, on this device only. */
 export function endSession({ hasExpired = false } = {}): AppThunk {
-  return async (dispatch, getState, { sessionTokens }) => {
+  return async (dispatch, getState, { flushSlices, sessionTokens }) => {
     const tokenRemoval = sessionTokens.clearToken();
     // A launch without a session also ends here, and keeps a guest's receipts.
     const documentRemoval =
       selectUser(getState()) && dispatch(removeDocuments());
     dispatch(sessionEnded({ hasExpired }));
-    dispatch(api.util.resetApiState());
-    await Promise.all([tokenRemoval, documentRemoval]);
+    await Promise.all([tokenRemoval, documentRemoval, dispatch(discardResponses()), flushSlices()]);
   };
 }
 
 /** Locks the stored session at launch, or signs out if there is none. */
 export function restoreSession(): AppThunk {
-  return async (dispatch, getState, { sessionTokens }) => {
+  return async (dispatch, getState, { responseStorage, sessionTokens }) => {
     const user = selectUser(getState());
-    if (user && (await sessionTokens.loadToken(user.id))) {
+    const [hasToken, responses] = user
+      ? await Promise.all([sessionTokens.loadToken(user.id), responseStorage.load(user.id)])
+      : [];
+    if (hasToken) {
+      if (responses) {
+        dispatch(responsesRestored(responses));
+      }
       dispatch(lockApp());
     } else {
       await dispatch(endSession());
@@ -46,14 +59,15 @@ export function startSession({
   sessionToken,
   user,
 }: Pick<Session, 'sessionToken' | 'user'>): AppThunk {
-  return async (dispatch, getState, { sessionTokens }) => {
+  return async (dispatch, getState, { flushSlices, sessionTokens }) => {
     await sessionTokens.saveToken(user.id, sessionToken);
     const previousUser = selectUser(getState());
     if (previousUser && previousUser.id !== user.id) {
-      dispatch(api.util.resetApiState());
-      await dispatch(removeDocuments());
+      await Promise.all([dispatch(discardResponses()), dispatch(removeDocuments())]);
     }
     dispatch(sessionStarted(user));
+    // A launch without the stored user would show Welcome.
+    await flushSlices();
   };
 }
 

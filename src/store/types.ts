@@ -6,6 +6,7 @@ import type {
 } from '@reduxjs/toolkit';
 import type { ApiContext } from '../api';
 import type { Services } from '../services';
+import type { ResponseStorage } from './offline/responseStorage';
 import type { createRootReducer } from './rootReducer';
 import type { SessionTokens } from './sessionTokens';
 
@@ -13,6 +14,9 @@ export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;
 
 /** The third argument of every thunk. */
 export interface ThunkContext extends ApiContext {
+  /** Writes the persisted slices now, instead of on redux-persist's timer. */
+  flushSlices(): Promise<unknown>;
+  responseStorage: ResponseStorage;
   services: Services;
   sessionTokens: SessionTokens;
 }

@@ -3,10 +3,7 @@ import { selectIsOffline } from '../connectivitySlice';
 import { selectSessionStatus } from '../sessionSlice';
 import type { AppThunk } from '../types';
 
-/**
- * Refetches what the mounted screens show. RTK Query also drops the responses
- * that no screen shows, so this does nothing while they may be needed offline.
- */
+/** Refetches what the mounted screens show. Unlocking refetches by its tags. */
 export function refetchQueries(): AppThunk<void> {
   return (dispatch, getState) => {
     const state = getState();

@@ -1,0 +1,28 @@
+import { Component, type ReactNode } from 'react';
+import { CrashScreen } from './CrashScreen';
+
+interface ErrorBoundaryProps {
+  onError: (error: unknown) => void;
+  children: ReactNode;
+}
+
+/** Replaces `children` after a render error, and mounts them again on request. */
+export class ErrorBoundary extends Component<ErrorBoundaryProps> {
+  state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  componentDidCatch(error: unknown) {
+    this.props.onError(error);
+  }
+
+  render() {
+    return this.state.hasError ? (
+      <CrashScreen onRestart={() => this.setState({ hasError: false })} />
+    ) : (
+      this.props.children
+    );
+  }
+}
