@@ -7,6 +7,7 @@ const untranspiledPackages = [
   '@react-navigation',
   '@gorhom/portal',
   '@reduxjs/toolkit',
+  '@sentry/react-native',
   '@shopify/flash-list',
   'immer',
   'lucide-react-native',

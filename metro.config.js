@@ -1,4 +1,5 @@
 const { getDefaultConfig } = require('@react-native/metro-config');
+const { withSentryResolver } = require('@sentry/react-native/metro');
 
 // Metro's progress output calls Promise.withResolvers, which Node 20 lacks.
 Promise.withResolvers ??= () => {
@@ -9,4 +10,5 @@ Promise.withResolvers ??= () => {
   return resolvers;
 };
 
-module.exports = getDefaultConfig(__dirname);
+// Leaves Sentry's browser-only session replay out of the bundles.
+module.exports = withSentryResolver(getDefaultConfig(__dirname), false);

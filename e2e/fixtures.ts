@@ -82,12 +82,6 @@ export const test = baseTest.extend<TestFixtures, { server: TestServer }>({
       ]);
       const session = await createSession(request, account, readCode);
       await app.callControl('startSession', session);
-      // The user is stored asynchronously, and a restart before that signs out.
-      await page.waitForFunction(
-        (userId) =>
-          localStorage.getItem('storage:persist:session')?.includes(userId),
-        account.id
-      );
       return { ...account, sessionToken: session.sessionToken };
     }),
 

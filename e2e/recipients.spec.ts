@@ -28,7 +28,7 @@ test('a saved meter is named in lists and shows its newest token offline', async
   await page.waitForFunction(
     (digits) =>
       new RegExp(`lastPurchase(?:(?!lastPurchase).){0,900}${digits}`).test(
-        localStorage.getItem('storage:persist:api') ?? ''
+        localStorage.getItem('storage:responses') ?? ''
       ),
     newestToken.replaceAll(/\D/g, '')
   );

@@ -31,6 +31,16 @@ function createFakeClock() {
   };
 }
 
+function createFakeCrashReporter() {
+  const errors: unknown[] = [];
+  return {
+    errors,
+    reportError(error: unknown) {
+      errors.push(error);
+    },
+  };
+}
+
 function createFakeScreenLock() {
   let nextResult: ScreenLockResult = 'unlocked';
   return {
@@ -53,6 +63,7 @@ export function createFakeServices() {
     camera: createFakeCamera(),
     clipboard: createFakeClipboard(),
     clock: createFakeClock(),
+    crashReporter: createFakeCrashReporter(),
     DatePicker: FakeDatePicker,
     device: {
       getDescription: () => ({ name: 'Test phone', platform: 'android' }),

@@ -87,10 +87,6 @@ class AuthSteps {
 
   /** Restarts the signed-in app, which then shows the app lock. */
   async restartToLock() {
-    // redux-persist writes the user on a timer, after the sign-in.
-    await this.page.waitForFunction(() =>
-      localStorage.getItem('storage:persist:session')?.includes('fullName')
-    );
     await this.app.launch();
   }
 

@@ -35,6 +35,11 @@ export interface Clipboard {
   readText(): Promise<string>;
 }
 
+export interface CrashReporter {
+  /** Never throws. The report holds no personal data, and may be dropped. */
+  reportError(error: unknown): void;
+}
+
 export interface DeviceInfo {
   getDescription(): DeviceDescription;
 }
@@ -124,6 +129,7 @@ export interface Services {
   camera: Camera;
   clipboard: Clipboard;
   clock: UptimeClock;
+  crashReporter: CrashReporter;
   DatePicker: ComponentType<DatePickerProps>;
   device: DeviceInfo;
   files: FileStorage;

@@ -71,6 +71,8 @@ export function createAppStore(
 
   // A stored language replaces this default.
   store.dispatch(setLanguage(findDeviceLanguage(services.locale) ?? 'en'));
-  const persistor = persistStore(store, null, () => store.dispatch(restoreSession()));
+  const persistor = persistStore(store, null, () =>
+    store.dispatch(restoreSession())
+  );
   return store;
 }

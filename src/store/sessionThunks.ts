@@ -1,4 +1,9 @@
-import { api, createAuthorizationHeader, responsesRestored, type Session } from '../api';
+import {
+  api,
+  createAuthorizationHeader,
+  responsesRestored,
+  type Session,
+} from '../api';
 import { receiptsCleared } from './receiptsSlice';
 import {
   lockApp,
@@ -32,7 +37,12 @@ export function endSession({ hasExpired = false } = {}): AppThunk {
     const documentRemoval =
       selectUser(getState()) && dispatch(removeDocuments());
     dispatch(sessionEnded({ hasExpired }));
-    await Promise.all([tokenRemoval, documentRemoval, dispatch(discardResponses()), flushSlices()]);
+    await Promise.all([
+      tokenRemoval,
+      documentRemoval,
+      dispatch(discardResponses()),
+      flushSlices(),
+    ]);
   };
 }
 
@@ -41,7 +51,10 @@ export function restoreSession(): AppThunk {
   return async (dispatch, getState, { responseStorage, sessionTokens }) => {
     const user = selectUser(getState());
     const [hasToken, responses] = user
-      ? await Promise.all([sessionTokens.loadToken(user.id), responseStorage.load(user.id)])
+      ? await Promise.all([
+          sessionTokens.loadToken(user.id),
+          responseStorage.load(user.id),
+        ])
       : [];
     if (hasToken) {
       if (responses) {
@@ -63,7 +76,10 @@ export function startSession({
     await sessionTokens.saveToken(user.id, sessionToken);
     const previousUser = selectUser(getState());
     if (previousUser && previousUser.id !== user.id) {
-      await Promise.all([dispatch(discardResponses()), dispatch(removeDocuments())]);
+      await Promise.all([
+        dispatch(discardResponses()),
+        dispatch(removeDocuments()),
+      ]);
     }
     dispatch(sessionStarted(user));
     // A launch without the stored user would show Welcome.

@@ -1,5 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../theme';
@@ -18,7 +18,7 @@ export interface ScreenHeaderProps {
   isTab?: boolean;
 }
 
-export function ScreenHeader({
+function ScreenHeaderView({
   title,
   onBack,
   headerAction,
@@ -56,6 +56,8 @@ export function ScreenHeader({
     </View>
   );
 }
+
+export const ScreenHeader = memo(ScreenHeaderView);
 
 const styles = StyleSheet.create({
   header: {

@@ -29,7 +29,9 @@ export function CrashScreen({ onRestart }: CrashScreenProps) {
       contentStyle={styles.content}
       footer={
         <Button
-          label={t(hasUnresolvedPayment ? 'crash.checkPayment' : 'crash.restart')}
+          label={t(
+            hasUnresolvedPayment ? 'crash.checkPayment' : 'crash.restart'
+          )}
           icon={RotateCw}
           onPress={restartApp}
         />

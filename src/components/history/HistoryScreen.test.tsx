@@ -73,3 +73,19 @@ test('a failed first load is not shown as an empty history', async () => {
   expect(await screen.findByText(/went wrong on our side/)).toBeOnTheScreen();
   expect(screen.queryByText('No transactions yet')).toBeNull();
 });
+
+test('a live update keeps the older pages, and costs one request', async () => {
+  const newRow = createTransaction({ id: 'newest', amount: 300 });
+  const { services } = await renderHistory(firstPage, secondPage, {
+    ...firstPage,
+    items: [newRow, ...firstPage.items],
+  });
+  await scrollToEnd();
+  await screen.findByText('−700');
+
+  act(() => services.push.emitEvent({ changedTags: ['Wallet'] }));
+
+  expect(await screen.findByText('−300')).toBeOnTheScreen();
+  expect(screen.getByText('−700')).toBeOnTheScreen();
+  expect(services.fakeApi.getRequests(ROUTE)).toHaveLength(3);
+});

@@ -30,7 +30,9 @@ export function HistoryScreen() {
   const getErrorMessage = useErrorMessage();
   const filters = useHistoryFilter();
   const query = useTransactionPages(filters.query);
-  const refreshControl = usePullToRefresh(query.refetch);
+  const refreshControl = usePullToRefresh(() =>
+    query.refetch({ refetchCachedPages: true })
+  );
   const pages = query.currentData?.pages ?? [];
   const hasRows = pages.some((page) => page.items.length > 0);
 

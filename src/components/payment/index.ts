@@ -24,3 +24,4 @@ export { useCatalog } from './hooks/useCatalog';
 export { renderPaymentLayout } from './PaymentProvider';
 export { paymentScreens, type PaymentParamList } from './screens';
 export type { EntryOverrides, EntryStep, PaymentDraft } from './types';
+export { useHasStoredPaymentKey } from './hooks/useHasStoredPaymentKey';

@@ -75,13 +75,17 @@ test.each([
 
   const sentText = await captureError(error);
 
-  expect(PERSONAL_VALUES.filter((value) => sentText.includes(value))).toEqual([]);
+  expect(PERSONAL_VALUES.filter((value) => sentText.includes(value))).toEqual(
+    []
+  );
 });
 
 test('the native SDK, which bypasses beforeSend, stays off', async () => {
   await startReporter();
 
-  expect(Sentry.getClient()?.getOptions()).toMatchObject({ enableNative: false });
+  expect(Sentry.getClient()?.getOptions()).toMatchObject({
+    enableNative: false,
+  });
 });
 
 test('an event is dropped when Sentry is unreachable', async () => {

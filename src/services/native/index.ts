@@ -3,7 +3,13 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import axios from 'axios';
 import { Platform } from 'react-native';
 import Config from 'react-native-config';
-import { getManufacturerSync, getModel } from 'react-native-device-info';
+import {
+  getBuildNumber,
+  getBundleId,
+  getManufacturerSync,
+  getModel,
+  getVersion,
+} from 'react-native-device-info';
 import { getLocales } from 'react-native-localize';
 import NativeUptime from '../../../modules/device/src/NativeUptime';
 import type { AppConfig } from '../../config';
@@ -13,6 +19,7 @@ import { appLifecycle } from './appLifecycle';
 import { attachmentPicker } from './attachmentPicker';
 import { biometrics } from './biometrics';
 import { camera } from './camera';
+import { createCrashReporter } from './crashReporter';
 import { DatePicker } from './DatePicker';
 import { files, shareSheet } from './files';
 import { createNetworkStatus } from './network';
@@ -27,10 +34,13 @@ export function readNativeConfig(): AppConfig {
   if (!apiUrl?.startsWith('https://')) {
     throw new Error(`API_URL must start with https://, but is "${apiUrl}"`);
   }
-  return { apiUrl: apiUrl.replace(/\/+$/, '') };
+  return { apiUrl: apiUrl.replace(/\/+$/, ''), sentryDsn: Config.SENTRY_DSN };
 }
 
-export function createNativeServices({ apiUrl }: AppConfig): Services {
+export function createNativeServices({
+  apiUrl,
+  sentryDsn,
+}: AppConfig): Services {
   const httpAdapter = axios.getAdapter('xhr');
   return {
     appLifecycle,
@@ -42,6 +52,11 @@ export function createNativeServices({ apiUrl }: AppConfig): Services {
       readText: () => Clipboard.getString(),
     },
     clock: { getUptimeMs: () => NativeUptime.getUptimeMs() },
+    crashReporter: createCrashReporter({
+      dsn: sentryDsn,
+      release: `${getBundleId()}@${getVersion()}+${getBuildNumber()}`,
+      dist: getBuildNumber(),
+    }),
     DatePicker,
     device: {
       getDescription: () => ({

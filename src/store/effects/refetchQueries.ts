@@ -1,13 +1,11 @@
 import { api } from '../../api';
 import { selectIsOffline } from '../connectivitySlice';
-import { selectSessionStatus } from '../sessionSlice';
 import type { AppThunk } from '../types';
 
-/** Refetches what the mounted screens show. Unlocking refetches by its tags. */
+/** Refetches what the mounted screens show, unless the app is offline. */
 export function refetchQueries(): AppThunk<void> {
   return (dispatch, getState) => {
-    const state = getState();
-    if (!selectIsOffline(state) && selectSessionStatus(state) !== 'locked') {
+    if (!selectIsOffline(getState())) {
       dispatch(api.internalActions.onFocus());
     }
   };

@@ -20,6 +20,7 @@ const MAX_RESPONSE_COUNTS: Partial<Record<string, number>> = {
   getPartnerDashboard: 1,
   getTransaction: 50,
   listBundles: 1,
+  listNotificationPages: 1,
   listPaymentRequestPages: 2,
   listSavedRecipients: 1,
   listTransactionPages: 1,

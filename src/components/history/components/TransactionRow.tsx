@@ -1,3 +1,4 @@
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Transaction } from '../../../api';
@@ -30,4 +31,8 @@ function TransactionRowView({ transaction, timeLabel }: TransactionRowProps) {
   );
 }
 
-export const TransactionRow = memo(TransactionRowView);
+// Compared by value: a new first row gives every other row a new object.
+export const TransactionRow = memo(
+  TransactionRowView,
+  (previous, next) => copyWithStructuralSharing(previous, next) === previous
+);

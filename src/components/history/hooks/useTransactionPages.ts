@@ -1,5 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { api, type TransactionPage } from '../../../api';
+import { mergePages } from '../utils/mergePages';
 import type { HistoryQuery } from './useHistoryFilter';
 
 const FILTERED_CACHE_SECONDS = 60;
@@ -18,6 +19,8 @@ const pagedQuery = {
     // A refetch costs one request, however many pages were loaded.
     refetchCachedPages: false,
   },
+  // RTK Query calls `merge` for an infinite query too, but does not declare it.
+  merge: mergePages,
   providesTags: ['Wallet' as const],
 };
 

@@ -8,7 +8,13 @@ function createPages(
   overrides: Record<string, Partial<Transaction>> = {}
 ): TransactionPages {
   const pages = pageIds.map((ids) => ({
-    items: [...ids].map((id) => createTransaction({ id, createdAt: '2027-01-10T10:00:00Z', ...overrides[id] })),
+    items: [...ids].map((id) =>
+      createTransaction({
+        id,
+        createdAt: '2027-01-10T10:00:00Z',
+        ...overrides[id],
+      })
+    ),
     nextCursor: ids.slice(-1),
   }));
   const cursors = pages.slice(0, -1).map((page) => page.nextCursor);

@@ -2,6 +2,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Plus from 'lucide-react-native/icons/plus';
 import QrCode from 'lucide-react-native/icons/qr-code';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useRootNavigation } from '../../../navigation/stack';
@@ -30,7 +31,7 @@ interface BalanceCardProps {
   hasError: boolean;
 }
 
-export function BalanceCard({ balance, hasError }: BalanceCardProps) {
+function BalanceCardView({ balance, hasError }: BalanceCardProps) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const dispatch = useAppDispatch();
@@ -94,6 +95,8 @@ export function BalanceCard({ balance, hasError }: BalanceCardProps) {
     </BrandCard>
   );
 }
+
+export const BalanceCard = memo(BalanceCardView);
 
 const styles = StyleSheet.create({
   // The 48-point target extends into the card's padding.

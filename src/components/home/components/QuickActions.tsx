@@ -1,4 +1,5 @@
 import ScanLine from 'lucide-react-native/icons/scan-line';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRootNavigation } from '../../../navigation/stack';
@@ -27,7 +28,7 @@ const quickActions = [
   { name: 'loans', route: 'Loans', ...transactionIcons.loan_disbursement },
 ] as const;
 
-export function QuickActions() {
+function QuickActionsView() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const maxColumnCount = useHasLargeText() ? 2 : 4;
@@ -61,6 +62,8 @@ export function QuickActions() {
     </View>
   );
 }
+
+export const QuickActions = memo(QuickActionsView);
 
 const styles = StyleSheet.create({
   grid: {

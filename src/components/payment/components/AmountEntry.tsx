@@ -26,7 +26,7 @@ export function AmountEntry({ draft, quickAmounts }: AmountEntryProps) {
       input={input}
       quickAmounts={quickAmounts}
       note={type === 'transfer' ? { text: note, onChange: setNote } : undefined}
-      onChangeRecipient={() => navigation.goBack()}
+      onChangeRecipient={navigation.goBack}
     />
   );
 }

@@ -28,6 +28,7 @@ import { useCachedBalance } from '../hooks/useCachedBalance';
 import type { EntryOverrides, EntryStep } from '../types';
 import { useCatalog } from '../hooks/useCatalog';
 import { NoteButton, type NoteInput } from './NoteButton';
+import { QuickAmountChip } from './QuickAmountChip';
 import { RecipientCard } from './RecipientCard';
 
 /** The button of a step whose `onContinue` sends a request itself. */
@@ -174,11 +175,11 @@ export function AmountStep({
             </>
           ) : (
             quickAmounts.map((quickAmount) => (
-              <Chip
+              <QuickAmountChip
                 key={quickAmount}
-                label={formatNumber(quickAmount, language)}
+                amount={quickAmount}
                 isSelected={quickAmount === amount}
-                onPress={() => input.setAmount(quickAmount)}
+                onSelect={input.setAmount}
               />
             ))
           )}

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { Form } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -67,7 +67,10 @@ export function PaymentEntry<Values extends { account?: string }>({
   const [isFormShown, setIsFormShown] = useState(!hasDefaultRecipient);
 
   const isFirstStep = isFormShown !== hasDefaultRecipient;
-  const toggleStep = () => setIsFormShown(!isFormShown);
+  const toggleStep = useCallback(
+    () => setIsFormShown((isShown) => !isShown),
+    []
+  );
   useScreenBack(toggleStep, !isFirstStep);
   const header = {
     title: title ?? t(`payment.types.${type}.title`),

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../../theme';
@@ -16,7 +17,7 @@ interface RecipientCardProps {
   onChange: () => void;
 }
 
-export function RecipientCard({ draft, onChange }: RecipientCardProps) {
+function RecipientCardView({ draft, onChange }: RecipientCardProps) {
   const { t } = useTranslation();
   const labels = useRecipientLabels(draft);
   // Without the icon, the account stays on one line.
@@ -39,6 +40,8 @@ export function RecipientCard({ draft, onChange }: RecipientCardProps) {
     </Card>
   );
 }
+
+export const RecipientCard = memo(RecipientCardView);
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.md, paddingVertical: 0 },

@@ -49,6 +49,10 @@ export function useAmountInput(
     setState((current) => ({ amount: Math.floor(current.amount / 10) }));
   }, []);
 
+  const setAmount = useCallback((nextAmount: number) => {
+    setState({ amount: nextAmount });
+  }, []);
+
   async function pasteAmount() {
     const result = parseAmount(await clipboard.readText().catch(() => ''));
     setState((current) => ({
@@ -83,7 +87,7 @@ export function useAmountInput(
     appendDigits,
     deleteDigit,
     pasteAmount,
-    setAmount: (nextAmount: number) => setState({ amount: nextAmount }),
+    setAmount,
     validateAmount,
   };
 }

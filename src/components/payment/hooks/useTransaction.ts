@@ -1,7 +1,8 @@
 import { useEffect, useRef } from 'react';
+import { shallowEqual } from 'react-redux';
 import { api, invalidateTags } from '../../../api';
 import { useAppDispatch, useAppSelector, useIsOffline } from '../../../store';
-import { selectListedTransaction } from '../utils/cachedTransaction';
+import { selectCachedTransaction } from '../utils/cachedTransaction';
 
 const POLL_INTERVAL_MS = 2_000;
 const DELAYED_POLL_INTERVAL_MS = 10_000;
@@ -10,13 +11,13 @@ const DELAYED_POLL_INTERVAL_MS = 10_000;
 export function useTransaction(id: string) {
   const dispatch = useAppDispatch();
   const isOffline = useIsOffline();
-  const { data, error, isFetching, fulfilledTimeStamp } =
-    api.endpoints.getTransaction.useQueryState({ id });
-  const listed = useAppSelector((state) => selectListedTransaction(state, id));
-  // A transaction never returns to pending, so a settled copy is the newer one.
-  const isListedNewer =
-    data?.status === 'pending' && listed && listed.status !== 'pending';
-  const transaction = !data || isListedNewer ? listed : data;
+  const { error, isFetching } = api.endpoints.getTransaction.useQueryState({
+    id,
+  });
+  const { transaction, fetchedAtMs } = useAppSelector(
+    (state) => selectCachedTransaction(state, id),
+    shallowEqual
+  );
   const isPending = transaction?.status === 'pending';
 
   const pollIntervalMs = transaction?.isDelayed
@@ -40,7 +41,7 @@ export function useTransaction(id: string) {
     transaction,
     error,
     isFetching,
-    fetchedAtMs: fulfilledTimeStamp,
+    fetchedAtMs,
     refetch,
   };
 }

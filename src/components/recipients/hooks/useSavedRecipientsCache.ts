@@ -4,10 +4,7 @@ import { useAppSelector } from '../../../store';
 const { listSavedRecipients } = api.endpoints;
 const selectList = listSavedRecipients.select();
 
-/**
- * Keeps the saved recipients and their tokens current for offline use. Without
- * a subscriber, RTK Query would drop the list after each payment.
- */
+/** Refetches the saved recipients after each payment, for their tokens offline. */
 export function useSavedRecipientsCache() {
   const hasRecipients = useAppSelector((state) =>
     Boolean(selectList(state).data?.savedRecipients.length)

@@ -2,6 +2,7 @@ import { auth } from './auth';
 import { bills } from './bills';
 import { cashout } from './cashout';
 import { common } from './common';
+import { crash } from './crash';
 import { dates } from './dates';
 import { documents } from './documents';
 import { deletion } from './deletion';
@@ -26,6 +27,7 @@ export const en = {
   bills,
   cashout,
   common,
+  crash,
   dates,
   documents,
   deletion,
