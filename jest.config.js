@@ -7,7 +7,7 @@ const untranspiledPackages = [
   '@react-navigation',
   '@gorhom/portal',
   '@reduxjs/toolkit',
-  '@sentry/react-native',
+  '@sentry',
   '@shopify/flash-list',
   'immer',
   'lucide-react-native',

@@ -94,11 +94,11 @@ describe('a response that no screen shows', () => {
 
   it('is fetched for the schedule of an active loan, once while it is unchanged', async () => {
     const { services, store } = await renderLoadedHome();
-    const route = `GET /v1/loans/${lateLoan.id}` as const;
+    const route = `GET /v1/loans/${lateLoan.summary.id}` as const;
     services.fakeApi.setResponse(route, lateLoan);
     services.fakeApi.setResponse('GET /v1/loan-overview', {
       ...loanOverview,
-      activeLoans: [lateLoan],
+      activeLoans: [lateLoan.summary],
     });
 
     for (const forceRefetch of [false, true]) {
@@ -106,9 +106,9 @@ describe('a response that no screen shows', () => {
       await settleUpdates();
     }
 
-    expect(getLoan.select({ id: lateLoan.id })(store.getState()).data).toEqual(
-      lateLoan
-    );
+    expect(
+      getLoan.select({ id: lateLoan.summary.id })(store.getState()).data
+    ).toEqual(lateLoan);
     expect(services.fakeApi.getRequests(route)).toHaveLength(1);
   });
 });
