@@ -1,5 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { lightFormat } from 'date-fns/lightFormat';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 import { i18n, type Language } from '../i18n';
 
 /** An ISO 8601 string, or milliseconds since the Unix epoch. */
@@ -8,14 +9,19 @@ type Instant = string | number;
 // Africa/Kigali has no daylight saving time, and a fixed offset needs no Intl.
 const KIGALI_OFFSET = '+02:00';
 
+function toKigaliTime(instant: Instant): Date {
+  return toZonedTime(new Date(instant), KIGALI_OFFSET);
+}
+
+// formatInTimeZone would add all of date-fns to the bundle.
 function formatInKigali(instant: Instant, pattern: string): string {
-  return formatInTimeZone(new Date(instant), KIGALI_OFFSET, pattern);
+  return lightFormat(toKigaliTime(instant), pattern);
 }
 
 function getDateParts(instant: Instant, language: Language) {
   const names = i18n.getFixedT(language)('dates', { returnObjects: true });
   const monthIndex = Number(formatInKigali(instant, 'M')) - 1;
-  const weekdayIndex = Number(formatInKigali(instant, 'i')) % 7;
+  const weekdayIndex = toKigaliTime(instant).getDay();
   return {
     weekday: names.weekdays[weekdayIndex],
     day: formatInKigali(instant, 'd'),

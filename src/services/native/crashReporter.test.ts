@@ -6,6 +6,11 @@ import { createCrashReporter } from './crashReporter';
 // The SDK starts intervals when it is imported.
 jest.useFakeTimers();
 
+// Empty in the bundles too: see metro.config.js.
+jest.mock('@sentry/conventions/attributes', () => ({}));
+jest.mock('@sentry/replay', () => ({}));
+jest.mock('@sentry/replay-canvas', () => ({}));
+
 const PERSONAL_VALUES = [
   testUser.fullName,
   testUser.phone,

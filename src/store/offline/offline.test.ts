@@ -66,9 +66,11 @@ async function renderWithCashOut() {
   return app;
 }
 
-function restartOffline(app: App) {
+async function restartOffline(app: App) {
   app.services.fakeApi.setTimedOut('GET /v1/home');
-  return restartApp(app);
+  const restarted = await restartApp(app);
+  await settleUpdates();
+  return restarted;
 }
 
 describe('a response that no screen shows', () => {
