@@ -6,6 +6,7 @@ import (
 	"errors"
 	"slices"
 	"strings"
+	"sync"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
@@ -19,15 +20,15 @@ import (
 
 var pathTemplateReplacer = strings.NewReplacer("{", ":", "}", "")
 
-// LoadDocument parses and validates openapi.yaml.
-func LoadDocument() (*openapi3.T, error) {
+// LoadDocument parses and validates openapi.yaml, once. Callers share the result and must not change it.
+var LoadDocument = sync.OnceValues(func() (*openapi3.T, error) {
 	loader := openapi3.NewLoader()
 	document, err := loader.LoadFromData(server.OpenAPIDocument)
 	if err != nil {
 		return nil, err
 	}
 	return document, document.Validate(loader.Context)
-}
+})
 
 // registerGuards puts authentication and then validation, both as openapi.yaml declares
 // them, in front of every operation.
