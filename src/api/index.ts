@@ -14,5 +14,5 @@ export {
 export * from './generated';
 export type { Event as PushEvent } from './generated';
 export { createAuthorizationHeader, createHttpClient } from './httpClient';
-export { useNotificationPages, useTicketPages } from './pages';
+export { definePages, useNotificationPages, useTicketPages } from './pages';
 export { invalidateAllTags, invalidateTags } from './tags';

@@ -5,11 +5,21 @@ import {
   type addTagTypes,
 } from './generated';
 
-function definePages(url: string, tag: (typeof addTagTypes)[number]) {
+/**
+ * Defines an infinite query of a keyset-paged list, which the generator cannot
+ * emit. The query's argument holds the other URL parameters.
+ */
+export function definePages(url: string, tag: (typeof addTagTypes)[number]) {
   return {
-    query: ({ pageParam }: { pageParam: string | null }) => ({
+    query: ({
+      queryArg,
+      pageParam,
+    }: {
+      queryArg: object | void;
+      pageParam: string | null;
+    }) => ({
       url,
-      params: { cursor: pageParam ?? undefined },
+      params: { ...queryArg, ...(pageParam && { cursor: pageParam }) },
     }),
     infiniteQueryOptions: {
       initialPageParam: null,
@@ -20,7 +30,6 @@ function definePages(url: string, tag: (typeof addTagTypes)[number]) {
   };
 }
 
-// The generator emits no infinite queries; these page the lists without filters.
 export const {
   useListNotificationPagesInfiniteQuery: useNotificationPages,
   useListTicketPagesInfiniteQuery: useTicketPages,

@@ -2,7 +2,7 @@ const INITIAL_DELAY_MS = 1_000;
 const MAX_DELAY_MS = 15_000;
 
 /**
- * Exponential backoff. The jitter keeps phones from retrying in step after a
+ * Exponential backoff. The jitter keeps phones from retrying simultaneously after a
  * server outage.
  */
 export function calculateRetryDelayMs(retryCount: number): number {

@@ -35,14 +35,18 @@ export function StatementScreen() {
   const getErrorMessage = useErrorMessage();
   const [range, setRange] = useState(() => getPresetRange('thisMonth'));
   const [format, setFormat] = useState<StatementFormat>('pdf');
-  const { exportStatement, cancel, progress, errorMessage } =
+  const { exportStatement, cancelExport, progress, errorMessage } =
     useStatementExport();
   const isTooLong = !isWithinMonths(range, MAX_MONTHS);
 
   const footer = progress ? (
     <>
       <ExportProgressBar {...progress} />
-      <Button variant="secondary" label={t('common.cancel')} onPress={cancel} />
+      <Button
+        variant="secondary"
+        label={t('common.cancel')}
+        onPress={cancelExport}
+      />
     </>
   ) : (
     <>

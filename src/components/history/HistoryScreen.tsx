@@ -10,6 +10,7 @@ import {
   ErrorState,
   IconButton,
   LinkButton,
+  QueryPlaceholder,
   RefreshError,
   Screen,
   ShimmerRows,
@@ -61,14 +62,13 @@ export function HistoryScreen() {
 
   function renderWithoutRows() {
     if (!query.currentData) {
-      return query.error ? (
-        <ErrorState
-          message={getErrorMessage(query.error)}
+      return (
+        <QueryPlaceholder
+          error={query.error}
           onRetry={query.refetch}
           isRetrying={query.isFetching}
+          rowCount={8}
         />
-      ) : (
-        <ShimmerRows rowCount={8} />
       );
     }
     return filters.query ? (

@@ -21,7 +21,8 @@ export function NotificationSettingsScreen({
 }: RootScreenProps<'NotificationSettings'>) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const { query, saving, hasFailed, save } = useCategoryPreferences();
+  const { query, saving, hasFailed, submitPreferences } =
+    useCategoryPreferences();
 
   return (
     <QueryScreen
@@ -48,7 +49,9 @@ export function NotificationSettingsScreen({
                     label={t(`notifications.categories.${category}`)}
                     isOn={(saving ?? saved)[category]}
                     disabled={isOffline || saving !== undefined}
-                    onChange={(isOn) => save({ ...saved, [category]: isOn })}
+                    onChange={(isOn) =>
+                      submitPreferences({ ...saved, [category]: isOn })
+                    }
                   />
                 }
               />

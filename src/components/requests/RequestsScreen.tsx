@@ -20,7 +20,7 @@ export function RequestsScreen({
 }: RootScreenProps<'Requests'>) {
   const { t } = useTranslation();
   const { role = 'payer', sentToName } = route.params ?? {};
-  const query = useRequestPages(role);
+  const query = useRequestPages({ role });
   const requests = sortPendingFirst(
     query.currentData?.pages.flatMap((page) => page.items) ?? []
   );

@@ -32,7 +32,10 @@ export function NewTicketScreen({
     transaction &&
     t('support.paymentSubject', { reference: transaction.reference });
 
-  async function send(values: Required<TicketValues>, idempotencyKey: string) {
+  async function sendTicket(
+    values: Required<TicketValues>,
+    idempotencyKey: string
+  ) {
     const { data } = await submitTicket({
       idempotencyKey,
       subject: fixedSubject ?? values.subject,
@@ -52,7 +55,7 @@ export function NewTicketScreen({
   return (
     <DraftForm
       draftId={transaction?.id ?? 'new'}
-      send={send}
+      send={sendTicket}
       onSent={openTicket}
     >
       {(submit) => (

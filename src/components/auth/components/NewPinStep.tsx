@@ -24,14 +24,14 @@ export function NewPinStep({ title, onSubmit, onBack }: NewPinStepProps) {
   const [firstPin, setFirstPin] = useState<string>();
   const [error, setError] = useState<unknown>();
 
-  function restart(cause?: unknown) {
+  function restartEntry(cause?: unknown) {
     setFirstPin(undefined);
     setError(cause);
   }
 
   function choosePin(pin: string) {
     if (isPinTooSimple(pin)) {
-      restart(TOO_SIMPLE_ERROR);
+      restartEntry(TOO_SIMPLE_ERROR);
     } else {
       setFirstPin(pin);
       setError(undefined);
@@ -40,7 +40,7 @@ export function NewPinStep({ title, onSubmit, onBack }: NewPinStepProps) {
 
   async function confirmPin(pin: string) {
     if (pin !== firstPin) {
-      restart(MISMATCH_ERROR);
+      restartEntry(MISMATCH_ERROR);
       return;
     }
     setError(undefined);
@@ -72,7 +72,7 @@ export function NewPinStep({ title, onSubmit, onBack }: NewPinStepProps) {
       description={t(
         firstPin ? 'auth.newPin.confirmDescription' : 'auth.newPin.description'
       )}
-      onBack={() => (firstPin ? restart() : onBack())}
+      onBack={() => (firstPin ? restartEntry() : onBack())}
     >
       <PinPad
         onComplete={firstPin ? confirmPin : choosePin}

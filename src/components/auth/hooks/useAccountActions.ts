@@ -75,10 +75,10 @@ export function useAccountActions() {
   }
 
   /** Discards the secrets of a device that the server no longer trusts. */
-  async function forgetDevice(phone: string) {
+  async function removeDeviceSecrets(phone: string) {
     await trustedDevice.removeToken(phone);
     await keyStore.removeKey(phone);
   }
 
-  return { signUp, signIn, resetPin, forgetDevice };
+  return { signUp, signIn, resetPin, removeDeviceSecrets };
 }

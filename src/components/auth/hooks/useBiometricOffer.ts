@@ -20,7 +20,7 @@ interface Options {
   phone?: string;
   /** The title of the system prompt. */
   title: string;
-  /** Whether the system prompt opens by itself, once. */
+  /** Whether the system prompt opens once on mount. */
   shouldPromptAtOnce: boolean;
   onSubmit: (credential: Credential) => Promise<unknown>;
   onError: (error: unknown) => void;

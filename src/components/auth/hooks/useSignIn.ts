@@ -14,7 +14,7 @@ interface SignInStep {
 
 export function useSignIn({ navigation, route }: RootScreenProps<'SignIn'>) {
   const trustedDevice = useTrustedDevice();
-  const { signIn, forgetDevice } = useAccountActions();
+  const { signIn, removeDeviceSecrets } = useAccountActions();
   const { sentCode, sendCode, verifyCode } = useOneTimeCode('sign_in');
   const [step, setStep] = useState<SignInStep>(
     route.params
@@ -65,7 +65,7 @@ export function useSignIn({ navigation, route }: RootScreenProps<'SignIn'>) {
       if (!hasErrorCode(error, 'device_not_trusted', 'verification_expired')) {
         throw error;
       }
-      await forgetDevice(phone);
+      await removeDeviceSecrets(phone);
       await startVerification(phone);
     }
   }

@@ -15,9 +15,9 @@ interface PdfLinkProps {
 export function PdfLink({ label, describePdf }: PdfLinkProps) {
   const { t } = useTranslation();
   const { files, shareSheet } = useServices();
-  const { run, runningName, errorMessage } = useDocumentTask();
+  const { runTask, runningName, errorMessage } = useDocumentTask();
 
-  async function share(signal: AbortSignal) {
+  async function sharePdf(signal: AbortSignal) {
     const file = await createPdfFile(describePdf(), files, t);
     if (!signal.aborted) {
       await shareSheet.shareFile(file);
@@ -29,7 +29,7 @@ export function PdfLink({ label, describePdf }: PdfLinkProps) {
       <LinkButton
         label={label}
         disabled={Boolean(runningName)}
-        onPress={() => run('share', share)}
+        onPress={() => runTask('share', sharePdf)}
       />
       {errorMessage && <FieldError message={errorMessage} align="right" />}
     </View>

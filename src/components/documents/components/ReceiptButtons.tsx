@@ -14,8 +14,13 @@ interface ReceiptButtonsProps {
 
 export function ReceiptButtons({ transaction }: ReceiptButtonsProps) {
   const { t } = useTranslation();
-  const { isSaved, saveOrOpen, share, runningName, errorMessage } =
-    useReceipt(transaction);
+  const {
+    isSaved,
+    saveOrOpenReceipt,
+    shareReceipt,
+    runningName,
+    errorMessage,
+  } = useReceipt(transaction);
   useAnnouncement(isSaved ? t('documents.receipt.saved') : undefined);
 
   return (
@@ -32,7 +37,7 @@ export function ReceiptButtons({ transaction }: ReceiptButtonsProps) {
           icon={isSaved ? FileCheck : Download}
           label={t(`documents.receipt.${isSaved ? 'open' : 'save'}`)}
           isLoading={runningName === 'file'}
-          onPress={saveOrOpen}
+          onPress={saveOrOpenReceipt}
           style={styles.button}
         />
         <Button
@@ -40,7 +45,7 @@ export function ReceiptButtons({ transaction }: ReceiptButtonsProps) {
           icon={Share2}
           label={t('documents.receipt.share')}
           isLoading={runningName === 'share'}
-          onPress={share}
+          onPress={shareReceipt}
           style={styles.button}
         />
       </View>

@@ -18,7 +18,7 @@ interface SavedReceiptRowProps {
 export function SavedReceiptRow({ transaction }: SavedReceiptRowProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { saveOrOpen, errorMessage } = useReceipt(transaction);
+  const { saveOrOpenReceipt, errorMessage } = useReceipt(transaction);
   const { type, counterpartyName, reference, createdAt } = transaction;
 
   return (
@@ -28,7 +28,7 @@ export function SavedReceiptRow({ transaction }: SavedReceiptRowProps) {
         subtitle={`${counterpartyName ?? reference} · ${formatDate(createdAt, language)}`}
         leading={<IconBadge {...transactionIcons[type]} />}
         trailing={<TransactionAmount transaction={transaction} />}
-        onPress={saveOrOpen}
+        onPress={saveOrOpenReceipt}
       />
       {errorMessage && <Notice tone="error" message={errorMessage} />}
     </>

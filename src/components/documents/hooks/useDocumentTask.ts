@@ -13,13 +13,16 @@ export function useDocumentTask<Name extends string>() {
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  function cancel() {
+  function cancelTask() {
     controllerRef.current?.abort();
     controllerRef.current = null;
     setRunningName(undefined);
   }
 
-  async function run(name: Name, task: (signal: AbortSignal) => Promise<void>) {
+  async function runTask(
+    name: Name,
+    task: (signal: AbortSignal) => Promise<void>
+  ) {
     if (controllerRef.current) {
       return;
     }
@@ -35,7 +38,7 @@ export function useDocumentTask<Name extends string>() {
       }
     }
     if (controllerRef.current === controller) {
-      cancel();
+      cancelTask();
     }
   }
 
@@ -46,8 +49,8 @@ export function useDocumentTask<Name extends string>() {
   }
 
   return {
-    run,
-    cancel,
+    runTask,
+    cancelTask,
     runningName,
     errorMessage: failure && describeError(failure.error),
   };

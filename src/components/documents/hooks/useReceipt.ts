@@ -20,7 +20,7 @@ export function useReceipt(transaction: Transaction) {
   const language = useLanguage();
   const store = useStore<RootState>();
   const { files, random, shareSheet } = useServices();
-  const { run, runningName, errorMessage } = useDocumentTask<
+  const { runTask, runningName, errorMessage } = useDocumentTask<
     'file' | 'share'
   >();
   // A receipt that was saved before a reversal is outdated.
@@ -34,7 +34,7 @@ export function useReceipt(transaction: Transaction) {
     return createPdfFile(describeReceipt(transaction, t, language), files, t);
   }
 
-  async function save() {
+  async function saveReceipt() {
     const userId = selectUser(store.getState())?.id;
     const { name, content } = await createFile();
     // After a sign-out during the build, the next person could open the receipt.
@@ -53,12 +53,12 @@ export function useReceipt(transaction: Transaction) {
     );
   }
 
-  async function open(localPath: string) {
+  async function openReceipt(localPath: string) {
     const content = await files.readFile(localPath);
     await shareSheet.shareFile(toPdfFile(localPath, content));
   }
 
-  async function share(signal: AbortSignal) {
+  async function shareReceipt(signal: AbortSignal) {
     const file = await createFile();
     if (!signal.aborted) {
       await shareSheet.shareFile(file);
@@ -67,8 +67,9 @@ export function useReceipt(transaction: Transaction) {
 
   return {
     isSaved: Boolean(saved),
-    saveOrOpen: () => run('file', saved ? () => open(saved.localPath) : save),
-    share: () => run('share', share),
+    saveOrOpenReceipt: () =>
+      runTask('file', saved ? () => openReceipt(saved.localPath) : saveReceipt),
+    shareReceipt: () => runTask('share', shareReceipt),
     runningName,
     errorMessage,
   };

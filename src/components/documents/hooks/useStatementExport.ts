@@ -24,7 +24,7 @@ export function useStatementExport() {
   const language = useLanguage();
   const dispatch = useAppDispatch();
   const { files, shareSheet } = useServices();
-  const { run, cancel, runningName, errorMessage } = useDocumentTask();
+  const { runTask, cancelTask, runningName, errorMessage } = useDocumentTask();
   const [progress, setProgress] = useState<ExportProgress>();
 
   function startStage(stage: ExportProgress['stage'], signal: AbortSignal) {
@@ -64,7 +64,7 @@ export function useStatementExport() {
   }
 
   function exportStatement(format: StatementFormat, range: DayRange) {
-    return run(format, async (signal) => {
+    return runTask(format, async (signal) => {
       const createFile = format === 'csv' ? createCsv : createPdf;
       const file = await createFile(range, signal);
       if (!signal.aborted) {
@@ -76,7 +76,7 @@ export function useStatementExport() {
 
   return {
     exportStatement,
-    cancel,
+    cancelExport: cancelTask,
     progress: runningName ? progress : undefined,
     errorMessage,
   };

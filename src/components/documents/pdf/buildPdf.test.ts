@@ -17,7 +17,10 @@ function describeRows(rowCount: number) {
   return describeStatement(createStatement(rowCount), JANUARY, i18n.t, 'en');
 }
 
-async function build(description: PdfDescription, options?: BuildOptions) {
+async function buildDocument(
+  description: PdfDescription,
+  options?: BuildOptions
+) {
   const drawText = jest.spyOn(PageWriter.prototype, 'drawText');
   const base64 = await buildPdf(
     { ...description, formatPageNumber: (page, count) => `${page}/${count}` },
@@ -38,7 +41,7 @@ test('a French receipt with an emoji keeps its amount and name', async () => {
     note: 'Merci 🙏🏾',
   });
 
-  const { lines, pageCount } = await build(
+  const { lines, pageCount } = await buildDocument(
     describeReceipt(transaction, i18n.getFixedT('fr'), 'fr')
   );
 
@@ -51,7 +54,7 @@ test('a French receipt with an emoji keeps its amount and name', async () => {
 test('a word wider than its column wraps without losing a character', async () => {
   const note = 'W'.repeat(140);
 
-  const { lines } = await build(
+  const { lines } = await buildDocument(
     describeReceipt(createTransaction({ note }), i18n.t, 'en')
   );
 
@@ -61,7 +64,7 @@ test('a word wider than its column wraps without losing a character', async () =
 });
 
 test('a long statement draws every row, with column labels and a number on each page', async () => {
-  const { lines, pageCount } = await build(describeRows(80));
+  const { lines, pageCount } = await buildDocument(describeRows(80));
 
   expect(pageCount).toBeGreaterThan(2);
   expect(lines.filter((line) => line.startsWith('7K2M-'))).toHaveLength(80);
@@ -72,7 +75,7 @@ test('a long statement draws every row, with column labels and a number on each 
 test('a pending row is marked as provisional', async () => {
   const statement = createStatement(1, { status: 'pending' });
 
-  const { lines } = await build(
+  const { lines } = await buildDocument(
     describeStatement(statement, JANUARY, i18n.t, 'en')
   );
 
@@ -84,7 +87,7 @@ test('a timer can cancel the build between pages', async () => {
   const onProgress = jest.fn(() => setTimeout(() => controller.abort(), 0));
 
   await expect(
-    build(describeRows(200), { signal: controller.signal, onProgress })
+    buildDocument(describeRows(200), { signal: controller.signal, onProgress })
   ).rejects.toThrow('aborted');
   expect(onProgress).toHaveBeenCalledTimes(1);
 });

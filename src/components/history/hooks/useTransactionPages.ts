@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { api, type TransactionPage } from '../../../api';
+import { api, definePages, type TransactionPage } from '../../../api';
 import { mergePages } from '../utils/mergePages';
 import type { HistoryQuery } from './useHistoryFilter';
 
@@ -7,21 +7,17 @@ const FILTERED_CACHE_SECONDS = 60;
 
 type Cursor = string | null;
 
-// The generator emits no infinite queries; these page listTransactions.
+const transactionPages = definePages('/v1/transactions', 'Wallet');
+
 const pagedQuery = {
-  query: (request: { queryArg: HistoryQuery | void; pageParam: Cursor }) => ({
-    url: '/v1/transactions',
-    params: { ...request.queryArg, cursor: request.pageParam ?? undefined },
-  }),
+  ...transactionPages,
   infiniteQueryOptions: {
-    initialPageParam: null,
-    getNextPageParam: (lastPage: TransactionPage) => lastPage.nextCursor,
+    ...transactionPages.infiniteQueryOptions,
     // A refetch costs one request, however many pages were loaded.
     refetchCachedPages: false,
   },
   // RTK Query calls `merge` for an infinite query too, but does not declare it.
   merge: mergePages,
-  providesTags: ['Wallet' as const],
 };
 
 const historyApi = api.injectEndpoints({

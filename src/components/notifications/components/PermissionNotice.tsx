@@ -8,7 +8,8 @@ import { useNotificationPermission } from '../hooks/useNotificationPermission';
 /** Says that the phone shows no notifications, and how to change that. */
 export function PermissionNotice() {
   const { t } = useTranslation();
-  const { permission, request, openSettings } = useNotificationPermission();
+  const { permission, requestPermission, openSettings } =
+    useNotificationPermission();
 
   if (permission === undefined || permission === 'granted') {
     return null;
@@ -25,7 +26,10 @@ export function PermissionNotice() {
   ) : (
     <Notice
       message={t('notifications.permission.reason')}
-      action={{ label: t('notifications.permission.allow'), onPress: request }}
+      action={{
+        label: t('notifications.permission.allow'),
+        onPress: requestPermission,
+      }}
     />
   );
 }
@@ -33,7 +37,8 @@ export function PermissionNotice() {
 /** Gives the reason before the phone's prompt, until the user answers. */
 export function PermissionOffer() {
   const { t } = useTranslation();
-  const { permission, request, postpone } = useNotificationPermission();
+  const { permission, requestPermission, postponeRequest } =
+    useNotificationPermission();
 
   return permission === 'undetermined' ? (
     <Card>
@@ -45,11 +50,11 @@ export function PermissionOffer() {
       <View style={styles.actions}>
         <LinkButton
           label={t('notifications.permission.postpone')}
-          onPress={postpone}
+          onPress={postponeRequest}
         />
         <LinkButton
           label={t('notifications.permission.allow')}
-          onPress={request}
+          onPress={requestPermission}
         />
       </View>
     </Card>

@@ -23,14 +23,14 @@ function savePreferences(preferences: NotificationPreferences): AppThunk {
   };
 }
 
-/** `saving` holds the choice that is on its way to the server. */
+/** `saving` holds the preferences of the request in progress. */
 export function useCategoryPreferences() {
   const dispatch = useAppDispatch();
   const query = useGetNotificationPreferencesQuery();
   const [saving, setSaving] = useState<NotificationPreferences>();
   const [hasFailed, setHasFailed] = useState(false);
 
-  async function save(preferences: NotificationPreferences) {
+  async function submitPreferences(preferences: NotificationPreferences) {
     setSaving(preferences);
     setHasFailed(false);
     try {
@@ -43,5 +43,5 @@ export function useCategoryPreferences() {
     setSaving(undefined);
   }
 
-  return { query, saving, hasFailed, save };
+  return { query, saving, hasFailed, submitPreferences };
 }

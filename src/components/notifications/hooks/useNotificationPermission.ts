@@ -8,7 +8,7 @@ const ANSWER_KEY = 'notificationPermissionAnswer';
 /** After `postponed`, Home stops offering; after `denied`, Settings is the way. */
 type Permission = 'granted' | 'undetermined' | 'postponed' | 'denied';
 
-/** The permission is read again whenever the screen comes back into view. */
+/** The permission is read again on each focus and foreground change. */
 export function useNotificationPermission() {
   const { appLifecycle, notificationDisplay, storage } = useServices();
   const [permission, setPermission] = useState<Permission>();
@@ -35,7 +35,7 @@ export function useNotificationPermission() {
     setPermission(answer);
   }
 
-  async function request() {
+  async function requestPermission() {
     const isGranted = await notificationDisplay
       .requestPermission()
       .catch(() => false);
@@ -48,8 +48,8 @@ export function useNotificationPermission() {
 
   return {
     permission,
-    request,
-    postpone: () => saveAnswer('postponed'),
+    requestPermission,
+    postponeRequest: () => saveAnswer('postponed'),
     openSettings: notificationDisplay.openSettings,
   };
 }

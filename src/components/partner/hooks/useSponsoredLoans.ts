@@ -1,25 +1,16 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
-import { api, type SponsoredLoanPage } from '../../../api';
+import { api, definePages, type SponsoredLoanPage } from '../../../api';
 
-// The generator emits no infinite queries. This one's argument is the cursor
-// that follows the dashboard's own page.
+// The argument is the cursor that follows the dashboard's own page.
 const { useListSponsoredLoanPagesInfiniteQuery } = api.injectEndpoints({
   endpoints: (build) => ({
     listSponsoredLoanPages: build.infiniteQuery<
       SponsoredLoanPage,
-      string,
+      { cursor: string },
       string | null
     >({
-      query: ({ queryArg, pageParam }) => ({
-        url: '/v1/sponsored-loans',
-        params: { cursor: pageParam ?? queryArg },
-      }),
-      infiniteQueryOptions: {
-        initialPageParam: null,
-        getNextPageParam: (lastPage) => lastPage.nextCursor,
-      },
-      providesTags: ['Partner'],
+      ...definePages('/v1/sponsored-loans', 'Partner'),
       keepUnusedDataFor: 0,
     }),
   }),
@@ -29,7 +20,9 @@ export function useSponsoredLoans(firstPage: SponsoredLoanPage) {
   const [isExpanded, setIsExpanded] = useState(false);
   const { currentData, error, isFetching, fetchNextPage, refetch } =
     useListSponsoredLoanPagesInfiniteQuery(
-      isExpanded ? (firstPage.nextCursor ?? skipToken) : skipToken
+      isExpanded && firstPage.nextCursor
+        ? { cursor: firstPage.nextCursor }
+        : skipToken
     );
   const pages = [firstPage, ...(currentData?.pages ?? [])];
 

@@ -11,15 +11,14 @@ import { spacing } from '../../../theme';
 import { formatAmount, formatNumber } from '../../../utils';
 import {
   AppText,
-  Button,
   Chip,
+  ErrorNotice,
   Keypad,
   LargeAmount,
-  Notice,
   Screen,
+  SubmitButton,
   Touchable,
   useAnnouncement,
-  useErrorMessage,
   useIsCompactWindow,
   useLanguage,
 } from '../../common';
@@ -58,7 +57,6 @@ export function AmountStep({
 }: AmountStepProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const getErrorMessage = useErrorMessage();
   const navigation = useRootNavigation();
   const isOffline = useIsOffline();
   const isCompact = useIsCompactWindow();
@@ -120,19 +118,11 @@ export function AmountStep({
             onDigits={input.appendDigits}
             onDelete={input.deleteDigit}
           />
-          {continueState?.error ? (
-            <Notice
-              tone="error"
-              message={getErrorMessage(continueState.error)}
-            />
-          ) : null}
-          <Button
+          <ErrorNotice error={continueState?.error} />
+          <SubmitButton
             label={continueState?.label ?? t('common.continue')}
             isLoading={continueState?.isLoading}
             onPress={openConfirm}
-            disabledReason={
-              isOffline ? t('common.offline.disabledReason') : undefined
-            }
           />
         </View>
       }

@@ -10,10 +10,10 @@ import { colors, radii, spacing } from '../../../theme';
 import { formatDecimal, formatPhoneNumber, groupDigits } from '../../../utils';
 import {
   AppText,
+  ErrorNotice,
   LinkButton,
   Notice,
   useAnnouncement,
-  useErrorMessage,
   useLanguage,
 } from '../../common';
 import { useTokenResend } from '../hooks/useTokenResend';
@@ -36,7 +36,6 @@ export function TokenCard({
 }: TokenCardProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
   const { clipboard } = useServices();
   const [copiedToken, setCopiedToken] = useState<string>();
@@ -120,9 +119,7 @@ export function TokenCard({
           })}
         />
       )}
-      {resend.isError && (
-        <Notice tone="error" message={getErrorMessage(resend.error)} />
-      )}
+      <ErrorNotice error={resend.error} />
     </>
   );
 }

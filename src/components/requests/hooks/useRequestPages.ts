@@ -1,27 +1,17 @@
 import {
   api,
+  definePages,
   type PaymentRequestPage,
   type PaymentRequestRole,
 } from '../../../api';
 
-// The generator emits no infinite queries; this one pages listPaymentRequests.
 const requestsApi = api.injectEndpoints({
   endpoints: (build) => ({
     listPaymentRequestPages: build.infiniteQuery<
       PaymentRequestPage,
-      PaymentRequestRole,
+      { role: PaymentRequestRole },
       string | null
-    >({
-      query: ({ queryArg: role, pageParam }) => ({
-        url: '/v1/requests',
-        params: { role, cursor: pageParam ?? undefined },
-      }),
-      infiniteQueryOptions: {
-        initialPageParam: null,
-        getNextPageParam: (lastPage) => lastPage.nextCursor,
-      },
-      providesTags: ['Wallet'],
-    }),
+    >(definePages('/v1/requests', 'Wallet')),
   }),
 });
 

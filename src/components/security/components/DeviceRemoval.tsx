@@ -22,7 +22,7 @@ export function DeviceRemoval({ device, onClose }: DeviceRemovalProps) {
   const dispatch = useAppDispatch();
   const isOffline = useIsOffline();
   const user = useAppSelector(selectUser);
-  const { forgetDevice } = useAccountActions();
+  const { removeDeviceSecrets } = useAccountActions();
   const [removeDevice, { error, isLoading }] = useRemoveDeviceMutation();
 
   async function confirmRemoval() {
@@ -31,7 +31,7 @@ export function DeviceRemoval({ device, onClose }: DeviceRemovalProps) {
     }
     onClose();
     if (device.isCurrent && user) {
-      await Promise.all([dispatch(signOut()), forgetDevice(user.phone)]);
+      await Promise.all([dispatch(signOut()), removeDeviceSecrets(user.phone)]);
     }
   }
 

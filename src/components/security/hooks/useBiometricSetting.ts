@@ -39,7 +39,7 @@ export function useBiometricSetting(phone: string) {
     }
   }, [isFocused, isAppVisible, biometrics, keyStore, phone]);
 
-  /** Works offline too: once the phone forgets the key, nothing can present it. */
+  /** Works offline too: without the local key, the server key is unusable. */
   async function turnOff() {
     await keyStore.removeKey(phone);
     setIsOn(false);

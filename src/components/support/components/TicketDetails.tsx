@@ -53,7 +53,7 @@ export function TicketDetails({
             }
             hasChevron
             onPress={() =>
-              download.run(attachment.id, (signal) =>
+              download.runTask(attachment.id, (signal) =>
                 dispatch(shareAttachment(attachment, signal))
               )
             }

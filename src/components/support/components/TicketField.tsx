@@ -14,7 +14,7 @@ export function TicketField({ name, ...fieldProps }: TicketFieldProps) {
   const { t } = useTranslation();
   const maxLength = MAX_LENGTHS[name];
 
-  function validate(text: string) {
+  function validateText(text: string) {
     const { length } = Array.from(text.trim());
     if (length === 0) {
       return t(`support.form.missing.${name}`);
@@ -29,7 +29,7 @@ export function TicketField({ name, ...fieldProps }: TicketFieldProps) {
       {...fieldProps}
       name={name}
       multiline={name === 'body'}
-      validate={validate}
+      validate={validateText}
     />
   );
 }

@@ -1,4 +1,4 @@
-// The server enforces the same limits; checking them first spares an upload.
+// The server enforces the same limits; checking them first avoids an upload.
 export const MAX_LENGTHS = { subject: 100, body: 4_000 } as const;
 export const MAX_ATTACHMENT_COUNT = 3;
 export const MAX_ATTACHMENT_MEGABYTES = 5;
