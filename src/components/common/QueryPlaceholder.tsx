@@ -1,24 +1,30 @@
 import { ErrorState } from './EmptyState';
 import { useErrorMessage } from './hooks/useErrorMessage';
-import { ShimmerRows } from './Shimmer';
+import { ShimmerCards, ShimmerRows } from './Shimmer';
 
 interface QueryPlaceholderProps {
   error: unknown;
   onRetry: () => void;
   isRetrying?: boolean;
-  rowCount: number;
+  rowCount?: number;
+  /** Shows cards of these heights instead of rows. */
+  cardHeights?: readonly number[];
 }
 
 /** The loading or error state of a query that has no data yet. */
 export function QueryPlaceholder({
   error,
-  rowCount,
+  rowCount = 5,
+  cardHeights,
   ...retryProps
 }: QueryPlaceholderProps) {
   const getErrorMessage = useErrorMessage();
 
-  return error ? (
-    <ErrorState {...retryProps} message={getErrorMessage(error)} />
+  if (error) {
+    return <ErrorState {...retryProps} message={getErrorMessage(error)} />;
+  }
+  return cardHeights ? (
+    <ShimmerCards heights={cardHeights} />
   ) : (
     <ShimmerRows rowCount={rowCount} />
   );

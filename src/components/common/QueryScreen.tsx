@@ -15,6 +15,8 @@ interface QueryScreenProps<Data> extends ScreenHeaderProps {
     refetch: () => PromiseLike<unknown>;
   };
   children?: (data: Data) => ReactNode;
+  /** The cards of the loaded screen, for its shimmer. The default is rows. */
+  cardHeights?: readonly number[];
   footer?: ReactNode;
   testID?: string;
 }
@@ -23,6 +25,7 @@ interface QueryScreenProps<Data> extends ScreenHeaderProps {
 export function QueryScreen<Data>({
   query: { currentData, error, isFetching, fulfilledTimeStamp, refetch },
   children,
+  cardHeights,
   ...screenProps
 }: QueryScreenProps<Data>) {
   const refreshControl = usePullToRefresh(refetch);
@@ -41,7 +44,7 @@ export function QueryScreen<Data>({
         error={error}
         onRetry={refetch}
         isRetrying={isFetching}
-        rowCount={5}
+        cardHeights={cardHeights}
       />
     );
   }

@@ -1,6 +1,6 @@
 import { Component, useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import ShimmerPlaceholder from 'react-native-shimmer-placeholder';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { colors, getTint, radii, sizes, spacing } from '../../theme';
@@ -81,6 +81,29 @@ export function ShimmerRows({ rowCount }: { rowCount: number }) {
   );
 }
 
+/** The loading state of a screen of full-width cards. */
+export function ShimmerCards({ heights }: { heights: readonly number[] }) {
+  const { t } = useTranslation();
+  const width = useWindowDimensions().width - 2 * spacing.screen;
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={styles.cards}
+    >
+      {heights.map((height, index) => (
+        <Shimmer
+          key={index}
+          width={width}
+          height={height}
+          radius={radii.card}
+        />
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
@@ -88,5 +111,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
+  cards: { gap: spacing.lg },
   text: { flex: 1, gap: spacing.sm },
 });

@@ -32,6 +32,7 @@ export function DeletionScreen({ navigation }: RootScreenProps<'Deletion'>) {
   return (
     <QueryScreen
       query={query}
+      cardHeights={[160, 260]}
       title={t('deletion.title')}
       onBack={navigation.goBack}
       footer={query.currentData && renderAction(query.currentData)}

@@ -14,6 +14,7 @@ export function MonthlySummaryScreen({
   return (
     <QueryScreen
       query={query}
+      cardHeights={[230, 56, 160]}
       title={t('history.summary.title')}
       onBack={navigation.goBack}
     >

@@ -42,6 +42,7 @@ export function LoanScreen({ navigation, route }: RootScreenProps<'Loan'>) {
   return (
     <QueryScreen
       query={query}
+      cardHeights={[156, 64, 280]}
       title={
         query.currentData?.summary.productName[language] ??
         t('loans.detail.title')

@@ -43,7 +43,12 @@ export function LoansScreen() {
   const query = useGetLoanOverviewQuery();
 
   return (
-    <QueryScreen query={query} isTab title={t('common.tabs.loans')}>
+    <QueryScreen
+      query={query}
+      cardHeights={[120, 120]}
+      isTab
+      title={t('common.tabs.loans')}
+    >
       {({ products, applications, activeLoans, closedLoans }) => (
         <>
           {activeLoans.map((loan) => (

@@ -16,6 +16,7 @@ export function PartnerDashboardScreen({
   return (
     <QueryScreen
       query={query}
+      cardHeights={[196, 130, 230]}
       title={t('partner.title')}
       onBack={navigation.goBack}
     >

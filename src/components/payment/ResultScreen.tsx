@@ -30,7 +30,7 @@ export function ResultScreen({ navigation, route }: RootScreenProps<'Result'>) {
           error={error}
           onRetry={refetch}
           isRetrying={isFetching}
-          rowCount={5}
+          cardHeights={[160, 220]}
         />
       </Screen>
     );

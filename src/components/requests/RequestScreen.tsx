@@ -15,6 +15,7 @@ export function RequestScreen({
   return (
     <QueryScreen
       query={query}
+      cardHeights={[230]}
       title={t('payment.types.request_pay.title')}
       onBack={navigation.goBack}
     >

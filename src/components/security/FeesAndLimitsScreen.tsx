@@ -40,6 +40,7 @@ export function FeesAndLimitsScreen({
   return (
     <QueryScreen
       query={query}
+      cardHeights={[156, 220, 220]}
       title={t('security.fees.title')}
       onBack={navigation.goBack}
     >

@@ -28,7 +28,7 @@ export function TicketScreen({ navigation, route }: RootScreenProps<'Ticket'>) {
   }
 
   if (!thread) {
-    return <QueryScreen {...header} query={query} />;
+    return <QueryScreen {...header} query={query} cardHeights={[96, 120]} />;
   }
   const { id, status } = thread.ticket;
   return (
