@@ -7,18 +7,21 @@ import { Button, Notice, Screen } from '../common';
 import { StatusMessage, useHasStoredPaymentKey } from '../payment';
 
 interface CrashScreenProps {
+  /** An earlier restart did not prevent this error. */
+  isRepeated: boolean;
   onRestart: () => void;
 }
 
-export function CrashScreen({ onRestart }: CrashScreenProps) {
+export function CrashScreen({ isRepeated, onRestart }: CrashScreenProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isOffline = useIsOffline();
   const hasUnresolvedPayment = useHasStoredPaymentKey();
 
   function restartApp() {
-    // A cached response may be the cause. Offline, it could not be replaced.
-    if (!isOffline) {
+    // A cached response may be the cause. Offline it cannot be replaced, so the
+    // first restart keeps it, unless it could block the check of a payment.
+    if (!isOffline || isRepeated || hasUnresolvedPayment) {
       dispatch(discardResponses());
     }
     onRestart();

@@ -8,7 +8,7 @@ interface ErrorBoundaryProps {
 
 /** Replaces `children` after a render error, and mounts them again on request. */
 export class ErrorBoundary extends Component<ErrorBoundaryProps> {
-  state = { hasError: false };
+  state = { hasError: false, hasRestarted: false };
 
   static getDerivedStateFromError() {
     return { hasError: true };
@@ -20,7 +20,10 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps> {
 
   render() {
     return this.state.hasError ? (
-      <CrashScreen onRestart={() => this.setState({ hasError: false })} />
+      <CrashScreen
+        isRepeated={this.state.hasRestarted}
+        onRestart={() => this.setState({ hasError: false, hasRestarted: true })}
+      />
     ) : (
       this.props.children
     );
