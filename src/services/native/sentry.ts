@@ -68,7 +68,8 @@ export function startSentry(settings: SentrySettings): CrashReporter {
     sendDefaultPii: false,
     maxBreadcrumbs: 0,
     defaultIntegrations: [
-      reactNativeErrorHandlersIntegration(),
+      // Hermes tracks rejections itself, and needs no Promise polyfill.
+      reactNativeErrorHandlersIntegration({ patchGlobalPromise: false }),
       createReactNativeRewriteFrames(),
       dedupeIntegration(),
     ],
