@@ -16,7 +16,7 @@ func FuzzParseCursor(f *testing.F) {
 	f.Fuzz(func(t *testing.T, cursor string) {
 		createdAt, _, err := parseCursor(cursor)
 		if err != nil {
-			require.EqualValues(t, "invalid_request", apperror.GetCode(err))
+			require.Equal(t, "invalid_request", apperror.GetCode(err))
 			return
 		}
 		require.InDelta(t, 1970, createdAt.Year(), 4000, "year outside PostgreSQL's range")

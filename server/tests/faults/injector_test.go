@@ -6,7 +6,7 @@ import (
 	"math/rand/v2"
 	"testing"
 
-	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 	"golang.org/x/sync/errgroup"
 )
 
@@ -43,13 +43,13 @@ func (i *injector) killInstance(t *testing.T) {
 	}
 	index := i.random.IntN(instanceCount)
 	server := i.instances[index].Swap(nil)
-	assert.NoError(t, server.Process.Kill(), "instance %d exited by itself", index)
+	require.NoError(t, server.Process.Kill(), "instance %d exited by itself", index)
 	<-server.exited
 	i.events.addCount("fault: SIGKILL", 1)
 	i.restarts.Go(func() error { return i.startInstance(t, index) })
 }
 
 func (i *injector) flushRedis(t *testing.T) {
-	assert.NoError(t, i.redis.FlushAll(t.Context()).Err())
+	require.NoError(t, i.redis.FlushAll(t.Context()).Err())
 	i.events.addCount("fault: Redis flush", 1)
 }

@@ -127,7 +127,8 @@ func (d *deployment) checkProviderRecords(t *testing.T, records []fakeprovider.R
 	successes, err := gorm.G[operation.Operation](d.db).Where("status = 'success'").Find(t.Context())
 	require.NoError(t, err)
 	for _, success := range successes {
-		require.Equal(t, executed[success.ID.String()], movement{success.Kind, success.AccountNumber, success.Amount}, "operation %s", success.ID)
+		expected := movement{success.Kind, success.AccountNumber, success.Amount}
+		require.Equal(t, expected, executed[success.ID.String()], "operation %s", success.ID)
 		delete(executed, success.ID.String())
 	}
 	assert.Empty(t, executed, "executed by the provider, but not successful here")

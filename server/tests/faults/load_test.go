@@ -66,7 +66,7 @@ func (l load) runPayment(ctx context.Context, payment *plannedPayment) error {
 		code, isRefusal := errors.AsType[refusal](earlier.err)
 		switch {
 		case isRefusal && !slices.Contains(expectedRefusals, code):
-			return fmt.Errorf("unexpected refusal %s", code)
+			return fmt.Errorf("unexpected refusal %w", code)
 		case isRefusal:
 			l.events.addCount("refusal: "+string(code), 1)
 		case earlier.err != nil:

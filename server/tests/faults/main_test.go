@@ -32,7 +32,7 @@ func buildAndRun(m *testing.M) (err error) {
 	}
 	defer os.RemoveAll(binaryDirectory)
 	build := exec.CommandContext(context.Background(), "go", "build", "-trimpath", "-o", binaryDirectory,
-		"agaseke/server/cmd/server", "agaseke/server/cmd/admin", "agaseke/server/dev/cmd/fakes")
+		"agaseke/server/cmd/server", "agaseke/server/cmd/admin", "agaseke/server/dev/fakes")
 	build.Stderr = os.Stderr
 	if err := build.Run(); err != nil {
 		return err

@@ -60,7 +60,7 @@ func (m *machine) ReversePayment(r *rapid.T) {
 		return err
 	})
 
-	require.EqualValues(m.t, m.reversePayment(p), apperror.GetCode(err), "%v", err)
+	require.Equal(m.t, m.reversePayment(p), apperror.GetCode(err), "%v", err)
 }
 
 func (m *machine) RestrictWallet(r *rapid.T) {
