@@ -39,7 +39,9 @@ test('a launch draws the cached Home before any response', async () => {
   services.fakeApi.setHandler('GET /v1/home', () => new Promise(() => {}));
 
   const { store } = await renderWithProviders(<RootNavigator />, { services });
-  act(() => void store.dispatch(unlockApp()));
+  act(() => {
+    store.dispatch(unlockApp());
+  });
 
   expect(screen.getByTestId('wallet-balance')).toHaveTextContent(/5,000/);
 });

@@ -1,10 +1,10 @@
-import { createFakeServices } from '../dev/testing';
-import './App';
-import { createPdfFile } from './components/documents/utils/createPdfFile';
-import type { PdfDescription } from './components/documents/types';
-import { i18n } from './i18n';
-import { camera } from './services/native/camera';
-import { createCrashReporter } from './services/native/crashReporter';
+import { createFakeServices } from '../../../dev/testing';
+import '../../App';
+import { createPdfFile } from '../../components/documents/utils/createPdfFile';
+import type { PdfDescription } from '../../components/documents/types';
+import { i18n } from '../../i18n';
+import { camera } from './camera';
+import { createCrashReporter } from './crashReporter';
 
 // Importing this file fails if the launch code evaluates one of these libraries.
 jest.mock('pdf-lib', () => {
