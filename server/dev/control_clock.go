@@ -12,7 +12,10 @@ import (
 	"agaseke/server/internal/clock"
 )
 
-const maxAdvanceSeconds = 10 * 366 * 24 * 60 * 60
+const (
+	maxAdvanceSeconds        = 10 * 366 * 24 * 60 * 60
+	createClockAdvancesTable = "CREATE TABLE IF NOT EXISTS dev_clock_advances (seconds bigint NOT NULL)"
+)
 
 type clockAdvance struct {
 	Seconds int64 `json:"seconds"`
@@ -35,7 +38,10 @@ func (c *controls) advanceClock(ctx context.Context, advance clockAdvance) (any,
 	if err != nil {
 		return nil, err
 	}
-	if err := c.stack.AdvanceClock(ctx, time.Duration(advance.Seconds)*time.Second); err != nil {
+	c.stack.Clock.Advance(time.Duration(advance.Seconds) * time.Second)
+	// Standing orders finish first, or an advance past a due date sends a late notice for an installment that they pay.
+	err = errors.Join(c.stack.Loans.EnqueueStandingOrders(ctx), c.stack.WaitForTasks(ctx), c.stack.AdvanceClock(ctx, 0))
+	if err != nil {
 		return nil, err
 	}
 	return c.getClock(nil)
@@ -46,7 +52,7 @@ func restoreClock(ctx context.Context, stack *fixture.Stack) error {
 	db := stack.DB.WithContext(ctx)
 	var offsetSeconds int64
 	err := errors.Join(
-		db.Exec("CREATE TABLE IF NOT EXISTS dev_clock_advances (seconds bigint NOT NULL)").Error,
+		db.Exec(createClockAdvancesTable).Error,
 		db.Raw("SELECT COALESCE(SUM(seconds), 0) FROM dev_clock_advances").Scan(&offsetSeconds).Error,
 	)
 	if err != nil {

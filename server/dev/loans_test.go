@@ -29,6 +29,20 @@ func TestLoanControlApprovesAListedApplication(t *testing.T) {
 	assert.Equal(t, httpapi.LoanStatusDisbursed, applicant.GetLoan(t).Summary.Status)
 }
 
+func TestClockControlRunsStandingOrdersBeforeLateNotices(t *testing.T) {
+	server := apitest.NewLoanServer(t)
+	borrower := server.CreateBorrower(t)
+	loan := borrower.GetLoan(t)
+	borrower.SaveStandingOrder(t, loan.KeyFacts.InstallmentAmount, server.Clock.Now().In(clock.Kigali).Day())
+	control := httptest.NewServer(newControlHandler(server.Stack))
+	defer control.Close()
+	require.NoError(t, server.DB.Exec(createClockAdvancesTable).Error)
+
+	sendControl(t, control.URL, http.MethodPost, "/clock", fmt.Sprintf(`{"seconds": %d}`, 35*24*60*60), nil)
+
+	assert.NotContains(t, fmt.Sprint(server.ListSMS(t, borrower.Phone)), "was due on")
+}
+
 func TestLoanSeedMatchesItsDescriptions(t *testing.T) {
 	server := apitest.NewServer(t)
 

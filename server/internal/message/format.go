@@ -19,11 +19,15 @@ import (
 //	{{amount .Total}}        12,500 RWF
 //	{{date .CreatedAt}}      31/01/2027, in Kigali
 //	{{dateTime .CreatedAt}}  31/01/2027 19:05
-func createFunctions(thousandsSeparator string) template.FuncMap {
+//	{{month .Month}}         01/2027, from 2027-01
+//	{{decimal .Units}}       41.5
+func createFunctions(thousandsSeparator, decimalSeparator string) template.FuncMap {
 	return template.FuncMap{
 		"amount":   func(value any) (string, error) { return formatAmount(value, thousandsSeparator) },
 		"date":     func(value any) (string, error) { return formatTime(value, "02/01/2006") },
 		"dateTime": func(value any) (string, error) { return formatTime(value, "02/01/2006 15:04") },
+		"month":    formatMonth,
+		"decimal":  func(value string) string { return strings.Replace(value, ".", decimalSeparator, 1) },
 	}
 }
 
@@ -34,6 +38,11 @@ func formatAmount(value any, thousandsSeparator string) (string, error) {
 	}
 	text := textmessage.NewPrinter(language.English).Sprintf("%d RWF", amount)
 	return strings.ReplaceAll(text, ",", thousandsSeparator), nil
+}
+
+func formatMonth(value string) (string, error) {
+	month, err := time.Parse("2006-01", value)
+	return month.Format("01/2006"), err
 }
 
 func formatTime(value any, layout string) (string, error) {

@@ -23,10 +23,10 @@ import (
 var localeFiles embed.FS
 
 var catalogs = map[user.Language]catalog{
-	user.English: mustLoadCatalog(user.English, language.English, ","),
-	user.French:  mustLoadCatalog(user.French, language.French, "\u00a0"),
+	user.English: mustLoadCatalog(user.English, language.English, ",", "."),
+	user.French:  mustLoadCatalog(user.French, language.French, "\u00a0", ","),
 	// go-i18n refuses a language that has no CLDR plural rule, as Kinyarwanda has none.
-	user.Kinyarwanda: mustLoadCatalog(user.Kinyarwanda, language.English, ","),
+	user.Kinyarwanda: mustLoadCatalog(user.Kinyarwanda, language.English, ",", "."),
 }
 
 // Localize renders the message id with data. An unknown ID or a missing value is a
@@ -67,7 +67,7 @@ type cachingParser struct{ *template.TextParser }
 
 func (cachingParser) Cacheable() bool { return true }
 
-func mustLoadCatalog(code user.Language, pluralRuleTag language.Tag, thousandsSeparator string) catalog {
+func mustLoadCatalog(code user.Language, pluralRuleTag language.Tag, thousandsSeparator, decimalSeparator string) catalog {
 	messages, err := readMessages(localeFiles, code)
 	if err != nil {
 		panic(err)
@@ -79,7 +79,7 @@ func mustLoadCatalog(code user.Language, pluralRuleTag language.Tag, thousandsSe
 	return catalog{
 		messages:  messages,
 		localizer: i18n.NewLocalizer(bundle),
-		parser:    cachingParser{&template.TextParser{Funcs: createFunctions(thousandsSeparator), Option: "missingkey=error"}},
+		parser:    cachingParser{&template.TextParser{Funcs: createFunctions(thousandsSeparator, decimalSeparator), Option: "missingkey=error"}},
 	}
 }
 

@@ -85,6 +85,9 @@ func TestTemplateFunctionsFormatValuesAndTheirJSONForms(t *testing.T) {
 		{user.Kinyarwanda, "{{amount .}}", json.Number("10000000"), "10,000,000 RWF"},
 		{user.English, "{{date .}}", time.Date(2027, 1, 31, 22, 0, 0, 0, time.UTC), "01/02/2027"},
 		{user.French, "{{dateTime .}}", "2027-01-10T17:00:00.123456Z", "10/01/2027 19:00"},
+		{user.English, "{{month .}}", "2027-01", "01/2027"},
+		{user.English, "{{decimal .}}", "41.5", "41.5"},
+		{user.French, "{{decimal .}}", "41.5", "41,5"},
 	} {
 		parsed, err := catalogs[testCase.language].parser.Parse(testCase.template, "", "")
 		require.NoError(t, err)

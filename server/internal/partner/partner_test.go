@@ -143,7 +143,7 @@ func TestConcurrentPayoutsPayAMonthOnce(t *testing.T) {
 	assert.Equal(t, []error{nil, nil, nil}, errs)
 	assert.EqualValues(t, 600, sponsor.GetBalance(t))
 	assert.Equal(t, httpapi.PartnerFeeSums{EarnedAmount: 600, PaidOutAmount: 600}, getDashboard(t, sponsor).TotalFees)
-	assert.Contains(t, server.ListSMS(t, sponsor.Phone)[0], "for 2027-01, 600 RWF")
+	assert.Contains(t, server.ListSMS(t, sponsor.Phone)[0], "for 01/2027, 600 RWF")
 }
 
 func TestSponsorPaysTheLoanFee(t *testing.T) {

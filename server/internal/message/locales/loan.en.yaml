@@ -27,7 +27,7 @@ payment:
   partner_fee:
     in:
       title: Partner fees received
-      body: 'Your partner fees for {{.Counterparty}}, {{amount .Amount}}, are in your wallet. Ref {{.Reference}}'
+      body: 'Your partner fees for {{month .Counterparty}}, {{amount .Amount}}, are in your wallet. Ref {{.Reference}}'
     out:
       title: Loan fee paid
       body: 'You paid the {{amount .Amount}} fee of sponsored loan {{.Counterparty}}. Ref {{.Reference}}'

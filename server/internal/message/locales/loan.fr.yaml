@@ -27,7 +27,7 @@ payment:
   partner_fee:
     in:
       title: Gains de partenaire reçus
-      body: 'Vos gains de partenaire pour {{.Counterparty}}, {{amount .Amount}}, sont dans votre portefeuille. Réf. {{.Reference}}'
+      body: 'Vos gains de partenaire pour {{month .Counterparty}}, {{amount .Amount}}, sont dans votre portefeuille. Réf. {{.Reference}}'
     out:
       title: Frais de prêt payés
       body: 'Vous avez payé {{amount .Amount}} de frais pour le prêt parrainé {{.Counterparty}}. Réf. {{.Reference}}'

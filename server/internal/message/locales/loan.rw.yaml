@@ -27,7 +27,7 @@ payment:
   partner_fee:
     in:
       title: Inyungu z'umuterankunga zakiriwe
-      body: "Inyungu zawe z'ukwezi kwa {{.Counterparty}}, {{amount .Amount}}, ziri mu ikofi yawe. Nimero y'igikorwa {{.Reference}}"
+      body: "Inyungu zawe z'ukwezi kwa {{month .Counterparty}}, {{amount .Amount}}, ziri mu ikofi yawe. Nimero y'igikorwa {{.Reference}}"
     out:
       title: Ikiguzi cy'inguzanyo cyishyuwe
       body: "Wishyuye ikiguzi cya {{amount .Amount}} ku nguzanyo {{.Counterparty}} wateye inkunga. Nimero y'igikorwa {{.Reference}}"

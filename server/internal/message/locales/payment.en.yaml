@@ -1,5 +1,5 @@
 payment:
-  token: "Agaseke: {{if gt .TokenCount 1}}enter these tokens in order{{else}}your token{{end}}:\n{{.Tokens}}\n{{.Units}} kWh for meter {{.Meter}}, {{amount .Amount}}. Ref {{.Reference}}"
+  token: "Agaseke: {{if gt .TokenCount 1}}enter these tokens in order{{else}}your token{{end}}:\n{{.Tokens}}\n{{decimal .Units}} kWh for meter {{.Meter}}, {{amount .Amount}}. Ref {{.Reference}}"
   topup:
     in:
       title: Money added

@@ -1,5 +1,5 @@
 payment:
-  token: "Agaseke : {{if gt .TokenCount 1}}saisissez ces codes dans l'ordre{{else}}votre code de recharge{{end}} :\n{{.Tokens}}\n{{.Units}} kWh pour le compteur {{.Meter}}, {{amount .Amount}}. Réf. {{.Reference}}"
+  token: "Agaseke : {{if gt .TokenCount 1}}saisissez ces codes dans l'ordre{{else}}votre code de recharge{{end}} :\n{{.Tokens}}\n{{decimal .Units}} kWh pour le compteur {{.Meter}}, {{amount .Amount}}. Réf. {{.Reference}}"
   topup:
     in:
       title: Argent ajouté

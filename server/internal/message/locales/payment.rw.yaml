@@ -1,5 +1,5 @@
 payment:
-  token: "Agaseke: {{if gt .TokenCount 1}}injiza izi tokeni uko zikurikirana{{else}}tokeni yawe{{end}}:\n{{.Tokens}}\n{{.Units}} kWh kuri mubazi {{.Meter}}, {{amount .Amount}}. Nimero y'igikorwa {{.Reference}}"
+  token: "Agaseke: {{if gt .TokenCount 1}}injiza izi tokeni uko zikurikirana{{else}}tokeni yawe{{end}}:\n{{.Tokens}}\n{{decimal .Units}} kWh kuri mubazi {{.Meter}}, {{amount .Amount}}. Nimero y'igikorwa {{.Reference}}"
   topup:
     in:
       title: Amafaranga yabikijwe

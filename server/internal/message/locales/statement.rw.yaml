@@ -23,7 +23,7 @@ statement:
     loan_disbursement: Inguzanyo yakiriwe
     loan_repayment: Kwishyura inguzanyo
     partner_fee: Ikiguzi cy’umuterankunga
-    transfer: Kohereza
+    transfer: Ihererekanya
     request_pay: Ubusabe
     airtime: Amayinite
     bundle: Ipaki
