@@ -19,6 +19,19 @@ test('the dev panel shows the code of a new SMS', async ({
   ).toBeVisible();
 });
 
+test('each tab of the dev panel loads its sections', async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 900 });
+  await page.goto('/');
+  await page.getByRole('tabpanel').waitFor();
+
+  for (const tab of await page.getByRole('tab').all()) {
+    await tab.click();
+    const panel = page.getByRole('tabpanel', { name: await tab.innerText() });
+    await expect(panel.getByRole('region').first()).toBeVisible();
+    await expect(panel).not.toContainText('Waiting for the dev server');
+  }
+});
+
 test('a narrow viewport shows the app without the dev panel', async ({
   page,
 }) => {

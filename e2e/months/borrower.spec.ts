@@ -7,19 +7,20 @@ const DUE_DAY = 10;
 test('a month of a borrower', async ({
   app,
   auth,
+  createAccount,
   loans,
   month,
   page,
   payment,
   profile,
   readSms,
-  startSignedIn,
   transfer,
 }) => {
   test.slow();
   await month.advanceTo(DUE_DAY - 1, 1);
-  const borrower = await startSignedIn({ fullName: 'Patrick Ndayisaba' });
+  const borrower = await createAccount({ fullName: 'Patrick Ndayisaba' });
   const { phone, pin } = borrower;
+  await auth.signIn(borrower);
 
   await test.step('day 9: his application is rejected', async () => {
     await loans.apply(borrower);

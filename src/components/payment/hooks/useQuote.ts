@@ -1,14 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { useCreateQuoteMutation, type PaymentDetails } from '../../../api';
-import { useIsOffline } from '../../../store';
+import {
+  selectSessionStatus,
+  useAppSelector,
+  useIsOffline,
+} from '../../../store';
 import { useCachedBalance } from './useCachedBalance';
 
-/** Quotes again on return to the screen, on reconnection and on a new balance. */
+/** Quotes again on return to the screen, on unlock, on reconnection and on a new balance. */
 export function useQuote(paymentDetails: PaymentDetails) {
   const [createQuote, { data, error, isLoading }] = useCreateQuoteMutation();
   const isFocused = useIsFocused();
   const isOffline = useIsOffline();
+  const isLocked = useAppSelector(selectSessionStatus) === 'locked';
   const balance = useCachedBalance();
 
   const refreshQuote = useCallback(() => {
@@ -16,10 +21,10 @@ export function useQuote(paymentDetails: PaymentDetails) {
   }, [createQuote, paymentDetails]);
 
   useEffect(() => {
-    if (isFocused && !isOffline) {
+    if (isFocused && !isLocked && !isOffline) {
       refreshQuote();
     }
-  }, [isFocused, isOffline, balance, refreshQuote]);
+  }, [isFocused, isLocked, isOffline, balance, refreshQuote]);
 
   return {
     quote: isLoading || error ? undefined : data,

@@ -33,7 +33,7 @@ export const history: Translation<typeof english> = {
     loan_disbursement: 'Inguzanyo yakiriwe',
     loan_repayment: 'Kwishyura inguzanyo',
     partner_fee: 'Ikiguzi cy’umuterankunga',
-    transfer: 'Kohereza',
+    transfer: 'Ihererekanya',
     request_pay: 'Ubusabe',
     closing_transfer: 'Kohereza asigaye',
     airtime: 'Amayinite',
