@@ -61,9 +61,15 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
           >
             {t('common.appName')}
           </AppText>
-          <AppText color="textSecondary" align="center" style={styles.tagline}>
-            {t('auth.welcome.tagline')}
-          </AppText>
+          {!(isCompact && hasSessionExpired) && (
+            <AppText
+              color="textSecondary"
+              align="center"
+              style={styles.tagline}
+            >
+              {t('auth.welcome.tagline')}
+            </AppText>
+          )}
         </View>
         <LanguagePicker
           onChange={(language) => dispatch(setLanguage(language))}

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { RootScreenProps } from '../../navigation/stack';
 import { QueryPlaceholder, RefreshError, Screen } from '../common';
 import { ReceiptButtons } from '../documents';
@@ -56,12 +57,12 @@ export function ResultScreen({ navigation, route }: RootScreenProps<'Result'>) {
           <RefreshError error={error} onRetry={refetch} />
         </>
       ) : (
-        <>
-          <Receipt transaction={transaction} status={status} />
-          <RepeatActions transaction={transaction} />
-        </>
+        <Receipt transaction={transaction} status={status} />
       )}
-      <GetHelpButton transaction={transaction} />
+      <View>
+        {!isPending && <RepeatActions transaction={transaction} />}
+        <GetHelpButton transaction={transaction} />
+      </View>
     </OutcomeScreen>
   );
 }

@@ -140,6 +140,6 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     columnGap: spacing.sm,
   },
-  label: { flexGrow: 1, flexShrink: 1 },
+  label: { flexGrow: 1, flexBasis: '40%' },
   token: { lineHeight: 28, fontVariant: ['tabular-nums'] },
 });
