@@ -38,7 +38,7 @@ export async function saveContactSheet(
       `<img style="border-radius: 16px" src="data:image/png;base64,${image.toString('base64')}">`
   );
   await sheet.setContent(
-    `<body style="display: flex; align-items: start; gap: 16px; width: max-content; margin: 0; padding: 16px; background: #444">${imageTags.join('')}`
+    `<!doctype html><body style="display: flex; align-items: start; gap: 16px; width: max-content; margin: 0; padding: 16px; background: #444">${imageTags.join('')}`
   );
   await sheet.screenshot({
     path: path.join(OUTPUT_DIRECTORY, `${name}.png`),

@@ -21,8 +21,9 @@ export function DetailRow({ label, value, isTotal, testID }: DetailRowProps) {
         weight="regular"
         color={isTotal ? 'text' : 'textSecondary'}
         style={[
-          isStacked ? styles.stackedLabel : styles.label,
-          !isTotal && styles.compact,
+          styles.label,
+          isTotal ? styles.totalLabel : styles.compact,
+          isStacked && styles.stackedLabel,
         ]}
       >
         {label}
@@ -47,6 +48,7 @@ const styles = StyleSheet.create({
   },
   compact: { fontSize: 15 },
   label: { flexGrow: 1, flexBasis: '32%' },
+  totalLabel: { flexBasis: '42%' },
   stackedLabel: { flexBasis: '100%' },
   value: { flexShrink: 1, fontVariant: ['tabular-nums'] },
 });

@@ -30,8 +30,8 @@ export function SponsoredLoans({ firstPage }: SponsoredLoansProps) {
         {loans.map((loan) => (
           <ListRow
             key={loan.reference}
-            title={loan.reference}
-            subtitle={`${loan.borrowerInitials} · ${loan.productName[language]}`}
+            title={`${loan.borrowerInitials} · ${loan.productName[language]}`}
+            subtitle={loan.reference}
             // Avatar takes the first letter of each word.
             leading={
               <Avatar name={Array.from(loan.borrowerInitials).join(' ')} />

@@ -24,9 +24,9 @@ export const common: Translation<typeof english> = {
   amountHidden: 'Montant masqué',
   offline: {
     banner: 'Vous êtes hors ligne.',
-    bannerWithTime: 'Hors ligne. Activité enregistrée à {{time}}.',
+    bannerWithTime: 'Hors ligne. Données de {{time}}.',
     bannerWithDate: 'Hors ligne. Activité enregistrée le {{date}}.',
-    disabledReason: 'Connectez-vous à Internet pour continuer.',
+    disabledReason: 'Internet est requis pour continuer.',
   },
   period: {
     title: 'Période',

@@ -24,7 +24,7 @@ export const common: Translation<typeof english> = {
   amountHidden: 'Amafaranga ahishwe',
   offline: {
     banner: 'Nta interineti ufite.',
-    bannerWithTime: 'Nta interineti. Ibi byabitswe saa {{time}}.',
+    bannerWithTime: 'Nta interineti. Byabitswe saa {{time}}.',
     bannerWithDate: 'Nta interineti. Ibi byabitswe ku wa {{date}}.',
     disabledReason: 'Fungura interineti kugira ngo ukomeze.',
   },
