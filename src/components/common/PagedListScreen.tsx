@@ -84,7 +84,10 @@ export function PagedListScreen<Item extends { id: string }>({
         refreshControl={refreshControl}
         // By default a new item would be inserted above the viewport.
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.list}
+        contentContainerStyle={[
+          styles.list,
+          !items?.length && styles.emptyList,
+        ]}
       />
     </Screen>
   );
@@ -92,6 +95,7 @@ export function PagedListScreen<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.screen },
+  emptyList: { flexGrow: 1 },
   item: { paddingBottom: spacing.md },
   header: { gap: spacing.md },
 });

@@ -14,6 +14,7 @@ import {
   RefreshError,
   Screen,
   useErrorMessage,
+  useIsCompactWindow,
   useLanguage,
 } from '../common';
 import { QuoteSummary } from './components/QuoteSummary';
@@ -27,6 +28,7 @@ export function ConfirmScreen({
   route,
 }: RootScreenProps<'Confirm'>) {
   const { t } = useTranslation();
+  const isCompact = useIsCompactWindow();
   const language = useLanguage();
   const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
@@ -89,7 +91,7 @@ export function ConfirmScreen({
       }
     >
       <View style={styles.recipient}>
-        <CounterpartyBadge type={type} name={name} size={56} />
+        {!isCompact && <CounterpartyBadge type={type} name={name} size={56} />}
         <AppText variant="section" align="center">
           {recipient.title}
         </AppText>

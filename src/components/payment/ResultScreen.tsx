@@ -44,12 +44,8 @@ export function ResultScreen({ navigation, route }: RootScreenProps<'Result'>) {
       isFinal={!isPending}
       isCentered={isPending}
       cachedAtMs={fetchedAtMs}
-      actions={
-        <>
-          {!isPending && <ReceiptButtons transaction={transaction} />}
-          <RetryButton transaction={transaction} />
-        </>
-      }
+      actions={!isPending && <ReceiptButtons transaction={transaction} />}
+      retryButton={<RetryButton transaction={transaction} />}
     >
       {isPending ? (
         <>

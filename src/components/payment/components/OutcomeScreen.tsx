@@ -21,6 +21,8 @@ interface OutcomeScreenProps {
   cachedAtMs?: number;
   /** Buttons above the exits. In a short window they scroll with the content. */
   actions?: ReactNode;
+  /** Stays above the exits in every window. */
+  retryButton?: ReactNode;
 }
 
 /** The frame and the exits of every screen after a payment is sent. */
@@ -30,6 +32,7 @@ export function OutcomeScreen({
   isCentered,
   cachedAtMs,
   actions,
+  retryButton,
 }: OutcomeScreenProps) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
@@ -47,6 +50,7 @@ export function OutcomeScreen({
       footer={
         <>
           {!isCompact && actions}
+          {retryButton}
           {isFinal && (
             <Button
               label={t(
