@@ -10,6 +10,7 @@ import (
 	"net/http"
 	"os"
 	"os/signal"
+	"runtime"
 	"syscall"
 	"time"
 
@@ -41,6 +42,9 @@ func run(ctx context.Context) error {
 		return err
 	}
 	defer closeApplication()
+	// OpenApp bounded bcrypt to one call per core. With no thread to spare, a request would wait
+	// for the Go scheduler to preempt one of them after each of its queries.
+	runtime.GOMAXPROCS(runtime.GOMAXPROCS(0) + 1)
 	if err := database.Migrate(ctx, application.DB); err != nil {
 		return err
 	}

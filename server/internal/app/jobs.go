@@ -18,10 +18,10 @@ import (
 func (a *App) StartWorker() (stop func(), err error) {
 	return queue.StartWorker(a.deps.Redis, a.config.RedisNamespace, map[string]queue.Handler{
 		loan.TaskRunStandingOrders: a.Loans.RunStandingOrders,
-		mail.TaskDeliver:           a.mailOutbox.Deliver,
-		notification.TaskSendSMS:   a.Notifications.SendSMS,
+		mail.TaskDeliver:           queue.NewSweepHandler(a.mailOutbox.DeliverBatch),
+		notification.TaskSendSMS:   queue.NewSweepHandler(a.Notifications.SendSMSBatch),
 		operation.TaskProcess:      a.processOperation,
-		sms.TaskDeliver:            a.smsOutbox.Deliver,
+		sms.TaskDeliver:            queue.NewSweepHandler(a.smsOutbox.DeliverBatch),
 	})
 }
 

@@ -66,7 +66,7 @@ func (s *Service) Authenticate(ctx context.Context, sessionToken string) (Princi
 		JOIN users ON users.id = sessions.user_id
 		JOIN devices ON devices.id = sessions.device_id
 		JOIN credentials ON credentials.user_id = sessions.user_id
-		WHERE sessions.id = ? AND expires_at > ? AND closed_at IS NULL`, sessionID, now).Scan(&principal)
+		WHERE sessions.id = ? AND expires_at > ? AND closed_at IS NULL`, sessionID, now).Find(&principal)
 	if result.Error != nil {
 		return Principal{}, fmt.Errorf("read session %s: %w", sessionID, result.Error)
 	}

@@ -10,6 +10,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
@@ -31,7 +32,7 @@ func Open(url string, maxConnections int) (*gorm.DB, error) {
 
 // OpenConfig is Open for a parsed address.
 func OpenConfig(config pgx.ConnConfig, maxConnections int) (*gorm.DB, error) {
-	pool := stdlib.OpenDB(config)
+	pool := stdlib.OpenDB(config, stdlib.OptionAfterConnect(registerUUIDCodec))
 	db, err := gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
 		SkipDefaultTransaction: true,
 		TranslateError:         true,
@@ -90,4 +91,10 @@ func NewMigrator(db *gorm.DB) (*goose.Provider, error) {
 // NewID returns a time-ordered UUID, which keeps index inserts on the last page.
 func NewID() uuid.UUID {
 	return uuid.Must(uuid.NewV7())
+}
+
+// NewArray returns elements as one array parameter, for "= ANY (?)". GORM expands a slice to one
+// parameter per element, and PostgreSQL would prepare a statement for each length.
+func NewArray[Element any](elements []Element) pgtype.Array[Element] {
+	return pgtype.Array[Element]{Elements: elements, Dims: []pgtype.ArrayDimension{{Length: int32(len(elements)), LowerBound: 1}}, Valid: true}
 }

@@ -57,16 +57,23 @@ func (b *Bus) Close() {
 	})
 }
 
-// IsConnected reports whether any instance holds a socket of the user.
-func (b *Bus) IsConnected(ctx context.Context, userID uuid.UUID) (bool, error) {
+// FindConnected reports for each user whether any instance holds one of their sockets.
+func (b *Bus) FindConnected(ctx context.Context, userIDs ...uuid.UUID) (map[uuid.UUID]bool, error) {
 	ctx, cancel := context.WithTimeout(ctx, redisTimeout)
 	defer cancel()
-	channel := b.getChannel(userID)
-	instanceCounts, err := b.redis.PubSubNumSub(ctx, channel).Result()
-	if err != nil {
-		return false, fmt.Errorf("count subscribers: %w", err)
+	channels := make([]string, len(userIDs))
+	for index, userID := range userIDs {
+		channels[index] = b.getChannel(userID)
 	}
-	return instanceCounts[channel] > 0, nil
+	instanceCounts, err := b.redis.PubSubNumSub(ctx, channels...).Result()
+	if err != nil {
+		return nil, fmt.Errorf("count subscribers: %w", err)
+	}
+	isConnected := make(map[uuid.UUID]bool, len(userIDs))
+	for index, userID := range userIDs {
+		isConnected[userID] = instanceCounts[channels[index]] > 0
+	}
+	return isConnected, nil
 }
 
 func (b *Bus) getChannel(userID uuid.UUID) string {

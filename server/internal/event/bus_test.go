@@ -162,8 +162,8 @@ func TestUserIsConnectedUntilTheLastSubscriptionEnds(t *testing.T) {
 	publisher, subscriber := startInstances(t)
 	userID := uuid.New()
 	isDisconnected := func() bool {
-		isConnected, err := publisher.IsConnected(t.Context(), userID)
-		return err == nil && !isConnected
+		isConnected, err := publisher.FindConnected(t.Context(), userID)
+		return err == nil && !isConnected[userID]
 	}
 	first, second := subscriber.subscribe(t, userID, uuid.New()), subscriber.subscribe(t, userID, uuid.New())
 

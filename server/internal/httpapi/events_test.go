@@ -44,8 +44,8 @@ func readCloseStatus(t *testing.T, socket *websocket.Conn) websocket.StatusCode 
 func waitUntilDisconnected(t *testing.T, server *apitest.Server, holder *apitest.User) {
 	t.Helper()
 	apitest.WaitUntil(t, func() bool {
-		isConnected, err := server.Events.IsConnected(t.Context(), holder.ID)
-		return err == nil && !isConnected
+		isConnected, err := server.Events.FindConnected(t.Context(), holder.ID)
+		return err == nil && !isConnected[holder.ID]
 	})
 }
 

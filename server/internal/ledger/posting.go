@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm/clause"
 
 	"agaseke/server/internal/apperror"
 	"agaseke/server/internal/database"
@@ -24,57 +25,50 @@ type Posting struct {
 	Entries       []Entry
 }
 
-type entryRow struct {
-	PostingID     uuid.UUID
-	TransactionID uuid.UUID
-	AccountKind   AccountKind
-	OwnerID       uuid.UUID
-	Amount        int64
-	CreatedAt     time.Time
+var entryColumns = []clause.Column{
+	{Name: "posting_id"}, {Name: "transaction_id"}, {Name: "account_kind"}, {Name: "owner_id"}, {Name: "amount"}, {Name: "created_at"},
 }
 
-// Post writes the posting and updates the wallet balances, in the caller's transaction.
-// Entries of zero are skipped. The database refuses a negative wallet balance; callers
-// check it first under LockWallets, to refuse with a cause.
+// postStatement inserts the entries, adds them to their wallets, and returns the closed ones among those.
+const postStatement = `
+	WITH entries AS (
+	    INSERT INTO ledger_entries ? RETURNING account_kind, owner_id, amount
+	), changed AS (
+	    UPDATE wallets SET balance = balance + (
+	        SELECT sum(amount) FROM entries WHERE account_kind = 'wallet' AND owner_id = user_id
+	    )
+	    WHERE user_id IN ? AND status <> 'closed'
+	    RETURNING user_id
+	)
+	SELECT owner_id FROM entries WHERE account_kind = 'wallet' AND owner_id NOT IN (SELECT user_id FROM changed)`
+
+// Post writes the posting and updates the wallet balances, in the caller's transaction, which
+// must roll back after an error. Entries of zero are skipped. The database refuses a negative
+// wallet balance; callers check it first under LockWallets, to refuse with a cause.
 func Post(ctx context.Context, tx *database.Tx, posting Posting) error {
 	postingID := database.NewID()
-	rows := make([]entryRow, 0, len(posting.Entries))
+	values := clause.Values{Columns: entryColumns}
+	var walletUserIDs []uuid.UUID
 	var sum int64
 	for _, entry := range posting.Entries {
 		if entry.Amount == 0 {
 			continue
 		}
 		sum += entry.Amount
-		rows = append(rows, entryRow{
-			PostingID:     postingID,
-			TransactionID: posting.TransactionID,
-			AccountKind:   entry.Account.Kind,
-			OwnerID:       entry.Account.OwnerID,
-			Amount:        entry.Amount,
-			CreatedAt:     posting.PostedAt,
-		})
+		values.Values = append(values.Values, []any{postingID, posting.TransactionID, entry.Account.Kind, entry.Account.OwnerID, entry.Amount, posting.PostedAt})
+		if entry.Account.Kind == KindWallet {
+			walletUserIDs = append(walletUserIDs, entry.Account.OwnerID)
+		}
 	}
 	if sum != 0 {
 		return fmt.Errorf("entries of transaction %s sum to %d, expected 0", posting.TransactionID, sum)
 	}
-	for _, row := range rows {
-		if row.AccountKind != KindWallet {
-			continue
-		}
-		if err := addToBalance(ctx, tx, row.OwnerID, row.Amount); err != nil {
-			return err
-		}
+	var closedUserIDs []string
+	if err := tx.WithContext(ctx).Raw(postStatement, values, walletUserIDs).Find(&closedUserIDs).Error; err != nil {
+		return fmt.Errorf("post transaction %s: %w", posting.TransactionID, err)
 	}
-	return tx.WithContext(ctx).Table("ledger_entries").Create(&rows).Error
-}
-
-func addToBalance(ctx context.Context, tx *database.Tx, userID uuid.UUID, amount int64) error {
-	result := tx.WithContext(ctx).Exec("UPDATE wallets SET balance = balance + ? WHERE user_id = ? AND status <> ?", amount, userID, WalletClosed)
-	if result.Error != nil {
-		return fmt.Errorf("add %d to wallet %s: %w", amount, userID, result.Error)
-	}
-	if result.RowsAffected == 0 {
-		return apperror.Refused("wallet_closed", "wallet %s is closed", userID)
+	if len(closedUserIDs) > 0 {
+		return apperror.Refused("wallet_closed", "wallet %s is closed", closedUserIDs[0])
 	}
 	return nil
 }

@@ -7,6 +7,12 @@ import (
 	"gorm.io/gorm"
 )
 
+type entryRow struct {
+	AccountKind AccountKind
+	OwnerID     uuid.UUID
+	Amount      int64
+}
+
 // ListReversingEntries returns the entries that cancel the net effect of a transaction's postings.
 func ListReversingEntries(ctx context.Context, db *gorm.DB, transactionID uuid.UUID) ([]Entry, error) {
 	rows, err := gorm.G[entryRow](db).Raw(`

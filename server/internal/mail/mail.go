@@ -12,15 +12,15 @@ import (
 	"agaseke/server/internal/queue"
 )
 
-// TaskDeliver is the task type that Outbox.Deliver handles.
+// TaskDeliver is the task type of the sweep Outbox.DeliverBatch.
 const TaskDeliver = "mail:deliver"
 
 // Message is one mail. Subject and Text may hold any text.
 type Message struct {
 	// UserID is the user whose erasure also removes the message, if it is still unsent.
-	UserID  uuid.UUID
-	Subject string
-	Text    string
+	UserID  uuid.UUID `json:"user_id"`
+	Subject string    `json:"subject"`
+	Text    string    `json:"text"`
 }
 
 // Gateway hands one message to a mail server.

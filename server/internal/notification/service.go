@@ -84,7 +84,7 @@ func (s *Service) Notify(ctx context.Context, tx *database.Tx, request Request) 
 	err = tx.WithContext(ctx).Raw(insertNotification, map[string]any{
 		"id": row.ID, "userID": request.UserID, "category": row.Category, "messageID": row.MessageID, "data": row.Data,
 		"subjectType": row.Subject.Type, "subjectID": row.Subject.ID, "sms": request.SMS, "isRead": row.IsRead, "createdAt": row.CreatedAt,
-	}).Scan(&stored).Error
+	}).Find(&stored).Error
 	if err != nil {
 		return fmt.Errorf("store notification %s: %w", request.MessageID, err)
 	}
@@ -96,7 +96,7 @@ func (s *Service) Notify(ctx context.Context, tx *database.Tx, request Request) 
 		}
 		s.events.Publish(request.UserID, change)
 		if stored.PendingSMS != SMSNever {
-			s.queue.Enqueue(ctx, TaskSendSMS, row.ID)
+			s.queue.RequestSweep(ctx, TaskSendSMS)
 		}
 	})
 	return nil

@@ -101,12 +101,41 @@ func TestConcurrentTasksSendOneSMS(t *testing.T) {
 	server := apitest.NewServer(t)
 	recipient := server.CreateUser(t)
 	storeWithoutCallbacks(t, server, newRequest(recipient, notification.SMSAlways))
-	id := listNotifications(t, server, recipient)[0].ID
 
-	errs := apitest.RunConcurrently(10, func(int) error { return server.Notifications.SendSMS(t.Context(), id) })
+	errs := apitest.RunConcurrently(10, func(int) error {
+		_, err := server.Notifications.SendSMSBatch(t.Context())
+		return err
+	})
 
 	require.NoError(t, errors.Join(errs...))
 	assert.Len(t, server.ListSMS(t, recipient.Phone), 1)
+}
+
+func TestOneBatchAppliesThePolicyToEachRecipient(t *testing.T) {
+	server := apitest.NewServer(t)
+	connected, disconnected := server.CreateUser(t), server.CreateUser(t)
+	connectDevice(t, server, connected)
+	storeWithoutCallbacks(t, server, newRequest(connected, notification.SMSWhenDisconnected))
+
+	sendNotification(t, server, newRequest(disconnected, notification.SMSWhenDisconnected))
+
+	assert.Empty(t, server.ListSMS(t, connected.Phone))
+	assert.Len(t, server.ListSMS(t, disconnected.Phone), 1)
+}
+
+func TestOneTaskSendsMoreSMSThanABatchHolds(t *testing.T) {
+	const notificationCount = 450
+	server := apitest.NewServer(t)
+	recipient := server.CreateUser(t)
+
+	require.NoError(t, database.Transact(t.Context(), server.DB, func(tx *database.Tx) error {
+		for range notificationCount {
+			require.NoError(t, server.Notifications.Notify(t.Context(), tx, newRequest(recipient, notification.SMSAlways)))
+		}
+		return nil
+	}))
+
+	assert.Len(t, server.ListSMS(t, recipient.Phone), notificationCount)
 }
 
 func TestClosedAccountGetsNoSMS(t *testing.T) {

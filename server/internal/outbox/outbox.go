@@ -1,14 +1,17 @@
 // Package outbox stores messages with the caller's transaction and sends them after it commits.
-// A message is repeated only if its gateway accepts it and the answer is lost.
+// A message is repeated only if its gateway accepts it and the answer is lost, or the server
+// crashes before the end of its batch.
 package outbox
 
 import (
 	"context"
+	"encoding/json"
 	"errors"
 	"fmt"
 	"time"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
 	"agaseke/server/internal/clock"
@@ -20,26 +23,28 @@ const (
 	// The retry delay doubles after each attempt, so the last attempt is 8.5 hours after the first.
 	firstRetryDelay = 30 * time.Second
 	maxAttemptCount = 11
-	maxOverdueCount = 5000
+	// batchTimeout is below firstRetryDelay, so two attempts at a message never overlap.
+	batchTimeout    = 25 * time.Second
+	batchSize       = 200
+	sendConcurrency = 8
 )
 
 // Channel describes one kind of message.
 type Channel[Message any] struct {
 	// Name appears in errors.
 	Name string
-	// Table has the columns id, attempt_count and next_attempt_at, and one for each field of Message.
+	// Table has the columns id, attempt_count and next_attempt_at, and one for each JSON field of Message.
 	Table string
-	// TaskType is the task type that Outbox.Deliver handles.
+	// TaskType is the task type of the sweep Outbox.DeliverBatch.
 	TaskType string
-	// Send must time out within firstRetryDelay, so that two attempts never overlap.
+	// Send must return when ctx ends.
 	Send func(ctx context.Context, message Message) error
 }
 
 type entry[Message any] struct {
-	ID            uuid.UUID
-	Message       Message `gorm:"embedded"`
-	AttemptCount  int
-	NextAttemptAt time.Time
+	ID           uuid.UUID
+	Message      Message `gorm:"embedded"`
+	AttemptCount int
 }
 
 // Outbox holds the unsent messages of one channel.
@@ -55,55 +60,78 @@ func New[Message any](db *gorm.DB, clock clock.Clock, queue *queue.Queue, channe
 	return &Outbox[Message]{db: db, clock: clock, queue: queue, channel: channel}
 }
 
-// AddMessage sends message if tx commits.
-func (o *Outbox[Message]) AddMessage(ctx context.Context, tx *database.Tx, message Message) error {
-	row := entry[Message]{ID: database.NewID(), Message: message, NextAttemptAt: o.clock.Now()}
-	if err := tx.WithContext(ctx).Table(o.channel.Table).Create(&row).Error; err != nil {
+// AddMessages sends messages if tx commits.
+func (o *Outbox[Message]) AddMessages(ctx context.Context, tx *database.Tx, messages ...Message) error {
+	if len(messages) == 0 {
+		return nil
+	}
+	encoded, err := json.Marshal(messages)
+	if err != nil {
+		return err
+	}
+	// One JSON parameter keeps the statement the same for any number of messages.
+	err = tx.WithContext(ctx).Exec(`
+		INSERT INTO `+o.channel.Table+`
+		SELECT stored.* FROM jsonb_array_elements(?) AS message, jsonb_populate_record(
+			NULL::`+o.channel.Table+`,
+			message || jsonb_build_object('id', gen_random_uuid(), 'attempt_count', 0, 'next_attempt_at', CAST(? AS timestamptz))
+		) AS stored`, string(encoded), o.clock.Now()).Error
+	if err != nil {
 		return fmt.Errorf("store %s: %w", o.channel.Name, err)
 	}
-	tx.AfterCommit(func() { o.queue.Enqueue(ctx, o.channel.TaskType, row.ID) })
+	tx.AfterCommit(func() { o.queue.RequestSweep(ctx, o.channel.TaskType) })
 	return nil
 }
 
-// Deliver makes one attempt at the message id, unless it is sent, in progress or not yet due.
-func (o *Outbox[Message]) Deliver(ctx context.Context, id uuid.UUID) error {
-	// Scheduling the retry claims the row, and survives a crash during the attempt.
-	// A first attempt is always due, even if another instance's clock is ahead.
-	var row entry[Message]
-	claim := o.db.WithContext(ctx).Raw(`
+// DeliverBatch is a queue.Sweep that makes one attempt at each of the oldest due messages.
+func (o *Outbox[Message]) DeliverBatch(ctx context.Context) (isBatchFull bool, err error) {
+	sendCtx, cancel := context.WithTimeout(ctx, batchTimeout)
+	defer cancel()
+	rows, err := o.claimBatch(sendCtx)
+	if err != nil || len(rows) == 0 {
+		return false, err
+	}
+
+	sendErrs := make([]error, len(rows))
+	var sends errgroup.Group
+	sends.SetLimit(sendConcurrency)
+	for index, row := range rows {
+		sends.Go(func() error {
+			if err := o.channel.Send(sendCtx, row.Message); err != nil {
+				sendErrs[index] = fmt.Errorf("%s attempt %d of %d: %w", o.channel.Name, row.AttemptCount, maxAttemptCount, err)
+			}
+			return sendErrs[index]
+		})
+	}
+	firstSendErr := sends.Wait()
+
+	var finishedIDs []uuid.UUID
+	for index, row := range rows {
+		if sendErrs[index] == nil || row.AttemptCount >= maxAttemptCount {
+			finishedIDs = append(finishedIDs, row.ID)
+		}
+	}
+	deleteErr := o.db.WithContext(context.WithoutCancel(ctx)).
+		Exec("DELETE FROM "+o.channel.Table+" WHERE id = ANY (?)", database.NewArray(finishedIDs)).Error
+	return len(rows) == batchSize, errors.Join(firstSendErr, deleteErr)
+}
+
+// claimBatch schedules the retry of due messages, which claims them and survives a crash during the attempt.
+func (o *Outbox[Message]) claimBatch(ctx context.Context) (rows []entry[Message], err error) {
+	err = o.db.WithContext(ctx).Raw(`
 		UPDATE `+o.channel.Table+`
 		SET attempt_count = attempt_count + 1,
 			next_attempt_at = CAST(@now AS timestamptz) + make_interval(secs => @delaySeconds * 2 ^ attempt_count)
-		WHERE id = @id AND (attempt_count = 0 OR next_attempt_at <= @now)
+		WHERE id = ANY (ARRAY(
+			SELECT id FROM `+o.channel.Table+` WHERE next_attempt_at <= @now
+			ORDER BY next_attempt_at LIMIT @limit FOR NO KEY UPDATE SKIP LOCKED
+		))
 		RETURNING *`,
-		map[string]any{"id": id, "now": o.clock.Now(), "delaySeconds": firstRetryDelay.Seconds()}).Scan(&row)
-	if claim.Error != nil || claim.RowsAffected == 0 {
-		return claim.Error
-	}
-
-	sendErr := o.channel.Send(ctx, row.Message)
-	if sendErr != nil {
-		sendErr = fmt.Errorf("%s attempt %d of %d: %w", o.channel.Name, row.AttemptCount, maxAttemptCount, sendErr)
-		if row.AttemptCount < maxAttemptCount {
-			return sendErr
-		}
-	}
-	return errors.Join(sendErr, o.db.WithContext(context.WithoutCancel(ctx)).Table(o.channel.Table).Delete(&row).Error)
+		map[string]any{"now": o.clock.Now(), "delaySeconds": firstRetryDelay.Seconds(), "limit": batchSize}).Scan(&rows).Error
+	return rows, err
 }
 
-// EnqueueOverdue enqueues the messages that are due a retry or whose task was lost.
+// EnqueueOverdue starts a sweep, for the messages that are due a retry or whose task was lost.
 func (o *Outbox[Message]) EnqueueOverdue(ctx context.Context) error {
-	var ids []uuid.UUID
-	err := o.db.WithContext(ctx).Table(o.channel.Table).Where("next_attempt_at <= ?", o.clock.Now()).
-		Order("next_attempt_at").Limit(maxOverdueCount).Pluck("id", &ids).Error
-	if err != nil {
-		return fmt.Errorf("list overdue %s: %w", o.channel.Name, err)
-	}
-	for _, id := range ids {
-		if err := ctx.Err(); err != nil {
-			return err
-		}
-		o.queue.Enqueue(ctx, o.channel.TaskType, id)
-	}
-	return nil
+	return o.queue.EnqueueSweepIfDue(ctx, o.channel.TaskType, o.db.Table(o.channel.Table).Where("next_attempt_at <= ?", o.clock.Now()))
 }

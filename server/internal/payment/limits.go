@@ -70,6 +70,6 @@ func sumDayDebits(ctx context.Context, db *gorm.DB, userID uuid.UUID, instant ti
 		FROM transactions
 		WHERE user_id = ? AND direction = 'out' AND created_at >= ? AND status IN ('pending', 'success') AND type <> ?`,
 		TypeLoanRepayment, userID, clock.GetDayStart(instant), TypeReversal,
-	).Scan(&sums).Error
+	).Find(&sums).Error
 	return sums, err
 }

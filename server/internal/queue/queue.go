@@ -1,10 +1,12 @@
 // Package queue delivers tasks through asynq. PostgreSQL is the record of pending work:
-// a task only names a row, and a scheduled job enqueues the rows that are overdue.
+// a task only names a row or starts a sweep of a table, and
+// a scheduled job enqueues the rows that are overdue.
 package queue
 
 import (
 	"context"
 	"log/slog"
+	"sync"
 	"time"
 
 	"github.com/google/uuid"
@@ -21,11 +23,15 @@ const (
 type Queue struct {
 	client *asynq.Client
 	name   string
+
+	mutex sync.Mutex
+	// sweepEnqueuedAt holds the time of the last task of each type that RequestSweep enqueued.
+	sweepEnqueuedAt map[string]time.Time
 }
 
 // New returns the queue called name.
 func New(redisClient *redis.Client, name string) *Queue {
-	return &Queue{client: asynq.NewClientFromRedisClient(redisClient), name: name}
+	return &Queue{client: asynq.NewClientFromRedisClient(redisClient), name: name, sweepEnqueuedAt: map[string]time.Time{}}
 }
 
 // Enqueue asks a worker to handle the row id. A failure is only logged: it delays the work

@@ -39,12 +39,17 @@ func newOutboxFixture(t *testing.T) *outboxFixture {
 	return f
 }
 
-func (f *outboxFixture) addMessage(t *testing.T) uuid.UUID {
+func (f *outboxFixture) addMessage(t *testing.T) {
 	t.Helper()
 	require.NoError(t, database.Transact(t.Context(), f.db, func(tx *database.Tx) error {
 		return f.outbox.Add(t.Context(), tx, phoneNumber, "text")
 	}))
-	return f.listStoredIDs(t)[0]
+}
+
+func (f *outboxFixture) deliverBatch(t *testing.T) error {
+	t.Helper()
+	_, err := f.outbox.DeliverBatch(t.Context())
+	return err
 }
 
 func (f *outboxFixture) listStoredIDs(t *testing.T) (ids []uuid.UUID) {
@@ -55,7 +60,7 @@ func (f *outboxFixture) listStoredIDs(t *testing.T) (ids []uuid.UUID) {
 
 func (f *outboxFixture) runWorkerUntilSent(t *testing.T) {
 	t.Helper()
-	stop, err := queue.StartWorker(f.redisClient, f.namespace, map[string]queue.Handler{sms.TaskDeliver: f.outbox.Deliver})
+	stop, err := queue.StartWorker(f.redisClient, f.namespace, map[string]queue.Handler{sms.TaskDeliver: queue.NewSweepHandler(f.outbox.DeliverBatch)})
 	require.NoError(t, err)
 	defer stop()
 	require.Eventually(t, func() bool { return len(f.fake.ListMessages("")) > 0 }, 10*time.Second, 10*time.Millisecond)
@@ -85,11 +90,11 @@ func TestOutboxKeepsNothingAfterRollback(t *testing.T) {
 
 func TestConcurrentDeliveriesSendOnce(t *testing.T) {
 	f := newOutboxFixture(t)
-	id := f.addMessage(t)
+	f.addMessage(t)
 
 	var deliveries sync.WaitGroup
 	for range 10 {
-		deliveries.Go(func() { assert.NoError(t, f.outbox.Deliver(t.Context(), id)) })
+		deliveries.Go(func() { assert.NoError(t, f.deliverBatch(t)) })
 	}
 	deliveries.Wait()
 
@@ -98,29 +103,29 @@ func TestConcurrentDeliveriesSendOnce(t *testing.T) {
 
 func TestDeliverDoublesTheRetryDelay(t *testing.T) {
 	f := newOutboxFixture(t)
-	id := f.addMessage(t)
+	f.addMessage(t)
 	f.fake.SetFailing(true)
-	require.Error(t, f.outbox.Deliver(t.Context(), id))
+	require.Error(t, f.deliverBatch(t))
 	f.clock.Advance(30 * time.Second)
-	require.Error(t, f.outbox.Deliver(t.Context(), id))
+	require.Error(t, f.deliverBatch(t))
 	f.fake.SetFailing(false)
 
 	f.clock.Advance(30 * time.Second)
-	require.NoError(t, f.outbox.Deliver(t.Context(), id))
+	require.NoError(t, f.deliverBatch(t))
 	assert.Empty(t, f.fake.ListMessages(phoneNumber))
 
 	f.clock.Advance(30 * time.Second)
-	require.NoError(t, f.outbox.Deliver(t.Context(), id))
+	require.NoError(t, f.deliverBatch(t))
 	assert.Len(t, f.fake.ListMessages(phoneNumber), 1)
 }
 
 func TestDeliverDiscardsAMessageAfterElevenFailures(t *testing.T) {
 	f := newOutboxFixture(t)
-	id := f.addMessage(t)
+	f.addMessage(t)
 	f.fake.SetFailing(true)
 
 	for range 11 {
-		require.Error(t, f.outbox.Deliver(t.Context(), id))
+		require.Error(t, f.deliverBatch(t))
 		f.clock.Advance(24 * time.Hour)
 	}
 

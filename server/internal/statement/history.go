@@ -38,6 +38,13 @@ const matchingNamesSQL = `
 	) AS names
 	GROUP BY name HAVING count(*) = cardinality(split_search_words(@search))`
 
+// The parameters are the matching names, the page of one name, and the page of all of them.
+const matchingTransactionsSQL = `
+	WITH matching AS (?), breadth AS (SELECT count(*) > 40 AS is_broad FROM matching)
+	SELECT named.* FROM matching CROSS JOIN LATERAL (?) AS named WHERE NOT (SELECT is_broad FROM breadth)
+	UNION ALL
+	SELECT * FROM (?) AS history WHERE (SELECT is_broad FROM breadth)`
+
 // ListTransactions returns a page of the user's transactions that match filter, newest first.
 func ListTransactions(ctx context.Context, db *gorm.DB, userID uuid.UUID, filter Filter, request page.Request) (page.Page[payment.Transaction], error) {
 	db = db.WithContext(ctx)
@@ -53,15 +60,19 @@ func ListTransactions(ctx context.Context, db *gorm.DB, userID uuid.UUID, filter
 		return payment.FindPage(filtered, request)
 	}
 
-	// A search merges one page per matching name with the matching references,
-	// so it never reads a transaction that does not match.
+	// A search merges the matching references with one page per matching name. If many names
+	// match, so do many transactions, and it reads the history in order instead.
 	filtered = filtered.Session(&gorm.Session{})
 	namePage, err := page.Apply(filtered.Select("id, created_at").Where("counterparty_name = matching.name AND counterparty_name <> ''"), request)
 	if err != nil {
 		return page.Page[payment.Transaction]{}, err
 	}
-	names := db.Raw(matchingNamesSQL, map[string]any{"user": userID, "search": search})
-	matches := db.Raw("SELECT named.* FROM (?) AS matching CROSS JOIN LATERAL (?) AS named", names, namePage)
+	// IS TRUE keeps the condition a filter on the history index, instead of a join.
+	historyPage, err := page.Apply(filtered.Select("id, created_at").Where("(counterparty_name IN (SELECT name FROM matching)) IS TRUE"), request)
+	if err != nil {
+		return page.Page[payment.Transaction]{}, err
+	}
+	matches := db.Raw(matchingTransactionsSQL, db.Raw(matchingNamesSQL, map[string]any{"user": userID, "search": search}), namePage, historyPage)
 	if prefix, isReference := payment.ParseReferencePrefix(search); isReference {
 		// OFFSET 0 makes PostgreSQL read the reference range first, instead of the user's history.
 		referenced := db.Raw("SELECT * FROM transactions WHERE reference >= ? AND reference < ? OFFSET 0", prefix, prefix+"~")

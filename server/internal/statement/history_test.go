@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"agaseke/server/dev/fakeprovider"
 	"agaseke/server/internal/apitest"
@@ -95,6 +96,22 @@ func TestSearchPagesThroughSeveralNames(t *testing.T) {
 
 	assert.Equal(t, []int64{103, 102}, firstPage)
 	assert.Equal(t, []int64{101, 100}, secondPage)
+	assert.Empty(t, lastCursor)
+}
+
+func TestSearchPagesThroughMoreThanFortyMatchingNames(t *testing.T) {
+	server := apitest.NewServer(t)
+	payer := server.CreateUser(t, apitest.WithBalance(10_000))
+	payer.SendMoney(t, server.CreateUser(t, apitest.WithName("Jean Habimana")), 100)
+	payer.SendMoney(t, server.CreateUser(t, apitest.WithName("Jeanne Keza")), 101)
+	payer.SendMoney(t, server.CreateUser(t, apitest.WithName("Eric Mugisha")), 102)
+	require.NoError(t, server.DB.Exec("INSERT INTO counterparty_words SELECT ?, 'jean', 'Jean ' || n FROM generate_series(1, 50) n", payer.ID).Error)
+
+	firstPage, cursor := listAmounts(t, payer, "search=jean&limit=1")
+	secondPage, lastCursor := listAmounts(t, payer, "search=jean&limit=1&cursor="+cursor)
+
+	assert.Equal(t, []int64{101}, firstPage)
+	assert.Equal(t, []int64{100}, secondPage)
 	assert.Empty(t, lastCursor)
 }
 

@@ -115,7 +115,7 @@ func (s *Service) submit(ctx context.Context, tx *database.Tx, customer user.Use
 	if err := s.addAttachments(ctx, tx, thread, uploads); err != nil {
 		return err
 	}
-	return s.deps.MailOutbox.AddMessage(ctx, tx, composeMail(customer, *thread, message.Body))
+	return s.deps.MailOutbox.AddMessages(ctx, tx, composeMail(customer, *thread, message.Body))
 }
 
 func (s *Service) checkLimits(ctx context.Context, thread Thread) error {
