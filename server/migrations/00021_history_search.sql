@@ -12,7 +12,8 @@ CREATE INDEX transactions_unsuccessful_type_idx ON transactions (user_id, status
     WHERE status IN ('failed', 'reversed');
 
 -- Splits text into lower-case words without accents, apostrophes, dots or commas.
-CREATE FUNCTION split_search_words(text) RETURNS text[] LANGUAGE sql IMMUTABLE STRICT
+-- It is not STRICT, because PostgreSQL would then plan its body in each statement instead of inlining it.
+CREATE FUNCTION split_search_words(text) RETURNS text[] LANGUAGE sql IMMUTABLE
 RETURN array_remove(
     regexp_split_to_array(lower(regexp_replace(normalize($1, NFKD), '[\u0300-\u036f''\u2019.,]', '', 'g')), '[\s-]+'),
     ''
@@ -34,7 +35,8 @@ FROM transactions WHERE user_id IS NOT NULL;
 CREATE FUNCTION store_counterparty_words() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
     INSERT INTO counterparty_words
-    SELECT NEW.user_id, unnest(split_search_words(NEW.counterparty_name)), NEW.counterparty_name
+    SELECT user_id, unnest(split_search_words(counterparty_name)), counterparty_name
+    FROM inserted WHERE user_id IS NOT NULL AND counterparty_name <> ''
     ON CONFLICT DO NOTHING;
     RETURN NULL;
 END
@@ -42,7 +44,7 @@ $$;
 -- +goose StatementEnd
 
 CREATE TRIGGER transactions_store_counterparty_words AFTER INSERT ON transactions
-    FOR EACH ROW WHEN (NEW.user_id IS NOT NULL AND NEW.counterparty_name <> '')
+    REFERENCING NEW TABLE AS inserted FOR EACH STATEMENT
     EXECUTE FUNCTION store_counterparty_words();
 
 -- +goose Down
