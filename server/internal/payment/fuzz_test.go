@@ -1,4 +1,4 @@
-package statement
+package payment
 
 import (
 	"testing"
@@ -11,12 +11,12 @@ func FuzzParseReferencePrefix(f *testing.F) {
 		f.Add(search)
 	}
 	f.Fuzz(func(t *testing.T, search string) {
-		prefix, isReference := parseReferencePrefix(search)
+		prefix, isReference := ParseReferencePrefix(search)
 		if !isReference {
 			return
 		}
 		require.Regexp(t, `^[0-9A-Z]{4}(-[0-9A-Z]{1,4}|-[0-9A-Z]{4}-[0-9A-Z]{1,2})?$`, prefix)
-		reparsed, _ := parseReferencePrefix(prefix)
+		reparsed, _ := ParseReferencePrefix(prefix)
 		require.Equal(t, prefix, reparsed)
 	})
 }
