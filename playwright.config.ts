@@ -14,6 +14,8 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     actionTimeout: 20_000,
+    // On a busy machine, a sliding sheet moves between a click's press and release.
+    contextOptions: { reducedMotion: 'reduce' },
     launchOptions: { executablePath: findChromium() },
     screenshot: 'only-on-failure',
     // Not Kigali's zone, so that a time formatted in the phone's zone fails.
@@ -31,7 +33,6 @@ export default defineConfig({
       testDir: 'e2e/screenshots',
       testMatch: '*.ts',
       timeout: 600_000,
-      use: { contextOptions: { reducedMotion: 'reduce' } },
     },
   ],
 });

@@ -6,7 +6,7 @@ const tabs = [
     name: 'Ibikorwa',
     text: 'Bitsa amafaranga utangire kwishyura.',
   },
-  { english: 'Loans', name: 'Inguzanyo', text: 'Nta nguzanyo' },
+  { english: 'Loans', name: 'Inguzanyo', text: 'Gusaba inguzanyo' },
   { english: 'Home', name: 'Ahabanza', text: 'Amafaranga asigaye' },
   { english: 'Profile', name: 'Umwirondoro', text: 'Ururimi' },
 ];
