@@ -25,7 +25,9 @@ export function ContactUsScreen({ navigation }: RootScreenProps<'ContactUs'>) {
       query={query}
       listHeader={
         <View>
-          <SupportContacts />
+          <Card>
+            <SupportContacts />
+          </Card>
           <SectionHeader title={t('support.listTitle')} />
         </View>
       }
