@@ -68,6 +68,7 @@ export async function captureScreen(
   const images: Buffer[] = [];
   const placeholder = page.getByRole('progressbar', {
     name: i18n.t('common.loading', { lng: currentLanguage }),
+    exact: true,
   });
   await waitForLayout(page);
   await expect(placeholder.first()).toBeVisible({ visible: isLoading });
