@@ -3,13 +3,13 @@ import Copy from 'lucide-react-native/icons/copy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import type { RootScreenProps } from '../../navigation/stack';
 import { useServices } from '../../services';
 import { selectUser, useAppSelector } from '../../store';
 import { colors, radii, spacing } from '../../theme';
 import { formatPhoneNumber, normalizePhoneInput } from '../../utils';
 import { AppText, BrandCard, Button, Screen, useAnnouncement } from '../common';
+import { QrCode } from './components/QrCode';
 import { ReceivedNotice } from './components/ReceivedNotice';
 import { encodeUserCode } from './utils/paymentCode';
 
@@ -60,11 +60,7 @@ export function ReceiveScreen({ navigation }: RootScreenProps<'Receive'>) {
           aria-label={t('scan.receive.codeLabel')}
           style={styles.code}
         >
-          <QRCode
-            value={encodeUserCode(user)}
-            size={codeSize}
-            color={colors.textOnAccent}
-          />
+          <QrCode text={encodeUserCode(user)} size={codeSize} />
         </View>
         <AppText variant="section" align="center">
           {user.fullName}

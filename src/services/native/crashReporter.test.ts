@@ -6,8 +6,7 @@ import { createCrashReporter } from './crashReporter';
 // The SDK starts intervals when it is imported.
 jest.useFakeTimers();
 
-// Empty in the bundles too: see metro.config.js.
-jest.mock('@sentry/conventions/attributes', () => ({}));
+// The bundles omit these too: see `includeWebReplay` in metro.config.js.
 jest.mock('@sentry/replay', () => ({}));
 jest.mock('@sentry/replay-canvas', () => ({}));
 
