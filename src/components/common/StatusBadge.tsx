@@ -8,6 +8,8 @@ export const statusColors = {
   success: 'success',
   failed: 'error',
   reversed: 'textSecondary',
+  cancelled: 'textSecondary',
+  expired: 'textSecondary',
 } as const satisfies Record<string, ColorName>;
 
 interface StatusBadgeProps {

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Transaction } from '../../api';
 import { selectIsBalanceHidden, useAppSelector } from '../../store';
 import { AmountText } from './AmountText';
+import { getDisplayStatus } from './getDisplayStatus';
 import { StatusBadge, statusColors } from './StatusBadge';
 
 interface TransactionAmountProps {
@@ -14,6 +15,7 @@ export function TransactionAmount({ transaction }: TransactionAmountProps) {
   const isHidden = useAppSelector(selectIsBalanceHidden);
   const { status, direction, amount, fee } = transaction;
   const isCredit = direction === 'in';
+  const displayStatus = getDisplayStatus(transaction);
 
   return (
     <>
@@ -25,8 +27,8 @@ export function TransactionAmount({ transaction }: TransactionAmountProps) {
       />
       {status !== 'success' && (
         <StatusBadge
-          label={t(`common.status.${status}`)}
-          color={statusColors[status]}
+          label={t(`common.status.${displayStatus}`)}
+          color={statusColors[displayStatus]}
         />
       )}
     </>

@@ -39,6 +39,7 @@ export * from './Timeline';
 export * from './Toggle';
 export * from './Touchable';
 export * from './TransactionAmount';
+export * from './getDisplayStatus';
 export * from './hooks/useAnnouncement';
 export * from './hooks/useCountdown';
 export * from './hooks/useDebouncedValue';

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import type { Transaction } from '../../../api';
 import type { Language } from '../../../i18n';
 import { formatAmount, formatDecimal, groupDigits } from '../../../utils';
+import { getDisplayStatus } from '../../common';
 import type { PdfBlock, PdfDescription } from '../types';
 import { getReceiptTitle, listReceiptDetails } from './receiptDetails';
 
@@ -25,7 +26,7 @@ export function describeReceipt(
   t: TFunction,
   language: Language
 ): PdfDescription {
-  const { status, reference, amount, electricity } = transaction;
+  const { reference, amount, electricity } = transaction;
   const units = electricity && formatDecimal(electricity.units, language);
   const unitRows = units
     ? [
@@ -50,7 +51,10 @@ export function describeReceipt(
       {
         type: 'details',
         rows: [
-          { label: t('documents.status'), value: t(`common.status.${status}`) },
+          {
+            label: t('documents.status'),
+            value: t(`common.status.${getDisplayStatus(transaction)}`),
+          },
           ...unitRows,
           ...listReceiptDetails(transaction, t, language),
         ],

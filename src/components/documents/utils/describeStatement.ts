@@ -11,6 +11,7 @@ import {
   formatPhoneNumber,
   formatTime,
 } from '../../../utils';
+import { getDisplayStatus } from '../../common';
 import { formatAccount } from '../../common/transactionAppearance';
 import type { PdfBlock, PdfDescription } from '../types';
 
@@ -43,7 +44,7 @@ function formatRow(row: StatementRow, t: TFunction, language: Language) {
     ),
     joinPresent(
       '\n',
-      t(`common.status.${status}`),
+      t(`common.status.${getDisplayStatus(row)}`),
       status === 'pending' ? t('documents.statement.provisional') : undefined,
       unmovedAmount
     ),

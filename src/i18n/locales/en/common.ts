@@ -39,6 +39,8 @@ export const common = {
     success: 'Successful',
     failed: 'Failed',
     reversed: 'Reversed',
+    cancelled: 'Cancelled',
+    expired: 'Expired',
   },
   step: {
     done: 'Done',

@@ -42,6 +42,8 @@ export const common: Translation<typeof english> = {
     success: 'Réussi',
     failed: 'Échoué',
     reversed: 'Contre-passé',
+    cancelled: 'Annulé',
+    expired: 'Expiré',
   },
   step: {
     done: 'Terminé',

@@ -42,6 +42,8 @@ export const common: Translation<typeof english> = {
     success: 'Byagenze neza',
     failed: 'Byanze',
     reversed: 'Yasubijwe',
+    cancelled: 'Byahagaritswe',
+    expired: 'Igihe cyarangiye',
   },
   step: {
     done: 'Byarangiye',
