@@ -22,7 +22,9 @@ module.exports = {
     'react-native-gesture-handler/jestSetup',
     '@shopify/flash-list/jestSetup',
   ],
-  testTimeout: 30_000,
+  setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpJest.ts'],
+  // A file's first render also transforms the modules that load lazily.
+  testTimeout: 180_000,
   transform: { ...preset.transform, '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `node_modules/(?!(${untranspiledPackages.join('|')})/)`,

@@ -1,11 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
-import { createHome, renderWithProviders } from '../dev/testing';
+import { createHome, pressButton, renderWithProviders } from '../dev/testing';
 import { createTransaction } from '../dev/testing/createTransaction';
 import {
   createPaymentServices,
   openAirtimeConfirm,
-  pressButton,
   renderApp,
 } from '../dev/testing/payment';
 import { RootNavigator } from './navigation';

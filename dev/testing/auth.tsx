@@ -6,7 +6,12 @@ import {
   type AppStore,
   type SessionStatus,
 } from '../../src/store';
-import { createFakeServices, renderWithProviders, testUser } from './index';
+import {
+  createFakeServices,
+  pressButton,
+  renderWithProviders,
+  testUser,
+} from './index';
 
 export const TEST_PIN = '73915';
 export const TEST_NATIONAL_ID = '1199080012340123';
@@ -39,11 +44,6 @@ export function createAuthServices({ hasAccount = true } = {}) {
 
 export function renderApp(options: Parameters<typeof renderWithProviders>[1]) {
   return renderWithProviders(<RootNavigator />, options);
-}
-
-export async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 export async function fillField(label: string, text: string) {

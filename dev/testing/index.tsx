@@ -12,6 +12,7 @@ import { createFakeServices, type FakeServices } from '../fakes';
 import { TEST_SESSION_TOKEN } from './fixtures';
 
 export * from './fixtures';
+export * from './pressButton';
 export { createFakeServices, type FakeServices };
 
 const WINDOW_METRICS = {

@@ -1,9 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Catalog, PaymentDetails, Quote, User } from '../../src/api';
 import { RootNavigator } from '../../src/navigation';
 import {
   createFakeServices,
   createHome,
+  pressButton,
   renderWithProviders,
   testUser,
   type FakeServices,
@@ -72,14 +72,6 @@ export function createPaymentServices(): FakeServices {
 
 export function renderApp(services: FakeServices, user: User = testUser) {
   return renderWithProviders(<RootNavigator />, { services, user });
-}
-
-export async function pressButton(name: string | RegExp) {
-  const buttons = await screen.findAllByRole('button', {
-    name,
-    disabled: false,
-  });
-  await act(async () => fireEvent.press(buttons.at(-1)!));
 }
 
 export async function typeOnKeypad(digits: string) {

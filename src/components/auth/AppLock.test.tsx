@@ -1,9 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { renderWithProviders, testUser } from '../../../dev/testing';
+import {
+  pressButton,
+  renderWithProviders,
+  testUser,
+} from '../../../dev/testing';
 import {
   createAuthServices,
-  pressButton,
   typePin,
   waitForStatus,
 } from '../../../dev/testing/auth';

@@ -2,10 +2,11 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import {
   createFakeServices,
+  pressButton,
   renderWithProviders,
   testUser,
 } from '../../../dev/testing';
-import { pressButton, TEST_PIN, typePin } from '../../../dev/testing/auth';
+import { TEST_PIN, typePin } from '../../../dev/testing/auth';
 import { Button } from '../common';
 import { PinPrompt } from './components/PinPrompt';
 import { createBiometricKeyStore } from './utils/biometricKey';

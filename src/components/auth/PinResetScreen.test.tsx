@@ -1,9 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
-import { testUser } from '../../../dev/testing';
+import { pressButton, testUser } from '../../../dev/testing';
 import {
   createAuthServices,
   fillField,
-  pressButton,
   renderApp,
   submitCode,
   TEST_NATIONAL_ID,

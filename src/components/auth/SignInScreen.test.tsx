@@ -1,9 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { testUser } from '../../../dev/testing';
+import { pressButton, testUser } from '../../../dev/testing';
 import {
   createAuthServices,
   DEVICE_TOKEN_KEY,
-  pressButton,
   renderApp,
   submitCode,
   submitPhone,

@@ -1,11 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
-import { testUser } from '../../../dev/testing';
+import { pressButton, testUser } from '../../../dev/testing';
 import {
   createAuthServices,
   DEVICE_TOKEN_KEY,
   fillField,
-  pressButton,
   renderApp,
   submitCode,
   submitPhone,

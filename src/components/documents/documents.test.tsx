@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   createFakeServices,
+  pressButton,
   renderWithProviders,
   testUser,
 } from '../../../dev/testing';
@@ -12,7 +13,6 @@ import { ReceiptButtons } from './components/ReceiptButtons';
 import { StatementScreen } from './StatementScreen';
 
 const CSV_ROUTE = 'GET /v1/statement/csv';
-const BUILD_TIMEOUT = { timeout: 20_000 };
 const receiptButtons = <ReceiptButtons transaction={createTransaction()} />;
 
 function createServices() {
@@ -21,13 +21,9 @@ function createServices() {
   return services;
 }
 
-function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 async function saveReceipt() {
-  pressButton('Save receipt');
-  await screen.findByRole('button', { name: 'Open PDF' }, BUILD_TIMEOUT);
+  await pressButton('Save receipt');
+  await screen.findByRole('button', { name: 'Open PDF' });
 }
 
 describe('receipts', () => {
@@ -52,14 +48,11 @@ describe('receipts', () => {
       user: testUser,
     });
 
-    pressButton('Save receipt');
+    // Not awaited with pressButton, which would let the build finish.
+    fireEvent.press(screen.getByRole('button', { name: 'Save receipt' }));
     await act(() => store.dispatch(signOut()));
 
-    await screen.findByRole(
-      'button',
-      { name: 'Save receipt', busy: false },
-      BUILD_TIMEOUT
-    );
+    await screen.findByRole('button', { name: 'Save receipt', busy: false });
     expect(services.files.listNames()).toEqual([]);
     expect(selectSavedReceipts(store.getState())).toEqual([]);
   });
@@ -69,9 +62,9 @@ describe('receipts', () => {
     services.files.writeFile = () => Promise.reject(new Error('ENOSPC'));
     const { store } = await renderWithProviders(receiptButtons, { services });
 
-    pressButton('Save receipt');
+    await pressButton('Save receipt');
 
-    await screen.findByText(/couldn’t prepare the file/, {}, BUILD_TIMEOUT);
+    await screen.findByText(/couldn’t prepare the file/);
     expect(selectSavedReceipts(store.getState())).toEqual([]);
   });
 
@@ -91,13 +84,13 @@ describe('statements', () => {
   async function requestCsv(services: ReturnType<typeof createServices>) {
     await renderTabScreen(StatementScreen, services);
     fireEvent.press(screen.getByRole('radio', { name: 'CSV' }));
-    await act(async () => pressButton('Get statement'));
+    await pressButton('Get statement');
   }
 
   test('a period over 12 months is refused with the limit', async () => {
     await renderTabScreen(StatementScreen);
 
-    pressButton('Custom');
+    await pressButton('Custom');
     fireEvent.changeText(screen.getByLabelText('YYYY-MM-DD'), '2020-01-01');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/at most 12 months/);
@@ -131,7 +124,7 @@ describe('statements', () => {
       expect(services.fakeApi.getRequests(CSV_ROUTE)).toHaveLength(1)
     );
 
-    pressButton('Cancel');
+    await pressButton('Cancel');
     await act(async () => finishDownload());
 
     expect(screen.getByRole('button', { name: 'Get statement' })).toBeEnabled();

@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { renderWithProviders, type FakeServices } from '../../../dev/testing';
 import {
-  createPaymentServices,
   pressButton,
-} from '../../../dev/testing/payment';
+  renderWithProviders,
+  type FakeServices,
+} from '../../../dev/testing';
+import { createPaymentServices } from '../../../dev/testing/payment';
 import { RootNavigator } from '../../navigation';
 import {
   createPurchaseStore,

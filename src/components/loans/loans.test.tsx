@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../dev/testing';
 import {
   keyFacts,
   lateLoan,
@@ -6,7 +7,6 @@ import {
 } from '../../../dev/testing/loanFixtures';
 import {
   createPaymentServices,
-  pressButton,
   renderApp,
   typeOnKeypad,
 } from '../../../dev/testing/payment';

@@ -1,15 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { createHome, testUser } from '../../../dev/testing';
+import { createHome, pressButton, testUser } from '../../../dev/testing';
 import { createTransaction } from '../../../dev/testing/createTransaction';
 import {
   loanOverview,
   personalProduct,
 } from '../../../dev/testing/loanFixtures';
-import {
-  createPaymentServices,
-  pressButton,
-  renderApp,
-} from '../../../dev/testing/payment';
+import { createPaymentServices, renderApp } from '../../../dev/testing/payment';
 import type { PartnerDashboard, SponsoredLoan } from '../../api';
 
 const SPONSORED_LOANS = 'GET /v1/sponsored-loans';

@@ -1,11 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../dev/testing';
 import type { FakeServices } from '../../../dev/testing';
 import {
   createPaymentServices,
   createQuote,
   openAirtimeConfirm,
   PAYMENTS,
-  pressButton,
   QUOTES,
   renderApp,
   submitPin,

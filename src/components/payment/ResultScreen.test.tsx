@@ -1,9 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createHome, testUser, type FakeServices } from '../../../dev/testing';
+import {
+  createHome,
+  pressButton,
+  testUser,
+  type FakeServices,
+} from '../../../dev/testing';
 import {
   airtimePurchase,
   createPaymentServices,
-  pressButton,
   renderApp,
 } from '../../../dev/testing/payment';
 import type { Transaction } from '../../api';
@@ -79,9 +83,7 @@ test('polls a pending payment until it settles', async () => {
   await openFromHome({ status: 'pending' });
 
   expect(screen.getByText('Processing your payment')).toBeVisible();
-  expect(
-    await screen.findByText('Airtime sent', {}, { timeout: 10_000 })
-  ).toBeVisible();
+  expect(await screen.findByText('Airtime sent')).toBeVisible();
 });
 
 test('numbers three tokens in entry order', async () => {

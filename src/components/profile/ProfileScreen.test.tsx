@@ -1,10 +1,5 @@
-import {
-  fireEvent,
-  screen,
-  waitFor,
-  waitForElementToBeRemoved,
-} from '@testing-library/react-native';
-import { createFakeServices } from '../../../dev/testing';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createFakeServices, pressButton } from '../../../dev/testing';
 import { renderTabScreen } from '../../../dev/testing/renderTabScreen';
 import { selectSessionStatus } from '../../store';
 import { ProfileScreen } from './ProfileScreen';
@@ -14,10 +9,6 @@ function renderProfile() {
   // A sensor that never answers keeps the biometrics row from updating outside act.
   services.biometrics.getSensor = () => new Promise(() => undefined);
   return renderTabScreen(ProfileScreen, services);
-}
-
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 test('only the last four digits of the national ID are shown', async () => {
@@ -36,10 +27,10 @@ test('choosing a language translates the screen', async () => {
 
 test('confirming the sheet signs out', async () => {
   const { store } = await renderProfile();
-  pressButton('Sign out');
+  await pressButton('Sign out');
   await screen.findByText('Sign out of Agaseke?');
 
-  pressButton('Sign out');
+  await pressButton('Sign out');
 
   await waitFor(() =>
     expect(selectSessionStatus(store.getState())).toBe('signedOut')
@@ -48,12 +39,14 @@ test('confirming the sheet signs out', async () => {
 
 test('cancelling the sheet keeps the session', async () => {
   const { store } = await renderProfile();
-  pressButton('Sign out');
+  await pressButton('Sign out');
 
-  pressButton('Cancel');
+  await pressButton('Cancel');
 
-  await waitForElementToBeRemoved(() =>
-    screen.queryByText('Sign out of Agaseke?', { hidden: true })
+  await waitFor(() =>
+    expect(
+      screen.queryByText('Sign out of Agaseke?', { hidden: true })
+    ).toBeNull()
   );
   expect(selectSessionStatus(store.getState())).toBe('signedIn');
 });

@@ -2,11 +2,11 @@ import { NavigationContainer } from '@react-navigation/native';
 import { screen } from '@testing-library/react-native';
 import {
   createFakeServices,
+  pressButton,
   renderWithProviders,
   testUser,
   type FakeServices,
 } from '../../../dev/testing';
-import { pressButton } from '../../../dev/testing/payment';
 import type { PaymentRequest } from '../../api';
 import { Stack } from '../../navigation/stack';
 import { RequestScreen } from './RequestScreen';

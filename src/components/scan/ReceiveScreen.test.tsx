@@ -1,11 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
-import { createHome } from '../../../dev/testing';
+import { createHome, pressButton } from '../../../dev/testing';
 import { createTransaction } from '../../../dev/testing/createTransaction';
-import {
-  createPaymentServices,
-  pressButton,
-  renderApp,
-} from '../../../dev/testing/payment';
+import { createPaymentServices, renderApp } from '../../../dev/testing/payment';
 import type { Transaction } from '../../api';
 
 const NOTICE = /^1,000\sRWF received from Eric Mugisha/;

@@ -1,11 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../dev/testing';
 import { sampleCodes } from '../../../dev/sampleCodes';
 import type { FakeServices } from '../../../dev/testing';
-import {
-  createPaymentServices,
-  pressButton,
-  renderApp,
-} from '../../../dev/testing/payment';
+import { createPaymentServices, renderApp } from '../../../dev/testing/payment';
 import type { CameraPermission } from '../../services';
 
 const LOOKUPS = 'POST /v1/recipient-lookups';

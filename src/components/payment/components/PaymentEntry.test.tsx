@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../../dev/testing';
 import type { FakeServices } from '../../../../dev/testing';
 import {
   createPaymentServices,
-  pressButton,
   QUOTES,
   renderApp,
   typeOnKeypad,
