@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-/** Waits for an enabled button, and presses the topmost one with this name. */
+/** Presses the topmost enabled button with this name, and awaits its handler. */
 export async function pressButton(name: string | RegExp) {
   const buttons = await screen.findAllByRole('button', {
     name,

@@ -84,7 +84,10 @@ describe('statements', () => {
   async function requestCsv(services: ReturnType<typeof createServices>) {
     await renderTabScreen(StatementScreen, services);
     fireEvent.press(screen.getByRole('radio', { name: 'CSV' }));
-    await pressButton('Get statement');
+    // pressButton would wait for the download, which one test keeps pending.
+    await act(async () => {
+      fireEvent.press(screen.getByRole('button', { name: 'Get statement' }));
+    });
   }
 
   test('a period over 12 months is refused with the limit', async () => {
