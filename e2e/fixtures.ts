@@ -74,7 +74,7 @@ export const test = baseTest.extend<TestFixtures, { server: TestServer }>({
       control.createAccount({ balance: 0, language, ...options })
     ),
 
-  startSignedIn: ({ app, createAccount, page, readCode, request }, provide) =>
+  startSignedIn: ({ app, createAccount, readCode, request }, provide) =>
     provide(async (options) => {
       const [account] = await Promise.all([
         createAccount(options),
