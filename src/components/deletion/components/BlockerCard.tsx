@@ -67,7 +67,11 @@ export function BlockerCard({ blocker, status }: BlockerCardProps) {
           onPress={onPress}
         />
       </Card>
-      {blocker === 'wallet_frozen' && <SupportContacts />}
+      {blocker === 'wallet_frozen' && (
+        <Card>
+          <SupportContacts />
+        </Card>
+      )}
     </>
   );
 }
