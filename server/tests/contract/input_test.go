@@ -65,7 +65,7 @@ func checkResponse(t *testing.T, response apitest.Response, isSuccessAllowed boo
 
 func hasBody(op operation) bool { return op.RequestBody != nil }
 
-// The other tests change one thing in a sample, and prove little if the sample itself is refused.
+// The other tests change one value in a sample, and prove little if the sample itself is refused.
 func TestOperationAcceptsItsSample(t *testing.T) {
 	isPlainHTTP := func(op operation) bool { return op.Responses.Status(http.StatusSwitchingProtocols) == nil }
 	runForOperations(t, isPlainHTTP, func(t *testing.T, server *apitest.Server, op operation) {
