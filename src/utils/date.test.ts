@@ -29,6 +29,7 @@ test.each([
   ['2027-01-09T21:59:59Z', 'rw', 'Ejo hashize'],
   ['2027-01-08T10:00:00Z', 'en', 'Friday 8 January'],
   ['2027-01-03T10:00:00Z', 'rw', 'Ku cyumweru 3 Mutarama'],
+  ['2027-01-01T10:00:00Z', 'fr', 'Vendredi 1er janvier'],
   ['2026-12-31T10:00:00Z', 'fr', 'Jeudi 31 décembre 2026'],
 ] as const)(
   'formatDayHeading formats %s in %s',

@@ -22,9 +22,10 @@ function getDateParts(instant: Instant, language: Language) {
   const names = i18n.getFixedT(language)('dates', { returnObjects: true });
   const monthIndex = Number(formatInKigali(instant, 'M')) - 1;
   const weekdayIndex = toKigaliTime(instant).getDay();
+  const day = formatInKigali(instant, 'd');
   return {
     weekday: names.weekdays[weekdayIndex],
-    day: formatInKigali(instant, 'd'),
+    day: day === '1' ? names.firstDayOfMonth : day,
     month: names.months[monthIndex],
     shortMonth: names.shortMonths[monthIndex],
     year: formatInKigali(instant, 'yyyy'),

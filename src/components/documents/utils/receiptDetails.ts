@@ -12,7 +12,9 @@ function isReceivedFromPerson({ direction, type }: Transaction): boolean {
 export function getReceiptTitle(transaction: Transaction, t: TFunction) {
   const { type, direction, status } = transaction;
   if (status === 'failed' && type === 'cashout') {
-    return t('cashout.refundedTitle');
+    return transaction.failureReason === 'cashout_expired'
+      ? t('cashout.expiredTitle')
+      : t('cashout.refundedTitle');
   }
   if (status === 'failed' && type === 'topup') {
     return t('payment.receipt.failed.topupTitle');

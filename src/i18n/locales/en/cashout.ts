@@ -18,6 +18,7 @@ export const cashout = {
   expiredMessage:
     'If the agent didn’t use it, the amount and the fee return to your wallet.',
   retry: 'Get a new code',
+  expiredTitle: 'Withdrawal expired',
   refundedTitle: 'Withdrawal cancelled',
   cancel: {
     title: 'Cancel this withdrawal?',

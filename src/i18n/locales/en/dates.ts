@@ -1,6 +1,7 @@
 export const dates = {
   today: 'Today',
   yesterday: 'Yesterday',
+  firstDayOfMonth: '1',
   months: [
     'January',
     'February',

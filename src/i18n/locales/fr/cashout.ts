@@ -21,6 +21,7 @@ export const cashout: Translation<typeof english> = {
   expiredMessage:
     'Si l’agent ne l’a pas utilisé, le montant et les frais reviennent dans votre portefeuille.',
   retry: 'Obtenir un nouveau code',
+  expiredTitle: 'Retrait expiré',
   refundedTitle: 'Retrait annulé',
   cancel: {
     title: 'Annuler ce retrait\u00a0?',

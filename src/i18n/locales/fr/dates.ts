@@ -4,6 +4,7 @@ import type { dates as english } from '../en/dates';
 export const dates: Translation<typeof english> = {
   today: 'Aujourd’hui',
   yesterday: 'Hier',
+  firstDayOfMonth: '1er',
   months: [
     'janvier',
     'février',

@@ -21,6 +21,7 @@ export const cashout: Translation<typeof english> = {
   expiredMessage:
     'Niba umu-agent atayikoresheje, amafaranga n’ikiguzi birasubira mu ikofi yawe.',
   retry: 'Saba indi kode',
+  expiredTitle: 'Igihe cyo kubikuza cyarangiye',
   refundedTitle: 'Kubikuza byahagaritswe',
   cancel: {
     title: 'Uhagarike uku kubikuza?',

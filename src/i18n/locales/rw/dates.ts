@@ -4,6 +4,7 @@ import type { dates as english } from '../en/dates';
 export const dates: Translation<typeof english> = {
   today: 'Uyu munsi',
   yesterday: 'Ejo hashize',
+  firstDayOfMonth: '1',
   months: [
     'Mutarama',
     'Gashyantare',
