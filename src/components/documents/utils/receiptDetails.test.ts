@@ -45,3 +45,15 @@ test('a failed top-up is not called a payment', () => {
 
   expect(getReceiptTitle(topup, i18n.getFixedT('en'))).toBe('Money not added');
 });
+
+test('an expired withdrawal is not called cancelled', () => {
+  const cashOut = createTransaction({
+    type: 'cashout',
+    status: 'failed',
+    failureReason: 'cashout_expired',
+  });
+
+  expect(getReceiptTitle(cashOut, i18n.getFixedT('en'))).toBe(
+    'Withdrawal expired'
+  );
+});
