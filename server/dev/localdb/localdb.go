@@ -105,8 +105,8 @@ func ConnectRedis(ctx context.Context) (*redis.Client, error) {
 // DeleteRedisNamespace deletes the keys whose names contain namespace.
 func DeleteRedisNamespace(ctx context.Context, client *redis.Client, namespace string) error {
 	keys := client.Scan(ctx, 0, "*"+namespace+"*", 1000).Iterator()
-	for keys.Next(ctx) {
-		if err := client.Del(ctx, keys.Val()).Err(); err != nil {
+	for key := range keys.Vals(ctx) {
+		if err := client.Del(ctx, key).Err(); err != nil {
 			return err
 		}
 	}

@@ -10,6 +10,7 @@ import (
 	"github.com/valyala/fasthttp"
 
 	"agaseke/server/internal/apperror"
+	"agaseke/server/internal/ratelimit"
 	"agaseke/server/internal/support"
 )
 
@@ -18,6 +19,9 @@ const (
 	// uploadTimeout allows 5 MB at 140 kbit/s.
 	uploadTimeout = 5 * time.Minute
 )
+
+// uploadRule bounds the bodies that one user can make the server buffer.
+var uploadRule = ratelimit.Rule{Name: "upload", MaxCount: 10, Window: uploadTimeout}
 
 type formKey struct{}
 
@@ -32,7 +36,8 @@ func (h *handlers) getRequestLimits(header *fasthttp.RequestHeader) fasthttp.Req
 	ctx, cancel := context.WithTimeout(context.Background(), requestTimeout)
 	defer cancel()
 	token := strings.TrimPrefix(string(header.Peek(fiber.HeaderAuthorization)), "Bearer ")
-	if _, err := h.Auth.Authenticate(ctx, token); err != nil {
+	principal, err := h.Auth.Authenticate(ctx, token)
+	if err != nil || h.Limiter.Consume(ctx, uploadRule, principal.User.ID.String()) != nil {
 		return fasthttp.RequestConfig{}
 	}
 	return fasthttp.RequestConfig{MaxRequestBodySize: support.MaxUploadBytes + maxJSONBodyBytes, ReadTimeout: uploadTimeout}

@@ -8,6 +8,7 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
+	"log/slog"
 	"time"
 
 	"github.com/google/uuid"
@@ -28,6 +29,9 @@ const (
 	batchSize       = 200
 	sendConcurrency = 8
 )
+
+// errNotAttempted marks a message whose batch timed out before its turn.
+var errNotAttempted = errors.New("batch timed out before the attempt")
 
 // Channel describes one kind of message.
 type Channel[Message any] struct {
@@ -97,6 +101,10 @@ func (o *Outbox[Message]) DeliverBatch(ctx context.Context) (isBatchFull bool, e
 	sends.SetLimit(sendConcurrency)
 	for index, row := range rows {
 		sends.Go(func() error {
+			if sendCtx.Err() != nil {
+				sendErrs[index] = errNotAttempted
+				return nil
+			}
 			if err := o.channel.Send(sendCtx, row.Message); err != nil {
 				sendErrs[index] = fmt.Errorf("%s attempt %d of %d: %w", o.channel.Name, row.AttemptCount, maxAttemptCount, err)
 			}
@@ -105,15 +113,30 @@ func (o *Outbox[Message]) DeliverBatch(ctx context.Context) (isBatchFull bool, e
 	}
 	firstSendErr := sends.Wait()
 
-	var finishedIDs []uuid.UUID
+	return len(rows) == batchSize, errors.Join(firstSendErr, o.recordAttempts(context.WithoutCancel(ctx), rows, sendErrs))
+}
+
+// recordAttempts deletes the sent and the abandoned messages, and returns the unused attempts.
+func (o *Outbox[Message]) recordAttempts(ctx context.Context, rows []entry[Message], sendErrs []error) error {
+	var finishedIDs, unattemptedIDs []uuid.UUID
 	for index, row := range rows {
-		if sendErrs[index] == nil || row.AttemptCount >= maxAttemptCount {
+		switch err := sendErrs[index]; {
+		case err == nil:
+			finishedIDs = append(finishedIDs, row.ID)
+		case errors.Is(err, errNotAttempted):
+			unattemptedIDs = append(unattemptedIDs, row.ID)
+		case row.AttemptCount >= maxAttemptCount:
+			slog.ErrorContext(ctx, "abandon message", "id", row.ID, "error", err)
 			finishedIDs = append(finishedIDs, row.ID)
 		}
 	}
-	deleteErr := o.db.WithContext(context.WithoutCancel(ctx)).
-		Exec("DELETE FROM "+o.channel.Table+" WHERE id = ANY (?)", database.NewArray(finishedIDs)).Error
-	return len(rows) == batchSize, errors.Join(firstSendErr, deleteErr)
+	db := o.db.WithContext(ctx)
+	err := db.Exec("DELETE FROM "+o.channel.Table+" WHERE id = ANY (?)", database.NewArray(finishedIDs)).Error
+	if err != nil || len(unattemptedIDs) == 0 {
+		return err
+	}
+	return db.Exec("UPDATE "+o.channel.Table+" SET attempt_count = attempt_count - 1, next_attempt_at = ? WHERE id = ANY (?)",
+		o.clock.Now(), database.NewArray(unattemptedIDs)).Error
 }
 
 // claimBatch schedules the retry of due messages, which claims them and survives a crash during the attempt.

@@ -10,8 +10,12 @@ import (
 	"gorm.io/gorm"
 )
 
-// sweepDelay is how long a sweep's task waits for more rows before it reads them.
-const sweepDelay = 50 * time.Millisecond
+const (
+	// sweepDelay is how long a sweep's task waits for more rows before it reads them.
+	sweepDelay = 50 * time.Millisecond
+	// maxRunningSweepCount keeps a hung gateway from occupying the workers that payments need.
+	maxRunningSweepCount = 2
+)
 
 // Sweep handles one batch of a table's due rows, and reports whether the batch was full.
 // It must be safe to run concurrently.
@@ -46,8 +50,19 @@ func (q *Queue) EnqueueSweepIfDue(ctx context.Context, taskType string, dueRows 
 
 // NewSweepHandler returns the handler of RequestSweep's task. It repeats sweep while its batches are full.
 func NewSweepHandler(sweep Sweep) Handler {
+	waiting := make(chan struct{}, 1)
+	running := make(chan struct{}, maxRunningSweepCount)
 	return func(ctx context.Context, _ uuid.UUID) error {
 		time.Sleep(sweepDelay)
+		select {
+		case waiting <- struct{}{}:
+		default:
+			// The waiting task starts its sweep later, so it will read this task's rows.
+			return nil
+		}
+		running <- struct{}{}
+		<-waiting
+		defer func() { <-running }()
 		for {
 			isBatchFull, err := sweep(ctx)
 			if !isBatchFull {

@@ -1,6 +1,7 @@
 package sms_test
 
 import (
+	"context"
 	"errors"
 	"sync"
 	"testing"
@@ -141,4 +142,29 @@ func TestEnqueueOverdueRecoversALostTask(t *testing.T) {
 	f.runWorkerUntilSent(t)
 
 	assert.Len(t, f.fake.ListMessages(phoneNumber), 1)
+}
+
+// expiringGateway ends its batch's context, as a gateway does that uses up the batch's time.
+type expiringGateway struct {
+	cancel context.CancelFunc
+}
+
+func (g expiringGateway) Send(ctx context.Context, _, _ string) error {
+	g.cancel()
+	return ctx.Err()
+}
+
+func TestMessagesThatABatchDidNotReachStayDue(t *testing.T) {
+	f := newOutboxFixture(t)
+	for range 20 {
+		f.addMessage(t)
+	}
+	ctx, cancel := context.WithCancel(t.Context())
+	defer cancel()
+	_, err := sms.NewOutbox(f.db, f.clock, queue.New(f.redisClient, f.namespace), expiringGateway{cancel}).DeliverBatch(ctx)
+	require.Error(t, err)
+
+	require.NoError(t, f.deliverBatch(t))
+
+	assert.GreaterOrEqual(t, len(f.fake.ListMessages(phoneNumber)), 12)
 }
