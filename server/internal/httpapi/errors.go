@@ -34,6 +34,12 @@ func sendError(c fiber.Ctx, err error) error {
 	if status >= fiber.StatusInternalServerError {
 		slog.ErrorContext(c.Context(), "handle request", "method", c.Method(), "route", c.Route().Path, "error", err)
 	}
+	if status == fiber.StatusRequestEntityTooLarge {
+		c.Response().SetConnectionClose()
+		if err := discardUnreadBody(c.RequestCtx().Conn()); err != nil {
+			slog.WarnContext(c.Context(), "discard request body", "error", err)
+		}
+	}
 	return c.Status(status).JSON(body)
 }
 

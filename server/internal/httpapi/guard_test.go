@@ -33,3 +33,11 @@ func TestJSONBodyAbove64KBIsRejected(t *testing.T) {
 
 	assert.Equal(t, "body_too_large", response.ErrorCode)
 }
+
+func TestClientThatIsStillSendingReceivesBodyTooLarge(t *testing.T) {
+	client := apitest.NewServer(t).NewClient()
+
+	response := client.Post(t, "/v1/verifications", make([]byte, 8<<20))
+
+	assert.Equal(t, "body_too_large", response.ErrorCode)
+}
