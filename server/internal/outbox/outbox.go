@@ -103,9 +103,7 @@ func (o *Outbox[Message]) DeliverBatch(ctx context.Context) (isBatchFull bool, e
 		sends.Go(func() error {
 			if sendCtx.Err() != nil {
 				sendErrs[index] = errNotAttempted
-				return nil
-			}
-			if err := o.channel.Send(sendCtx, row.Message); err != nil {
+			} else if err := o.channel.Send(sendCtx, row.Message); err != nil {
 				sendErrs[index] = fmt.Errorf("%s attempt %d of %d: %w", o.channel.Name, row.AttemptCount, maxAttemptCount, err)
 			}
 			return sendErrs[index]
