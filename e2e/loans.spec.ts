@@ -108,7 +108,7 @@ test('only the partner sees a sponsored loan, without its borrower’s name', as
   await app.pressButton(/^Partner dashboard/);
 
   await expect(page.getByTestId('sponsored-loan')).toHaveText(
-    /KM · Personal loan134,400Active/
+    /KM · Personal loanLN-[\w-]{12}134,400Active/
   );
   await expect(page.getByTestId('partner-fee-totals')).toContainText(
     'Paid for borrowers2,400'
