@@ -7,6 +7,8 @@ export default defineConfig({
   globalSetup: './e2e/harness/build.ts',
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
+  // The report lists a test that passes only on its retry as flaky.
+  retries: process.env.CI ? 1 : 0,
   // Each worker runs a browser and a server.
   workers: Math.min(Math.ceil(availableParallelism() / 2), 4),
   reporter: 'list',
