@@ -2,6 +2,7 @@ import path from 'node:path';
 import { expect, type Locator, type Page } from '@playwright/test';
 import { i18n, type Language, languages } from '../../src/i18n';
 import { AppDriver } from './AppDriver';
+import { findLayoutDefects } from './findLayoutDefects';
 import { ROOT_DIRECTORY } from './paths';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
@@ -57,6 +58,7 @@ export function waitForLayout(page: Page) {
 /**
  * Saves the current state at each size and in each language under
  * `screenshots/<name>/`, and all of them side by side as `screenshots/<name>.png`.
+ * A layout defect fails the test, after its remaining captures.
  */
 export async function captureScreen(
   page: Page,
@@ -87,6 +89,9 @@ export async function captureScreen(
           path: path.join(OUTPUT_DIRECTORY, name, fileName),
         })
       );
+      expect
+        .soft(await findLayoutDefects(page), `${name}/${fileName}`)
+        .toEqual([]);
     }
   }
   await app.setLanguage(currentLanguage);
