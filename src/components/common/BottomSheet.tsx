@@ -1,61 +1,24 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Animated,
-  Keyboard,
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Animated, Keyboard, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, durationsMs, radii, sizes, spacing } from '../../theme';
-import { AppText } from './AppText';
+import { colors, radii, sizes, spacing } from '../../theme';
 import { FormScrollView } from './FormScrollView';
 import { useAnnouncement } from './hooks/useAnnouncement';
 import { useHardwareBack } from './hooks/useHardwareBack';
-import { useReducedMotion } from './hooks/useReducedMotion';
+import { useSheetMotion } from './hooks/useSheetMotion';
 import { KeyboardAvoider } from './KeyboardAvoider';
+import { SheetHeader } from './SheetHeader';
 import { useSheetRegistration } from './SheetHost';
 
 interface BottomSheetProps {
   isOpen: boolean;
-  /** Called by the backdrop, the handle, Android Back and VoiceOver's escape. */
+  /** Called by the backdrop, a downward drag, Android Back and VoiceOver's escape. */
   onClose: () => void;
   title: string;
   /** Mounted under SheetHost: the screen's own contexts are not available. */
   children: ReactNode;
-}
-
-/** Keeps the sheet mounted until its closing animation ends. */
-function useSlide(isOpen: boolean) {
-  const [progress] = useState(() => new Animated.Value(0));
-  const [isMounted, setIsMounted] = useState(isOpen);
-  const duration = useReducedMotion() ? 0 : durationsMs.long;
-
-  if (isOpen && !isMounted) {
-    setIsMounted(true);
-  }
-
-  useEffect(() => {
-    if (!isMounted) {
-      return undefined;
-    }
-    const animation = Animated.timing(progress, {
-      toValue: isOpen ? 1 : 0,
-      duration,
-      useNativeDriver: true,
-    });
-    animation.start(({ finished }) => {
-      if (finished && !isOpen) {
-        setIsMounted(false);
-      }
-    });
-    return () => animation.stop();
-  }, [isOpen, isMounted, duration, progress]);
-
-  return { progress, isMounted };
 }
 
 export function BottomSheet({
@@ -66,8 +29,8 @@ export function BottomSheet({
 }: BottomSheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
-  const { progress, isMounted } = useSlide(isOpen);
+  const { progress, translateY, dragOffset, isMounted } =
+    useSheetMotion(isOpen);
   useSheetRegistration(isOpen);
   useHardwareBack(onClose, isOpen);
   useAnnouncement(isOpen ? title : undefined);
@@ -89,10 +52,6 @@ export function BottomSheet({
     return null;
   }
 
-  const translateY = progress.interpolate({
-    inputRange: [0, 1],
-    outputRange: [height, 0],
-  });
   return (
     <Portal>
       <KeyboardAvoider
@@ -122,15 +81,11 @@ export function BottomSheet({
           onAccessibilityEscape={onClose}
           style={[styles.sheet, { transform: [{ translateY }] }]}
         >
-          <Pressable
-            aria-hidden
-            accessible={false}
-            focusable={false}
-            onPress={() => onClose()}
-            style={styles.handleArea}
-          >
-            <View style={styles.handle} />
-          </Pressable>
+          <SheetHeader
+            title={title}
+            dragOffset={dragOffset}
+            onClose={onClose}
+          />
           <FormScrollView
             style={styles.scroll}
             alwaysBounceVertical={false}
@@ -139,9 +94,6 @@ export function BottomSheet({
               { paddingBottom: insets.bottom + spacing.md },
             ]}
           >
-            <AppText role="heading" weight="semibold" align="center">
-              {title}
-            </AppText>
             {children}
           </FormScrollView>
         </Animated.View>
@@ -159,17 +111,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
-  },
-  handleArea: {
-    alignItems: 'center',
-    paddingTop: 10,
-    paddingBottom: spacing.lg,
-  },
-  handle: {
-    width: 36,
-    height: 4,
-    borderRadius: radii.pill,
-    backgroundColor: colors.outline,
   },
   // A ScrollView grows by default, which would make the sheet full height.
   scroll: { flexGrow: 0 },
