@@ -35,7 +35,7 @@ class TransferSteps {
   async submitAccount(institutionName: string, account: string) {
     await this.app.pressButton(
       new RegExp(
-        `^(${this.t('transfer.institution.bank.choose')}|${this.t('transfer.institution.ewallet.choose')})`
+        `(${this.t('transfer.institution.bank.choose')}|${this.t('transfer.institution.ewallet.choose')})`
       )
     );
     await this.app.pressButton(institutionName);

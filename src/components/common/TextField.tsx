@@ -1,8 +1,7 @@
 import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { colors, fonts, radii, sizes, spacing, typography } from '../../theme';
-import { AppText } from './AppText';
-import { FieldError } from './FieldError';
+import { colors, fonts, sizes, spacing, typography } from '../../theme';
+import { Field, fieldBoxStyles } from './Field';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -25,20 +24,12 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
 
   return (
-    <View style={styles.field}>
-      <AppText
-        aria-hidden
-        variant="secondary"
-        weight="medium"
-        color="textSecondary"
-      >
-        {label}
-      </AppText>
+    <Field label={label} hint={hint} errorMessage={errorMessage}>
       <View
         style={[
-          styles.box,
-          isFocused && styles.focused,
-          Boolean(errorMessage) && styles.invalid,
+          fieldBoxStyles.box,
+          isFocused && fieldBoxStyles.focused,
+          Boolean(errorMessage) && fieldBoxStyles.invalid,
         ]}
       >
         <TextInput
@@ -64,37 +55,17 @@ export function TextField({
         />
         {trailing}
       </View>
-      {errorMessage ? <FieldError message={errorMessage} /> : null}
-      {hint && !errorMessage ? (
-        <AppText variant="secondary" color="textSecondary">
-          {hint}
-        </AppText>
-      ) : null}
-    </View>
+    </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: spacing.sm },
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    borderWidth: 1,
-    borderColor: 'transparent',
-    borderRadius: radii.control,
-    // Translucent, so that it stands out on a screen and on a sheet.
-    backgroundColor: `${colors.text}12`,
-  },
-  focused: { borderColor: colors.accent },
   // A multiline field grows with its text, and could push a button under the keyboard.
   multiline: {
     maxHeight: 160,
     paddingVertical: spacing.lg,
     textAlignVertical: 'top',
   },
-  invalid: { borderColor: colors.error },
   input: {
     flex: 1,
     minWidth: 0,

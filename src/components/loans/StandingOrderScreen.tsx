@@ -13,7 +13,7 @@ import {
   SubmitButton,
 } from '../common';
 import { FormAmountField } from './components/FormAmountField';
-import { FormSelectField } from './components/FormSelectField';
+import { FormOptionField } from './components/FormOptionField';
 import { LateDayWarning } from './components/LateDayWarning';
 import { useLoanFormat } from './hooks/useLoanFormat';
 import {
@@ -72,7 +72,7 @@ function StandingOrderForm({ loan, ...header }: StandingOrderFormProps) {
             minAmount={MIN_AMOUNT}
             maxAmount={totalAmount}
           />
-          <FormSelectField
+          <FormOptionField
             name="dayOfMonth"
             label={t('loans.standingOrder.day')}
             options={DAYS}

@@ -3,7 +3,7 @@ import { FormDigitsField, FormTextField } from '../../common';
 import { MAX_MONTHLY_SALES } from '../utils/application';
 import { districts, sectors } from '../utils/businessOptions';
 import { FormAmountField } from './FormAmountField';
-import { FormSelectField } from './FormSelectField';
+import { FormOptionField } from './FormOptionField';
 
 const MAX_PURPOSE_LENGTH = 140;
 const MAX_BUSINESS_NAME_LENGTH = 100;
@@ -51,14 +51,14 @@ export function DetailsFields({ isBusiness }: { isBusiness: boolean }) {
               MAX_BUSINESS_NAME_LENGTH
             )}
           />
-          <FormSelectField
+          <FormOptionField
             name="sector"
             label={t('loans.details.sector')}
             options={sectors}
             columnCount={2}
             formatOption={(sector) => t(`loans.sectors.${sector}`)}
           />
-          <FormSelectField
+          <FormOptionField
             name="district"
             label={t('loans.details.district')}
             options={districts}

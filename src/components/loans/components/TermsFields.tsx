@@ -1,9 +1,9 @@
 import { useField } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { LoanProduct } from '../../../api';
-import { fonts, spacing, typography } from '../../../theme';
-import { AppText } from '../../common';
+import { fonts, typography } from '../../../theme';
+import { Field } from '../../common';
 import { useLoanFormat } from '../hooks/useLoanFormat';
 import { OptionGrid } from './OptionGrid';
 import { FormAmountField } from './FormAmountField';
@@ -24,10 +24,7 @@ export function TermsFields({ product }: { product: LoanProduct }) {
         maxAmount={product.maxAmount}
         style={styles.amount}
       />
-      <View style={styles.term}>
-        <AppText variant="secondary" weight="medium" color="textSecondary">
-          {t('loans.apply.term')}
-        </AppText>
+      <Field label={t('loans.apply.term')}>
         <OptionGrid
           label={t('loans.apply.term')}
           options={product.termsMonths}
@@ -40,12 +37,11 @@ export function TermsFields({ product }: { product: LoanProduct }) {
           value={term.value}
           onChange={term.onChange}
         />
-      </View>
+      </Field>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   amount: { fontFamily: fonts.bold, fontSize: typography.title.fontSize },
-  term: { gap: spacing.xs },
 });

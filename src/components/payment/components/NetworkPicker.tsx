@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { NetworkCode } from '../../../api';
-import { spacing } from '../../../theme';
-import { AppText, RefreshError, SegmentedControl } from '../../common';
+import { Field, RefreshError, SegmentedControl } from '../../common';
 import { useCatalog } from '../hooks/useCatalog';
 
 interface NetworkPickerProps {
@@ -19,15 +17,7 @@ export function NetworkPicker({ value, onChange }: NetworkPickerProps) {
   }
 
   return (
-    <View style={styles.picker}>
-      <AppText
-        aria-hidden
-        variant="secondary"
-        weight="medium"
-        color="textSecondary"
-      >
-        {t('payment.network')}
-      </AppText>
+    <Field label={t('payment.network')} hint={t('payment.phone.networkHint')}>
       <SegmentedControl
         label={t('payment.network')}
         options={networks.map(({ code, label, prefixes }) => ({
@@ -37,11 +27,6 @@ export function NetworkPicker({ value, onChange }: NetworkPickerProps) {
         value={value}
         onChange={onChange}
       />
-      <AppText variant="secondary" color="textSecondary">
-        {t('payment.phone.networkHint')}
-      </AppText>
-    </View>
+    </Field>
   );
 }
-
-const styles = StyleSheet.create({ picker: { gap: spacing.sm } });

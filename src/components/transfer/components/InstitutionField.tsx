@@ -1,17 +1,10 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { useState } from 'react';
-import { useField } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { colors, spacing } from '../../../theme';
+import { View } from 'react-native';
 import {
-  AppText,
-  FieldError,
-  BottomSheet,
-  Card,
   EmptyState,
+  FormSelectField,
   IconBadge,
   ListRow,
   QueryPlaceholder,
@@ -28,15 +21,11 @@ interface InstitutionFieldProps {
 export function InstitutionField({ destination }: InstitutionFieldProps) {
   const { t } = useTranslation();
   const catalog = useCatalog();
-  const [isOpen, setIsOpen] = useState(false);
-  const { input, meta } = useField<string>('institutionCode', {
-    validate: (code) => (code ? undefined : 'required'),
-  });
-  const selectedName = catalog.findInstitutionName(input.value);
-  const chooseLabel = t(`transfer.institution.${destination}.choose`);
-  const badge = <IconBadge icon={icons[destination]} size={36} />;
 
-  function renderOptions() {
+  function renderOptions(
+    selectedCode: string,
+    onSelect: (code: string) => void
+  ) {
     const options = catalog.institutions?.filter(
       (institution) => institution.destination === destination
     );
@@ -57,51 +46,29 @@ export function InstitutionField({ destination }: InstitutionFieldProps) {
         />
       );
     }
-    return options.map(({ code, name }) => (
-      <ListRow
-        key={code}
-        title={name}
-        leading={badge}
-        isSelected={code === input.value}
-        onPress={() => {
-          input.onChange(code);
-          setIsOpen(false);
-        }}
-      />
-    ));
+    return (
+      <View>
+        {options.map(({ code, name }) => (
+          <ListRow
+            key={code}
+            title={name}
+            leading={<IconBadge icon={icons[destination]} size={36} />}
+            isSelected={code === selectedCode}
+            onPress={() => onSelect(code)}
+          />
+        ))}
+      </View>
+    );
   }
 
   return (
-    <View style={styles.field}>
-      <AppText variant="secondary" weight="medium" color="textSecondary">
-        {t(`transfer.institution.${destination}.label`)}
-      </AppText>
-      <Card style={styles.card}>
-        <ListRow
-          title={selectedName ?? chooseLabel}
-          titleColor={selectedName ? 'text' : 'accent'}
-          leading={badge}
-          trailing={<ChevronDown size={20} color={colors.textSecondary} />}
-          onPress={() => setIsOpen(true)}
-        />
-      </Card>
-      {meta.touched && meta.error ? (
-        <FieldError
-          message={t(`transfer.institution.${destination}.required`)}
-        />
-      ) : null}
-      <BottomSheet
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        title={chooseLabel}
-      >
-        <View>{renderOptions()}</View>
-      </BottomSheet>
-    </View>
+    <FormSelectField
+      name="institutionCode"
+      label={t(`transfer.institution.${destination}.label`)}
+      placeholder={t(`transfer.institution.${destination}.choose`)}
+      requiredMessage={t(`transfer.institution.${destination}.required`)}
+      formatValue={catalog.findInstitutionName}
+      renderOptions={renderOptions}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  field: { gap: spacing.sm },
-  card: { paddingHorizontal: spacing.md, paddingVertical: 0 },
-});
