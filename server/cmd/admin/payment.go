@@ -9,6 +9,7 @@ import (
 	"github.com/spf13/cobra"
 
 	"agaseke/server/internal/database"
+	"agaseke/server/internal/guest"
 	"agaseke/server/internal/operation"
 	"agaseke/server/internal/payment"
 	"agaseke/server/internal/reversal"
@@ -106,7 +107,7 @@ func listUnresolvedPayments(ctx context.Context, call invocation) error {
 	if err != nil {
 		return err
 	}
-	refunds, err := listAllPages(ctx, call.Payments.ListOwedRefunds, func(item payment.GuestPurchase) uuid.UUID { return item.TransactionID })
+	refunds, err := listAllPages(ctx, call.Guests.ListOwedRefunds, func(item guest.Purchase) uuid.UUID { return item.TransactionID })
 	if err != nil {
 		return err
 	}

@@ -41,7 +41,7 @@ func (f commandFactory) newSettleCommand() *cobra.Command {
 			}
 		}
 		call.printRow(fmt.Sprintf("Operation %s is settled: %s.", id, status))
-		return call.Operations.SettleManually(ctx, tx, id, result, call.Payments.SettleOperation)
+		return call.Operations.SettleManually(ctx, tx, id, result, call.SettleOperation)
 	})
 	command.Flags().StringArrayVar(&tokens, "token", nil, "an electricity token; repeat the flag in entry order")
 	command.Flags().StringVar(&units, "units", "", "the kWh of the tokens, such as 19.0")
@@ -91,5 +91,5 @@ func retryGuestRefund(ctx context.Context, tx *database.Tx, call invocation) err
 		}
 	}
 	call.printRow(fmt.Sprintf("The refund of %s is sent again.", purchase.Reference))
-	return call.Payments.RetryRefund(ctx, tx, purchase.ID)
+	return call.Guests.RetryRefund(ctx, tx, purchase.ID)
 }

@@ -11,9 +11,9 @@ import (
 
 	"agaseke/server/dev/fakeprovider"
 	"agaseke/server/internal/apitest"
+	"agaseke/server/internal/guest"
 	"agaseke/server/internal/httpapi"
 	"agaseke/server/internal/operation"
-	"agaseke/server/internal/payment"
 	"agaseke/server/internal/provider"
 )
 
@@ -103,14 +103,14 @@ func TestPaymentRetryRefundPaysTheGuestOnce(t *testing.T) {
 	server := apitest.NewServer(t)
 	server.Provider.SetOutcome(fakeprovider.Scope{}, fakeprovider.OutcomeRefuse)
 	server.Provider.SetOutcome(fakeprovider.Scope{Kind: provider.KindCollection}, fakeprovider.OutcomeSucceedSynchronously)
-	guest := server.NewGuest()
-	reference := apitest.Decode[httpapi.GuestPurchase](t, guest.Buy(t, apitest.NewGuestSubmission(electricityDetails))).Transaction.Reference
-	apitest.WaitUntil(t, func() bool { return strings.Contains(listUnresolved(t, server), string(payment.GuestRefundFailed)) })
+	buyer := server.NewGuest()
+	reference := apitest.Decode[httpapi.GuestPurchase](t, buyer.Buy(t, apitest.NewGuestSubmission(electricityDetails))).Transaction.Reference
+	apitest.WaitUntil(t, func() bool { return strings.Contains(listUnresolved(t, server), string(guest.StageRefundFailed)) })
 	server.Provider.ResetOutcomes()
 
 	requireAudited(t, server, "payment", "retry-refund", reference)
 	requireRefused(t, server, "expected refund_failed", "payment", "retry-refund", reference)
 
-	guest.WaitForStage(t, httpapi.GuestStageRefunded)
+	buyer.WaitForStage(t, httpapi.GuestStageRefunded)
 	assert.Contains(t, listUnresolved(t, server), "Guest refunds owed: 0")
 }

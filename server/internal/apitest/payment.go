@@ -4,6 +4,7 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
 
 	"agaseke/server/internal/httpapi"
 )
@@ -57,4 +58,10 @@ func (u *User) WaitForSettlement(t testing.TB, accepted Response) httpapi.Transa
 		return transaction.Status != httpapi.TransactionStatusPending
 	})
 	return transaction
+}
+
+// SetAirtimeFee sets the fee of every airtime purchase.
+func (s *Server) SetAirtimeFee(t testing.TB, fee int64) {
+	t.Helper()
+	require.NoError(t, s.DB.Exec("UPDATE fee_tiers SET fee = ? WHERE payment_type = 'airtime'", fee).Error)
 }

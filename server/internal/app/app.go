@@ -7,6 +7,7 @@ import (
 	"agaseke/server/internal/cashout"
 	"agaseke/server/internal/deletion"
 	"agaseke/server/internal/event"
+	"agaseke/server/internal/guest"
 	"agaseke/server/internal/httpapi"
 	"agaseke/server/internal/loan"
 	"agaseke/server/internal/mail"
@@ -61,6 +62,14 @@ func New(config Config, deps Dependencies) *App {
 	})
 	a.Payments.Register(bill.DefineAirtime())
 	a.Payments.Register(bill.DefineElectricity(deps.Providers))
+	a.Guests = guest.NewService(guest.Dependencies{
+		DB:         deps.DB,
+		Clock:      deps.Clock,
+		Limiter:    a.Limiter,
+		Operations: a.Operations,
+		Payments:   a.Payments,
+		SMSOutbox:  a.smsOutbox,
+	})
 	a.Reversals = reversal.NewService(deps.Clock, a.Notifications)
 	a.Payments.Register(transfer.Define(deps.DB, deps.Providers))
 	a.PaymentRequests = paymentrequest.NewService(paymentrequest.Dependencies{

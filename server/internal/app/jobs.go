@@ -5,11 +5,13 @@ import (
 
 	"github.com/google/uuid"
 
+	"agaseke/server/internal/database"
 	"agaseke/server/internal/job"
 	"agaseke/server/internal/loan"
 	"agaseke/server/internal/mail"
 	"agaseke/server/internal/notification"
 	"agaseke/server/internal/operation"
+	"agaseke/server/internal/payment"
 	"agaseke/server/internal/queue"
 	"agaseke/server/internal/sms"
 )
@@ -32,7 +34,7 @@ func (a *App) ListJobs() []job.Job {
 		{Name: "enqueue notification SMS", Schedule: "@every 15s", Run: a.Notifications.EnqueueOverdue},
 		{Name: "enqueue SMS", Schedule: "@every 15s", Run: a.smsOutbox.EnqueueOverdue},
 		{Name: "enqueue mail", Schedule: "@every 15s", Run: a.mailOutbox.EnqueueOverdue},
-		{Name: "retry guest refunds", Schedule: "@every 1m", Run: a.Payments.RetryDueRefunds},
+		{Name: "retry guest refunds", Schedule: "@every 1m", Run: a.Guests.RetryDueRefunds},
 		{Name: "enqueue standing orders", Schedule: "*/5 * * * *", Run: a.Loans.EnqueueStandingOrders},
 		{Name: "send installment notices", Schedule: "*/5 * * * *", Run: a.Loans.SendNotices},
 		{Name: "pay out partner fees", Schedule: "@hourly", Run: a.Partners.PayOutFees},
@@ -44,5 +46,17 @@ func (a *App) ListJobs() []job.Job {
 }
 
 func (a *App) processOperation(ctx context.Context, id uuid.UUID) error {
-	return a.Operations.Process(ctx, id, a.Payments.SettleOperation)
+	return a.Operations.Process(ctx, id, a.SettleOperation)
+}
+
+// SettleOperation is the operation.SettleFunc of every payment.
+func (a *App) SettleOperation(ctx context.Context, tx *database.Tx, settled operation.Operation, result operation.Result) error {
+	transaction, err := payment.GetTransactionByID(ctx, tx.DB, settled.TransactionID)
+	if err != nil {
+		return err
+	}
+	if transaction.IsGuest() {
+		return a.Guests.SettleOperation(ctx, tx, settled, result)
+	}
+	return a.Payments.SettleWithResult(ctx, tx, transaction, result)
 }

@@ -3,13 +3,14 @@ package httpapi
 import (
 	"context"
 
+	"agaseke/server/internal/guest"
 	"agaseke/server/internal/payment"
 	"agaseke/server/internal/phone"
 	"agaseke/server/internal/user"
 )
 
 func (h *handlers) LookupGuestRecipient(ctx context.Context, request LookupGuestRecipientRequestObject) (LookupGuestRecipientResponseObject, error) {
-	recipient, err := h.Payments.LookupGuestRecipient(ctx, parseTarget(*request.Body))
+	recipient, err := h.Guests.LookupRecipient(ctx, parseTarget(*request.Body))
 	if err != nil {
 		return nil, err
 	}
@@ -17,7 +18,7 @@ func (h *handlers) LookupGuestRecipient(ctx context.Context, request LookupGuest
 }
 
 func (h *handlers) CreateGuestQuote(ctx context.Context, request CreateGuestQuoteRequestObject) (CreateGuestQuoteResponseObject, error) {
-	order, err := h.Payments.PrepareGuestOrder(ctx, parseGuestOrder(*request.Body))
+	order, err := h.Guests.PrepareOrder(ctx, parseGuestOrder(*request.Body))
 	if err != nil {
 		return nil, err
 	}
@@ -25,8 +26,8 @@ func (h *handlers) CreateGuestQuote(ctx context.Context, request CreateGuestQuot
 }
 
 func (h *handlers) CreateGuestPurchase(ctx context.Context, request CreateGuestPurchaseRequestObject) (CreateGuestPurchaseResponseObject, error) {
-	purchase, err := h.Payments.CreateGuestPurchase(ctx, payment.GuestSubmission{
-		GuestDetails:  parseGuestOrder(request.Body.Order),
+	purchase, err := h.Guests.CreatePurchase(ctx, guest.Submission{
+		OrderDetails:  parseGuestOrder(request.Body.Order),
 		Key:           request.Params.IdempotencyKey,
 		ClientIP:      getClientIP(ctx),
 		Language:      user.Language(request.Body.Language),
@@ -39,7 +40,7 @@ func (h *handlers) CreateGuestPurchase(ctx context.Context, request CreateGuestP
 }
 
 func (h *handlers) GetGuestPurchase(ctx context.Context, request GetGuestPurchaseRequestObject) (GetGuestPurchaseResponseObject, error) {
-	purchase, err := h.Payments.GetGuestPurchase(ctx, request.Params.IdempotencyKey)
+	purchase, err := h.Guests.GetPurchase(ctx, request.Params.IdempotencyKey)
 	if err != nil {
 		return nil, err
 	}
@@ -47,7 +48,7 @@ func (h *handlers) GetGuestPurchase(ctx context.Context, request GetGuestPurchas
 }
 
 func (h *handlers) GetGuestPurchaseOrVoidKey(ctx context.Context, request GetGuestPurchaseOrVoidKeyRequestObject) (GetGuestPurchaseOrVoidKeyResponseObject, error) {
-	purchase, err := h.Payments.GetGuestPurchaseOrVoidKey(ctx, request.Params.IdempotencyKey)
+	purchase, err := h.Guests.GetPurchaseOrVoidKey(ctx, request.Params.IdempotencyKey)
 	if purchase == nil || err != nil {
 		return GetGuestPurchaseOrVoidKey200JSONResponse{}, err
 	}
@@ -55,27 +56,27 @@ func (h *handlers) GetGuestPurchaseOrVoidKey(ctx context.Context, request GetGue
 }
 
 func (h *handlers) ResendGuestToken(ctx context.Context, request ResendGuestTokenRequestObject) (ResendGuestTokenResponseObject, error) {
-	purchase, err := h.Payments.ResendGuestToken(ctx, request.Params.IdempotencyKey)
+	purchase, err := h.Guests.ResendToken(ctx, request.Params.IdempotencyKey)
 	if err != nil {
 		return nil, err
 	}
 	return ResendGuestToken200JSONResponse(h.convertGuestPurchase(*purchase)), nil
 }
 
-func parseGuestOrder(order GuestOrder) payment.GuestDetails {
-	return payment.GuestDetails{Details: parseDetails(order.Details), PayerPhone: order.PayerPhone, PayerNetwork: phone.Network(order.PayerNetwork)}
+func parseGuestOrder(order GuestOrder) guest.OrderDetails {
+	return guest.OrderDetails{Details: parseDetails(order.Details), PayerPhone: order.PayerPhone, PayerNetwork: phone.Network(order.PayerNetwork)}
 }
 
 func convertGuestRecipient(recipient payment.Recipient) Recipient {
-	recipient.Name = payment.MaskName(recipient.Name)
+	recipient.Name = guest.MaskName(recipient.Name)
 	return convertRecipient(recipient)
 }
 
-func (h *handlers) convertGuestPurchase(purchase payment.GuestPurchase) GuestPurchase {
+func (h *handlers) convertGuestPurchase(purchase guest.Purchase) GuestPurchase {
 	// To the guest, a failed refund is one that has not arrived yet.
-	if purchase.Stage == payment.GuestRefundFailed {
-		purchase.Stage = payment.GuestRefunding
+	if purchase.Stage == guest.StageRefundFailed {
+		purchase.Stage = guest.StageRefunding
 	}
-	purchase.Transaction.CounterpartyName = payment.MaskName(purchase.Transaction.CounterpartyName)
+	purchase.Transaction.CounterpartyName = guest.MaskName(purchase.Transaction.CounterpartyName)
 	return GuestPurchase{Stage: GuestStage(purchase.Stage), PayerPhone: purchase.PayerPhone, Transaction: h.convertTransaction(purchase.Transaction)}
 }

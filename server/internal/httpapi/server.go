@@ -13,6 +13,7 @@ import (
 	"agaseke/server/internal/clock"
 	"agaseke/server/internal/deletion"
 	"agaseke/server/internal/event"
+	"agaseke/server/internal/guest"
 	"agaseke/server/internal/loan"
 	"agaseke/server/internal/merchant"
 	"agaseke/server/internal/metrics"
@@ -49,6 +50,7 @@ type Services struct {
 	Auth            *auth.Service
 	Deletions       *deletion.Service
 	Events          *event.Bus
+	Guests          *guest.Service
 	Limiter         *ratelimit.Limiter
 	Metrics         *metrics.Registry
 	Notifications   *notification.Service

@@ -25,6 +25,11 @@ type Posting struct {
 	Entries       []Entry
 }
 
+// ListTransferEntries returns the entries that move amount from debited to credited.
+func ListTransferEntries(debited, credited Account, amount int64) []Entry {
+	return []Entry{{Account: debited, Amount: -amount}, {Account: credited, Amount: amount}}
+}
+
 var entryColumns = []clause.Column{
 	{Name: "posting_id"}, {Name: "transaction_id"}, {Name: "account_kind"}, {Name: "owner_id"}, {Name: "amount"}, {Name: "created_at"},
 }

@@ -14,8 +14,8 @@ import (
 	"agaseke/server/internal/ratelimit"
 )
 
-// promptRule limits the mobile money prompts that other people can send to one phone number.
-var promptRule = ratelimit.Rule{Name: "prompt", MaxCount: 5, Window: 10 * time.Minute}
+// PromptRule limits the mobile money prompts that other people can send to one phone number.
+var PromptRule = ratelimit.Rule{Name: "prompt", MaxCount: 5, Window: 10 * time.Minute}
 
 // Submission is a confirmed payment. Its JSON form is the request that the key is bound to.
 type Submission struct {
@@ -62,14 +62,14 @@ func (s *Service) authorizeAndPost(ctx context.Context, payer auth.Principal, su
 	if err != nil {
 		return nil, err
 	}
-	if err := order.checkTotal(submission.ExpectedTotal); err != nil {
+	if err := order.CheckTotal(submission.ExpectedTotal); err != nil {
 		return nil, err
 	}
 	if err := s.deps.Auth.VerifyCredential(ctx, payer, submission.Credential); err != nil {
 		return nil, err
 	}
 	if order.Definition.OperationKind == operation.KindCollection && order.Recipient.Account != payer.User.Phone {
-		if err := s.deps.Limiter.Consume(ctx, promptRule, order.Recipient.Account); err != nil {
+		if err := s.deps.Limiter.Consume(ctx, PromptRule, order.Recipient.Account); err != nil {
 			return nil, err
 		}
 	}

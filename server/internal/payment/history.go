@@ -24,6 +24,11 @@ func (s *Service) GetTransaction(ctx context.Context, userID, id uuid.UUID) (Tra
 	return gorm.G[Transaction](s.deps.DB).Select(columnsWithNickname).Where("id = ? AND user_id = ?", id, userID).Take(ctx)
 }
 
+// GetTransactionByID returns a transaction of any user, without its nickname.
+func GetTransactionByID(ctx context.Context, db *gorm.DB, id uuid.UUID) (Transaction, error) {
+	return gorm.G[Transaction](db).Where("id = ?", id).Take(ctx)
+}
+
 // ListTransactions returns a page of the user's transactions, newest first.
 func (s *Service) ListTransactions(ctx context.Context, userID uuid.UUID, request page.Request) (page.Page[Transaction], error) {
 	return FindPage(s.deps.DB.WithContext(ctx).Where("user_id = ?", userID), request)

@@ -45,8 +45,14 @@ func (s *Service) GetPaymentOrVoidKey(ctx context.Context, userID, key uuid.UUID
 	if err != nil || !stored.TransactionID.Valid {
 		return nil, err
 	}
-	transaction, err := getTransactionByID(ctx, s.deps.DB, stored.TransactionID.UUID)
+	transaction, err := GetTransactionByID(ctx, s.deps.DB, stored.TransactionID.UUID)
 	return &transaction, err
+}
+
+// GetTransactionID returns the ID of the key's transaction, or uuid.Nil for a voided key.
+func (s *Service) GetTransactionID(ctx context.Context, userID, key uuid.UUID) (uuid.UUID, error) {
+	stored, err := s.getKey(ctx, userID, key)
+	return stored.TransactionID.UUID, err
 }
 
 // findReplay returns the transaction that key already posted, or nil if the key is unused.
@@ -62,7 +68,7 @@ func (s *Service) findReplay(ctx context.Context, key paymentKey) (*Transaction,
 	case !bytes.Equal(stored.RequestHash, key.RequestHash):
 		return nil, apperror.Conflict("idempotency_key_reused", "Idempotency-Key %s belongs to a different request", key.Key)
 	}
-	transaction, err := getTransactionByID(ctx, s.deps.DB, stored.TransactionID.UUID)
+	transaction, err := GetTransactionByID(ctx, s.deps.DB, stored.TransactionID.UUID)
 	return &transaction, err
 }
 

@@ -24,7 +24,7 @@ func TestDailyLimitCountsPendingAmountAndFee(t *testing.T) {
 	server := apitest.NewServer(t)
 	payer := server.CreateUser(t, apitest.WithBalance(5000))
 	updateWallet(t, server, payer, "daily_out_limit", 2000)
-	setAirtimeFee(t, server, 20)
+	server.SetAirtimeFee(t, 20)
 	server.Provider.SetOutcome(fakeprovider.Scope{}, fakeprovider.OutcomeStayPending)
 	details := apitest.NewDetails(httpapi.PaymentTypeAirtime, payer.Phone, 1000)
 	payer.PayWithFee(t, details, 20)

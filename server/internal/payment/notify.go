@@ -23,7 +23,7 @@ func (s *Service) notifySettlement(ctx context.Context, tx *database.Tx, transac
 		if err != nil {
 			return err
 		}
-		if err := s.sendTokenSMS(ctx, tx, payer.Language, transaction); err != nil {
+		if err := s.SendTokenSMS(ctx, tx, payer.Language, transaction); err != nil {
 			return err
 		}
 		if transaction.SMSPhone == payer.Phone {

@@ -30,8 +30,8 @@ func (o Order) GetTotal() int64 {
 	return o.Amount + o.Fee
 }
 
-// checkTotal refuses an order whose total is not the one that the payer approved.
-func (o Order) checkTotal(expectedTotal int64) error {
+// CheckTotal refuses an order whose total is not the one that the payer approved.
+func (o Order) CheckTotal(expectedTotal int64) error {
 	if o.GetTotal() == expectedTotal {
 		return nil
 	}

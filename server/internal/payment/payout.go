@@ -29,7 +29,7 @@ func (s *Service) PostPayout(ctx context.Context, tx *database.Tx, source ledger
 	if err := gorm.G[Transaction](tx.DB).Create(ctx, transaction); err != nil {
 		return nil, err
 	}
-	if err := s.postEntries(ctx, tx, transaction.ID, listTransferEntries(source, ledger.ClearingAccount, amount)...); err != nil {
+	if err := s.postEntries(ctx, tx, transaction.ID, ledger.ListTransferEntries(source, ledger.ClearingAccount, amount)...); err != nil {
 		return nil, err
 	}
 	return transaction, s.deps.Operations.Create(ctx, tx, operation.Request{
@@ -51,5 +51,5 @@ func (s *Service) releasePayout(ctx context.Context, tx *database.Tx, transactio
 			return err
 		}
 	}
-	return s.postEntries(ctx, tx, transaction.ID, listTransferEntries(ledger.ClearingAccount, account, transaction.Amount)...)
+	return s.postEntries(ctx, tx, transaction.ID, ledger.ListTransferEntries(ledger.ClearingAccount, account, transaction.Amount)...)
 }

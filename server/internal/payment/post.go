@@ -144,7 +144,3 @@ func buildPayeeTransaction(order Order, debit Transaction) Transaction {
 func (s *Service) postEntries(ctx context.Context, tx *database.Tx, transactionID uuid.UUID, entries ...ledger.Entry) error {
 	return ledger.Post(ctx, tx, ledger.Posting{TransactionID: transactionID, PostedAt: s.deps.Clock.Now(), Entries: entries})
 }
-
-func listTransferEntries(debited, credited ledger.Account, amount int64) []ledger.Entry {
-	return []ledger.Entry{{Account: debited, Amount: -amount}, {Account: credited, Amount: amount}}
-}

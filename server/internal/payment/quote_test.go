@@ -13,7 +13,7 @@ import (
 func TestQuoteReturnsRecipientFeeAndBalanceAfter(t *testing.T) {
 	server := apitest.NewServer(t)
 	payer := server.CreateUser(t, apitest.WithBalance(5000))
-	setAirtimeFee(t, server, 20)
+	server.SetAirtimeFee(t, 20)
 
 	response := payer.CreateQuote(t, apitest.NewDetails(httpapi.PaymentTypeAirtime, "0730-000-123", 1000))
 

@@ -4,7 +4,6 @@ import (
 	"context"
 	"fmt"
 
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"agaseke/server/internal/database"
@@ -12,22 +11,16 @@ import (
 	"agaseke/server/internal/operation"
 )
 
-// SettleOperation applies a provider's final result to its transaction. It is the
-// operation.SettleFunc of every payment type.
-func (s *Service) SettleOperation(ctx context.Context, tx *database.Tx, settled operation.Operation, result operation.Result) error {
-	transaction, err := getTransactionByID(ctx, tx.DB, settled.TransactionID)
-	if err != nil {
-		return err
-	}
-	if transaction.IsGuest() {
-		return s.settleGuestOperation(ctx, tx, settled, result)
-	}
+// SettleWithResult applies a provider's final result to a pending transaction, and moves its money.
+func (s *Service) SettleWithResult(ctx context.Context, tx *database.Tx, transaction Transaction, result operation.Result) error {
 	transaction.applyResult(result)
 	return s.settle(ctx, tx, transaction, ledger.ProviderAccount)
 }
 
-func getTransactionByID(ctx context.Context, db *gorm.DB, id uuid.UUID) (Transaction, error) {
-	return gorm.G[Transaction](db).Where("id = ?", id).Take(ctx)
+// StoreResult ends a transaction of CreateWalletlessPayment. The caller moves its money.
+func (s *Service) StoreResult(ctx context.Context, tx *database.Tx, transaction *Transaction, result operation.Result) error {
+	transaction.applyResult(result)
+	return s.storeFinalStatus(ctx, tx, transaction)
 }
 
 func (t *Transaction) applyResult(result operation.Result) {
@@ -62,7 +55,7 @@ func (s *Service) settle(ctx context.Context, tx *database.Tx, transaction Trans
 	if transaction.Type == TypePayout {
 		return s.releasePayout(ctx, tx, transaction)
 	}
-	if entries := listSettlementEntries(transaction, counterpart); len(entries) > 0 {
+	if entries := ListSettlementEntries(transaction, counterpart); len(entries) > 0 {
 		if err := s.postEntries(ctx, tx, transaction.ID, entries...); err != nil {
 			return err
 		}
@@ -86,7 +79,8 @@ func (s *Service) storeFinalStatus(ctx context.Context, tx *database.Tx, transac
 	return nil
 }
 
-func listSettlementEntries(transaction Transaction, counterpart ledger.Account) []ledger.Entry {
+// ListSettlementEntries returns the entries of a settled transaction. counterpart is as for settle.
+func ListSettlementEntries(transaction Transaction, counterpart ledger.Account) []ledger.Entry {
 	wallet := ledger.GetWalletAccount(transaction.UserID)
 	isSuccess := transaction.Status == StatusSuccess
 	switch {

@@ -28,7 +28,7 @@ func sendCallback(t *testing.T, server *apitest.Server) {
 func TestSuccessCreditsFeeAccount(t *testing.T) {
 	server := apitest.NewServer(t)
 	payer := server.CreateUser(t, apitest.WithBalance(5000))
-	setAirtimeFee(t, server, 20)
+	server.SetAirtimeFee(t, 20)
 
 	payer.WaitForSettlement(t, payer.PayWithFee(t, apitest.NewDetails(httpapi.PaymentTypeAirtime, payer.Phone, 1000), 20))
 
@@ -41,7 +41,7 @@ func TestSuccessCreditsFeeAccount(t *testing.T) {
 func TestFailureReturnsAmountAndFee(t *testing.T) {
 	server := apitest.NewServer(t)
 	payer := server.CreateUser(t, apitest.WithBalance(5000))
-	setAirtimeFee(t, server, 20)
+	server.SetAirtimeFee(t, 20)
 	server.Provider.SetOutcome(fakeprovider.Scope{}, fakeprovider.OutcomeRefuse)
 
 	transaction := payer.WaitForSettlement(t, payer.PayWithFee(t, apitest.NewDetails(httpapi.PaymentTypeAirtime, payer.Phone, 1000), 20))

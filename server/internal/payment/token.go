@@ -34,10 +34,11 @@ func (s *Service) ResendToken(ctx context.Context, payer user.User, id uuid.UUID
 	if _, err := s.GetTransaction(ctx, payer.ID, id); err != nil {
 		return Transaction{}, err
 	}
-	return s.resendToken(ctx, payer.Language, id)
+	return s.ResendTokenByID(ctx, payer.Language, id)
 }
 
-func (s *Service) resendToken(ctx context.Context, language user.Language, id uuid.UUID) (Transaction, error) {
+// ResendTokenByID is ResendToken for a caller that has checked who owns the transaction id.
+func (s *Service) ResendTokenByID(ctx context.Context, language user.Language, id uuid.UUID) (Transaction, error) {
 	var transaction Transaction
 	err := database.Transact(ctx, s.deps.DB, func(tx *database.Tx) (err error) {
 		transaction, err = gorm.G[Transaction](tx.DB, database.RowLock).Where("id = ?", id).Take(ctx)
@@ -51,13 +52,13 @@ func (s *Service) resendToken(ctx context.Context, language user.Language, id uu
 		if _, err := gorm.G[Transaction](tx.DB).Where("id = ?", id).Update(ctx, "token_resend_count", transaction.TokenResendCount); err != nil {
 			return err
 		}
-		return s.sendTokenSMS(ctx, tx, language, transaction)
+		return s.SendTokenSMS(ctx, tx, language, transaction)
 	})
 	return transaction, err
 }
 
-// sendTokenSMS omits the balance, because the number may be someone else's.
-func (s *Service) sendTokenSMS(ctx context.Context, tx *database.Tx, language user.Language, transaction Transaction) error {
+// SendTokenSMS omits the balance, because the number may be someone else's.
+func (s *Service) SendTokenSMS(ctx context.Context, tx *database.Tx, language user.Language, transaction Transaction) error {
 	text := message.Localize(language, "payment.token", map[string]any{
 		"Tokens":     formatTokens(transaction.Tokens),
 		"TokenCount": len(transaction.Tokens),

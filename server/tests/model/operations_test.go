@@ -46,7 +46,7 @@ func (m *machine) SettleManually(r *rapid.T) {
 	require.NoError(m.t, err)
 
 	require.NoError(m.t, m.transact(func(tx *database.Tx) error {
-		return m.server.Operations.SettleManually(m.t.Context(), tx, operations[0].ID, result, m.server.Payments.SettleOperation)
+		return m.server.Operations.SettleManually(m.t.Context(), tx, operations[0].ID, result, m.server.SettleOperation)
 	}))
 
 	m.settlePayment(p, status)

@@ -1,4 +1,4 @@
-package payment_test
+package guest_test
 
 import (
 	"testing"
@@ -9,9 +9,9 @@ import (
 
 	"agaseke/server/dev/fakeprovider"
 	"agaseke/server/internal/apitest"
+	"agaseke/server/internal/guest"
 	"agaseke/server/internal/httpapi"
 	"agaseke/server/internal/input"
-	"agaseke/server/internal/payment"
 	"agaseke/server/internal/provider"
 )
 
@@ -22,10 +22,10 @@ var (
 
 func startGuestPurchase(t *testing.T, server *apitest.Server, submission httpapi.GuestSubmission) apitest.Guest {
 	t.Helper()
-	guest := server.NewGuest()
-	require.Empty(t, guest.Buy(t, submission).ErrorCode)
+	buyer := server.NewGuest()
+	require.Empty(t, buyer.Buy(t, submission).ErrorCode)
 	server.WaitForTasks(t)
-	return guest
+	return buyer
 }
 
 // listExecutedAmounts returns the amounts that the provider moved, by kind.
@@ -50,13 +50,13 @@ func TestGuestPurchaseDeliversOnceWithOneSMS(t *testing.T) {
 		t.Run(string(outcome), func(t *testing.T) {
 			server := apitest.NewServer(t)
 			server.Provider.SetOutcome(fakeprovider.Scope{}, outcome)
-			guest := startGuestPurchase(t, server, guestAirtime)
+			buyer := startGuestPurchase(t, server, guestAirtime)
 
 			for range pollCount {
-				require.Equal(t, httpapi.TransactionStatusPending, guest.GetPurchase(t).Transaction.Status)
+				require.Equal(t, httpapi.TransactionStatusPending, buyer.GetPurchase(t).Transaction.Status)
 				server.AdvanceClock(t, time.Hour)
 			}
-			guest.WaitForStage(t, httpapi.GuestStageDelivered)
+			buyer.WaitForStage(t, httpapi.GuestStageDelivered)
 			server.AdvanceClock(t, time.Hour)
 
 			assert.Equal(t, map[provider.Kind][]int64{provider.KindCollection: {1000}, provider.KindVending: {1000}}, listExecutedAmounts(server))
@@ -89,12 +89,12 @@ func TestGuestPurchaseVendsNothingWithoutCollection(t *testing.T) {
 func TestGuestGetsSMSForDelayedCollectionFailure(t *testing.T) {
 	server := apitest.NewServer(t)
 	server.Provider.SetOutcome(fakeprovider.Scope{}, fakeprovider.OutcomeStayPending)
-	guest := startGuestPurchase(t, server, guestAirtime)
+	buyer := startGuestPurchase(t, server, guestAirtime)
 	server.AdvanceClock(t, time.Hour)
 
 	server.Provider.ReleasePending(fakeprovider.OutcomeExpire)
 
-	guest.WaitForStage(t, httpapi.GuestStageNotCollected)
+	buyer.WaitForStage(t, httpapi.GuestStageNotCollected)
 	assert.Contains(t, server.ListSMS(t, apitest.GuestPayerPhone)[0], "No money was taken")
 }
 
@@ -102,10 +102,10 @@ func TestGuestTokenIsSentAndResentInGuestLanguage(t *testing.T) {
 	server := apitest.NewServer(t)
 	submission := guestElectricity
 	submission.Language = "rw"
-	guest := startGuestPurchase(t, server, submission)
-	token := guest.WaitForStage(t, httpapi.GuestStageDelivered).Transaction.Electricity.Tokens[0]
+	buyer := startGuestPurchase(t, server, submission)
+	token := buyer.WaitForStage(t, httpapi.GuestStageDelivered).Transaction.Electricity.Tokens[0]
 
-	resent := apitest.Decode[httpapi.GuestPurchase](t, guest.Post(t, "/v1/guest/purchase/token-sms", nil))
+	resent := apitest.Decode[httpapi.GuestPurchase](t, buyer.Post(t, "/v1/guest/purchase/token-sms", nil))
 
 	assert.Equal(t, 2, resent.Transaction.Electricity.ResendsLeft)
 	texts := server.ListSMS(t, apitest.GuestPayerPhone)
@@ -117,13 +117,13 @@ func TestGuestTokenIsSentAndResentInGuestLanguage(t *testing.T) {
 
 func TestGuestNeverSeesMeterOwnerName(t *testing.T) {
 	server := apitest.NewServer(t)
-	guest := startGuestPurchase(t, server, guestElectricity)
+	buyer := startGuestPurchase(t, server, guestElectricity)
 
 	for _, response := range []apitest.Response{
-		guest.Post(t, "/v1/guest/recipient-lookups", guestElectricity.Order.Details.Target),
-		guest.Post(t, "/v1/guest/quotes", guestElectricity.Order),
-		guest.Get(t, "/v1/guest/purchase"),
-		guest.Post(t, "/v1/guest/key-resolutions", nil),
+		buyer.Post(t, "/v1/guest/recipient-lookups", guestElectricity.Order.Details.Target),
+		buyer.Post(t, "/v1/guest/quotes", guestElectricity.Order),
+		buyer.Get(t, "/v1/guest/purchase"),
+		buyer.Post(t, "/v1/guest/key-resolutions", nil),
 	} {
 		assert.Contains(t, string(response.Body), "Al*** Uw***")
 		assert.NotContains(t, string(response.Body), fakeprovider.MeterOwner)
@@ -131,7 +131,7 @@ func TestGuestNeverSeesMeterOwnerName(t *testing.T) {
 }
 
 func TestMaskNameHidesAtLeastHalfOfEachWord(t *testing.T) {
-	assert.Equal(t, "Ém*** J*** ***", payment.MaskName("Émile  Joy K"))
+	assert.Equal(t, "Ém*** J*** ***", guest.MaskName("Émile  Joy K"))
 }
 
 func TestGuestPurchaseRefusalsSendNoPrompt(t *testing.T) {
@@ -155,32 +155,32 @@ func TestGuestPurchaseRefusalsSendNoPrompt(t *testing.T) {
 
 func TestConcurrentGuestSubmissionsWithOneKeyCollectOnce(t *testing.T) {
 	server := apitest.NewServer(t)
-	guest := server.NewGuest()
+	buyer := server.NewGuest()
 
-	responses := apitest.RunConcurrently(4, func(int) apitest.Response { return guest.Buy(t, guestAirtime) })
+	responses := apitest.RunConcurrently(4, func(int) apitest.Response { return buyer.Buy(t, guestAirtime) })
 
-	guest.WaitForStage(t, httpapi.GuestStageDelivered)
+	buyer.WaitForStage(t, httpapi.GuestStageDelivered)
 	assert.Equal(t, map[string]int{"": 4}, apitest.CountErrorCodes(responses))
 	assert.Equal(t, []int64{1000}, listExecutedAmounts(server)[provider.KindCollection])
 }
 
 func TestGuestKeyBelongsToOneRequest(t *testing.T) {
 	server := apitest.NewServer(t)
-	guest := startGuestPurchase(t, server, guestAirtime)
+	buyer := startGuestPurchase(t, server, guestAirtime)
 
-	assert.Equal(t, "idempotency_key_reused", guest.Buy(t, guestElectricity).ErrorCode)
+	assert.Equal(t, "idempotency_key_reused", buyer.Buy(t, guestElectricity).ErrorCode)
 	assert.Equal(t, "not_found", server.NewGuest().Get(t, "/v1/guest/purchase").ErrorCode)
 }
 
 func TestVoidedGuestKeyNeverPrompts(t *testing.T) {
 	server := apitest.NewServer(t)
-	guest := server.NewGuest()
+	buyer := server.NewGuest()
 
-	resolution := guest.Post(t, "/v1/guest/key-resolutions", nil)
+	resolution := buyer.Post(t, "/v1/guest/key-resolutions", nil)
 
 	assert.JSONEq(t, "{}", string(resolution.Body))
-	assert.Equal(t, "idempotency_key_voided", guest.Buy(t, guestAirtime).ErrorCode)
-	assert.Equal(t, "not_found", guest.Get(t, "/v1/guest/purchase").ErrorCode)
+	assert.Equal(t, "idempotency_key_voided", buyer.Buy(t, guestAirtime).ErrorCode)
+	assert.Equal(t, "not_found", buyer.Get(t, "/v1/guest/purchase").ErrorCode)
 }
 
 func TestGuestPromptsAreLimitedPerPayerNumber(t *testing.T) {

@@ -1,4 +1,4 @@
-package payment_test
+package guest_test
 
 import (
 	"testing"
@@ -11,9 +11,9 @@ import (
 	"agaseke/server/dev/fakeprovider"
 	"agaseke/server/internal/apitest"
 	"agaseke/server/internal/database"
+	"agaseke/server/internal/guest"
 	"agaseke/server/internal/httpapi"
 	"agaseke/server/internal/ledger"
-	"agaseke/server/internal/payment"
 	"agaseke/server/internal/provider"
 )
 
@@ -22,17 +22,17 @@ func startOwedRefund(t *testing.T, server *apitest.Server) apitest.Guest {
 	t.Helper()
 	server.Provider.SetOutcome(fakeprovider.Scope{}, fakeprovider.OutcomeRefuse)
 	server.Provider.SetOutcome(fakeprovider.Scope{Kind: provider.KindCollection}, fakeprovider.OutcomeSucceedSynchronously)
-	guest := startGuestPurchase(t, server, guestAirtime)
+	buyer := startGuestPurchase(t, server, guestAirtime)
 	apitest.WaitUntil(t, func() bool {
 		owed := listOwedRefunds(t, server)
-		return len(owed) == 1 && owed[0].Stage == payment.GuestRefundFailed
+		return len(owed) == 1 && owed[0].Stage == guest.StageRefundFailed
 	})
-	return guest
+	return buyer
 }
 
-func listOwedRefunds(t *testing.T, server *apitest.Server) []payment.GuestPurchase {
+func listOwedRefunds(t *testing.T, server *apitest.Server) []guest.Purchase {
 	t.Helper()
-	owed, err := server.Payments.ListOwedRefunds(t.Context(), uuid.Nil)
+	owed, err := server.Guests.ListOwedRefunds(t.Context(), uuid.Nil)
 	require.NoError(t, err)
 	return owed
 }
@@ -40,13 +40,13 @@ func listOwedRefunds(t *testing.T, server *apitest.Server) []payment.GuestPurcha
 func retryRefund(t *testing.T, server *apitest.Server, transactionID uuid.UUID) error {
 	t.Helper()
 	return database.Transact(t.Context(), server.DB, func(tx *database.Tx) error {
-		return server.Payments.RetryRefund(t.Context(), tx, transactionID)
+		return server.Guests.RetryRefund(t.Context(), tx, transactionID)
 	})
 }
 
 func TestFailedGuestVendingRefundsAmountAndFeeOnce(t *testing.T) {
 	server := apitest.NewServer(t)
-	setAirtimeFee(t, server, 20)
+	server.SetAirtimeFee(t, 20)
 	server.Provider.SetOutcome(fakeprovider.Scope{}, fakeprovider.OutcomeRepeatCallback)
 	server.Provider.SetOutcome(fakeprovider.Scope{Kind: provider.KindVending}, fakeprovider.OutcomeDecline)
 	submission := guestAirtime
@@ -63,13 +63,13 @@ func TestFailedGuestVendingRefundsAmountAndFeeOnce(t *testing.T) {
 
 func TestFailedRefundIsRetriedUntilProviderPays(t *testing.T) {
 	server := apitest.NewServer(t)
-	guest := startOwedRefund(t, server)
-	require.Equal(t, httpapi.GuestStageRefunding, guest.GetPurchase(t).Stage)
+	buyer := startOwedRefund(t, server)
+	require.Equal(t, httpapi.GuestStageRefunding, buyer.GetPurchase(t).Stage)
 	server.Provider.ResetOutcomes()
 
 	server.AdvanceClock(t, 10*time.Minute)
 
-	guest.WaitForStage(t, httpapi.GuestStageRefunded)
+	buyer.WaitForStage(t, httpapi.GuestStageRefunded)
 	assert.Empty(t, listOwedRefunds(t, server))
 	assert.Equal(t, []int64{1000}, listExecutedAmounts(server)[provider.KindPayout])
 }
@@ -101,12 +101,12 @@ func TestRefundWithFlaggedOperationIsNotRetriedAutomatically(t *testing.T) {
 
 func TestConcurrentRefundRetriesPayOnce(t *testing.T) {
 	server := apitest.NewServer(t)
-	guest := startOwedRefund(t, server)
-	transactionID := guest.GetPurchase(t).Transaction.ID
+	buyer := startOwedRefund(t, server)
+	transactionID := buyer.GetPurchase(t).Transaction.ID
 	server.Provider.ResetOutcomes()
 
 	apitest.RunConcurrently(4, func(int) error { return retryRefund(t, server, transactionID) })
-	guest.WaitForStage(t, httpapi.GuestStageRefunded)
+	buyer.WaitForStage(t, httpapi.GuestStageRefunded)
 	server.AdvanceClock(t, time.Hour)
 
 	assert.Equal(t, []int64{1000}, listExecutedAmounts(server)[provider.KindPayout])
@@ -133,13 +133,13 @@ func TestRefundThatCannotBeRetriedDoesNotBlockLaterRefunds(t *testing.T) {
 	later := startGuestPurchase(t, server, guestAirtime)
 	apitest.WaitUntil(t, func() bool {
 		owed := listOwedRefunds(t, server)
-		return len(owed) == 2 && owed[1].Stage == payment.GuestRefundFailed
+		return len(owed) == 2 && owed[1].Stage == guest.StageRefundFailed
 	})
 	server.RejectWrites(t, "guest_purchases", "transaction_id", listOwedRefunds(t, server)[0].TransactionID)
 	server.Provider.ResetOutcomes()
 	server.Clock.Advance(10 * time.Minute)
 
-	require.Error(t, server.Payments.RetryDueRefunds(t.Context()))
+	require.Error(t, server.Guests.RetryDueRefunds(t.Context()))
 
 	later.WaitForStage(t, httpapi.GuestStageRefunded)
 }
