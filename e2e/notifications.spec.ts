@@ -103,3 +103,29 @@ test('a denied permission leads to Settings', async ({ app }) => {
 
   await expect(app.getButton('Open Settings')).toBeHidden();
 });
+
+test('the open inbox follows a language that was chosen offline', async ({
+  app,
+  page,
+}) => {
+  // An unread notification would refetch the inbox when it is marked as read.
+  await app.pressButton('Notifications, some unread');
+  await page.getByTestId('notification').waitFor();
+  await app.pressButton('Back');
+  await app.getButton('Notifications').waitFor();
+  await app.setNetworkConnected(false);
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await page.getByRole('radio', { name: 'Français' }).click();
+  await page.getByRole('tab', { name: 'Accueil' }).click();
+  await app.pressButton(/^Notifications/);
+  // The server gets the language only after it has answered in English.
+  const englishResponse = page.waitForResponse('**/v1/notifications');
+  await page.route('**/v1/profile', async (route) => {
+    await englishResponse;
+    await route.continue();
+  });
+
+  await app.setNetworkConnected(true);
+
+  await expect(page.getByTestId('notification')).toContainText('Argent ajouté');
+});

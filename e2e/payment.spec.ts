@@ -125,6 +125,18 @@ test('Resend sends the three tokens again to the chosen number', async ({
     .toEqual(Array(2).fill(expect.stringMatching(TOKEN_PATTERN)));
 });
 
+test('the default network label is translated', async ({
+  app,
+  startSignedIn,
+}) => {
+  await startSignedIn();
+  await app.setLanguage('fr');
+
+  await app.pressButton('Crédit');
+
+  await expect(app.getText(/^Réseau A · 078/)).toBeVisible();
+});
+
 test.describe('bad input', () => {
   test.use({ language: 'fr' });
   test.beforeEach(({ startSignedIn }) => startSignedIn({ balance: 5_000 }));

@@ -166,7 +166,7 @@ paths:
     patch:
       operationId: updateProfile
       summary: Set the language of SMS and notifications
-      tags: [Profile]
+      tags: [Profile, Notification]
       requestBody:
         required: true
         content:

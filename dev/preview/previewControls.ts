@@ -18,7 +18,8 @@ export interface PreviewControls {
   setBiometricPromptRefused(isRefused: boolean): Promise<void>;
   setBiometricSensor(sensor: BiometricSensor): Promise<void>;
   setCameraPermission(permission: CameraPermission): void;
-  setLanguage(language: Language): void;
+  /** Resolves once the server's texts have been refetched in `language`. */
+  setLanguage(language: Language): Promise<void>;
   setNetworkConnected(isConnected: boolean): void;
   setNotificationPermission(permission: FakeNotificationPermission): void;
   setScreenLockResult(result: ScreenLockResult): void;

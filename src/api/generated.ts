@@ -4,9 +4,9 @@ export const addTagTypes = [
   'Catalog',
   'Auth',
   'Profile',
+  'Notification',
   'Wallet',
   'Loan',
-  'Notification',
   'Quote',
   'Guest',
   'GuestResult',
@@ -105,7 +105,7 @@ const injectedRtkApi = api
           method: 'PATCH',
           body: queryArg.profileUpdate,
         }),
-        invalidatesTags: ['Profile'],
+        invalidatesTags: ['Profile', 'Notification'],
       }),
       changePin: build.mutation<ChangePinApiResponse, ChangePinApiArg>({
         query: (queryArg) => ({

@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 import {
   selectSessionStatus,
-  setLanguage,
   startSession,
   useAppDispatch,
   useAppSelector,
 } from '../../../src/store';
 import type { PreviewServices } from './previewServices';
+import { switchLanguage } from './switchLanguage';
 
 interface Props {
   services: PreviewServices;
@@ -30,7 +30,7 @@ export function PreviewBridge({ services }: Props) {
       setBiometricPromptRefused: services.biometrics.setPromptRefused,
       setBiometricSensor: services.biometrics.setSensor,
       setCameraPermission: services.camera.setPermission,
-      setLanguage: (language) => dispatch(setLanguage(language)),
+      setLanguage: (language) => dispatch(switchLanguage(language)),
       setNetworkConnected: services.network.setValue,
       setNotificationPermission: services.notificationDisplay.setPermission,
       setScreenLockResult: services.screenLock.setResult,

@@ -7,6 +7,7 @@ import {
   normalizePhoneInput,
   parsePhoneNumber,
 } from '../../utils';
+import { useErrorMessage } from './hooks/useErrorMessage';
 import { TextField, type TextFieldProps } from './TextField';
 
 interface FormTextFieldProps extends Omit<
@@ -24,7 +25,7 @@ interface FormTextFieldProps extends Omit<
 
 /**
  * A react-final-form field. A validation error shows after blur or submit; a
- * submit error shows until the value changes.
+ * submit error, which is an ApiError, shows until the value changes.
  */
 export function FormTextField({
   name,
@@ -34,14 +35,16 @@ export function FormTextField({
   errorMessage,
   ...fieldProps
 }: FormTextFieldProps) {
+  const getErrorMessage = useErrorMessage();
   const { input, meta } = useField<string>(name, {
     validate: (value: string | undefined) => validate?.(value ?? ''),
   });
   // `meta.error` would keep the language of the last change.
   const validationError = meta.touched ? validate?.(input.value) : undefined;
-  const submitError: string | undefined = meta.dirtySinceLastSubmit
-    ? undefined
-    : meta.submitError;
+  const submitError =
+    meta.submitError && !meta.dirtySinceLastSubmit
+      ? getErrorMessage(meta.submitError)
+      : undefined;
 
   return (
     <TextField

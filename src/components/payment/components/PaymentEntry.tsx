@@ -3,14 +3,13 @@ import { Form } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import {
-  toApiError,
   useLookupRecipientMutation,
   type PaymentType,
   type Recipient,
 } from '../../../api';
 import { useRootNavigation } from '../../../navigation/stack';
 import { useIsOffline } from '../../../store';
-import { Button, Screen, useErrorMessage, useScreenBack } from '../../common';
+import { Button, Screen, useScreenBack } from '../../common';
 import { useAmountInput } from '../hooks/useAmountInput';
 import type { EntryOverrides, EntryStep, PaymentDraft } from '../types';
 import { AmountStep, type ContinueState } from './AmountStep';
@@ -19,7 +18,7 @@ interface PaymentEntryProps<Values> extends EntryOverrides {
   type: PaymentType;
   /** The type's title by default. */
   title?: string;
-  /** The recipient form's fields. A failed lookup sets the submit errors `account` and `lookupErrorCode`. */
+  /** The recipient form's fields. A failed lookup is the submit error of `account`. */
   children: ReactNode;
   initialValues: Values;
   createDetails: (values: Values) => PaymentDraft['details'];
@@ -53,7 +52,6 @@ export function PaymentEntry<Values extends { account?: string }>({
   lookupRecipient: lookupOverride,
 }: PaymentEntryProps<Values>) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const navigation = useRootNavigation();
   const isOffline = useIsOffline();
   const [lookupAsUser] = useLookupRecipientMutation();
@@ -83,10 +81,7 @@ export function PaymentEntry<Values extends { account?: string }>({
       ? await lookupRecipient({ paymentTarget: details.target })
       : undefined;
     if (lookup?.error) {
-      return {
-        account: getErrorMessage(lookup.error),
-        lookupErrorCode: toApiError(lookup.error).code,
-      };
+      return { account: lookup.error };
     }
     Keyboard.dismiss();
     setRecipient(lookup?.data);

@@ -1,6 +1,6 @@
 import { Form } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
-import { FormTextField, SubmitButton, useErrorMessage } from '../../common';
+import { FormTextField, SubmitButton } from '../../common';
 
 export const MAX_NICKNAME_LENGTH = 40;
 
@@ -18,12 +18,11 @@ export function NicknameForm({
   onSaved,
 }: NicknameFormProps) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
 
   async function submitNickname({ nickname = '' }: { nickname?: string }) {
     const { error } = await saveNickname(nickname);
     if (error) {
-      return { nickname: getErrorMessage(error) };
+      return { nickname: error };
     }
     onSaved();
     return undefined;

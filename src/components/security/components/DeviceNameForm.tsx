@@ -6,7 +6,7 @@ import {
   type TrustedDevice,
 } from '../../../api';
 import { useIsOffline } from '../../../store';
-import { FormTextField, SubmitButton, useErrorMessage } from '../../common';
+import { FormTextField, SubmitButton } from '../../common';
 
 interface DeviceNameFormProps {
   device: TrustedDevice;
@@ -15,7 +15,6 @@ interface DeviceNameFormProps {
 
 export function DeviceNameForm({ device, onClose }: DeviceNameFormProps) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
   const [renameDevice] = useRenameDeviceMutation();
 
@@ -25,7 +24,7 @@ export function DeviceNameForm({ device, onClose }: DeviceNameFormProps) {
       id: device.id,
       deviceUpdate: { name },
     });
-    return error ? { name: getErrorMessage(error) } : onClose();
+    return error ? { name: error } : onClose();
   }
 
   return (

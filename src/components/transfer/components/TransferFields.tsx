@@ -28,7 +28,7 @@ export function TransferFields() {
   } = useFormState<TransferValues>();
   const { destination, account } = values;
   const hasNoWallet =
-    submitErrors?.lookupErrorCode === 'recipient_has_no_wallet' &&
+    submitErrors?.account?.code === 'recipient_has_no_wallet' &&
     !dirtySinceLastSubmit;
 
   /** Clears the errors, and keeps the account if the next field is of its kind. */

@@ -90,6 +90,8 @@ export const payment = {
   fee: 'Fee',
   total: 'Total',
   network: 'Network',
+  // useCatalog recognizes the server's default labels by these texts.
+  defaultNetworkLabels: { netA: 'Network A', netB: 'Network B' },
   backToHome: 'Back to Home',
   resume: 'Continue your payment',
   phone: {

@@ -93,6 +93,7 @@ export const payment: Translation<typeof english> = {
   fee: 'Frais',
   total: 'Total',
   network: 'Réseau',
+  defaultNetworkLabels: { netA: 'Réseau A', netB: 'Réseau B' },
   backToHome: 'Retour à l’accueil',
   resume: 'Reprendre le paiement',
   phone: {

@@ -93,6 +93,7 @@ export const payment: Translation<typeof english> = {
   fee: 'Ikiguzi',
   total: 'Igiteranyo',
   network: 'Umuyoboro',
+  defaultNetworkLabels: { netA: 'Umuyoboro A', netB: 'Umuyoboro B' },
   backToHome: 'Subira Ahabanza',
   resume: 'Komeza kwishyura',
   phone: {
