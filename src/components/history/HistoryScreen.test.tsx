@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createFakeServices } from '../../../dev/testing';
+import { AccessibilityInfo } from 'react-native';
+import { createFakeServices, pressButton } from '../../../dev/testing';
 import { renderTabScreen } from '../../../dev/testing/renderTabScreen';
 import { createTransaction } from '../../../dev/testing/createTransaction';
 import type { TransactionPage } from '../../api';
@@ -88,4 +89,24 @@ test('a live update keeps the older pages, and costs one request', async () => {
   expect(await screen.findByText('−300')).toBeOnTheScreen();
   expect(screen.getByText('−700')).toBeOnTheScreen();
   expect(services.fakeApi.getRequests(ROUTE)).toHaveLength(3);
+});
+
+test('the status filter omits the statuses that the API refuses', async () => {
+  await renderHistory(secondPage);
+
+  await pressButton('Any status');
+
+  expect(screen.getByText('Reversed')).toBeOnTheScreen();
+  expect(screen.queryByText(/^(Cancelled|Expired)$/)).toBeNull();
+});
+
+test('a search without a match is announced', async () => {
+  await renderHistory(secondPage, { items: [] });
+
+  fireEvent.changeText(screen.getByRole('searchbox'), 'Mugisha');
+
+  await screen.findByText('No matching transactions');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'No matching transactions'
+  );
 });

@@ -14,6 +14,7 @@ import {
   RefreshError,
   Screen,
   ShimmerRows,
+  useAnnouncement,
   useErrorMessage,
   usePullToRefresh,
 } from '../common';
@@ -36,6 +37,8 @@ export function HistoryScreen() {
   );
   const pages = query.currentData?.pages ?? [];
   const hasRows = pages.some((page) => page.items.length > 0);
+  const hasNoMatch = filters.query && query.currentData && !hasRows;
+  useAnnouncement(hasNoMatch ? t('history.noMatchTitle') : undefined);
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching) {
@@ -44,7 +47,7 @@ export function HistoryScreen() {
   }
 
   // An empty result offers Clear filters itself.
-  const canClear = filters.query && (hasRows || !query.currentData);
+  const canClear = filters.query && !hasNoMatch;
 
   const listHeader = (
     <>

@@ -1,20 +1,21 @@
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { TransactionStatus, TransactionType } from '../../../api';
 import { spacing } from '../../../theme';
-import {
-  IconBadge,
-  LinkButton,
-  statusColors,
-  transactionIcons,
-} from '../../common';
+import { IconBadge, LinkButton, transactionIcons } from '../../common';
 import type { HistoryFilter } from '../hooks/useHistoryFilter';
 import { OptionChip } from './OptionChip';
 import { PeriodChip } from './PeriodChip';
 
 const types = Object.keys(transactionIcons) as TransactionType[];
-const statuses = Object.keys(statusColors) as TransactionStatus[];
+const statuses: readonly TransactionStatus[] = [
+  'pending',
+  'success',
+  'failed',
+  'reversed',
+];
 
 interface FilterChipsProps {
   filter: HistoryFilter;
@@ -25,6 +26,18 @@ interface FilterChipsProps {
 
 export function FilterChips({ filter, onChange, onClear }: FilterChipsProps) {
   const { t } = useTranslation();
+  // Each key press in the search field renders the chips again.
+  const typeOptions = useMemo(
+    () =>
+      types
+        .map((type) => ({
+          value: type,
+          label: t(`history.types.${type}`),
+          leading: <IconBadge {...transactionIcons[type]} />,
+        }))
+        .sort((first, second) => first.label.localeCompare(second.label)),
+    [t]
+  );
 
   return (
     <ScrollView
@@ -38,13 +51,7 @@ export function FilterChips({ filter, onChange, onClear }: FilterChipsProps) {
         title={t('history.filters.type')}
         anyLabel={t('history.filters.anyType')}
         anyLeading={<IconBadge icon={LayoutGrid} color="textSecondary" />}
-        options={types
-          .map((type) => ({
-            value: type,
-            label: t(`history.types.${type}`),
-            leading: <IconBadge {...transactionIcons[type]} />,
-          }))
-          .sort((first, second) => first.label.localeCompare(second.label))}
+        options={typeOptions}
         value={filter.type}
         onChange={(type) => onChange({ ...filter, type })}
       />

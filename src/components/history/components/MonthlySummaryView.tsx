@@ -6,7 +6,14 @@ import { StyleSheet } from 'react-native';
 import type { MonthlySummary } from '../../../api';
 import { selectIsBalanceHidden, useAppSelector } from '../../../store';
 import { formatAmount, getMonthLabels } from '../../../utils';
-import { AppText, BarChart, Card, IconButton, useLanguage } from '../../common';
+import {
+  AppText,
+  BarChart,
+  Card,
+  IconButton,
+  useAnnouncement,
+  useLanguage,
+} from '../../common';
 import { DirectionBreakdown } from './DirectionBreakdown';
 
 export function MonthlySummaryView({ months }: MonthlySummary) {
@@ -15,6 +22,8 @@ export function MonthlySummaryView({ months }: MonthlySummary) {
   const isHidden = useAppSelector(selectIsBalanceHidden);
   const [index, setIndex] = useState(months.length - 1);
   const selected = months[index];
+  const monthLabel = getMonthLabels(selected.month, language).label;
+  useAnnouncement(monthLabel);
 
   return (
     <>
@@ -42,13 +51,8 @@ export function MonthlySummaryView({ months }: MonthlySummary) {
           disabled={index === 0}
           onPress={() => setIndex(index - 1)}
         />
-        <AppText
-          aria-live="polite"
-          weight="semibold"
-          align="center"
-          style={styles.month}
-        >
-          {getMonthLabels(selected.month, language).label}
+        <AppText weight="semibold" align="center" style={styles.month}>
+          {monthLabel}
         </AppText>
         <IconButton
           icon={ChevronRight}
