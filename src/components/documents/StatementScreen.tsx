@@ -8,6 +8,7 @@ import { getPresetRange, isWithinMonths } from '../../utils';
 import {
   AppText,
   Button,
+  FieldError,
   Notice,
   PeriodPicker,
   Screen,
@@ -69,18 +70,18 @@ export function StatementScreen() {
       <View style={styles.section}>
         <SectionHeader title={t('common.period.title')} />
         <PeriodPicker range={range} onChange={setRange} />
-        <AppText
-          role={isTooLong ? 'alert' : undefined}
-          variant="secondary"
-          color={isTooLong ? 'error' : 'textSecondary'}
-        >
-          {isTooLong
-            ? getErrorMessage({
-                code: 'statement_range_too_long',
-                params: { maxMonths: MAX_MONTHS },
-              })
-            : t('documents.statement.limit', { maxMonths: MAX_MONTHS })}
-        </AppText>
+        {isTooLong ? (
+          <FieldError
+            message={getErrorMessage({
+              code: 'statement_range_too_long',
+              params: { maxMonths: MAX_MONTHS },
+            })}
+          />
+        ) : (
+          <AppText variant="secondary" color="textSecondary">
+            {t('documents.statement.limit', { maxMonths: MAX_MONTHS })}
+          </AppText>
+        )}
       </View>
       <View style={styles.section}>
         <SectionHeader title={t('documents.statement.format')} />

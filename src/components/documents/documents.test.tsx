@@ -8,7 +8,7 @@ import {
 import { createTransaction } from '../../../dev/testing/createTransaction';
 import { readFont } from '../../../dev/testing/readFont';
 import { renderTabScreen } from '../../../dev/testing/renderTabScreen';
-import { selectSavedReceipts, signOut } from '../../store';
+import { lockApp, selectSavedReceipts, signOut } from '../../store';
 import { ReceiptButtons } from './components/ReceiptButtons';
 import { StatementScreen } from './StatementScreen';
 
@@ -82,12 +82,31 @@ describe('receipts', () => {
 
 describe('statements', () => {
   async function requestCsv(services: ReturnType<typeof createServices>) {
-    await renderTabScreen(StatementScreen, services);
+    const app = await renderTabScreen(StatementScreen, services);
     fireEvent.press(screen.getByRole('radio', { name: 'CSV' }));
-    // pressButton would wait for the download, which one test keeps pending.
+    // pressButton would wait for the download, which startDownload keeps pending.
     await act(async () => {
       fireEvent.press(screen.getByRole('button', { name: 'Get statement' }));
     });
+    return app;
+  }
+
+  /** Requests a CSV, whose response stays pending until `finishDownload`. */
+  async function startDownload() {
+    const services = createServices();
+    let sendResponse = () => {};
+    services.fakeApi.setHandler(
+      CSV_ROUTE,
+      () =>
+        new Promise((resolve) => {
+          sendResponse = () => resolve({ status: 200, data: 'Date' });
+        })
+    );
+    const app = await requestCsv(services);
+    await waitFor(() =>
+      expect(services.fakeApi.getRequests(CSV_ROUTE)).toHaveLength(1)
+    );
+    return { ...app, finishDownload: () => act(async () => sendResponse()) };
   }
 
   test('a period over 12 months is refused with the limit', async () => {
@@ -113,25 +132,23 @@ describe('statements', () => {
   });
 
   test('Cancel discards the download without an error', async () => {
-    const services = createServices();
-    let finishDownload = () => {};
-    services.fakeApi.setHandler(
-      CSV_ROUTE,
-      () =>
-        new Promise((resolve) => {
-          finishDownload = () => resolve({ status: 200, data: 'Date' });
-        })
-    );
-    await requestCsv(services);
-    await waitFor(() =>
-      expect(services.fakeApi.getRequests(CSV_ROUTE)).toHaveLength(1)
-    );
+    const { services, finishDownload } = await startDownload();
 
     await pressButton('Cancel');
-    await act(async () => finishDownload());
+    await finishDownload();
 
     expect(screen.getByRole('button', { name: 'Get statement' })).toBeEnabled();
     expect(screen.queryByText(/couldn’t|can’t/)).toBeNull();
+    expect(services.shareSheet.sharedFiles).toEqual([]);
+  });
+
+  test('a download that ends under the app lock shares nothing', async () => {
+    const { services, store, finishDownload } = await startDownload();
+
+    await act(async () => store.dispatch(lockApp()));
+    await finishDownload();
+
+    await screen.findByRole('button', { name: 'Get statement' });
     expect(services.shareSheet.sharedFiles).toEqual([]);
   });
 });

@@ -9,7 +9,7 @@ export interface PdfTable {
   type: 'table';
   columns: readonly PdfColumn[];
   rowCount: number;
-  /** Called as pages fill. A cell's first line is black, and later ones grey. */
+  /** Called as pages fill. A cell's first line is black, and later ones gray. */
   getRow(index: number): string[];
 }
 

@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../../theme';
-import { AppText } from '../../common';
+import { AppText, useAnnouncement } from '../../common';
 import type { ExportProgress } from '../hooks/useStatementExport';
 
 export function ExportProgressBar({ stage, percent }: ExportProgress) {
   const { t } = useTranslation();
   const label = t(`documents.statement.${stage}`, { percent });
+  // Only the start of each stage, because the percentage changes too often.
+  useAnnouncement(t(`documents.statement.${stage}`, { percent: 0 }));
 
   return (
     <View

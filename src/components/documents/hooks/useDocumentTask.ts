@@ -1,17 +1,20 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toApiError } from '../../../api';
+import { selectSessionStatus, useAppSelector } from '../../../store';
 import { useErrorMessage } from '../../common';
 
-/** Runs one file task at a time, and aborts it when the screen closes. */
+/** Runs one file task at a time, and aborts it when the screen closes or the app locks. */
 export function useDocumentTask<Name extends string>() {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const [runningName, setRunningName] = useState<Name>();
   const [failure, setFailure] = useState<{ error: unknown }>();
   const controllerRef = useRef<AbortController>(null);
+  const isLocked = useAppSelector(selectSessionStatus) === 'locked';
 
-  useEffect(() => () => controllerRef.current?.abort(), []);
+  // A share sheet would open above the lock screen.
+  useEffect(() => () => controllerRef.current?.abort(), [isLocked]);
 
   function cancelTask() {
     controllerRef.current?.abort();

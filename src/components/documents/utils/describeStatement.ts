@@ -11,8 +11,7 @@ import {
   formatPhoneNumber,
   formatTime,
 } from '../../../utils';
-import { getDisplayStatus } from '../../common';
-import { formatAccount } from '../../common/transactionAppearance';
+import { formatAccount, getDisplayStatus } from '../../common';
 import type { PdfBlock, PdfDescription } from '../types';
 
 export function getStatementName({ from, to }: DayRange, t: TFunction) {
