@@ -2,9 +2,8 @@ import TimerOff from 'lucide-react-native/icons/timer-off';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { invalidateTags } from '../../api';
 import type { RootScreenProps } from '../../navigation/stack';
-import { selectUser, useAppDispatch, useAppSelector } from '../../store';
+import { selectUser, useAppSelector } from '../../store';
 import {
   formatAmount,
   formatPhoneNumber,
@@ -18,9 +17,12 @@ import {
   EmptyState,
   ErrorState,
   Notice,
+  RefreshError,
   Screen,
+  useAnnouncement,
   useErrorMessage,
   useLanguage,
+  usePullToRefresh,
 } from '../common';
 import { useTransaction } from '../payment';
 import { CancelCashOutSheet } from './components/CancelCashOutSheet';
@@ -35,16 +37,20 @@ export function CashOutCodeScreen({
   const { t } = useTranslation();
   const language = useLanguage();
   const getErrorMessage = useErrorMessage();
-  const dispatch = useAppDispatch();
   const phone = useAppSelector(selectUser)?.phone ?? '';
   const [isCancelSheetOpen, setIsCancelSheetOpen] = useState(false);
   const { transactionId } = route.params;
-  const { transaction } = useTransaction(transactionId);
-  const { cashOut, remainingSeconds, error, isFetching } = useActiveCashOut();
+  const transactionQuery = useTransaction(transactionId);
+  const { transaction } = transactionQuery;
+  const { cashOut, remainingSeconds, error, isFetching, refetch } =
+    useActiveCashOut();
   const code =
     cashOut?.transactionId === transactionId ? cashOut.code : undefined;
   const isSettled = transaction && transaction.status !== 'pending';
   const isExpired = code !== undefined && remainingSeconds === 0;
+  const refetchAll = () => Promise.all([refetch(), transactionQuery.refetch()]);
+  const refreshControl = usePullToRefresh(refetchAll);
+  useAnnouncement(isExpired ? t('cashout.expired') : undefined);
 
   useEffect(() => {
     if (isSettled) {
@@ -69,7 +75,7 @@ export function CashOutCodeScreen({
       return (
         <ErrorState
           message={getErrorMessage(error)}
-          onRetry={() => dispatch(invalidateTags(['Wallet']))}
+          onRetry={refetchAll}
           isRetrying={isFetching}
         />
       );
@@ -90,9 +96,13 @@ export function CashOutCodeScreen({
     <Screen
       title={t('cashout.codeTitle')}
       onBack={navigation.goBack}
+      refreshControl={refreshControl}
       footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
     >
       {renderCode()}
+      {!transaction && code && (
+        <RefreshError error={transactionQuery.error} onRetry={refetchAll} />
+      )}
       {transaction && (
         <Card>
           <DetailRow

@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { createHome, pressButton } from '../../../dev/testing';
 import { createTransaction } from '../../../dev/testing/createTransaction';
 import { createPaymentServices, renderApp } from '../../../dev/testing/payment';
@@ -14,7 +15,6 @@ const transfer = createTransaction({
 
 jest.useFakeTimers();
 
-/** Returns a function that delivers new transactions by a live update. */
 async function openReceive(initialTransactions: Transaction[]) {
   const services = createPaymentServices();
   const setTransactions = (recentTransactions: Transaction[]) =>
@@ -27,17 +27,20 @@ async function openReceive(initialTransactions: Transaction[]) {
   await screen.findByText(/^5,000/);
   await pressButton('Receive');
 
-  return async (transactions: Transaction[]) => {
+  /** Delivers `transactions` by a live update. */
+  async function deliverTransactions(transactions: Transaction[]) {
     setTransactions(transactions);
     await act(async () => {
       services.push.emitEvent({ changedTags: ['Wallet'] });
       await jest.advanceTimersByTimeAsync(1_000);
     });
-  };
+  }
+
+  return { setTransactions, deliverTransactions };
 }
 
 test('names a transfer that arrives while the code is shown', async () => {
-  const deliverTransactions = await openReceive([]);
+  const { deliverTransactions } = await openReceive([]);
 
   await deliverTransactions([transfer]);
 
@@ -45,9 +48,19 @@ test('names a transfer that arrives while the code is shown', async () => {
 });
 
 test('omits a transfer that arrived earlier', async () => {
-  const deliverTransactions = await openReceive([transfer]);
+  const { deliverTransactions } = await openReceive([transfer]);
 
   await deliverTransactions([createTransaction({ id: 'airtime' }), transfer]);
 
   expect(screen.queryByText(NOTICE)).toBeNull();
+});
+
+test('pull to refresh finds a transfer without a live update', async () => {
+  const { setTransactions } = await openReceive([]);
+  setTransactions([transfer]);
+
+  const refreshControl = screen.UNSAFE_getAllByType(RefreshControl).at(-1)!;
+  await act(async () => fireEvent(refreshControl, 'refresh'));
+
+  expect(await screen.findByText(NOTICE)).toBeVisible();
 });

@@ -3,12 +3,20 @@ import Copy from 'lucide-react-native/icons/copy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { api } from '../../api';
 import type { RootScreenProps } from '../../navigation/stack';
 import { useServices } from '../../services';
 import { selectUser, useAppSelector } from '../../store';
 import { colors, radii, spacing } from '../../theme';
 import { formatPhoneNumber, normalizePhoneInput } from '../../utils';
-import { AppText, BrandCard, Button, Screen, useAnnouncement } from '../common';
+import {
+  AppText,
+  BrandCard,
+  Button,
+  Screen,
+  useAnnouncement,
+  usePullToRefresh,
+} from '../common';
 import { QrCode } from './components/QrCode';
 import { ReceivedNotice } from './components/ReceivedNotice';
 import { encodeUserCode } from './utils/paymentCode';
@@ -23,6 +31,10 @@ export function ReceiveScreen({ navigation }: RootScreenProps<'Receive'>) {
   const { width, height } = useWindowDimensions();
   const [isCopied, setIsCopied] = useState(false);
   useAnnouncement(isCopied ? t('common.copied') : undefined);
+  const { refetch } = api.endpoints.getHome.useQuerySubscription(undefined, {
+    refetchOnMountOrArgChange: false,
+  });
+  const refreshControl = usePullToRefresh(refetch);
   if (!user) {
     return null;
   }
@@ -41,6 +53,7 @@ export function ReceiveScreen({ navigation }: RootScreenProps<'Receive'>) {
     <Screen
       title={t('scan.receive.title')}
       onBack={navigation.goBack}
+      refreshControl={refreshControl}
       contentStyle={styles.content}
       footer={
         <>

@@ -98,3 +98,15 @@ test('the camera stops in the background', async () => {
 
   expect(screen.queryByTestId('camera-view')).toBeNull();
 });
+
+test('the torch stays off after a return from the background', async () => {
+  const { appLifecycle } = await openScanner();
+  await pressButton('Turn on the torch');
+
+  await act(async () => appLifecycle.setValue(false));
+  await act(async () => appLifecycle.setValue(true));
+
+  expect(
+    screen.getByRole('button', { name: 'Turn on the torch' })
+  ).toBeEnabled();
+});

@@ -1,13 +1,20 @@
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import Keyboard from 'lucide-react-native/icons/keyboard';
-import { Suspense, useState } from 'react';
+import { Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { RootScreenProps } from '../../navigation/stack';
 import { useServices } from '../../services';
 import { colors, radii, spacing } from '../../theme';
-import { AppText, Button, IconButton, Notice, Screen } from '../common';
+import {
+  AppText,
+  Button,
+  IconButton,
+  Notice,
+  Screen,
+  useAnnouncement,
+} from '../common';
 import { CameraRefusal } from './components/CameraRefusal';
 import { Viewfinder } from './components/Viewfinder';
 import { useCamera } from './hooks/useCamera';
@@ -16,11 +23,17 @@ import { useScannedCode } from './hooks/useScannedCode';
 export function ScanScreen({ navigation }: RootScreenProps<'Scan'>) {
   const { t } = useTranslation();
   const { camera } = useServices();
-  const { permission, isRunning, requestPermission, markUnavailable } =
-    useCamera();
+  const {
+    permission,
+    isRunning,
+    isTorchOn,
+    toggleTorch,
+    requestPermission,
+    markUnavailable,
+  } = useCamera();
   const { readCode, resumeScanning, errorMessage, isLookingUp } =
     useScannedCode();
-  const [isTorchOn, setIsTorchOn] = useState(false);
+  useAnnouncement(isLookingUp ? t('scan.lookingUp') : undefined);
   const header = { title: t('scan.title'), onBack: navigation.goBack };
   const isRefused = permission !== undefined && permission !== 'granted';
 
@@ -54,8 +67,8 @@ export function ScanScreen({ navigation }: RootScreenProps<'Scan'>) {
           icon={isTorchOn ? Flashlight : FlashlightOff}
           color={isTorchOn ? 'brandGold' : 'text'}
           label={t(isTorchOn ? 'scan.turnTorchOff' : 'scan.turnTorchOn')}
-          disabled={!permission}
-          onPress={() => setIsTorchOn(!isTorchOn)}
+          disabled={!isRunning}
+          onPress={toggleTorch}
         />
       }
       footer={manualEntryButton}

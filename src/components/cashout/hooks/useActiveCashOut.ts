@@ -1,4 +1,4 @@
-import { api } from '../../../api';
+import { useGetHomeQuery } from '../../../api';
 import { useCountdown } from '../../common';
 
 /**
@@ -11,11 +11,12 @@ export function useActiveCashOut() {
     error,
     isFetching,
     fulfilledTimeStamp = 0,
-  } = api.endpoints.getHome.useQueryState();
+    refetch,
+  } = useGetHomeQuery(undefined, { refetchOnMountOrArgChange: false });
   const cashOut = data?.activeCashOut;
   const remainingSeconds = useCountdown(
     cashOut && fulfilledTimeStamp + cashOut.expiresInSeconds * 1_000
   );
 
-  return { cashOut, remainingSeconds, error, isFetching };
+  return { cashOut, remainingSeconds, error, isFetching, refetch };
 }

@@ -1,7 +1,7 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useTranslation } from 'react-i18next';
 import { useServices, type CameraPermission } from '../../../services';
-import { EmptyState } from '../../common';
+import { EmptyState, useAnnouncement } from '../../common';
 
 interface CameraRefusalProps {
   permission: Exclude<CameraPermission, 'granted'>;
@@ -14,12 +14,14 @@ export function CameraRefusal({
 }: CameraRefusalProps) {
   const { t } = useTranslation();
   const { camera } = useServices();
+  const title = t(`scan.camera.${permission}.title`);
+  useAnnouncement(title);
 
   return (
     <EmptyState
       icon={CameraOff}
       color="warning"
-      title={t(`scan.camera.${permission}.title`)}
+      title={title}
       message={t(`scan.camera.${permission}.message`)}
       action={{
         label: t(`scan.camera.${permission}.action`),

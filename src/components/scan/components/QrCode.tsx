@@ -19,11 +19,18 @@ function createPath(rows: boolean[][]): string {
 
 /** The parent supplies the light background and the quiet zone. */
 export function QrCode({ text, size }: QrCodeProps) {
-  const code = useMemo(() => encode(text, { ecc: 'M', border: 0 }), [text]);
+  const { moduleCount, path } = useMemo(() => {
+    const code = encode(text, { ecc: 'M', border: 0 });
+    return { moduleCount: code.size, path: createPath(code.data) };
+  }, [text]);
 
   return (
-    <Svg width={size} height={size} viewBox={`0 0 ${code.size} ${code.size}`}>
-      <Path d={createPath(code.data)} fill={colors.textOnAccent} />
+    <Svg
+      width={size}
+      height={size}
+      viewBox={`0 0 ${moduleCount} ${moduleCount}`}
+    >
+      <Path d={path} fill={colors.textOnAccent} />
     </Svg>
   );
 }

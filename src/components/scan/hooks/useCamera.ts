@@ -8,8 +8,16 @@ export function useCamera() {
   const { appLifecycle, camera } = useServices();
   const [permission, setPermission] = useState<CameraPermission>();
   const [isForeground, setIsForeground] = useState(true);
+  const [isTorchOn, setIsTorchOn] = useState(false);
   const isFocused = useIsFocused();
   const isUnlocked = useAppSelector(selectSessionStatus) === 'signedIn';
+  const isRunning =
+    permission === 'granted' && isFocused && isForeground && isUnlocked;
+
+  // The torch goes off with the camera, and must not light again by itself.
+  if (isTorchOn && !isRunning) {
+    setIsTorchOn(false);
+  }
 
   const markUnavailable = useCallback(() => setPermission('unavailable'), []);
   const requestPermission = useCallback(
@@ -42,8 +50,9 @@ export function useCamera() {
   return {
     /** Undefined until the first request is answered. */
     permission,
-    isRunning:
-      permission === 'granted' && isFocused && isForeground && isUnlocked,
+    isRunning,
+    isTorchOn,
+    toggleTorch: () => setIsTorchOn(!isTorchOn),
     requestPermission,
     markUnavailable,
   };
