@@ -88,6 +88,7 @@ export function CashOutCodeScreen({
             phone: preventLineBreaks(formatPhoneNumber(phone)),
           })}
         </AppText>
+        <Notice tone="warning" message={t('cashout.warning')} />
       </>
     );
   }
@@ -96,6 +97,7 @@ export function CashOutCodeScreen({
     <Screen
       title={t('cashout.codeTitle')}
       onBack={navigation.goBack}
+      cachedAtMs={transactionQuery.fetchedAtMs}
       refreshControl={refreshControl}
       footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
     >
@@ -106,7 +108,7 @@ export function CashOutCodeScreen({
       {transaction && (
         <Card>
           <DetailRow
-            label={t('cashout.cashAmount')}
+            label={t(isExpired ? 'payment.amountLabel' : 'cashout.cashAmount')}
             value={formatAmount(transaction.amount, language)}
           />
           <DetailRow
@@ -121,7 +123,6 @@ export function CashOutCodeScreen({
       )}
       {transaction && !isExpired && (
         <>
-          <Notice tone="warning" message={t('cashout.warning')} />
           <Button
             variant="danger"
             label={t('cashout.cancel.action')}

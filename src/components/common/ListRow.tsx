@@ -10,7 +10,6 @@ import { Touchable } from './Touchable';
 interface ListRowProps {
   title: string;
   titleColor?: ColorName;
-  maxTitleLines?: number;
   subtitle?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -24,7 +23,6 @@ interface ListRowProps {
 export function ListRow({
   title,
   titleColor,
-  maxTitleLines,
   subtitle,
   leading,
   trailing,
@@ -41,11 +39,7 @@ export function ListRow({
       {!isLeadingStacked && leading}
       <View style={styles.text}>
         {isLeadingStacked && leading}
-        <AppText
-          weight="semibold"
-          color={titleColor}
-          numberOfLines={maxTitleLines}
-        >
+        <AppText weight="semibold" color={titleColor}>
           {title}
         </AppText>
         {subtitle ? (

@@ -1,3 +1,4 @@
+export * from './AmountRow';
 export * from './AmountText';
 export * from './AppText';
 export * from './BarChart';
@@ -49,6 +50,7 @@ export * from './hooks/useErrorMessage';
 export * from './hooks/useHardwareBack';
 export * from './hooks/useHasLargeText';
 export * from './hooks/useIsCompactWindow';
+export * from './hooks/useKeyboardTop';
 export * from './hooks/useLanguage';
 export * from './hooks/usePullToRefresh';
 export * from './hooks/useReducedMotion';

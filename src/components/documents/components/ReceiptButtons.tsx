@@ -55,5 +55,5 @@ export function ReceiptButtons({ transaction }: ReceiptButtonsProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  button: { flexGrow: 1, maxWidth: '100%' },
+  button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 });

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import type { Transaction } from '../../../api';
-import { formatDate } from '../../../utils';
+import { formatDate, preventLineBreaks } from '../../../utils';
 import {
-  IconBadge,
-  ListRow,
+  AmountRow,
+  CounterpartyBadge,
   Notice,
   TransactionAmount,
-  transactionIcons,
   useLanguage,
 } from '../../common';
 import { useReceipt } from '../hooks/useReceipt';
@@ -20,13 +19,15 @@ export function SavedReceiptRow({ transaction }: SavedReceiptRowProps) {
   const language = useLanguage();
   const { saveOrOpenReceipt, errorMessage } = useReceipt(transaction);
   const { type, counterpartyName, reference, createdAt } = transaction;
+  const typeLabel = t(`history.types.${type}`);
+  const date = preventLineBreaks(formatDate(createdAt, language));
 
   return (
     <>
-      <ListRow
-        title={t(`history.types.${type}`)}
-        subtitle={`${counterpartyName ?? reference} · ${formatDate(createdAt, language)}`}
-        leading={<IconBadge {...transactionIcons[type]} />}
+      <AmountRow
+        title={counterpartyName ?? typeLabel}
+        subtitle={`${counterpartyName ? typeLabel : reference} · ${date}`}
+        leading={<CounterpartyBadge type={type} name={counterpartyName} />}
         trailing={<TransactionAmount transaction={transaction} />}
         onPress={saveOrOpenReceipt}
       />

@@ -76,5 +76,5 @@ export function MonthlySummaryView({ months }: MonthlySummary) {
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 0 },
-  month: { flex: 1 },
+  month: { flex: 1, textTransform: 'capitalize' },
 });

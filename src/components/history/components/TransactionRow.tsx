@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Transaction } from '../../../api';
 import { useRootNavigation } from '../../../navigation/stack';
-import { CounterpartyBadge, ListRow, TransactionAmount } from '../../common';
+import { AmountRow, CounterpartyBadge, TransactionAmount } from '../../common';
 import { getRowLabels } from '../utils/rowLabels';
 
 interface TransactionRowProps {
@@ -19,9 +19,8 @@ function TransactionRowView({ transaction, timeLabel }: TransactionRowProps) {
   const { title, detail } = getRowLabels(transaction, t);
 
   return (
-    <ListRow
+    <AmountRow
       title={title}
-      maxTitleLines={2}
       subtitle={`${detail} · ${timeLabel}`}
       leading={<CounterpartyBadge type={type} name={counterpartyName} />}
       trailing={<TransactionAmount transaction={transaction} />}

@@ -9,6 +9,7 @@ import {
   LargeAmount,
   Notice,
   SubmitButton,
+  useAnnouncement,
 } from '../../common';
 import { LoanRecord } from './LoanRecord';
 import { LoanStatusBadge } from './LoanStatusBadge';
@@ -20,6 +21,10 @@ export function ApplicationDetail({ loan }: { loan: Loan }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { id, status, amount } = loan.summary;
   const isUndecided = status === 'submitted' || status === 'under_review';
+  // A rejection is announced by its error notice.
+  useAnnouncement(
+    status === 'rejected' ? undefined : t(`loans.status.${status}`)
+  );
 
   function cancelApplication() {
     setIsSheetOpen(false);

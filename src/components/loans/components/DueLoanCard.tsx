@@ -12,6 +12,7 @@ import {
   LinkButton,
   ListRow,
   useHasLargeText,
+  useIsCompactWindow,
 } from '../../common';
 import { useLoanFormat } from '../hooks/useLoanFormat';
 import { RepaySheet } from './RepaySheet';
@@ -24,6 +25,7 @@ export function DueLoanCard({ loan }: { loan: LoanSummary }) {
   const { language, formatDue, formatFrancs } = useLoanFormat();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isStacked = useHasLargeText();
+  const isCompact = useIsCompactWindow();
   const { nextDue } = loan;
   if (!nextDue) {
     return null;
@@ -44,7 +46,11 @@ export function DueLoanCard({ loan }: { loan: LoanSummary }) {
               ? formatDue(nextDue)
               : `${name}\n${formatDue(nextDue)}`
           }
-          leading={<IconBadge icon={CalendarClock} color={color} size={36} />}
+          leading={
+            !isCompact && (
+              <IconBadge icon={CalendarClock} color={color} size={36} />
+            )
+          }
           onPress={() => navigation.navigate('Loan', { loanId: loan.id })}
         />
       </View>

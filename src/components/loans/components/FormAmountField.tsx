@@ -1,5 +1,7 @@
 import { useField } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { fonts, typography } from '../../../theme';
 import {
   CURRENCY,
   formatAmount,
@@ -16,13 +18,15 @@ import { formatAmountEdit } from '../utils/amountText';
 
 interface FormAmountFieldProps extends Pick<
   TextFieldProps,
-  'label' | 'autoFocus' | 'style'
+  'label' | 'autoFocus' | 'onSubmitEditing'
 > {
   name: string;
   minAmount: number;
   maxAmount: number;
   /** The valid range by default. */
   hint?: string;
+  /** For the dominant number of a screen. */
+  isLarge?: boolean;
 }
 
 /** Validates itself. Pass the submitted value to `parseAmount`. */
@@ -30,6 +34,7 @@ export function FormAmountField({
   minAmount,
   maxAmount,
   hint,
+  isLarge,
   ...fieldProps
 }: FormAmountFieldProps) {
   const { t } = useTranslation();
@@ -54,6 +59,9 @@ export function FormAmountField({
       {...fieldProps}
       hint={hint ?? t('loans.amountRange', range)}
       inputMode="numeric"
+      // On iOS this adds a Done bar to the number pad, which has no return key.
+      enterKeyHint="done"
+      style={isLarge && styles.large}
       trailing={<AppText color="textSecondary">{CURRENCY}</AppText>}
       normalize={(text) => formatAmountEdit(value, text, language)}
       validate={validateAmount}
@@ -66,3 +74,7 @@ export function FormAmountField({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  large: { fontFamily: fonts.bold, fontSize: typography.title.fontSize },
+});

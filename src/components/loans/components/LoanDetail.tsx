@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Loan } from '../../../api';
-import { formatDayAndMonth } from '../../../utils';
 import { Notice, SectionHeader } from '../../common';
 import { useLoanFormat } from '../hooks/useLoanFormat';
 import { LoanProgressCard } from './LoanProgressCard';
@@ -13,7 +12,7 @@ import { StandingOrderCard } from './StandingOrderCard';
 
 export function LoanDetail({ loan }: { loan: Loan }) {
   const { t } = useTranslation();
-  const { language, formatFrancs } = useLoanFormat();
+  const { formatDay, formatFrancs } = useLoanFormat();
   const { nextDue } = loan.summary;
 
   return (
@@ -24,7 +23,7 @@ export function LoanDetail({ loan }: { loan: Loan }) {
           tone="error"
           message={t('loans.detail.late', {
             amount: formatFrancs(nextDue.amount),
-            date: formatDayAndMonth(nextDue.dueDate, language),
+            date: formatDay(nextDue.dueDate),
           })}
         />
       )}

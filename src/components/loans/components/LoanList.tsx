@@ -3,9 +3,9 @@ import type { LoanSummary } from '../../../api';
 import { useRootNavigation } from '../../../navigation/stack';
 import { formatDate } from '../../../utils';
 import {
+  AmountRow,
   AmountText,
   Card,
-  ListRow,
   SectionHeader,
   useLanguage,
 } from '../../common';
@@ -29,7 +29,7 @@ export function LoanList({ title, loans }: LoanListProps) {
       <SectionHeader title={title} />
       <Card>
         {loans.map((loan) => (
-          <ListRow
+          <AmountRow
             key={loan.id}
             title={loan.productName[language]}
             subtitle={formatDate(loan.createdAt, language)}

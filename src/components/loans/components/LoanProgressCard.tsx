@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { LoanSummary } from '../../../api';
-import { formatDayAndMonth } from '../../../utils';
-import { AppText, BrandCard, LargeAmount, useLanguage } from '../../common';
+import { AppText, BrandCard, LargeAmount } from '../../common';
+import { useLoanFormat } from '../hooks/useLoanFormat';
 import { ProgressSegments } from './ProgressSegments';
 
 interface LoanProgressCardProps {
@@ -10,7 +10,7 @@ interface LoanProgressCardProps {
 
 export function LoanProgressCard({ loan }: LoanProgressCardProps) {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const { formatDay } = useLoanFormat();
   const { nextDue, termMonths, paidInstallmentCount } = loan;
   const counts = { paidCount: paidInstallmentCount, termMonths };
 
@@ -28,7 +28,7 @@ export function LoanProgressCard({ loan }: LoanProgressCardProps) {
         {nextDue && !nextDue.isLate
           ? t('loans.detail.progressWithNext', {
               ...counts,
-              date: formatDayAndMonth(nextDue.dueDate, language),
+              date: formatDay(nextDue.dueDate),
             })
           : t('loans.detail.progress', counts)}
       </AppText>

@@ -9,9 +9,9 @@ import { formatNumber } from '../../../utils';
 import {
   AppText,
   Card,
-  Divider,
   IconBadge,
   ListRow,
+  StatusBadge,
   Touchable,
   useErrorMessage,
 } from '../../common';
@@ -32,10 +32,12 @@ export function ProductCard({ product }: { product: LoanProduct }) {
     minTerm === maxTerm
       ? formatTerm(maxTerm)
       : t('loans.tab.termRange', { minTerm, maxTerm });
-  const cost = t('loans.tab.cost', {
-    rate: formatRate(product.monthlyRateBasisPoints),
-    fee: formatRate(product.feeBasisPoints),
-  });
+  const tags = [
+    term,
+    t('loans.tab.rate', { rate: formatRate(product.monthlyRateBasisPoints) }),
+    t('loans.tab.fee', { fee: formatRate(product.feeBasisPoints) }),
+  ];
+  const color = isBusiness ? 'brandGold' : 'accent';
 
   return (
     <Touchable
@@ -54,18 +56,16 @@ export function ProductCard({ product }: { product: LoanProduct }) {
             max: formatFrancs(product.maxAmount),
           })}
           leading={
-            <IconBadge
-              icon={isBusiness ? Store : UserRound}
-              color={isBusiness ? 'brandGold' : 'accent'}
-            />
+            <IconBadge icon={isBusiness ? Store : UserRound} color={color} />
           }
           hasChevron
         />
-        <Divider />
         <View style={styles.terms}>
-          <AppText variant="secondary" color="textSecondary">
-            {`${term} · ${cost}`}
-          </AppText>
+          <View style={styles.tags}>
+            {tags.map((tag) => (
+              <StatusBadge key={tag} label={tag} color={color} />
+            ))}
+          </View>
           {refusal && (
             <AppText variant="secondary" color="warning">
               {getErrorMessage(refusal)}
@@ -78,5 +78,6 @@ export function ProductCard({ product }: { product: LoanProduct }) {
 }
 
 const styles = StyleSheet.create({
-  terms: { gap: spacing.xs, paddingVertical: spacing.md },
+  terms: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

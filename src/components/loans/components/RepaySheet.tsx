@@ -14,6 +14,7 @@ import {
   Button,
   ListRow,
   Touchable,
+  useKeyboardTop,
   useLanguage,
 } from '../../common';
 import { useLoanFormat } from '../hooks/useLoanFormat';
@@ -35,6 +36,8 @@ function RepayForm({ due, outstandingAmount, onSubmit }: RepayFormProps) {
   const { t } = useTranslation();
   const { formatDue } = useLoanFormat();
   const [selectedName, setSelectedName] = useState<RepayOption['name']>('due');
+  // Above a small phone's keyboard, only the field and the button fit.
+  const isTyping = useKeyboardTop() !== undefined && selectedName === 'other';
   const options: RepayOption[] = [
     { name: 'due', subtitle: formatDue(due), amount: due.amount },
     {
@@ -76,9 +79,11 @@ function RepayForm({ due, outstandingAmount, onSubmit }: RepayFormProps) {
     <Form onSubmit={submitAmount}>
       {({ form }) => (
         <>
-          <View role="radiogroup" aria-label={t('loans.repay.title')}>
-            {options.map(renderOption)}
-          </View>
+          {!isTyping && (
+            <View role="radiogroup" aria-label={t('loans.repay.title')}>
+              {options.map(renderOption)}
+            </View>
+          )}
           {selectedName === 'other' && (
             <FormAmountField
               name="otherAmount"
@@ -86,6 +91,7 @@ function RepayForm({ due, outstandingAmount, onSubmit }: RepayFormProps) {
               minAmount={1}
               maxAmount={outstandingAmount}
               autoFocus
+              onSubmitEditing={form.submit}
             />
           )}
           <Button label={t('common.continue')} onPress={form.submit} />

@@ -63,7 +63,9 @@ function InstallmentRow({ installment, isNext }: InstallmentRowProps) {
       }
       trailing={
         <>
-          <AmountText amount={isPartlyPaid ? amount - paidAmount : amount} />
+          <View style={status === 'paid' && styles.paidAmount}>
+            <AmountText amount={isPartlyPaid ? amount - paidAmount : amount} />
+          </View>
           {state !== 'due' && (
             <StatusBadge label={t(`loans.schedule.${state}`)} color={color} />
           )}
@@ -98,6 +100,7 @@ export function Schedule({ installments, action }: ScheduleProps) {
 }
 
 const styles = StyleSheet.create({
+  paidAmount: { opacity: 0.7 },
   number: {
     width: BADGE_SIZE,
     height: BADGE_SIZE,

@@ -1,6 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import type { LoanDue } from '../../../api';
-import { formatAmount, formatDayAndMonth } from '../../../utils';
+import {
+  formatAmount,
+  formatDayAndMonth,
+  preventLineBreaks,
+} from '../../../utils';
 import { useLanguage } from '../../common';
 import { formatPercent } from '../utils/percent';
 
@@ -8,16 +12,19 @@ import { formatPercent } from '../utils/percent';
 export function useLoanFormat() {
   const { t } = useTranslation();
   const language = useLanguage();
+  const formatDay = (day: string) =>
+    preventLineBreaks(formatDayAndMonth(day, language));
 
   return {
     language,
+    formatDay,
     formatFrancs: (amount: number) => formatAmount(amount, language),
     formatRate: (basisPoints: number) => formatPercent(basisPoints, language),
     formatTerm: (count: number) => t('loans.months', { count }),
     // A date, unlike "tomorrow", stays true in a cached response.
     formatDue: ({ isLate, dueDate }: LoanDue) =>
       t(isLate ? 'loans.due.lateSince' : 'loans.due.dueOn', {
-        date: formatDayAndMonth(dueDate, language),
+        date: formatDay(dueDate),
       }),
   };
 }

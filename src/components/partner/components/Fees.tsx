@@ -100,4 +100,6 @@ export function Fees({ dashboard }: { dashboard: PartnerDashboard }) {
   );
 }
 
-const styles = StyleSheet.create({ month: { paddingTop: spacing.md } });
+const styles = StyleSheet.create({
+  month: { paddingTop: spacing.md, textTransform: 'capitalize' },
+});

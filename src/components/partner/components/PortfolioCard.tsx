@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingTop: spacing.lg,
   },
-  count: { flexGrow: 1, minWidth: 64, alignItems: 'center' },
+  count: { flexGrow: 1, minWidth: '30%', alignItems: 'center' },
 });

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { SponsoredLoanPage } from '../../../api';
 import {
   AmountText,
-  Avatar,
+  Card,
   ListRow,
   RefreshError,
   SectionHeader,
@@ -27,24 +27,23 @@ export function SponsoredLoans({ firstPage }: SponsoredLoansProps) {
     <>
       <View>
         <SectionHeader title={t('partner.sponsoredLoans')} />
-        {loans.map((loan) => (
-          <ListRow
-            key={loan.reference}
-            title={`${loan.borrowerInitials} · ${loan.productName[language]}`}
-            subtitle={loan.reference}
-            // Avatar takes the first letter of each word.
-            leading={
-              <Avatar name={Array.from(loan.borrowerInitials).join(' ')} />
-            }
-            trailing={
-              <>
-                <AmountText amount={loan.outstandingAmount} />
-                <LoanStatusBadge status={loan.status} isLate={loan.isLate} />
-              </>
-            }
-            testID="sponsored-loan"
-          />
-        ))}
+        <Card>
+          {' '}
+          {loans.map((loan) => (
+            <ListRow
+              key={loan.reference}
+              title={`${loan.borrowerInitials} · ${loan.productName[language]}`}
+              subtitle={loan.reference}
+              trailing={
+                <>
+                  <AmountText amount={loan.outstandingAmount} />
+                  <LoanStatusBadge status={loan.status} isLate={loan.isLate} />
+                </>
+              }
+              testID="sponsored-loan"
+            />
+          ))}
+        </Card>
       </View>
       <RefreshError error={error} onRetry={loadNextPage} />
       {hasNextPage && (

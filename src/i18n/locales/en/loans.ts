@@ -23,7 +23,8 @@ export const loans = {
     closedLoans: 'Closed loans',
     leftToPay: '{{amount}} left to pay',
     termRange: '{{minTerm}} to {{maxTerm}} months',
-    cost: '{{rate}} a month · {{fee}} fee',
+    rate: '{{rate}} a month',
+    fee: '{{fee}} fee',
     promise:
       'You see the full cost before you apply. Repaying early has no penalty.',
     noProducts: 'No loans are offered right now. Check again later.',
@@ -34,6 +35,8 @@ export const loans = {
     term: 'Repay over',
     submit: 'Send application',
     pinTitle: 'Enter your PIN to apply for {{amount}} and repay {{total}}',
+    incomplete:
+      'Some answers are missing or need a change. Check the fields in red.',
     unknownOutcome:
       'The answer didn’t reach your phone. If we got your application, it opens here. Sending it again won’t create a second one.',
   },

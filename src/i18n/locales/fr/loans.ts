@@ -26,7 +26,8 @@ export const loans: Translation<typeof english> = {
     closedLoans: 'Prêts remboursés',
     leftToPay: 'Reste à payer\u00a0: {{amount}}',
     termRange: '{{minTerm}} à {{maxTerm}} mois',
-    cost: '{{rate}} par mois · {{fee}} de frais',
+    rate: '{{rate}} par mois',
+    fee: '{{fee}} de frais',
     promise:
       'Vous voyez le coût total avant de faire la demande. Le remboursement anticipé est sans pénalité.',
     noProducts: 'Aucun prêt n’est proposé pour le moment. Revenez plus tard.',
@@ -38,6 +39,8 @@ export const loans: Translation<typeof english> = {
     submit: 'Envoyer la demande',
     pinTitle:
       'Saisissez votre PIN pour demander {{amount}} et rembourser {{total}}',
+    incomplete:
+      'Des réponses manquent ou sont à corriger. Vérifiez les champs en rouge.',
     unknownOutcome:
       'La réponse n’est pas arrivée. Si nous avons reçu votre demande, elle s’ouvrira ici. La renvoyer n’en créera pas une deuxième.',
   },

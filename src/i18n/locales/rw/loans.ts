@@ -26,7 +26,8 @@ export const loans: Translation<typeof english> = {
     closedLoans: 'Inguzanyo zishyuwe',
     leftToPay: 'Ideni risigaye: {{amount}}',
     termRange: 'Amezi {{minTerm}} kugeza {{maxTerm}}',
-    cost: '{{rate}} ku kwezi · ikiguzi {{fee}}',
+    rate: '{{rate}} ku kwezi',
+    fee: 'Ikiguzi {{fee}}',
     promise:
       'Ubona ikiguzi cyose mbere yo gusaba. Kwishyura mbere nta gihano bigira.',
     noProducts: 'Nta nguzanyo zitangwa ubu. Uzongere urebe nyuma.',
@@ -37,6 +38,8 @@ export const loans: Translation<typeof english> = {
     term: 'Igihe cyo kwishyura',
     submit: 'Ohereza ubusabe',
     pinTitle: 'Andika PIN usabe {{amount}}, uzishyure {{total}}',
+    incomplete:
+      'Hari ibisubizo bibura cyangwa bigomba gukosorwa. Reba ahari umutuku.',
     unknownOutcome:
       'Igisubizo nticyageze kuri telefoni yawe. Niba twakiriye ubusabe, burafunguka hano. Kongera kubwohereza ntibikora ubwa kabiri.',
   },
