@@ -23,7 +23,7 @@ describe('a pending cash-out', () => {
     counterparty: '100200',
     counterpartyName: 'Remera Kiosk',
   });
-  const transactionRoute = `GET /v1/transactions/${transaction.id}`;
+  const transactionRoute = `GET /v1/transactions/${transaction.id}` as const;
 
   async function openCode() {
     const services = createPaymentServices();

@@ -18,7 +18,7 @@ interface AmountRowProps {
   leading?: ReactNode;
   /** The amount, and any status under it. */
   trailing: ReactNode;
-  onPress: () => void;
+  onPress?: () => void;
   testID?: string;
 }
 
@@ -40,8 +40,9 @@ export function AmountRow(props: AmountRowProps) {
   if (isStacked || canTitleFitBesideAmount(title, width)) {
     return <ListRow {...props} />;
   }
+  const Row = onPress ? Touchable : View;
   return (
-    <Touchable onPress={() => onPress()} style={styles.row} testID={testID}>
+    <Row onPress={onPress} style={styles.row} testID={testID}>
       {leading}
       <View style={styles.fill}>
         <AppText weight="semibold" numberOfLines={MAX_TITLE_LINES}>
@@ -58,7 +59,7 @@ export function AmountRow(props: AmountRowProps) {
           <View style={styles.amount}>{trailing}</View>
         </View>
       </View>
-    </Touchable>
+    </Row>
   );
 }
 

@@ -1,6 +1,7 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import FileDown from 'lucide-react-native/icons/file-down';
 import SearchX from 'lucide-react-native/icons/search-x';
+import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useRootNavigation } from '../../navigation/stack';
@@ -51,11 +52,16 @@ export function HistoryScreen() {
 
   const listHeader = (
     <>
-      {!filters.query && (
-        <View style={styles.link}>
-          <SavedReceiptsLink />
-        </View>
-      )}
+      <View style={styles.link}>
+        {!filters.query && <SavedReceiptsLink />}
+        {canClear && (
+          <LinkButton
+            icon={X}
+            label={t('history.filters.clear')}
+            onPress={filters.clearFilters}
+          />
+        )}
+      </View>
       <RefreshError
         error={query.currentData && !query.isFetchNextPageError && query.error}
         onRetry={query.refetch}
@@ -134,11 +140,7 @@ export function HistoryScreen() {
       }
     >
       <SearchField text={filters.searchText} onChange={filters.setSearchText} />
-      <FilterChips
-        filter={filters.filter}
-        onChange={filters.setFilter}
-        onClear={canClear ? filters.clearFilters : undefined}
-      />
+      <FilterChips filter={filters.filter} onChange={filters.setFilter} />
       {hasRows ? (
         <HistoryList
           // Another filter starts at the top of its list.

@@ -71,6 +71,7 @@ function StandingOrderForm({ loan, ...header }: StandingOrderFormProps) {
             hint={t('loans.standingOrder.amountHint', { installment })}
             minAmount={MIN_AMOUNT}
             maxAmount={totalAmount}
+            isLarge
           />
           <FormOptionField
             name="dayOfMonth"

@@ -3,7 +3,7 @@ import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import { Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { RootScreenProps } from '../../navigation/stack';
 import { useServices } from '../../services';
 import { colors, radii, spacing } from '../../theme';
@@ -83,7 +83,7 @@ export function ScanScreen({ navigation }: RootScreenProps<'Scan'>) {
         </Suspense>
       )}
       <Viewfinder isBusy={isLookingUp} hasError={Boolean(errorMessage)} />
-      <View style={styles.caption}>
+      <ScrollView alwaysBounceVertical={false} style={styles.caption}>
         <View style={styles.captionCard}>
           {errorMessage ? (
             <Notice
@@ -97,20 +97,19 @@ export function ScanScreen({ navigation }: RootScreenProps<'Scan'>) {
             </AppText>
           )}
         </View>
-      </View>
+      </ScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   content: { overflow: 'hidden', marginBottom: spacing.xs },
-  caption: {
-    paddingHorizontal: spacing.screen,
-    paddingBottom: spacing.lg,
-    backgroundColor: colors.backdrop,
-  },
+  // Scrolls only when large text leaves no room for an error.
+  caption: { flexGrow: 0, backgroundColor: colors.backdrop },
   // Opaque, so that the text keeps its contrast on any picture.
   captionCard: {
+    marginHorizontal: spacing.screen,
+    marginBottom: spacing.lg,
     borderRadius: radii.control,
     backgroundColor: colors.background,
   },

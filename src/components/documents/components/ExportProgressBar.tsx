@@ -33,5 +33,10 @@ export function ExportProgressBar({ stage, percent }: ExportProgress) {
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
   track: { borderRadius: radii.pill, backgroundColor: colors.border },
-  bar: { height: 6, borderRadius: radii.pill, backgroundColor: colors.accent },
+  bar: {
+    minWidth: spacing.md,
+    height: 6,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
 });

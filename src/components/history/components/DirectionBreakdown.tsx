@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { DirectionTotals } from '../../../api';
 import {
+  AmountRow,
   AmountText,
   AppText,
   IconBadge,
-  ListRow,
   SectionHeader,
   transactionIcons,
 } from '../../common';
@@ -42,7 +42,7 @@ export function DirectionBreakdown({
         </AppText>
       )}
       {totals.types.map(({ type, total, count }) => (
-        <ListRow
+        <AmountRow
           key={type}
           title={t(`history.types.${type}`)}
           subtitle={t('history.summary.share', {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { TransactionStatus, TransactionType } from '../../../api';
 import { spacing } from '../../../theme';
-import { IconBadge, LinkButton, transactionIcons } from '../../common';
+import { IconBadge, transactionIcons } from '../../common';
 import type { HistoryFilter } from '../hooks/useHistoryFilter';
 import { OptionChip } from './OptionChip';
 import { PeriodChip } from './PeriodChip';
@@ -20,11 +20,9 @@ const statuses: readonly TransactionStatus[] = [
 interface FilterChipsProps {
   filter: HistoryFilter;
   onChange: (filter: HistoryFilter) => void;
-  /** Shows Clear filters. */
-  onClear?: () => void;
 }
 
-export function FilterChips({ filter, onChange, onClear }: FilterChipsProps) {
+export function FilterChips({ filter, onChange }: FilterChipsProps) {
   const { t } = useTranslation();
   // Each key press in the search field renders the chips again.
   const typeOptions = useMemo(
@@ -69,9 +67,6 @@ export function FilterChips({ filter, onChange, onClear }: FilterChipsProps) {
         value={filter.status}
         onChange={(status) => onChange({ ...filter, status })}
       />
-      {onClear && (
-        <LinkButton label={t('history.filters.clear')} onPress={onClear} />
-      )}
     </ScrollView>
   );
 }

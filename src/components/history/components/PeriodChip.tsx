@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../../theme';
 import {
   type DayRange,
   findRangePreset,
@@ -56,6 +58,7 @@ export function PeriodChip({ range, onChange }: PeriodChipProps) {
         <Button
           label={t('history.filters.apply')}
           onPress={() => applyRange(draft)}
+          style={styles.apply}
         />
         <Button
           variant="text"
@@ -66,3 +69,5 @@ export function PeriodChip({ range, onChange }: PeriodChipProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ apply: { marginTop: spacing.sm } });

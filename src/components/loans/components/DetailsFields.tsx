@@ -1,4 +1,6 @@
+import { useRef, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { FormDigitsField, FormTextField } from '../../common';
 import { MAX_MONTHLY_SALES } from '../utils/application';
 import { districts, sectors } from '../utils/businessOptions';
@@ -11,6 +13,7 @@ const TIN_LENGTH = 9;
 
 export function DetailsFields({ isBusiness }: { isBusiness: boolean }) {
   const { t } = useTranslation();
+  const businessNameRef = useRef<ComponentRef<typeof TextInput>>(null);
 
   function createTextValidator(
     code: 'loan_purpose_invalid' | 'business_name_invalid',
@@ -29,6 +32,9 @@ export function DetailsFields({ isBusiness }: { isBusiness: boolean }) {
       <FormTextField
         name="purpose"
         label={t('loans.details.purposeQuestion')}
+        enterKeyHint={isBusiness ? 'next' : 'done'}
+        submitBehavior={isBusiness ? 'submit' : 'blurAndSubmit'}
+        onSubmitEditing={() => businessNameRef.current?.focus()}
         hint={t(
           isBusiness
             ? 'loans.details.businessPurposeHint'
@@ -42,10 +48,12 @@ export function DetailsFields({ isBusiness }: { isBusiness: boolean }) {
       {isBusiness && (
         <>
           <FormTextField
+            ref={businessNameRef}
             name="businessName"
             label={t('loans.details.businessName')}
             autoCapitalize="words"
             autoCorrect={false}
+            enterKeyHint="done"
             validate={createTextValidator(
               'business_name_invalid',
               MAX_BUSINESS_NAME_LENGTH
@@ -77,6 +85,7 @@ export function DetailsFields({ isBusiness }: { isBusiness: boolean }) {
             label={t('loans.details.tin')}
             hint={t('common.optional')}
             groupSizes={[3]}
+            inputAccessoryViewButtonLabel={t('common.done')}
             validate={(tin) =>
               tin === '' || tin.length === TIN_LENGTH
                 ? undefined

@@ -59,8 +59,8 @@ export function FormAmountField({
       {...fieldProps}
       hint={hint ?? t('loans.amountRange', range)}
       inputMode="numeric"
-      // On iOS this adds a Done bar to the number pad, which has no return key.
-      enterKeyHint="done"
+      // The iOS number pad has no return key.
+      inputAccessoryViewButtonLabel={t('common.done')}
       style={isLarge && styles.large}
       trailing={<AppText color="textSecondary">{CURRENCY}</AppText>}
       normalize={(text) => formatAmountEdit(value, text, language)}

@@ -1,8 +1,6 @@
 import { useField } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { LoanProduct } from '../../../api';
-import { fonts, typography } from '../../../theme';
 import { Field } from '../../common';
 import { useLoanFormat } from '../hooks/useLoanFormat';
 import { OptionGrid } from './OptionGrid';
@@ -22,7 +20,7 @@ export function TermsFields({ product }: { product: LoanProduct }) {
         label={t('loans.apply.amount')}
         minAmount={product.minAmount}
         maxAmount={product.maxAmount}
-        style={styles.amount}
+        isLarge
       />
       <Field label={t('loans.apply.term')}>
         <OptionGrid
@@ -41,7 +39,3 @@ export function TermsFields({ product }: { product: LoanProduct }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  amount: { fontFamily: fonts.bold, fontSize: typography.title.fontSize },
-});
