@@ -99,3 +99,15 @@ test('a reset during an account lock ends signed out', async () => {
   await screen.findByText(/Try again in 10 minutes/);
   expect(selectSessionStatus(store.getState())).toBe('signedOut');
 });
+
+test('Back asks before it discards a typed national ID', async () => {
+  await openPinResetFromLock();
+  await pressButton('Send code');
+  await submitCode();
+  await fillField('National ID', TEST_NATIONAL_ID);
+  await pressButton('Back');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Leave this page?')).toBeOnTheScreen();
+});

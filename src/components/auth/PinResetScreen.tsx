@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useDiscardPrompt } from '../common';
 import { CodeStep } from './components/CodeStep';
 import { FormStep } from './components/FormStep';
 import { NationalIdField } from './components/NationalIdField';
@@ -15,6 +16,10 @@ interface PinResetScreenProps {
 export function PinResetScreen({ phone, onClose }: PinResetScreenProps) {
   const { t } = useTranslation();
   const flow = usePinReset(phone);
+  const { requestLeave, discardSheet } = useDiscardPrompt({
+    hasUnsavedInput: Boolean(flow.nationalId),
+    onLeave: onClose,
+  });
 
   switch (flow.step.name) {
     case 'intro':
@@ -27,17 +32,21 @@ export function PinResetScreen({ phone, onClose }: PinResetScreenProps) {
           initialValues={{}}
           initialRefusal={flow.step.refusal}
           onSubmit={flow.startReset}
-          onBack={onClose}
+          onBack={requestLeave}
         >
-          {() => <PinResetOverview phone={phone} />}
+          {() => (
+            <>
+              <PinResetOverview phone={phone} />
+              {discardSheet}
+            </>
+          )}
         </FormStep>
       );
     case 'code':
       return (
         <CodeStep
-          sentCode={flow.sentCode}
-          onSubmit={flow.submitCode}
-          onResend={flow.sendCode}
+          oneTimeCode={flow.oneTimeCode}
+          onVerified={flow.acceptVerification}
           onBack={() => flow.openStep('intro')}
         />
       );

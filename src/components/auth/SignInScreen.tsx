@@ -30,9 +30,8 @@ export function SignInScreen(screenProps: RootScreenProps<'SignIn'>) {
     case 'code':
       return (
         <CodeStep
-          sentCode={flow.sentCode}
-          onSubmit={flow.submitCode}
-          onResend={flow.sendCode}
+          oneTimeCode={flow.oneTimeCode}
+          onVerified={flow.acceptVerification}
           onBack={flow.returnToPhone}
         />
       );

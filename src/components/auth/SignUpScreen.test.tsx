@@ -168,3 +168,47 @@ test('Android Back returns one step', async () => {
 
   expect(screen.getByLabelText('Full name')).toHaveDisplayValue(FULL_NAME);
 });
+
+test('confirms that a new code was sent', async () => {
+  const { fakeApi } = await openSignUp();
+  fakeApi.setResponse('POST /v1/one-time-codes', { resendAfterSeconds: 0 });
+  await submitPhone();
+
+  await pressButton('Send a new code');
+
+  expect(await screen.findByText('We sent you a new code.')).toBeVisible();
+});
+
+test('Back clears the digits of an incomplete PIN confirmation', async () => {
+  await openSignUp();
+  await advanceToPin();
+  await typePin();
+  await typePin('739');
+
+  await pressButton('Back');
+
+  expect(screen.getByLabelText('0 of 5 digits entered')).toBeVisible();
+});
+
+test('ignores Back while the PIN is being submitted', async () => {
+  const { fakeApi } = await openSignUp();
+  fakeApi.setHandler('POST /v1/users', () => new Promise(() => undefined));
+  await completeSignUp();
+
+  await pressButton('Back');
+
+  expect(screen.getByText('Confirm your PIN')).toBeVisible();
+});
+
+test('discards a typed name only after a confirmation', async () => {
+  await openSignUp();
+  await submitPhone();
+  await submitCode();
+  await fillField('Full name', FULL_NAME);
+  await pressButton('Back');
+
+  await pressButton('Back');
+  await pressButton('Leave');
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeVisible();
+});

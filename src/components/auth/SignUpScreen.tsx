@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { RootScreenProps } from '../../navigation/stack';
+import { useDiscardPrompt } from '../common';
 import { CodeStep } from './components/CodeStep';
 import { IdentityStep } from './components/IdentityStep';
 import { NewPinStep } from './components/NewPinStep';
@@ -9,25 +10,31 @@ import { useSignUp } from './hooks/useSignUp';
 export function SignUpScreen(screenProps: RootScreenProps<'SignUp'>) {
   const { t } = useTranslation();
   const flow = useSignUp(screenProps);
+  const { requestLeave, discardSheet } = useDiscardPrompt({
+    hasUnsavedInput: Object.values(flow.identity).some(Boolean),
+    onLeave: screenProps.navigation.goBack,
+  });
 
   switch (flow.step.name) {
     case 'phone':
       return (
-        <PhoneStep
-          title={t('auth.signUp.title')}
-          description={t('auth.signUp.description')}
-          initialPhone={flow.phone}
-          initialRefusal={flow.step.refusal}
-          onSubmit={flow.submitPhone}
-          onBack={screenProps.navigation.goBack}
-        />
+        <>
+          <PhoneStep
+            title={t('auth.signUp.title')}
+            description={t('auth.signUp.description')}
+            initialPhone={flow.phone}
+            initialRefusal={flow.step.refusal}
+            onSubmit={flow.submitPhone}
+            onBack={requestLeave}
+          />
+          {discardSheet}
+        </>
       );
     case 'code':
       return (
         <CodeStep
-          sentCode={flow.sentCode}
-          onSubmit={flow.submitCode}
-          onResend={flow.sendCode}
+          oneTimeCode={flow.oneTimeCode}
+          onVerified={flow.acceptVerification}
           onBack={() => flow.openStep('phone')}
         />
       );

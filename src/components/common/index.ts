@@ -46,6 +46,7 @@ export * from './getDisplayStatus';
 export * from './hooks/useAnnouncement';
 export * from './hooks/useCountdown';
 export * from './hooks/useDebouncedValue';
+export * from './hooks/useDiscardPrompt';
 export * from './hooks/useErrorMessage';
 export * from './hooks/useHardwareBack';
 export * from './hooks/useHasLargeText';

@@ -1,5 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createFakeServices, pressButton } from '../../../dev/testing';
+import { RefreshControl } from 'react-native';
+import {
+  createFakeServices,
+  createHome,
+  pressButton,
+  testUser,
+} from '../../../dev/testing';
 import { renderTabScreen } from '../../../dev/testing/renderTabScreen';
 import { selectSessionStatus } from '../../store';
 import { ProfileScreen } from './ProfileScreen';
@@ -49,4 +55,16 @@ test('cancelling the sheet keeps the session', async () => {
     ).toBeNull()
   );
   expect(selectSessionStatus(store.getState())).toBe('signedIn');
+});
+
+test('pull to refresh updates the account', async () => {
+  const { services } = await renderProfile();
+  services.fakeApi.setResponse('GET /v1/home', {
+    ...createHome(0),
+    user: { ...testUser, fullName: 'Aline Mutoni' },
+  });
+
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  expect(await screen.findByText('Aline Mutoni')).toBeOnTheScreen();
 });

@@ -5,9 +5,10 @@ import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
+import { api } from '../../api';
 import { useRootNavigation } from '../../navigation/stack';
-import { selectUser, useAppSelector } from '../../store';
-import { Screen } from '../common';
+import { selectUser, useAppDispatch, useAppSelector } from '../../store';
+import { Screen, usePullToRefresh } from '../common';
 import { DeletionNotice } from '../deletion';
 import { SavedRecipientsRow } from '../recipients';
 import { BiometricsRow } from '../security';
@@ -20,12 +21,26 @@ export function ProfileScreen() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const user = useAppSelector(selectUser);
+  const dispatch = useAppDispatch();
+  // Home's response updates the stored user.
+  const refreshControl = usePullToRefresh(() =>
+    dispatch(
+      api.endpoints.getHome.initiate(undefined, {
+        forceRefetch: true,
+        subscribe: false,
+      })
+    )
+  );
 
   if (!user) {
     return null;
   }
   return (
-    <Screen isTab title={t('common.tabs.profile')}>
+    <Screen
+      isTab
+      title={t('common.tabs.profile')}
+      refreshControl={refreshControl}
+    >
       <DeletionNotice />
       <AccountSection user={user} />
       <LanguageSection />

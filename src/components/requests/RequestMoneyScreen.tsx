@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { parsePhoneNumber } from '../../utils';
-import { FormPhoneField, FormTextField } from '../common';
-import { MAX_NOTE_LENGTH, PaymentEntry, type PaymentDraft } from '../payment';
+import { PaymentEntry, type PaymentDraft } from '../payment';
+import { RequestFields } from './components/RequestFields';
 import { useSendRequest } from './hooks/useSendRequest';
 
 interface RequestValues {
@@ -39,21 +39,7 @@ export function RequestMoneyScreen() {
       onContinue={({ details }) => sendRequest(details)}
       continueState={{ label: t('requests.create.submit'), isLoading, error }}
     >
-      <FormPhoneField
-        name="account"
-        hint={t('requests.create.phoneHint')}
-        autoComplete="off"
-        autoFocus
-      />
-      <FormTextField
-        name="reason"
-        label={t('requests.create.reason')}
-        placeholder={t('requests.create.reasonPlaceholder')}
-        maxLength={MAX_NOTE_LENGTH}
-        validate={(reason) =>
-          reason.trim() ? undefined : t('errors.codes.request_reason_required')
-        }
-      />
+      <RequestFields />
     </PaymentEntry>
   );
 }

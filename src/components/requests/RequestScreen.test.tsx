@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import {
   createFakeServices,
   pressButton,
@@ -74,4 +75,28 @@ test('recovers from a load error with Try again', async () => {
   await pressButton('Try again');
 
   expect(await screen.findByText('Lunch')).toBeVisible();
+});
+
+describe('after a decline, until the request is refetched', () => {
+  beforeEach(async () => {
+    services.fakeApi.setResponse(REQUEST, request);
+    services.fakeApi.setResponse('POST /v1/requests/request-1/decline');
+    await renderRequest();
+    await pressButton('Decline');
+    await pressButton('The amount is wrong');
+    await waitFor(() =>
+      expect(services.fakeApi.getRequests(REQUEST)).toHaveLength(2)
+    );
+  });
+
+  test('Approve stays disabled', () => {
+    expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
+  });
+
+  test('the result is announced', () =>
+    waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+        'Declined'
+      )
+    ));
 });

@@ -1,7 +1,7 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { useState } from 'react';
+import { useRef, useState, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, type TextInput } from 'react-native';
 import type { TicketThread } from '../../api';
 import type { RootScreenProps } from '../../navigation/stack';
 import type { PickedFile } from '../../services';
@@ -14,6 +14,8 @@ import {
   ListRow,
   Screen,
   SubmitButton,
+  useDiscardPrompt,
+  useScreenBack,
 } from '../common';
 import { AttachmentField } from './components/AttachmentField';
 import { DraftForm } from './components/DraftForm';
@@ -27,6 +29,15 @@ export function NewTicketScreen({
   const { t } = useTranslation();
   const [files, setFiles] = useState<PickedFile[]>([]);
   const [submitTicket, { isLoading, error }] = useSubmitTicket();
+  const bodyInput = useRef<ComponentRef<typeof TextInput>>(null);
+  // The draft stores the text, but not the files.
+  const hasUnsavedInput = files.length > 0 && !isLoading;
+  const { requestLeave, discardSheet } = useDiscardPrompt({
+    hasUnsavedInput,
+    onLeave: navigation.goBack,
+    message: t('support.attachments.discardWarning'),
+  });
+  useScreenBack(requestLeave, hasUnsavedInput);
   const transaction = route.params?.transaction;
   const fixedSubject =
     transaction &&
@@ -48,6 +59,7 @@ export function NewTicketScreen({
 
   function openTicket({ ticket }: TicketThread) {
     if (navigation.isFocused()) {
+      AccessibilityInfo.announceForAccessibility(t('support.statusNotes.open'));
       navigation.replace('Ticket', { ticketId: ticket.id });
     }
   }
@@ -61,7 +73,7 @@ export function NewTicketScreen({
       {(submit) => (
         <Screen
           title={t('support.form.title')}
-          onBack={navigation.goBack}
+          onBack={requestLeave}
           footer={
             <>
               <ErrorNotice error={error} />
@@ -85,9 +97,13 @@ export function NewTicketScreen({
               name="subject"
               label={t('support.form.subject')}
               editable={!isLoading}
+              enterKeyHint="next"
+              submitBehavior="submit"
+              onSubmitEditing={() => bodyInput.current?.focus()}
             />
           )}
           <TicketField
+            ref={bodyInput}
             name="body"
             label={t('support.form.body')}
             placeholder={t('support.form.bodyPlaceholder')}
@@ -99,6 +115,7 @@ export function NewTicketScreen({
             onChange={setFiles}
             disabled={isLoading}
           />
+          {discardSheet}
         </Screen>
       )}
     </DraftForm>

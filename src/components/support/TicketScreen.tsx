@@ -40,6 +40,8 @@ export function TicketScreen({ navigation, route }: RootScreenProps<'Ticket'>) {
     >
       <ScrollView
         ref={scrollRef}
+        indicatorStyle="white"
+        keyboardShouldPersistTaps="handled"
         onContentSizeChange={showNewestMessage}
         onLayout={showNewestMessage}
         refreshControl={refreshControl}

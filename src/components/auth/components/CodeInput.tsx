@@ -37,6 +37,8 @@ export function CodeInput({ code, hasError, onChangeText }: CodeInputProps) {
         value={code}
         onChangeText={onChangeText}
         autoFocus
+        // Android draws the caret's handle in its own window, at full opacity.
+        caretHidden
         autoComplete="one-time-code"
         inputMode="numeric"
         keyboardAppearance="dark"
@@ -61,5 +63,6 @@ const styles = StyleSheet.create({
   currentBox: { borderColor: colors.accent },
   invalidBox: { borderColor: colors.error },
   // iOS delivers no touch to a view with an opacity of 0.01 or less.
-  input: { opacity: 0.02, color: colors.surface },
+  // The text is tiny, so that a tap on any box leaves the caret at its end.
+  input: { opacity: 0.02, color: colors.surface, fontSize: 1 },
 });

@@ -13,7 +13,7 @@ import {
   useCountdown,
   useErrorMessage,
 } from '../../common';
-import type { SentCode } from '../hooks/useOneTimeCode';
+import type { OneTimeCode, Verification } from '../hooks/useOneTimeCode';
 import { CODE_LENGTH, extractCode } from '../utils/code';
 import { hasErrorCode } from '../utils/errors';
 import { formatUnbrokenPhone } from '../utils/phone';
@@ -21,30 +21,30 @@ import { CodeInput } from './CodeInput';
 import { StepScreen } from './StepScreen';
 
 interface CodeStepProps {
-  sentCode: SentCode;
-  /** Called as soon as the code is complete. */
-  onSubmit: (code: string) => Promise<void>;
-  onResend: (phone: string) => Promise<void>;
+  oneTimeCode: OneTimeCode;
+  onVerified: (verification: Verification) => void;
   onBack: () => void;
 }
 
+/** Verifies the code as soon as it is complete. */
 export function CodeStep({
-  sentCode: { phone, resendAtMs },
-  onSubmit,
-  onResend,
+  oneTimeCode: { sentCode, sendCode, verifyCode },
+  onVerified,
   onBack,
 }: CodeStepProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const { clipboard } = useServices();
   const isOffline = useIsOffline();
-  const resendSeconds = useCountdown(resendAtMs);
+  const resendSeconds = useCountdown(sentCode.resendAtMs);
   const [code, setCode] = useState('');
   const [error, setError] = useState<unknown>();
   const [isBusy, setIsBusy] = useState(false);
+  const [isResent, setIsResent] = useState(false);
 
   async function runRequest(request: Promise<void>) {
     setIsBusy(true);
+    setIsResent(false);
     setError(undefined);
     try {
       await request;
@@ -58,6 +58,10 @@ export function CodeStep({
     }
   }
 
+  function submitCode(completeCode: string) {
+    runRequest(verifyCode(completeCode).then(onVerified));
+  }
+
   function changeCode(text: string) {
     const nextCode = extractCode(text);
     if (isBusy || nextCode === code) {
@@ -66,24 +70,24 @@ export function CodeStep({
     setCode(nextCode);
     setError(undefined);
     if (nextCode.length === CODE_LENGTH) {
-      runRequest(onSubmit(nextCode));
+      submitCode(nextCode);
     }
   }
 
   function resendCode() {
     setCode('');
-    runRequest(onResend(phone));
+    runRequest(sendCode(sentCode.phone).then(() => setIsResent(true)));
   }
 
   const retryAction = {
     label: t('common.tryAgain'),
-    onPress: () => runRequest(onSubmit(code)),
+    onPress: () => submitCode(code),
   };
   return (
     <StepScreen
       title={t('auth.code.title')}
       description={t('auth.code.description', {
-        phone: formatUnbrokenPhone(phone),
+        phone: formatUnbrokenPhone(sentCode.phone),
       })}
       onBack={onBack}
     >
@@ -99,6 +103,7 @@ export function CodeStep({
           action={code.length === CODE_LENGTH ? retryAction : undefined}
         />
       )}
+      {isResent && <Notice tone="success" message={t('auth.code.resent')} />}
       <View style={styles.actions}>
         {resendSeconds > 0 ? (
           <AppText

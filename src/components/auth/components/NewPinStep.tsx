@@ -23,6 +23,7 @@ export function NewPinStep({ title, onSubmit, onBack }: NewPinStepProps) {
   const isOffline = useIsOffline();
   const [firstPin, setFirstPin] = useState<string>();
   const [error, setError] = useState<unknown>();
+  const [isSubmitting, setIsSubmitting] = useState(false);
 
   function restartEntry(cause?: unknown) {
     setFirstPin(undefined);
@@ -44,6 +45,7 @@ export function NewPinStep({ title, onSubmit, onBack }: NewPinStepProps) {
       return;
     }
     setError(undefined);
+    setIsSubmitting(true);
     try {
       await onSubmit(pin);
     } catch (rejection) {
@@ -58,6 +60,17 @@ export function NewPinStep({ title, onSubmit, onBack }: NewPinStepProps) {
         setFirstPin(undefined);
       }
       setError(rejection);
+    } finally {
+      setIsSubmitting(false);
+    }
+  }
+
+  function goBack() {
+    if (!firstPin) {
+      onBack();
+    } else if (!isSubmitting) {
+      // During the request, Back would hide which PIN is now valid.
+      restartEntry();
     }
   }
 
@@ -72,9 +85,11 @@ export function NewPinStep({ title, onSubmit, onBack }: NewPinStepProps) {
       description={t(
         firstPin ? 'auth.newPin.confirmDescription' : 'auth.newPin.description'
       )}
-      onBack={() => (firstPin ? restartEntry() : onBack())}
+      onBack={goBack}
     >
       <PinPad
+        // Back must not carry the confirmation's digits into the first entry.
+        key={firstPin ? 'confirmation' : 'first'}
         onComplete={firstPin ? confirmPin : choosePin}
         errorMessage={error && !isOffline ? errorMessage : undefined}
         message={isOffline ? t('common.offline.disabledReason') : undefined}

@@ -12,7 +12,14 @@ export interface VerifiedPhone {
   verificationToken: string;
 }
 
-export interface SentCode {
+export interface Verification {
+  verifiedPhone: VerifiedPhone;
+  hasAccount: boolean;
+}
+
+export type OneTimeCode = ReturnType<typeof useOneTimeCode>;
+
+interface SentCode {
   phone: string;
   resendAtMs: number;
 }
@@ -45,13 +52,12 @@ export function useOneTimeCode(purpose: CodePurpose) {
     }
   }
 
-  async function verifyCode(code: string) {
+  async function verifyCode(code: string): Promise<Verification> {
     const { phone } = sentCode;
     const { verificationToken, hasAccount } = await requestVerification({
       verificationRequest: { phone, purpose, code },
     }).unwrap();
-    const verifiedPhone: VerifiedPhone = { phone, verificationToken };
-    return { verifiedPhone, hasAccount };
+    return { verifiedPhone: { phone, verificationToken }, hasAccount };
   }
 
   return { sentCode, sendCode, verifyCode };

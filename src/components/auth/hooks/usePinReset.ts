@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { signOut, useAppDispatch } from '../../../store';
 import { hasErrorCode } from '../utils/errors';
 import { useAccountActions } from './useAccountActions';
-import { useOneTimeCode } from './useOneTimeCode';
+import { useOneTimeCode, type Verification } from './useOneTimeCode';
 
 /** `refusal` is the server error that led to the step. */
 interface PinResetStep {
@@ -13,7 +13,7 @@ interface PinResetStep {
 export function usePinReset(phone: string) {
   const dispatch = useAppDispatch();
   const { resetPin, signIn } = useAccountActions();
-  const { sentCode, sendCode, verifyCode } = useOneTimeCode('reset_pin');
+  const oneTimeCode = useOneTimeCode('reset_pin');
   const [step, setStep] = useState<PinResetStep>({ name: 'intro' });
   const [verificationToken, setVerificationToken] = useState('');
   const [nationalId, setNationalId] = useState('');
@@ -22,13 +22,12 @@ export function usePinReset(phone: string) {
     if (verificationToken) {
       setStep({ name: 'nationalId' });
     } else {
-      await sendCode(phone);
+      await oneTimeCode.sendCode(phone);
       setStep({ name: 'code' });
     }
   }
 
-  async function submitCode(code: string) {
-    const { verifiedPhone } = await verifyCode(code);
+  function acceptVerification({ verifiedPhone }: Verification) {
     setVerificationToken(verifiedPhone.verificationToken);
     setStep({ name: 'nationalId' });
   }
@@ -70,10 +69,9 @@ export function usePinReset(phone: string) {
   return {
     step,
     nationalId,
-    sentCode,
-    sendCode,
+    oneTimeCode,
     startReset,
-    submitCode,
+    acceptVerification,
     leaveNationalId,
     submitPin,
     openStep: (name: PinResetStep['name']) => setStep({ name }),

@@ -3,7 +3,7 @@ import type { Credential } from '../../../api';
 import type { RootScreenProps } from '../../../navigation/stack';
 import { hasErrorCode } from '../utils/errors';
 import { useAccountActions } from './useAccountActions';
-import { useOneTimeCode } from './useOneTimeCode';
+import { useOneTimeCode, type Verification } from './useOneTimeCode';
 import { useTrustedDevice } from './useTrustedDevice';
 
 interface SignInStep {
@@ -15,7 +15,7 @@ interface SignInStep {
 export function useSignIn({ navigation, route }: RootScreenProps<'SignIn'>) {
   const trustedDevice = useTrustedDevice();
   const { signIn, removeDeviceSecrets } = useAccountActions();
-  const { sentCode, sendCode, verifyCode } = useOneTimeCode('sign_in');
+  const oneTimeCode = useOneTimeCode('sign_in');
   const [step, setStep] = useState<SignInStep>(
     route.params
       ? { name: 'pin', ...route.params }
@@ -34,7 +34,7 @@ export function useSignIn({ navigation, route }: RootScreenProps<'SignIn'>) {
   }, [isLoading, trustedDevice]);
 
   async function startVerification(phone: string) {
-    await sendCode(phone);
+    await oneTimeCode.sendCode(phone);
     setStep({ name: 'code', phone });
   }
 
@@ -48,8 +48,7 @@ export function useSignIn({ navigation, route }: RootScreenProps<'SignIn'>) {
     }
   }
 
-  async function submitCode(code: string) {
-    const { verifiedPhone, hasAccount } = await verifyCode(code);
+  function acceptVerification({ verifiedPhone, hasAccount }: Verification) {
     if (hasAccount) {
       setStep({ name: 'pin', ...verifiedPhone });
     } else {
@@ -72,10 +71,9 @@ export function useSignIn({ navigation, route }: RootScreenProps<'SignIn'>) {
 
   return {
     step,
-    sentCode,
-    sendCode,
+    oneTimeCode,
     submitPhone,
-    submitCode,
+    acceptVerification,
     submitCredential,
     returnToPhone: () => setStep({ ...step, name: 'phone' }),
   };

@@ -3,7 +3,7 @@ import type { RootScreenProps } from '../../../navigation/stack';
 import { useLanguage } from '../../common';
 import { findRefusedField, hasErrorCode } from '../utils/errors';
 import { useAccountActions } from './useAccountActions';
-import { useOneTimeCode } from './useOneTimeCode';
+import { useOneTimeCode, type Verification } from './useOneTimeCode';
 
 export type Identity = { fullName: string; nationalId: string };
 
@@ -18,7 +18,7 @@ type SignUpStep = {
 export function useSignUp({ navigation, route }: RootScreenProps<'SignUp'>) {
   const language = useLanguage();
   const { signUp } = useAccountActions();
-  const { sentCode, sendCode, verifyCode } = useOneTimeCode('sign_in');
+  const oneTimeCode = useOneTimeCode('sign_in');
   const [step, setStep] = useState<SignUpStep>({
     name: route.params ? 'identity' : 'phone',
   });
@@ -33,14 +33,13 @@ export function useSignUp({ navigation, route }: RootScreenProps<'SignUp'>) {
       setStep({ name: 'identity' });
       return;
     }
-    await sendCode(submittedPhone);
+    await oneTimeCode.sendCode(submittedPhone);
     setPhone(submittedPhone);
     setVerificationToken('');
     setStep({ name: 'code' });
   }
 
-  async function submitCode(code: string) {
-    const { verifiedPhone, hasAccount } = await verifyCode(code);
+  function acceptVerification({ verifiedPhone, hasAccount }: Verification) {
     if (hasAccount) {
       navigation.replace('SignIn', verifiedPhone);
     } else {
@@ -78,10 +77,9 @@ export function useSignUp({ navigation, route }: RootScreenProps<'SignUp'>) {
     step,
     phone,
     identity,
-    sentCode,
-    sendCode,
+    oneTimeCode,
     submitPhone,
-    submitCode,
+    acceptVerification,
     submitIdentity,
     leaveIdentity,
     submitPin,

@@ -23,16 +23,19 @@ export function BlockerCard({ blocker, status }: BlockerCardProps) {
   const language = useLanguage();
   const navigation = useRootNavigation();
   const account = useAppSelector((state) => selectUser(state)?.phone) ?? '';
-  const openTab = (screen: 'History' | 'Loans') => () =>
+  const createTabOpener = (screen: 'History' | 'Loans') => () =>
     navigation.popTo('Tabs', { screen });
 
   const remedies = {
     wallet_frozen: { icon: Snowflake, onPress: undefined },
-    transaction_pending: { icon: Clock, onPress: openTab('History') },
-    application_open: { icon: FileText, onPress: openTab('Loans') },
-    loan_active: { icon: HandCoins, onPress: openTab('Loans') },
-    sponsored_loan_active: { icon: Handshake, onPress: openTab('Loans') },
-    partner_fees_unpaid: { icon: Handshake, onPress: openTab('Loans') },
+    transaction_pending: { icon: Clock, onPress: createTabOpener('History') },
+    application_open: { icon: FileText, onPress: createTabOpener('Loans') },
+    loan_active: { icon: HandCoins, onPress: createTabOpener('Loans') },
+    sponsored_loan_active: {
+      icon: Handshake,
+      onPress: createTabOpener('Loans'),
+    },
+    partner_fees_unpaid: { icon: Handshake, onPress: createTabOpener('Loans') },
     balance_remaining: {
       icon: Wallet,
       onPress: () => navigation.navigate('Send'),

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { useCancelDeletionMutation } from '../../../api';
 import { useIsOffline } from '../../../store';
 import { ErrorNotice, SubmitButton } from '../../common';
@@ -16,6 +17,7 @@ export function CancelDeletionButton({
 
   async function submitCancellation() {
     if (!(await cancelDeletion()).error) {
+      AccessibilityInfo.announceForAccessibility(t('deletion.cancelled'));
       onCancelled();
     }
   }

@@ -24,7 +24,7 @@ export function NotificationCard({
   const time = formatRecentTime(createdAt, language);
 
   const card = (
-    <Card style={styles.card} testID="notification">
+    <Card accessible={!subject} style={styles.card} testID="notification">
       <IconBadge
         {...(categoryIcons[category] ?? categoryIcons.account)}
         size={36}

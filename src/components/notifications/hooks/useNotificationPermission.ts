@@ -2,10 +2,10 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useServices } from '../../../services';
 
-// Android reports "denied" before the first prompt too, so the app remembers.
+// Android reports "denied" before the first prompt too, so the answer is stored.
 const ANSWER_KEY = 'notificationPermissionAnswer';
 
-/** After `postponed`, Home stops offering; after `denied`, Settings is the way. */
+/** After `postponed`, Home stops offering; after `denied`, only Settings can grant it. */
 type Permission = 'granted' | 'undetermined' | 'postponed' | 'denied';
 
 /** The permission is read again on each focus and foreground change. */

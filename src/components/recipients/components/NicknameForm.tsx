@@ -1,5 +1,7 @@
 import { Form } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+import { useIsOffline } from '../../../store';
 import { FormTextField, SubmitButton } from '../../common';
 
 export const MAX_NICKNAME_LENGTH = 40;
@@ -18,12 +20,16 @@ export function NicknameForm({
   onSaved,
 }: NicknameFormProps) {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
 
   async function submitNickname({ nickname = '' }: { nickname?: string }) {
     const { error } = await saveNickname(nickname);
     if (error) {
       return { nickname: error };
     }
+    AccessibilityInfo.announceForAccessibility(
+      t('recipients.savedAs', { nickname })
+    );
     onSaved();
     return undefined;
   }
@@ -44,7 +50,9 @@ export function NicknameForm({
             validate={(nickname) =>
               nickname.trim() ? undefined : t('recipients.nicknameRequired')
             }
-            onSubmitEditing={form.submit}
+            autoComplete="off"
+            autoCorrect={false}
+            onSubmitEditing={() => isOffline || form.submit()}
             returnKeyType="done"
             autoFocus={!initialNickname}
           />

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import {
   useRemoveSavedRecipientMutation,
   useRenameSavedRecipientMutation,
@@ -23,6 +24,7 @@ export function RecipientEditor({ recipient, onDone }: RecipientEditorProps) {
   async function submitRemoval() {
     const { error } = await removeRecipient({ id });
     if (!error) {
+      AccessibilityInfo.announceForAccessibility(t('recipients.removed'));
       onDone();
     }
   }

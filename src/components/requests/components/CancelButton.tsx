@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCancelPaymentRequestMutation } from '../../../api';
 import { spacing } from '../../../theme';
-import { ErrorNotice, SubmitButton } from '../../common';
+import { ErrorNotice, SubmitButton, useAnnouncement } from '../../common';
 
 interface CancelButtonProps {
   requestId: string;
@@ -10,8 +10,9 @@ interface CancelButtonProps {
 
 export function CancelButton({ requestId }: CancelButtonProps) {
   const { t } = useTranslation();
-  const [cancelRequest, { isLoading, error }] =
+  const [cancelRequest, { isLoading, isSuccess, error }] =
     useCancelPaymentRequestMutation();
+  useAnnouncement(isSuccess ? t('requests.status.cancelled') : undefined);
 
   return (
     <View style={styles.container}>
@@ -21,6 +22,7 @@ export function CancelButton({ requestId }: CancelButtonProps) {
         variant="secondary"
         onPress={() => cancelRequest({ id: requestId })}
         isLoading={isLoading}
+        disabled={isSuccess}
       />
     </View>
   );

@@ -14,6 +14,7 @@ import {
   BottomSheet,
   Button,
   ErrorNotice,
+  useAnnouncement,
   useHasLargeText,
 } from '../../common';
 
@@ -38,6 +39,11 @@ export function PayerActions({ request }: PayerActionsProps) {
   const [declineRequest, decline] = useDeclinePaymentRequestMutation();
   const { id, counterparty, counterpartyName, amount, reason } = request;
   const isPending = request.status === 'pending';
+  // After a decline, `request` stays pending until it is refetched.
+  const canAnswer = isPending && !isOffline && !decline.isSuccess;
+  useAnnouncement(
+    decline.isSuccess ? t('requests.status.declined') : undefined
+  );
 
   function openConfirm() {
     navigation.navigate('Confirm', {
@@ -70,14 +76,14 @@ export function PayerActions({ request }: PayerActionsProps) {
             variant="secondary"
             onPress={() => setIsSheetOpen(true)}
             isLoading={decline.isLoading}
-            disabled={isOffline}
+            disabled={!canAnswer}
             style={!isStacked && styles.column}
           />
         )}
         <Button
           label={t('requests.approve')}
           onPress={openConfirm}
-          disabled={!isPending || isOffline || decline.isLoading}
+          disabled={!canAnswer || decline.isLoading}
           style={!isStacked && styles.column}
         />
       </View>

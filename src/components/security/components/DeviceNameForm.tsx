@@ -1,5 +1,6 @@
 import { Form } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import {
   useRenameDeviceMutation,
   type DeviceUpdate,
@@ -24,7 +25,12 @@ export function DeviceNameForm({ device, onClose }: DeviceNameFormProps) {
       id: device.id,
       deviceUpdate: { name },
     });
-    return error ? { name: error } : onClose();
+    if (error) {
+      return { name: error };
+    }
+    AccessibilityInfo.announceForAccessibility(t('security.devices.renamed'));
+    onClose();
+    return undefined;
   }
 
   return (
@@ -38,6 +44,8 @@ export function DeviceNameForm({ device, onClose }: DeviceNameFormProps) {
             name="name"
             label={t('security.devices.nameLabel')}
             autoFocus
+            autoComplete="off"
+            autoCorrect={false}
             selectTextOnFocus
             returnKeyType="done"
             onSubmitEditing={() => isOffline || form.submit()}

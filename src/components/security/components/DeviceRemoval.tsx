@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useRemoveDeviceMutation, type TrustedDevice } from '../../../api';
 import {
   selectUser,
@@ -29,6 +29,7 @@ export function DeviceRemoval({ device, onClose }: DeviceRemovalProps) {
     if ((await removeDevice({ id: device.id })).error) {
       return;
     }
+    AccessibilityInfo.announceForAccessibility(t('security.devices.removed'));
     onClose();
     if (device.isCurrent && user) {
       await Promise.all([dispatch(signOut()), removeDeviceSecrets(user.phone)]);

@@ -25,7 +25,7 @@ const LIMITS = {
   maxMegabytes: MAX_ATTACHMENT_MEGABYTES,
 };
 
-const PROBLEM_MESSAGES = {
+const ERROR_KEYS = {
   tooLarge: 'errors.codes.attachment_too_large',
   tooMany: 'errors.codes.attachment_limit',
   pickerFailed: 'support.attachments.pickerFailed',
@@ -48,33 +48,33 @@ export function AttachmentField({
 }: AttachmentFieldProps) {
   const { t } = useTranslation();
   const { attachmentPicker } = useServices();
-  const [problem, setProblem] = useState<keyof typeof PROBLEM_MESSAGES>();
+  const [errorKind, setErrorKind] = useState<keyof typeof ERROR_KEYS>();
 
   async function pickFiles() {
-    setProblem(undefined);
+    setErrorKind(undefined);
     try {
       const picked = await attachmentPicker.pickFiles();
       const accepted = [...files, ...picked.filter(isWithinSizeLimit)];
       onChange(accepted.slice(0, MAX_ATTACHMENT_COUNT));
       if (!picked.every(isWithinSizeLimit)) {
-        setProblem('tooLarge');
+        setErrorKind('tooLarge');
       } else if (accepted.length > MAX_ATTACHMENT_COUNT) {
-        setProblem('tooMany');
+        setErrorKind('tooMany');
       }
     } catch {
-      setProblem('pickerFailed');
+      setErrorKind('pickerFailed');
     }
   }
 
   function removeFile(removed: PickedFile) {
-    setProblem(undefined);
+    setErrorKind(undefined);
     onChange(files.filter((file) => file !== removed));
   }
 
   return (
     <View style={styles.field}>
-      {problem && (
-        <Notice tone="error" message={t(PROBLEM_MESSAGES[problem], LIMITS)} />
+      {errorKind && (
+        <Notice tone="error" message={t(ERROR_KEYS[errorKind], LIMITS)} />
       )}
       {files.map((file, index) => (
         <Card key={index} style={styles.file}>

@@ -1,9 +1,10 @@
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import { useFormState } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { AccessibilityInfo, ActivityIndicator, StyleSheet } from 'react-native';
 import { useReplyToTicketMutation } from '../../../api';
-import { useIsOffline } from '../../../store';
-import { colors, spacing } from '../../../theme';
+import { useIsOffline, type TicketValues } from '../../../store';
+import { colors, sizes, spacing } from '../../../theme';
 import { ErrorNotice, IconButton } from '../../common';
 import { DraftForm } from './DraftForm';
 import { TicketField } from './TicketField';
@@ -14,7 +15,6 @@ interface ReplyFormProps {
 
 export function ReplyForm({ ticketId }: ReplyFormProps) {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
   const [reply, { isLoading, error }] = useReplyToTicketMutation();
 
   async function sendReply({ body }: { body: string }, idempotencyKey: string) {
@@ -27,28 +27,26 @@ export function ReplyForm({ ticketId }: ReplyFormProps) {
   }
 
   return (
-    <DraftForm key={ticketId} draftId={ticketId} send={sendReply}>
+    <DraftForm
+      key={ticketId}
+      draftId={ticketId}
+      send={sendReply}
+      onSent={() =>
+        AccessibilityInfo.announceForAccessibility(
+          t('support.statusNotes.open')
+        )
+      }
+    >
       {(submit) => (
         <>
           <ErrorNotice error={error} />
           <TicketField
             name="body"
+            allowsEmpty
             label={t('support.reply')}
             editable={!isLoading}
             style={styles.input}
-            trailing={
-              isLoading ? (
-                <ActivityIndicator color={colors.accent} />
-              ) : (
-                <IconButton
-                  icon={SendHorizontal}
-                  color="accent"
-                  label={t('support.form.send')}
-                  disabled={isOffline}
-                  onPress={submit}
-                />
-              )
-            }
+            trailing={<SendButton isSending={isLoading} onPress={submit} />}
           />
         </>
       )}
@@ -56,6 +54,36 @@ export function ReplyForm({ ticketId }: ReplyFormProps) {
   );
 }
 
+interface SendButtonProps {
+  isSending: boolean;
+  onPress: () => void;
+}
+
+function SendButton({ isSending, onPress }: SendButtonProps) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const { values } = useFormState<TicketValues>({
+    subscription: { values: true },
+  });
+
+  return isSending ? (
+    <ActivityIndicator
+      aria-label={t('common.loading')}
+      color={colors.accent}
+      style={styles.spinner}
+    />
+  ) : (
+    <IconButton
+      icon={SendHorizontal}
+      color="accent"
+      label={t('support.form.send')}
+      disabled={isOffline || !values?.body?.trim()}
+      onPress={onPress}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
   input: { maxHeight: 120, paddingVertical: spacing.md },
+  spinner: { width: sizes.touchTarget },
 });

@@ -48,7 +48,10 @@ export function TicketDetails({
             title={attachment.name}
             trailing={
               download.runningName === attachment.id && (
-                <ActivityIndicator color={colors.accent} />
+                <ActivityIndicator
+                  aria-label={t('common.loading')}
+                  color={colors.accent}
+                />
               )
             }
             hasChevron

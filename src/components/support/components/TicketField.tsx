@@ -2,21 +2,27 @@ import { useTranslation } from 'react-i18next';
 import { FormTextField, type TextFieldProps } from '../../common';
 import { MAX_LENGTHS } from '../utils/limits';
 
-interface TicketFieldProps extends Pick<
+interface TicketFieldProps extends Omit<
   TextFieldProps,
-  'label' | 'placeholder' | 'editable' | 'style' | 'trailing'
+  'value' | 'onChangeText' | 'onFocus' | 'onBlur'
 > {
   name: keyof typeof MAX_LENGTHS;
+  /** An empty field shows no error. */
+  allowsEmpty?: boolean;
 }
 
-/** Has no `maxLength`, which would cut pasted text without a word. */
-export function TicketField({ name, ...fieldProps }: TicketFieldProps) {
+/** Has no `maxLength`, which would silently truncate pasted text. */
+export function TicketField({
+  name,
+  allowsEmpty,
+  ...fieldProps
+}: TicketFieldProps) {
   const { t } = useTranslation();
   const maxLength = MAX_LENGTHS[name];
 
   function validateText(text: string) {
     const { length } = Array.from(text.trim());
-    if (length === 0) {
+    if (length === 0 && !allowsEmpty) {
       return t(`support.form.missing.${name}`);
     }
     return length > maxLength

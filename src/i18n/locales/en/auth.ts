@@ -31,6 +31,7 @@ export const auth = {
     label: 'Verification code',
     paste: 'Paste',
     resend: 'Send a new code',
+    resent: 'We sent you a new code.',
     resendIn: 'New code in {{time}}',
   },
   identity: {

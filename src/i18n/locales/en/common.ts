@@ -19,6 +19,12 @@ export const common = {
   deleteDigit: 'Delete last digit',
   pinProgress: '{{entered}} of {{length}} digits entered',
   amountHidden: 'Amount hidden',
+  discard: {
+    title: 'Leave this page?',
+    message: 'What you entered will be lost.',
+    confirm: 'Leave',
+    close: 'Keep editing',
+  },
   offline: {
     banner: 'You’re offline.',
     bannerWithTime: 'You’re offline. Showing activity saved at {{time}}.',

@@ -5,6 +5,7 @@ export const deletion = {
   pinTitle: 'Enter your PIN to delete your account',
   cancel: 'Keep my account',
   notice: 'Your account will be deleted on {{date}}.',
+  cancelled: 'Your account won’t be deleted.',
   review: 'Review or cancel',
   states: {
     ready: {

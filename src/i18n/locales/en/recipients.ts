@@ -15,6 +15,7 @@ export const recipients = {
   nicknameRequired: 'Enter a nickname.',
   save: 'Save',
   remove: 'Remove',
+  removed: 'Recipient removed',
   payAgain: { in: 'Add again', out: 'Pay again' },
   retry: 'Retry payment',
   warnings: {

@@ -30,6 +30,8 @@ export const security = {
     save: 'Save',
     remove: 'Remove device',
     confirmRemoval: 'Remove and sign out',
+    renamed: 'Device renamed',
+    removed: 'Device removed',
     removeOther:
       'This device will be signed out now. Signing in on it again will need an SMS code and your PIN.',
     removeCurrent:

@@ -38,6 +38,8 @@ export const support = {
     add: 'Attach a file',
     remove: 'Remove {{name}}',
     hint: 'Up to {{maxCount}} pictures or PDF files, {{maxMegabytes}} MB each.',
+    discardWarning:
+      'Your text is kept, but you’ll need to attach your files again.',
     pickerFailed: 'We couldn’t open that file. Please choose another.',
   },
 };

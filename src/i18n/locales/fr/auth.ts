@@ -36,6 +36,7 @@ export const auth: Translation<typeof english> = {
     label: 'Code de vérification',
     paste: 'Coller',
     resend: 'Envoyer un nouveau code',
+    resent: 'Nous vous avons envoyé un nouveau code.',
     resendIn: 'Nouveau code dans {{time}}',
   },
   identity: {

@@ -22,6 +22,12 @@ export const common: Translation<typeof english> = {
   deleteDigit: 'Effacer le dernier chiffre',
   pinProgress: '{{entered}} chiffres saisis sur {{length}}',
   amountHidden: 'Montant masqué',
+  discard: {
+    title: 'Quitter cette page\u00a0?',
+    message: 'Votre saisie sera perdue.',
+    confirm: 'Quitter',
+    close: 'Continuer la saisie',
+  },
   offline: {
     banner: 'Vous êtes hors ligne.',
     bannerWithTime: 'Hors ligne. Données de {{time}}.',

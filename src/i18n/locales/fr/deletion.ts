@@ -8,6 +8,7 @@ export const deletion: Translation<typeof english> = {
   pinTitle: 'Saisissez votre PIN pour supprimer votre compte',
   cancel: 'Garder mon compte',
   notice: 'Votre compte sera supprimé le {{date}}.',
+  cancelled: 'Votre compte ne sera pas supprimé.',
   review: 'Voir ou annuler',
   states: {
     ready: {

@@ -21,6 +21,7 @@ export const recipients: Translation<typeof english> = {
   nicknameRequired: 'Saisissez un surnom.',
   save: 'Enregistrer',
   remove: 'Supprimer',
+  removed: 'Bénéficiaire supprimé',
   payAgain: { in: 'Ajouter à nouveau', out: 'Payer à nouveau' },
   retry: 'Réessayer le paiement',
   warnings: {

@@ -34,6 +34,8 @@ export const security: Translation<typeof english> = {
     save: 'Enregistrer',
     remove: 'Retirer l’appareil',
     confirmRemoval: 'Retirer et déconnecter',
+    renamed: 'Appareil renommé',
+    removed: 'Appareil retiré',
     removeOther:
       'Cet appareil sera déconnecté tout de suite. Pour s’y reconnecter, il faudra un code SMS et votre PIN.',
     removeCurrent:

@@ -42,6 +42,8 @@ export const support: Translation<typeof english> = {
     add: 'Joindre un fichier',
     remove: 'Retirer {{name}}',
     hint: 'Jusqu’à {{maxCount}} images ou PDF, de {{maxMegabytes}} Mo chacun.',
+    discardWarning:
+      'Votre texte est conservé, mais vous devrez joindre vos fichiers à nouveau.',
     pickerFailed:
       'Impossible d’ouvrir ce fichier. Veuillez en choisir un autre.',
   },

@@ -37,6 +37,7 @@ export const auth: Translation<typeof english> = {
     label: 'Umubare ngenzuzi',
     paste: 'Omeka',
     resend: 'Ohereza undi mubare',
+    resent: 'Twakoherereje undi mubare ngenzuzi.',
     resendIn: 'Saba undi mu {{time}}',
   },
   identity: {

@@ -22,6 +22,12 @@ export const common: Translation<typeof english> = {
   deleteDigit: 'Siba umubare uheruka',
   pinProgress: 'Umaze kwandika imibare {{entered}} kuri {{length}}',
   amountHidden: 'Amafaranga ahishwe',
+  discard: {
+    title: 'Uve kuri iyi paji?',
+    message: 'Ibyo wanditse birasibika.',
+    confirm: 'Vaho',
+    close: 'Komeza wandike',
+  },
   offline: {
     banner: 'Nta interineti ufite.',
     bannerWithTime: 'Nta interineti. Byabitswe saa {{time}}.',

@@ -8,6 +8,7 @@ export const deletion: Translation<typeof english> = {
   pinTitle: 'Andika PIN ngo usibe konti yawe',
   cancel: 'Gumana konti yanjye',
   notice: 'Konti yawe izasibwa ku wa {{date}}.',
+  cancelled: 'Konti yawe ntizasibwa.',
   review: 'Reba cyangwa uhagarike',
   states: {
     ready: {

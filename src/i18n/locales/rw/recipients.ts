@@ -18,6 +18,7 @@ export const recipients: Translation<typeof english> = {
   nicknameRequired: 'Andika izina.',
   save: 'Bika',
   remove: 'Siba',
+  removed: 'Uwakira yasibwe',
   payAgain: { in: 'Ongera ubitse', out: 'Ongera wishyure' },
   retry: 'Ongera ugerageze',
   warnings: {

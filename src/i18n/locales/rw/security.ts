@@ -32,6 +32,8 @@ export const security: Translation<typeof english> = {
     save: 'Bika',
     remove: 'Kuraho igikoresho',
     confirmRemoval: 'Kuraho, gisohoke',
+    renamed: 'Izina ry’igikoresho ryahinduwe',
+    removed: 'Igikoresho cyakuweho',
     removeOther:
       'Iki gikoresho kirahita gisohoka. Kongera kucyinjiriramo bizasaba umubare ngenzuzi na PIN yawe.',
     removeCurrent:

@@ -41,6 +41,7 @@ export const support: Translation<typeof english> = {
     add: 'Omekaho dosiye',
     remove: 'Kuraho {{name}}',
     hint: 'Amafoto cyangwa PDF bitarenze {{maxCount}}, buri kimwe kitarenze MB {{maxMegabytes}}.',
+    discardWarning: 'Ibyo wanditse birabikwa, ariko uzongera komekaho dosiye.',
     pickerFailed: 'Ntitwashoboye gufungura iyo dosiye. Hitamo indi.',
   },
 };
