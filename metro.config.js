@@ -1,4 +1,4 @@
-const { getDefaultConfig } = require('@react-native/metro-config');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 const { withSentryConfig } = require('@sentry/react-native/metro');
 
 // Metro's progress output calls Promise.withResolvers, which Node 20 lacks.
@@ -10,7 +10,22 @@ Promise.withResolvers ??= () => {
   return resolvers;
 };
 
-module.exports = withSentryConfig(getDefaultConfig(__dirname), {
+// Metro takes one inlined import of RTK Query for a require(), and would bundle
+// Redux Toolkit's CommonJS build beside its ES module.
+function resolveRequest(context, moduleName, platform) {
+  const isESMImport = context.isESMImport || moduleName === '@reduxjs/toolkit';
+  return context.resolveRequest(
+    { ...context, isESMImport },
+    moduleName,
+    platform
+  );
+}
+
+const config = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: { resolveRequest },
+});
+
+module.exports = withSentryConfig(config, {
   includeWebFeedback: false,
   includeWebReplay: false,
 });
