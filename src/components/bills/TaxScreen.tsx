@@ -63,7 +63,6 @@ export function TaxScreen({ navigation }: RootScreenProps<'Tax'>) {
                 : errorMessage
             }
             autoFocus
-            onSubmitEditing={form.submit}
             validate={(reference) =>
               reference ? undefined : t('bills.tax.referenceRequired')
             }

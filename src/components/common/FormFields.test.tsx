@@ -44,3 +44,16 @@ test('pasted digits are regrouped', () => {
 
   expect(input).toHaveDisplayValue('0421 5566 778');
 });
+
+test.each([
+  ['phone', <FormPhoneField name="account" label="Account" />],
+  ['digits', <FormDigitsField name="account" label="Account" />],
+])('the return key of a %s field submits the form', (_kind, field) => {
+  const onSubmit = jest.fn();
+  render(<Form onSubmit={onSubmit} render={() => field} />);
+  fireEvent.changeText(screen.getByLabelText('Account'), '0780000123');
+
+  fireEvent(screen.getByLabelText('Account'), 'submitEditing');
+
+  expect(onSubmit).toHaveBeenCalledTimes(1);
+});

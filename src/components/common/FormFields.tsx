@@ -1,4 +1,4 @@
-import { useField } from 'react-final-form';
+import { useField, useForm } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import {
   formatPhoneNumber,
@@ -75,6 +75,7 @@ export function FormPhoneField({
   ...fieldProps
 }: FormPhoneFieldProps) {
   const { t } = useTranslation();
+  const form = useForm();
 
   function validatePhone(value: string) {
     if (isOptional && value === '') {
@@ -90,6 +91,7 @@ export function FormPhoneField({
       placeholder="07XX XXX XXX"
       inputMode="tel"
       autoComplete="tel"
+      onSubmitEditing={form.submit}
       {...fieldProps}
       validate={validatePhone}
       normalize={normalizePhoneInput}
@@ -108,9 +110,11 @@ export function FormDigitsField({
   groupSizes,
   ...fieldProps
 }: FormDigitsFieldProps) {
+  const form = useForm();
   return (
     <FormTextField
       inputMode="numeric"
+      onSubmitEditing={form.submit}
       {...fieldProps}
       normalize={normalizeDigits}
       format={(digits) => groupDigits(digits, groupSizes)}

@@ -67,7 +67,6 @@ export function PhoneFields({ ownPhone, ...fieldProps }: PhoneFieldsProps) {
           name="account"
           autoComplete="off"
           autoFocus
-          onSubmitEditing={form.submit}
         />
       )}
       {network && (

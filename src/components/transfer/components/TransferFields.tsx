@@ -71,7 +71,6 @@ export function TransferFields() {
             validate={(digits) =>
               digits ? undefined : t('transfer.accountRequired')
             }
-            onSubmitEditing={form.submit}
           />
         </>
       ) : (
@@ -79,7 +78,6 @@ export function TransferFields() {
           name="account"
           hint={t(`transfer.hints.${destination}`)}
           autoComplete="off"
-          onSubmitEditing={form.submit}
         />
       )}
       {hasNoWallet && (
