@@ -1,13 +1,15 @@
 import { Component, useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import ShimmerPlaceholder from 'react-native-shimmer-placeholder';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { colors, getTint, radii, sizes, spacing } from '../../theme';
+import { Card } from './Card';
 import { useReducedMotion } from './hooks/useReducedMotion';
 
 const SHIMMER_COLORS = [getTint('textSecondary')];
 const SHIMMER_DURATION_MS = 1200;
+const CARD_HEIGHT_PER_ROW = 56;
 
 function Highlight() {
   const gradientId = useId();
@@ -81,10 +83,19 @@ export function ShimmerRows({ rowCount }: { rowCount: number }) {
   );
 }
 
+/** The loading state of a DetailRow. */
+export function ShimmerDetailRow() {
+  return (
+    <View style={styles.detailRow}>
+      <Shimmer width={64} height={14} />
+      <Shimmer width={96} height={14} />
+    </View>
+  );
+}
+
 /** The loading state of a screen of full-width cards. */
 export function ShimmerCards({ heights }: { heights: readonly number[] }) {
   const { t } = useTranslation();
-  const width = useWindowDimensions().width - 2 * spacing.screen;
   return (
     <View
       accessible
@@ -93,12 +104,14 @@ export function ShimmerCards({ heights }: { heights: readonly number[] }) {
       style={styles.cards}
     >
       {heights.map((height, index) => (
-        <Shimmer
-          key={index}
-          width={width}
-          height={height}
-          radius={radii.card}
-        />
+        <Card key={index} style={[styles.card, { height }]}>
+          {Array.from(
+            { length: Math.floor(height / CARD_HEIGHT_PER_ROW) },
+            (_, rowIndex) => (
+              <ShimmerDetailRow key={rowIndex} />
+            )
+          )}
+        </Card>
       ))}
     </View>
   );
@@ -111,6 +124,12 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
+  detailRow: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingVertical: spacing.md + 2,
+  },
+  card: { justifyContent: 'space-evenly' },
   cards: { gap: spacing.lg },
   text: { flex: 1, gap: spacing.sm },
 });

@@ -2,7 +2,12 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { RootScreenProps } from '../../navigation/stack';
-import { QueryPlaceholder, RefreshError, Screen } from '../common';
+import {
+  QueryPlaceholder,
+  RefreshError,
+  Screen,
+  usePullToRefresh,
+} from '../common';
 import { ReceiptButtons } from '../documents';
 import { GetHelpButton } from '../support';
 import { OutcomeScreen } from './components/OutcomeScreen';
@@ -15,6 +20,7 @@ export function ResultScreen({ navigation, route }: RootScreenProps<'Result'>) {
   const { t } = useTranslation();
   const { transaction, error, isFetching, fetchedAtMs, refetch } =
     useTransaction(route.params.transactionId);
+  const refreshControl = usePullToRefresh(refetch);
   const hasWithdrawalCode =
     transaction?.type === 'cashout' && transaction.status === 'pending';
 
@@ -44,6 +50,7 @@ export function ResultScreen({ navigation, route }: RootScreenProps<'Result'>) {
       isFinal={!isPending}
       isCentered={isPending}
       cachedAtMs={fetchedAtMs}
+      refreshControl={refreshControl}
       actions={!isPending && <ReceiptButtons transaction={transaction} />}
       retryButton={<RetryButton transaction={transaction} />}
     >

@@ -2,14 +2,12 @@ import { useFocusEffect } from '@react-navigation/native';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import { Fragment, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import {
   useListBundlesQuery,
   type Bundle,
   type BundleKind,
 } from '../../../api';
 import { useRootNavigation } from '../../../navigation/stack';
-import { spacing } from '../../../theme';
 import { formatAmount } from '../../../utils';
 import {
   AppText,
@@ -22,6 +20,7 @@ import {
   Screen,
   SegmentedControl,
   useLanguage,
+  usePullToRefresh,
 } from '../../common';
 import { RecipientCard, type EntryStep } from '../../payment';
 
@@ -35,6 +34,7 @@ export function BundleStep({ draft, onChangeRecipient, ...header }: EntryStep) {
   const [kind, setKind] = useState<BundleKind>('data');
   const { data, error, isFetching, fulfilledTimeStamp, refetch } =
     useListBundlesQuery();
+  const refreshControl = usePullToRefresh(refetch);
   const { target } = draft.details;
   const bundles = data?.items.filter(
     (bundle) => bundle.network === target.network && bundle.kind === kind
@@ -60,7 +60,7 @@ export function BundleStep({ draft, onChangeRecipient, ...header }: EntryStep) {
           error={error}
           onRetry={refetch}
           isRetrying={isFetching}
-          rowCount={4}
+          cardHeights={[240]}
         />
       );
     }
@@ -77,7 +77,7 @@ export function BundleStep({ draft, onChangeRecipient, ...header }: EntryStep) {
       );
     }
     return (
-      <Card style={styles.list}>
+      <Card>
         {bundles.map((bundle, index) => (
           <Fragment key={bundle.code}>
             {index > 0 && <Divider />}
@@ -101,7 +101,11 @@ export function BundleStep({ draft, onChangeRecipient, ...header }: EntryStep) {
   }
 
   return (
-    <Screen {...header} cachedAtMs={fulfilledTimeStamp}>
+    <Screen
+      {...header}
+      cachedAtMs={fulfilledTimeStamp}
+      refreshControl={refreshControl}
+    >
       <RecipientCard draft={draft} onChange={onChangeRecipient} />
       <SegmentedControl
         label={t('bills.bundles.kind')}
@@ -117,5 +121,3 @@ export function BundleStep({ draft, onChangeRecipient, ...header }: EntryStep) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ list: { paddingVertical: spacing.xs } });

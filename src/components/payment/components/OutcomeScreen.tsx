@@ -1,7 +1,7 @@
 import { useNavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ScrollViewProps } from 'react-native';
 import { useRootNavigation } from '../../../navigation/stack';
 import { spacing } from '../../../theme';
 import {
@@ -19,6 +19,7 @@ interface OutcomeScreenProps {
   isFinal: boolean;
   isCentered?: boolean;
   cachedAtMs?: number;
+  refreshControl?: ScrollViewProps['refreshControl'];
   /** Buttons above the exits. In a short window they scroll with the content. */
   actions?: ReactNode;
   /** Stays above the exits in every window. */
@@ -31,6 +32,7 @@ export function OutcomeScreen({
   isFinal,
   isCentered,
   cachedAtMs,
+  refreshControl,
   actions,
   retryButton,
 }: OutcomeScreenProps) {
@@ -46,6 +48,7 @@ export function OutcomeScreen({
   return (
     <Screen
       cachedAtMs={cachedAtMs}
+      refreshControl={refreshControl}
       contentStyle={isCentered ? styles.centered : styles.content}
       footer={
         <>

@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { GuestQuote, PaymentDetails, Quote } from '../../../api';
 import { selectIsBalanceHidden, useAppSelector } from '../../../store';
-import { spacing } from '../../../theme';
 import { formatAmount, formatPhoneNumber } from '../../../utils';
 import {
   AppText,
   Card,
   DetailRow,
   Divider,
-  Shimmer,
+  ShimmerDetailRow,
   useLanguage,
 } from '../../common';
 import { listProductRows } from '../../documents';
@@ -19,15 +18,6 @@ interface QuoteSummaryProps {
   details: PaymentDetails;
   quote: (GuestQuote & Partial<Quote>) | undefined;
   isLoading: boolean;
-}
-
-function ShimmerRow() {
-  return (
-    <View style={styles.shimmerRow}>
-      <Shimmer width={64} height={14} />
-      <Shimmer width={96} height={14} />
-    </View>
-  );
 }
 
 export function QuoteSummary({ details, quote, isLoading }: QuoteSummaryProps) {
@@ -77,9 +67,9 @@ export function QuoteSummary({ details, quote, isLoading }: QuoteSummaryProps) {
         )}
         {isLoading && (
           <View accessible role="progressbar" aria-label={t('common.loading')}>
-            <ShimmerRow />
+            <ShimmerDetailRow />
             <Divider />
-            <ShimmerRow />
+            <ShimmerDetailRow />
           </View>
         )}
       </Card>
@@ -95,11 +85,3 @@ export function QuoteSummary({ details, quote, isLoading }: QuoteSummaryProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  shimmerRow: {
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    paddingVertical: spacing.md + 2,
-  },
-});
