@@ -30,6 +30,8 @@ interface BarChartProps {
   /** Six groups fit a 320-point screen. */
   groups: readonly BarChartGroup[];
   formatValue: (value: number) => string;
+  /** The group that is highlighted. */
+  selectedIndex?: number;
 }
 
 interface BarsProps extends Pick<BarChartProps, 'series'> {
@@ -77,6 +79,7 @@ export function BarChart({
   series,
   groups,
   formatValue,
+  selectedIndex,
 }: BarChartProps) {
   const maxValue = Math.max(0, ...groups.flatMap((group) => group.values));
 
@@ -93,18 +96,18 @@ export function BarChart({
         {formatValue(maxValue)}
       </AppText>
       <View style={styles.plot}>
-        {groups.map((group) => (
+        {groups.map((group, index) => (
           <View
             key={group.label}
             accessible
             role="img"
             aria-label={describeGroup(group)}
-            style={styles.group}
+            style={[styles.group, index === selectedIndex && styles.selected]}
           >
             <Bars series={series} values={group.values} maxValue={maxValue} />
             <AppText
               variant="label"
-              color="textSecondary"
+              color={index === selectedIndex ? 'text' : 'textSecondary'}
               align="center"
               maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE}
             >
@@ -132,7 +135,8 @@ export function BarChart({
 const styles = StyleSheet.create({
   chart: { gap: spacing.xs, paddingVertical: spacing.md },
   plot: { flexDirection: 'row' },
-  group: { flex: 1, gap: spacing.sm },
+  group: { flex: 1, gap: spacing.sm, paddingVertical: spacing.xs },
+  selected: { borderRadius: spacing.sm, backgroundColor: colors.surfaceRaised },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',

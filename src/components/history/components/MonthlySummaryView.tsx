@@ -38,6 +38,7 @@ export function MonthlySummaryView({ months }: MonthlySummary) {
             ...getMonthLabels(month, language),
             values: [moneyIn.total, moneyOut.total],
           }))}
+          selectedIndex={index}
           formatValue={(value) =>
             isHidden ? t('common.amountHidden') : formatAmount(value, language)
           }
