@@ -17,7 +17,7 @@ test('send form', async ({ app, captureScreen, startSignedIn, transfer }) => {
   await app.setNetworkConnected(false);
   await captureScreen('transfer-bank-errors-offline');
   await app.setNetworkConnected(true);
-  await app.pressButton('Choose a bank');
+  await app.pressButton(/Choose a bank/);
   await captureScreen('transfer-banks');
   await app.pressButton('Bank of Kigali');
   await transfer.fillField('Account number', accounts.bank);

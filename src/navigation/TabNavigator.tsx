@@ -19,6 +19,7 @@ import { colors, fonts, typography } from '../theme';
 import type { TabParamList } from './types';
 
 const TAB_COUNT = 4;
+const MIN_WIDE_TAB_WIDTH = 88;
 const TAB_BAR_HEIGHT = 58;
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -44,7 +45,11 @@ export function TabNavigator() {
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarLabelPosition: 'below-icon',
         // The label may use the tab's padding: "Umwirondoro" needs it at 320 points.
-        tabBarLabelStyle: [styles.label, { minWidth: tabWidth }],
+        tabBarLabelStyle: [
+          styles.label,
+          { minWidth: tabWidth },
+          tabWidth < MIN_WIDE_TAB_WIDTH && styles.narrowLabel,
+        ],
         tabBarAllowFontScaling: false,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
@@ -79,4 +84,5 @@ const styles = StyleSheet.create({
     fontFamily: fonts.medium,
     letterSpacing: -0.2,
   },
+  narrowLabel: { fontSize: 11 },
 });

@@ -14,6 +14,7 @@ import {
   type ColorName,
 } from '../../theme';
 import { AppText } from './AppText';
+import { useHasVeryLargeText } from './hooks/useHasLargeText';
 import { Touchable } from './Touchable';
 
 const variants = {
@@ -49,6 +50,7 @@ export function Button({
   testID,
 }: ButtonProps) {
   const isDisabled = disabled || Boolean(disabledReason);
+  const hasRoomForIcon = !useHasVeryLargeText();
   const isFilled = variant !== 'text';
   const { backgroundColor } =
     variants[isDisabled && isFilled ? 'secondary' : variant];
@@ -71,7 +73,9 @@ export function Button({
         testID={testID}
       >
         {isLoading && <ActivityIndicator color={colors[color]} />}
-        {!isLoading && Icon && <Icon size={20} color={colors[color]} />}
+        {!isLoading && hasRoomForIcon && Icon && (
+          <Icon size={20} color={colors[color]} />
+        )}
         <AppText
           weight="semibold"
           color={color}

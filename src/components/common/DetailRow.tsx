@@ -10,7 +10,7 @@ interface DetailRowProps {
   testID?: string;
 }
 
-/** A label and its value. A long label wraps; a long value moves under it. */
+/** A label and its value. A value that does not fit beside the label moves under it. */
 export function DetailRow({ label, value, isTotal, testID }: DetailRowProps) {
   const variant = isTotal ? 'section' : 'body';
   const isStacked = useHasLargeText();
@@ -22,7 +22,7 @@ export function DetailRow({ label, value, isTotal, testID }: DetailRowProps) {
         color={isTotal ? 'text' : 'textSecondary'}
         style={[
           styles.label,
-          isTotal ? styles.totalLabel : styles.compact,
+          !isTotal && styles.compact,
           isStacked && styles.stackedLabel,
         ]}
       >
@@ -31,7 +31,11 @@ export function DetailRow({ label, value, isTotal, testID }: DetailRowProps) {
       <AppText
         variant={variant}
         weight="semibold"
-        style={[styles.value, !isTotal && styles.compact]}
+        style={[
+          styles.value,
+          !isTotal && styles.compact,
+          !isStacked && styles.trailingValue,
+        ]}
       >
         {value}
       </AppText>
@@ -47,8 +51,8 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   compact: { fontSize: 15 },
-  label: { flexGrow: 1, flexBasis: '32%' },
-  totalLabel: { flexBasis: '42%' },
+  label: { flexShrink: 1 },
+  trailingValue: { marginLeft: 'auto' },
   stackedLabel: { flexBasis: '100%' },
   value: { flexShrink: 1, fontVariant: ['tabular-nums'] },
 });

@@ -6,6 +6,7 @@ import { spacing, type ColorName } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { useAnnouncement } from './hooks/useAnnouncement';
+import { useIsCompactWindow } from './hooks/useIsCompactWindow';
 import { IconBadge } from './IconBadge';
 
 interface EmptyStateProps {
@@ -23,9 +24,10 @@ export function EmptyState({
   message,
   action,
 }: EmptyStateProps) {
+  const isCompact = useIsCompactWindow();
   return (
-    <View style={styles.container}>
-      <IconBadge icon={icon} color={color} size={64} />
+    <View style={[styles.container, isCompact && styles.compact]}>
+      <IconBadge icon={icon} color={color} size={isCompact ? 48 : 64} />
       <View style={styles.text}>
         {title ? (
           <AppText variant="section" align="center">
@@ -74,6 +76,7 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingVertical: spacing.xxl,
   },
+  compact: { gap: spacing.md, paddingVertical: spacing.xs },
   text: { maxWidth: 280, gap: spacing.xs },
   action: { minWidth: 200, maxWidth: '100%' },
 });

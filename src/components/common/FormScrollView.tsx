@@ -11,7 +11,7 @@ import {
 const FIELD_MARGIN = 40;
 const SCROLL_EVENT_INTERVAL_MS = 50;
 
-type FormScrollViewProps = Omit<ScrollViewProps, 'onLayout' | 'onScroll'>;
+type FormScrollViewProps = Omit<ScrollViewProps, 'onScroll'>;
 
 /** Scrolls its focused field into view when the keyboard opens or shrinks it. */
 export function FormScrollView(props: FormScrollViewProps) {
@@ -53,9 +53,10 @@ export function FormScrollView(props: FormScrollViewProps) {
       ref={scrollViewRef}
       innerViewRef={contentRef}
       scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
-      onLayout={({ nativeEvent }) => {
-        viewportRef.current.height = nativeEvent.layout.height;
+      onLayout={(event) => {
+        viewportRef.current.height = event.nativeEvent.layout.height;
         revealFocusedField();
+        props.onLayout?.(event);
       }}
       onScroll={({ nativeEvent }) => {
         viewportRef.current.offset = nativeEvent.contentOffset.y;

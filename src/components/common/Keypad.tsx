@@ -7,6 +7,8 @@ import { colors, opacities, sizes } from '../../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
+export const MAX_KEYPAD_FONT_SCALE = 1.3;
+
 const DIGITS = ['1', '2', '3', '4', '5', '6', '7', '8', '9'];
 const COMPACT_WINDOW_HEIGHT = 700;
 
@@ -36,7 +38,7 @@ function KeypadView({ onDigits, onDelete, cornerKey, disabled }: KeypadProps) {
       >
         <AppText
           weight="medium"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_KEYPAD_FONT_SCALE}
           style={styles.digit}
         >
           {key}

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
 import { colors, spacing } from '../../theme';
 import { AppText } from './AppText';
+import { useHasLargeText } from './hooks/useHasLargeText';
 import { Touchable } from './Touchable';
 
 interface LinkButtonProps {
@@ -18,6 +19,7 @@ export function LinkButton({
   icon: Icon,
   disabled,
 }: LinkButtonProps) {
+  const iconSize = useHasLargeText() ? 22 : 16;
   const color = disabled ? 'outline' : 'accent';
   return (
     <Touchable
@@ -25,7 +27,7 @@ export function LinkButton({
       disabled={disabled}
       style={styles.link}
     >
-      {Icon && <Icon size={16} color={colors[color]} />}
+      {Icon && <Icon size={iconSize} color={colors[color]} />}
       <AppText
         variant="secondary"
         weight="semibold"

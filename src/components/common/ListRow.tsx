@@ -7,6 +7,9 @@ import { AppText } from './AppText';
 import { useHasLargeText, useHasVeryLargeText } from './hooks/useHasLargeText';
 import { Touchable } from './Touchable';
 
+// Beyond this, "Remboursement" is wider than a card at 320 points.
+const MAX_TITLE_FONT_SCALE = 1.8;
+
 interface ListRowProps {
   title: string;
   titleColor?: ColorName;
@@ -33,13 +36,28 @@ export function ListRow({
 }: ListRowProps) {
   // Large text leaves no room for a third column.
   const isStacked = useHasLargeText();
-  const isLeadingStacked = useHasVeryLargeText();
+  const hasIconLine = useHasVeryLargeText() && Boolean(leading);
+  const endIcons = (
+    <>
+      {isSelected && <Check size={20} color={colors.accent} />}
+      {hasChevron && <ChevronRight size={20} color={colors.textSecondary} />}
+    </>
+  );
   const content = (
     <>
-      {!isLeadingStacked && leading}
+      {!hasIconLine && leading}
       <View style={styles.text}>
-        {isLeadingStacked && leading}
-        <AppText weight="semibold" color={titleColor}>
+        {hasIconLine && (
+          <View style={styles.iconLine}>
+            {leading}
+            {endIcons}
+          </View>
+        )}
+        <AppText
+          weight="semibold"
+          color={titleColor}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        >
           {title}
         </AppText>
         {subtitle ? (
@@ -54,8 +72,7 @@ export function ListRow({
       {!isStacked && trailing ? (
         <View style={styles.trailing}>{trailing}</View>
       ) : null}
-      {isSelected && <Check size={20} color={colors.accent} />}
-      {hasChevron && <ChevronRight size={20} color={colors.textSecondary} />}
+      {!hasIconLine && endIcons}
     </>
   );
 
@@ -84,6 +101,13 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   text: { flex: 1 },
+  iconLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
   stacked: { alignItems: 'flex-start', gap: 2 },
   trailing: { alignItems: 'flex-end', gap: 2 },
 });

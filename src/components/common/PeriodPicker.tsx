@@ -15,6 +15,7 @@ import {
 import { AppText } from './AppText';
 import { Card, Divider } from './Card';
 import { Chip } from './Chip';
+import { useHasLargeText } from './hooks/useHasLargeText';
 import { useLanguage } from './hooks/useLanguage';
 import { ListRow } from './ListRow';
 
@@ -29,6 +30,7 @@ export function PeriodPicker({ range, onChange }: PeriodPickerProps) {
   const language = useLanguage();
   const { DatePicker } = useServices();
   const [editedEnd, setEditedEnd] = useState<keyof DayRange>();
+  const presetStyle = useHasLargeText() ? styles.fullWidth : styles.half;
   const selectedPreset = findRangePreset(range);
 
   function changeDay(end: keyof DayRange, day: string) {
@@ -40,7 +42,7 @@ export function PeriodPicker({ range, onChange }: PeriodPickerProps) {
     <>
       <View style={styles.presets}>
         {rangePresets.map((preset) => (
-          <View key={preset} style={styles.preset}>
+          <View key={preset} style={presetStyle}>
             <Chip
               label={t(`common.period.${preset}`)}
               isSelected={preset === selectedPreset}
@@ -51,7 +53,7 @@ export function PeriodPicker({ range, onChange }: PeriodPickerProps) {
             />
           </View>
         ))}
-        <View style={styles.preset}>
+        <View style={presetStyle}>
           <Chip
             label={t('common.period.custom')}
             isSelected={!selectedPreset}
@@ -91,6 +93,7 @@ export function PeriodPicker({ range, onChange }: PeriodPickerProps) {
 
 const styles = StyleSheet.create({
   presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  preset: { flexGrow: 1, minWidth: '45%' },
+  half: { flexGrow: 1, flexBasis: '45%' },
+  fullWidth: { flexBasis: '100%' },
   days: { backgroundColor: colors.surfaceRaised },
 });

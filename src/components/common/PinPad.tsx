@@ -126,7 +126,7 @@ export function PinPad({
           </AppText>
         )}
       </View>
-      {action}
+      {action ?? <View style={styles.spacer} />}
       <Keypad
         onDigits={appendDigits}
         onDelete={deleteDigit}
@@ -149,4 +149,5 @@ const styles = StyleSheet.create({
   },
   filledDot: { borderColor: colors.accent, backgroundColor: colors.accent },
   message: { minHeight: spacing.xl, alignSelf: 'stretch' },
+  spacer: { height: spacing.sm },
 });

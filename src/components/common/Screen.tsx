@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import {
   StyleSheet,
   View,
@@ -12,6 +12,8 @@ import { useHasVeryLargeText } from './hooks/useHasLargeText';
 import { KeyboardAvoider } from './KeyboardAvoider';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+const CONTENT_BOTTOM_PADDING = spacing.lg;
 
 interface ScreenProps extends ScreenHeaderProps {
   children: ReactNode;
@@ -40,8 +42,16 @@ export function Screen({
   const bottomInset = headerProps.isTab ? 0 : insets.bottom;
   // A fixed footer would leave no room for the content.
   const isFooterScrolled = useHasVeryLargeText() && isScrollable;
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  // A line above the footer shows that the content continues under it.
+  const hasFooterLine =
+    !isFooterScrolled &&
+    contentHeight - CONTENT_BOTTOM_PADDING > viewportHeight;
   const footerView = footer ? (
-    <View style={styles.footer}>{footer}</View>
+    <View style={[styles.footer, hasFooterLine && styles.footerLine]}>
+      {footer}
+    </View>
   ) : null;
 
   return (
@@ -67,6 +77,10 @@ export function Screen({
           <FormScrollView
             refreshControl={refreshControl}
             contentContainerStyle={styles.scrolled}
+            onLayout={({ nativeEvent }) =>
+              setViewportHeight(nativeEvent.layout.height)
+            }
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
           >
             <View style={[styles.content, contentStyle]}>{children}</View>
             {isFooterScrolled && footerView}
@@ -89,12 +103,15 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingHorizontal: spacing.screen,
     paddingTop: spacing.xs,
-    paddingBottom: spacing.lg,
+    paddingBottom: CONTENT_BOTTOM_PADDING,
   },
   footer: {
     gap: spacing.md,
     paddingHorizontal: spacing.screen,
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: 'transparent',
   },
+  footerLine: { borderTopColor: colors.border },
 });

@@ -28,5 +28,5 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     columnGap: spacing.md,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
 });

@@ -25,6 +25,7 @@ export function SegmentedControl<Value extends string>({
   const { width } = useWindowDimensions();
   const isGrid =
     !isStacked && options.length > 3 && width < MIN_FOUR_COLUMN_WIDTH;
+  const isPair = !isStacked && options.length === 2;
 
   return (
     <View
@@ -43,7 +44,7 @@ export function SegmentedControl<Value extends string>({
             style={[
               styles.target,
               !isStacked && styles.column,
-              isGrid && styles.gridCell,
+              (isGrid || isPair) && styles.half,
             ]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
@@ -71,7 +72,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   grid: { flexWrap: 'wrap' },
-  gridCell: { flexBasis: '50%' },
+  half: { flexBasis: '50%' },
   stacked: { flexDirection: 'column' },
   column: { flexGrow: 1, flexShrink: 1 },
   target: { paddingVertical: spacing.xs },

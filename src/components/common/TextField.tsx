@@ -3,6 +3,9 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, fonts, sizes, spacing, typography } from '../../theme';
 import { Field, fieldBoxStyles } from './Field';
 
+// A meter number must stay whole on one line at 320 points.
+const MAX_INPUT_FONT_SCALE = 1.8;
+
 export interface TextFieldProps extends TextInputProps {
   label: string;
   hint?: string;
@@ -35,6 +38,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           accessibilityHint={errorMessage ?? hint}
+          maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
           keyboardAppearance="dark"
           placeholderTextColor={colors.outline}
           selectionColor={colors.accent}

@@ -117,6 +117,6 @@ const styles = StyleSheet.create({
   },
   actions: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center' },
-  addMoney: { flexGrow: 1, flexShrink: 1 },
-  receive: { flexGrow: 1 },
+  addMoney: { flexGrow: 1, flexShrink: 1, minWidth: '48%' },
+  receive: { flexGrow: 1, minWidth: '46%' },
 });

@@ -193,6 +193,5 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: 6,
-    marginHorizontal: -spacing.lg,
   },
 });

@@ -37,9 +37,11 @@ function NoteForm({
         label={t('transfer.note.label')}
         hint={t(`transfer.note.hints.${isShared ? 'shared' : 'private'}`)}
         defaultValue={text}
-        onChangeText={onChange}
+        onChangeText={(typedText) => onChange(typedText.replaceAll('\n', ' '))}
         onSubmitEditing={onDone}
         maxLength={MAX_NOTE_LENGTH}
+        multiline
+        submitBehavior="blurAndSubmit"
         returnKeyType="done"
         autoFocus
       />

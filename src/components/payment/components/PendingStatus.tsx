@@ -38,7 +38,11 @@ export function PendingStatus({
     checkedAtMs === undefined
       ? undefined
       : t('payment.pending.lastChecked', {
-          time: formatRecentTime(checkedAtMs, language),
+          // The phone's clock may be behind the server's.
+          time: formatRecentTime(
+            Math.max(checkedAtMs, Date.parse(transaction.createdAt)),
+            language
+          ),
         });
 
   const steps: TimelineStep[] = needsApproval

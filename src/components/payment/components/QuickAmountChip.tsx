@@ -18,6 +18,7 @@ function QuickAmountChipView({
     <Chip
       label={formatNumber(amount, language)}
       isSelected={isSelected}
+      isDense
       onPress={() => onSelect(amount)}
     />
   );

@@ -4,7 +4,11 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { colors, durationsMs, getTint, radii, spacing } from '../../../theme';
-import { statusColors, useReducedMotion } from '../../common';
+import {
+  statusColors,
+  useIsCompactWindow,
+  useReducedMotion,
+} from '../../common';
 
 const icons = { success: Check, failed: X, reversed: Undo2 };
 
@@ -13,6 +17,7 @@ export type FinalStatus = keyof typeof icons;
 export function ReceiptBadge({ status }: { status: FinalStatus }) {
   const [scale] = useState(() => new Animated.Value(0.6));
   const duration = useReducedMotion() ? 0 : durationsMs.long;
+  const iconSize = useIsCompactWindow() ? 22 : 40;
   const Icon = icons[status];
   const color = statusColors[status];
 
@@ -31,17 +36,26 @@ export function ReceiptBadge({ status }: { status: FinalStatus }) {
       aria-hidden
       style={[
         styles.halo,
-        { backgroundColor: getTint(color), transform: [{ scale }] },
+        {
+          padding: iconSize / 4,
+          backgroundColor: getTint(color),
+          transform: [{ scale }],
+        },
       ]}
     >
-      <View style={[styles.disc, { backgroundColor: colors[color] }]}>
-        <Icon size={40} strokeWidth={3} color={colors.background} />
+      <View
+        style={[
+          styles.disc,
+          { padding: iconSize * 0.4, backgroundColor: colors[color] },
+        ]}
+      >
+        <Icon size={iconSize} strokeWidth={3} color={colors.background} />
       </View>
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  halo: { padding: 10, marginBottom: spacing.sm, borderRadius: radii.pill },
-  disc: { padding: spacing.lg, borderRadius: radii.pill },
+  halo: { marginBottom: spacing.sm, borderRadius: radii.pill },
+  disc: { borderRadius: radii.pill },
 });

@@ -7,6 +7,7 @@ import {
   CounterpartyBadge,
   LinkButton,
   ListRow,
+  useHasVeryLargeText,
   useIsCompactWindow,
 } from '../../common';
 import { useRecipientLabels } from '../hooks/useRecipientLabels';
@@ -22,13 +23,15 @@ function RecipientCardView({ draft, onChange }: RecipientCardProps) {
   const labels = useRecipientLabels(draft);
   // Without the icon, the account stays on one line.
   const isCompact = useIsCompactWindow();
+  const hasVeryLargeText = useHasVeryLargeText();
+  const hasBadge = !isCompact && !hasVeryLargeText;
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, !hasBadge && styles.withoutBadge]}>
       <ListRow
         {...labels}
         leading={
-          !isCompact && (
+          hasBadge && (
             <CounterpartyBadge
               type={draft.details.target.type}
               name={draft.recipientName}
@@ -45,4 +48,5 @@ export const RecipientCard = memo(RecipientCardView);
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.md, paddingVertical: 0 },
+  withoutBadge: { paddingLeft: spacing.lg },
 });

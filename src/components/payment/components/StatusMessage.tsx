@@ -7,9 +7,12 @@ import {
   spacing,
   type ColorName,
 } from '../../../theme';
-import { AppText, IconBadge, useAnnouncement } from '../../common';
-
-const BADGE_SIZE = 84;
+import {
+  AppText,
+  IconBadge,
+  useAnnouncement,
+  useIsCompactWindow,
+} from '../../common';
 
 interface StatusMessageProps {
   /** A spinner is shown without an icon. */
@@ -26,29 +29,45 @@ export function StatusMessage({
   title,
   message,
 }: StatusMessageProps) {
+  const isCompact = useIsCompactWindow();
+  const badgeSize = isCompact ? 52 : 84;
   useAnnouncement(`${title} ${message}`);
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isCompact && styles.compact]}>
       {icon ? (
-        <IconBadge icon={icon} color={color} size={BADGE_SIZE} />
+        <IconBadge icon={icon} color={color} size={badgeSize} />
       ) : (
         <View
           aria-hidden
-          style={[styles.spinner, { backgroundColor: getTint(color) }]}
+          style={[
+            styles.spinner,
+            {
+              width: badgeSize,
+              height: badgeSize,
+              backgroundColor: getTint(color),
+            },
+          ]}
         >
-          <ActivityIndicator size="large" color={colors[color]} />
+          <ActivityIndicator
+            size={isCompact ? 'small' : 'large'}
+            color={colors[color]}
+          />
         </View>
       )}
       <AppText
         role="heading"
-        variant="heading"
+        variant={isCompact ? 'section' : 'heading'}
         align="center"
-        style={styles.title}
+        style={!isCompact && styles.title}
       >
         {title}
       </AppText>
-      <AppText color="textSecondary" align="center">
+      <AppText
+        variant={isCompact ? 'secondary' : 'body'}
+        color="textSecondary"
+        align="center"
+      >
         {message}
       </AppText>
     </View>
@@ -61,9 +80,8 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
+  compact: { gap: spacing.sm, paddingBottom: 0 },
   spinner: {
-    width: BADGE_SIZE,
-    height: BADGE_SIZE,
     justifyContent: 'center',
     borderRadius: radii.pill,
   },

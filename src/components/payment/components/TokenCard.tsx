@@ -14,6 +14,7 @@ import {
   LinkButton,
   Notice,
   useAnnouncement,
+  useHasLargeText,
   useLanguage,
 } from '../../common';
 import { useTokenResend } from '../hooks/useTokenResend';
@@ -41,6 +42,7 @@ export function TokenCard({
   const [copiedToken, setCopiedToken] = useState<string>();
   const { resendToken, resend } = useTokenResend(transactionId, guestKey);
   const { tokens, units, smsPhone, resendsLeft } = delivery;
+  const labelStyle = [styles.label, useHasLargeText() && styles.fullWidth];
   const hasSeveralTokens = tokens.length > 1;
   // One line at the default font scale; a larger scale wraps between groups.
   const fontSize = Math.min(
@@ -64,7 +66,7 @@ export function TokenCard({
               <AppText
                 variant="secondary"
                 color="textSecondary"
-                style={styles.label}
+                style={labelStyle}
               >
                 {hasSeveralTokens
                   ? t('payment.token.numbered', {
@@ -93,11 +95,7 @@ export function TokenCard({
           </View>
         ))}
         <View style={styles.row}>
-          <AppText
-            variant="secondary"
-            color="textSecondary"
-            style={styles.label}
-          >
+          <AppText variant="secondary" color="textSecondary" style={labelStyle}>
             {t('payment.token.units', {
               units: formatDecimal(units, language),
             })}
@@ -140,6 +138,7 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     columnGap: spacing.sm,
   },
-  label: { flexGrow: 1, flexBasis: '40%' },
+  label: { flexGrow: 1, flexBasis: '40%', paddingVertical: spacing.sm },
+  fullWidth: { flexBasis: '100%' },
   token: { lineHeight: 28, fontVariant: ['tabular-nums'] },
 });
