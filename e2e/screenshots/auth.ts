@@ -1,7 +1,34 @@
 import { createApplicant, NEW_PIN, WRONG_PIN } from '../harness/authSteps';
+import { saveContactSheet } from '../harness/captureScreen';
 import { test } from '../harness/paymentSteps';
 
 const LONG_NAME = 'Nyirahabimana-Mukarugwiza Marie-Immaculée';
+
+// The launch screen has no text, and precedes the preview's language control.
+test('launch', async ({ page }) => {
+  // The preview's keychain awaits this result, so the session is never restored.
+  await page.addInitScript(() => {
+    const { getItem } = localStorage;
+    Object.assign(Storage.prototype, {
+      getItem(this: Storage, key: string) {
+        return key.startsWith('keychain:')
+          ? new Promise(() => undefined)
+          : getItem.call(this, key);
+      },
+    });
+  });
+  await page.goto('/app.html');
+  await page.locator('svg').waitFor();
+  const images = [];
+  for (const viewport of [
+    { width: 320, height: 568 },
+    { width: 390, height: 844 },
+  ]) {
+    await page.setViewportSize(viewport);
+    images.push(await page.screenshot());
+  }
+  await saveContactSheet(page, 'launch', images);
+});
 
 test('welcome and sign-up', async ({ app, auth, captureScreen, page }) => {
   const applicant = createApplicant();
@@ -31,11 +58,31 @@ test('welcome and sign-up', async ({ app, auth, captureScreen, page }) => {
     nationalId: '119908001234',
   });
   await captureScreen('auth-identity-error');
+  await app.pressButton('Back');
+  await app.pressButton('Back');
+  await captureScreen('auth-discard');
+  await app.pressButton('Keep editing');
+  await app.pressButton('Continue');
   await auth.submitIdentity(applicant);
   await app.typeOnKeypad('12345');
   await captureScreen('auth-new-pin-error');
   await app.typeOnKeypad(`${NEW_PIN}789`);
   await captureScreen('auth-confirm-pin');
+});
+
+test('a resent code', async ({ app, auth, captureScreen, page }) => {
+  let resendAfterSeconds = 0;
+  await page.route('**/v1/one-time-codes', (route) =>
+    route.fulfill({ json: { resendAfterSeconds, expiresInSeconds: 300 } })
+  );
+  await auth.openFlow('signIn');
+  await auth.submitPhone(createApplicant().phone);
+  await app.getButton('Send a new code').waitFor();
+  await captureScreen('auth-code-resend');
+  resendAfterSeconds = 60;
+  await app.pressButton('Send a new code');
+  await app.getText('We sent you a new code.').waitFor();
+  await captureScreen('auth-code-resent');
 });
 
 test('sign-in', async ({ auth, captureScreen, createAccount, page }) => {

@@ -28,7 +28,6 @@ test('electricity', async ({
   await payment.expectSuccess('electricity');
   await captureScreen('guest-token');
   await app.pressButton('Done');
-  await captureScreen('guest-welcome');
   await app.pressButton('Buy without account');
   await captureScreen('guest-products');
 });
@@ -39,4 +38,8 @@ test('refund', async ({ app, captureScreen, control, guest, payment }) => {
   await payment.getSubmitButton(1_000).click();
   await app.getText(/We’re refunding/).waitFor();
   await captureScreen('guest-refunding');
+  await app.pressButton('Done');
+  await app.pressButton('Buy without account');
+  await app.getText('Failed').waitFor();
+  await captureScreen('guest-products-failed');
 });

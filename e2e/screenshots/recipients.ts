@@ -22,6 +22,9 @@ test('saved recipients', async ({
   await page.getByRole('tab', { name: 'Home' }).click();
 
   await receipt.buyElectricity(pin, meters.threeTokens);
+  await app.pressButton('Save meter');
+  await captureScreen('recipients-save');
+  await app.pressButton('Close');
   await receipt.saveRecipient('Home meter');
   await app.pressButton('Done');
   await receipt.buyAirtimeForFriend(pin);

@@ -1,4 +1,4 @@
-import type { DeletionStatus } from '../../src/api';
+import type { DeletionStatus, FeesAndLimits } from '../../src/api';
 import { expect } from '../fixtures';
 import { NEW_PIN } from '../harness/authSteps';
 import { test } from '../harness/securitySteps';
@@ -21,6 +21,10 @@ test('biometrics and Change PIN', async ({
 
   await app.callControl('setBiometricSensor', 'face');
   await profile.openTab('home');
+  await profile.openTab();
+  await profile.getBiometricsToggle().click();
+  await captureScreen('security-biometrics-pin');
+  await app.pressButton('Close');
   await profile.turnOnBiometrics(pin);
   await app.callControl('setBiometricPromptRefused', true);
   await auth.restartToLock();
@@ -69,6 +73,30 @@ test('devices and fees', async ({
   await captureScreen('security-fees-cashout', {
     scrollTarget: app.getText('Adding and withdrawing'),
   });
+});
+
+test('a capped limit', async ({
+  app,
+  captureScreen,
+  page,
+  profile,
+  startSignedIn,
+}) => {
+  await page.route('**/v1/fees-and-limits', async (route) => {
+    const json: FeesAndLimits = await (await route.fetch()).json();
+    json.dailyLimit = {
+      ...json.dailyLimit,
+      limitAmount: 20_000,
+      spentAmount: 12_500,
+      remainingAmount: 7_500,
+    };
+    json.pinResetCap = { limitAmount: 20_000 };
+    await route.fulfill({ json });
+  });
+  await startSignedIn();
+  await profile.openRow('Fees and limits');
+  await app.getText('Sending money').waitFor();
+  await captureScreen('security-fees-capped');
 });
 
 test('deletion', async ({

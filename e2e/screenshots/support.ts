@@ -22,6 +22,9 @@ test('Contact us', async ({
     createPdf('large.pdf', 6_000_000)
   );
   await captureScreen('support-form');
+  await app.pressButton('Back');
+  await captureScreen('support-discard');
+  await app.pressButton('Keep editing');
 
   await app.pressButton('Send message');
   const { number } = await support.readMail(phone);
@@ -43,6 +46,10 @@ test('notifications', async ({ app, captureScreen, page, startSignedIn }) => {
   await captureScreen('support-receipt', {
     scrollTarget: app.getButton('Get help with this payment'),
   });
+  await app.pressButton('Get help with this payment');
+  await app.pressButton('Send message');
+  await captureScreen('support-payment-form');
+  await app.pressButton('Back');
   await app.callControl('setNotificationPermission', 'denied');
   await app.pressButton('Done');
   await app.getButton('Not now').waitFor();

@@ -1,9 +1,8 @@
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { selectUser, useAppSelector, useIsOffline } from '../../store';
-import { spacing } from '../../theme';
 import { getFirstName } from '../../utils';
 import {
   AppText,
@@ -15,15 +14,13 @@ import {
   useAnnouncement,
 } from '../common';
 import { HelpButton } from './components/HelpButton';
+import { KeypadHeading } from './components/KeypadHeading';
 import { PinPrompt } from './components/PinPrompt';
 import { SignOutSheet } from './components/SignOutSheet';
 import { useUnlock } from './hooks/useUnlock';
 
-const MIN_HEIGHT_FOR_LOGO = 700;
-
 export function LockScreen() {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
   const isOffline = useIsOffline();
   const fullName = useAppSelector((state) => selectUser(state)?.fullName);
   const { isScreenLockMissing, unlockWithCredential, unlockWithScreenLock } =
@@ -34,8 +31,7 @@ export function LockScreen() {
 
   return (
     <Screen testID="app-lock" headerAction={<HelpButton />}>
-      <View style={styles.heading}>
-        {height >= MIN_HEIGHT_FOR_LOGO && <Logo size={72} />}
+      <KeypadHeading badge={<Logo size={72} />}>
         <AppText role="heading" variant="heading" align="center">
           {t('auth.lock.title', { name: getFirstName(fullName ?? '') })}
         </AppText>
@@ -44,7 +40,7 @@ export function LockScreen() {
             {instruction}
           </AppText>
         )}
-      </View>
+      </KeypadHeading>
       {isOffline ? (
         <>
           {isScreenLockMissing && (
@@ -78,11 +74,5 @@ export function LockScreen() {
 }
 
 const styles = StyleSheet.create({
-  heading: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-  },
   signOut: { alignItems: 'center' },
 });

@@ -26,6 +26,7 @@ export function PinResetScreen({ phone, onClose }: PinResetScreenProps) {
       return (
         <FormStep
           key="intro"
+          progress={flow.progress}
           title={t('auth.pinReset.title')}
           description={t('auth.pinReset.description')}
           submitLabel={t('auth.pinReset.sendCode')}
@@ -45,6 +46,7 @@ export function PinResetScreen({ phone, onClose }: PinResetScreenProps) {
     case 'code':
       return (
         <CodeStep
+          progress={flow.progress}
           oneTimeCode={flow.oneTimeCode}
           onVerified={flow.acceptVerification}
           onBack={() => flow.openStep('intro')}
@@ -54,6 +56,7 @@ export function PinResetScreen({ phone, onClose }: PinResetScreenProps) {
       return (
         <FormStep
           key="nationalId"
+          progress={flow.progress}
           title={t('auth.pinReset.nationalIdTitle')}
           description={t('auth.pinReset.nationalIdDescription')}
           initialValues={{ nationalId: flow.nationalId }}
@@ -75,6 +78,7 @@ export function PinResetScreen({ phone, onClose }: PinResetScreenProps) {
     case 'pin':
       return (
         <NewPinStep
+          progress={flow.progress}
           title={t('auth.pinReset.newPinTitle')}
           onSubmit={flow.submitPin}
           onBack={() => flow.openStep('nationalId')}

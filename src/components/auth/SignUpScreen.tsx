@@ -20,6 +20,7 @@ export function SignUpScreen(screenProps: RootScreenProps<'SignUp'>) {
       return (
         <>
           <PhoneStep
+            progress={flow.progress}
             title={t('auth.signUp.title')}
             description={t('auth.signUp.description')}
             initialPhone={flow.phone}
@@ -33,6 +34,7 @@ export function SignUpScreen(screenProps: RootScreenProps<'SignUp'>) {
     case 'code':
       return (
         <CodeStep
+          progress={flow.progress}
           oneTimeCode={flow.oneTimeCode}
           onVerified={flow.acceptVerification}
           onBack={() => flow.openStep('phone')}
@@ -41,6 +43,7 @@ export function SignUpScreen(screenProps: RootScreenProps<'SignUp'>) {
     case 'identity':
       return (
         <IdentityStep
+          progress={flow.progress}
           initialValues={flow.identity}
           initialRefusal={flow.step.refusal}
           onSubmit={flow.submitIdentity}
@@ -50,6 +53,7 @@ export function SignUpScreen(screenProps: RootScreenProps<'SignUp'>) {
     case 'pin':
       return (
         <NewPinStep
+          progress={flow.progress}
           title={t('auth.signUp.pinTitle')}
           onSubmit={flow.submitPin}
           onBack={() => flow.openStep('identity')}

@@ -16,6 +16,7 @@ import {
   Logo,
   Notice,
   Screen,
+  useAnnouncement,
   useIsCompactWindow,
 } from '../common';
 import { HelpButton } from './components/HelpButton';
@@ -25,6 +26,10 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
   const dispatch = useAppDispatch();
   const hasSessionExpired = useAppSelector(selectHasSessionExpired);
   const isCompact = useIsCompactWindow();
+  const expiryMessage = hasSessionExpired
+    ? t('errors.codes.session_expired')
+    : undefined;
+  useAnnouncement(expiryMessage);
   // Caches support's contacts, so that Help works offline.
   useGetCatalogQuery();
 
@@ -51,8 +56,8 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
         </>
       }
     >
-      <View style={[styles.content, isCompact && styles.compactGap]}>
-        <View style={[styles.brand, isCompact && styles.compactGap]}>
+      <View style={[styles.content, isCompact && styles.compactContent]}>
+        <View style={[styles.brand, isCompact && styles.compactBrand]}>
           <Logo size={isCompact ? 56 : undefined} />
           <AppText
             role="heading"
@@ -75,9 +80,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
           onChange={(language) => dispatch(setLanguage(language))}
         />
       </View>
-      {hasSessionExpired && (
-        <Notice message={t('errors.codes.session_expired')} />
-      )}
+      {expiryMessage ? <Notice message={expiryMessage} /> : null}
     </Screen>
   );
 }
@@ -86,6 +89,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.xxxl },
   brand: { alignItems: 'center', gap: spacing.md },
   name: { marginTop: spacing.md, fontSize: 34, lineHeight: 42 },
-  compactGap: { gap: spacing.sm },
+  compactContent: { gap: spacing.xl },
+  compactBrand: { gap: spacing.sm },
   tagline: { maxWidth: 280 },
 });

@@ -1,5 +1,6 @@
 export { AppLock } from './AppLock';
 export { NewPinStep } from './components/NewPinStep';
+export { PinChangedMessage } from './components/PinChangedMessage';
 export { PinPrompt } from './components/PinPrompt';
 export { PinSheet } from './components/PinSheet';
 export { SignOutSheet } from './components/SignOutSheet';

@@ -29,6 +29,7 @@ export * from './PeriodPicker';
 export * from './PinPad';
 export * from './QueryPlaceholder';
 export * from './QueryScreen';
+export * from './ReceiptBadge';
 export * from './RefreshError';
 export * from './Screen';
 export * from './SectionHeader';

@@ -5,7 +5,8 @@ import {
   formatPhoneNumber,
   preventLineBreaks,
 } from '../../utils';
-import { Notice, RefreshError, useLanguage } from '../common';
+import { SupportContacts } from '../auth';
+import { Card, Notice, RefreshError, useLanguage } from '../common';
 import { ReceiptButtons } from '../documents';
 import {
   CheckingScreen,
@@ -63,6 +64,11 @@ export function GuestResultScreen({ route }: RootScreenProps<'GuestResult'>) {
       />
       {isDelivered && !transaction.electricity && (
         <Notice message={t('guest.confirmationSms', labels)} />
+      )}
+      {stage === 'refunding' && (
+        <Card>
+          <SupportContacts />
+        </Card>
       )}
     </OutcomeScreen>
   );

@@ -1,4 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
@@ -10,7 +11,6 @@ import { useRootNavigation } from '../../navigation/stack';
 import { selectUser, useAppDispatch, useAppSelector } from '../../store';
 import { Screen, usePullToRefresh } from '../common';
 import { DeletionNotice } from '../deletion';
-import { SavedRecipientsRow } from '../recipients';
 import { BiometricsRow } from '../security';
 import { AccountSection } from './components/AccountSection';
 import { LanguageSection } from './components/LanguageSection';
@@ -58,7 +58,11 @@ export function ProfileScreen() {
         />
       </SettingsSection>
       <SettingsSection title={t('profile.wallet')}>
-        <SavedRecipientsRow />
+        <SettingsLink
+          title={t('recipients.title')}
+          icon={Bookmark}
+          onPress={() => navigation.navigate('SavedRecipients')}
+        />
         <SettingsLink
           title={t('security.fees.title')}
           icon={ReceiptText}

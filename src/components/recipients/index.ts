@@ -1,5 +1,4 @@
 export { SavedRecipientPicker } from './components/SavedRecipientPicker';
-export { SavedRecipientsRow } from './components/SavedRecipientsRow';
 export { SaveRecipientButton } from './components/SaveRecipientButton';
 export {
   useHasSavedRecipient,

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useGetPaymentRequestQuery } from '../../api';
 import type { RootScreenProps } from '../../navigation/stack';
 import { QueryScreen } from '../common';
-import { RequestCard } from './components/RequestCard';
+import { RequestActions } from './components/RequestActions';
+import { RequestOverview } from './components/RequestOverview';
 
 /** One request, as its notification opens it. */
 export function RequestScreen({
@@ -15,11 +16,19 @@ export function RequestScreen({
   return (
     <QueryScreen
       query={query}
-      cardHeights={[230]}
+      cardHeights={[210, 80]}
       title={t('payment.types.request_pay.title')}
       onBack={navigation.goBack}
+      footer={
+        query.currentData && (
+          <RequestActions
+            key={query.currentData.id}
+            request={query.currentData}
+          />
+        )
+      }
     >
-      {(request) => <RequestCard request={request} />}
+      {(request) => <RequestOverview request={request} />}
     </QueryScreen>
   );
 }

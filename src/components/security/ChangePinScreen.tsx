@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -7,15 +6,20 @@ import {
   type Credential,
 } from '../../api';
 import type { RootScreenProps } from '../../navigation/stack';
-import { isCredentialError, NewPinStep, PinPrompt, StepScreen } from '../auth';
-import { Button, EmptyState, Screen, useAnnouncement } from '../common';
+import {
+  isCredentialError,
+  NewPinStep,
+  PinChangedMessage,
+  PinPrompt,
+  StepScreen,
+} from '../auth';
+import { Button, Screen } from '../common';
 
 export function ChangePinScreen({ navigation }: RootScreenProps<'ChangePin'>) {
   const { t } = useTranslation();
   const [checkCredential] = useUnlockSessionMutation();
   const [changePin, { isSuccess }] = useChangePinMutation();
   const [currentPin, setCurrentPin] = useState<string>();
-  useAnnouncement(isSuccess ? t('auth.pinReset.doneTitle') : undefined);
 
   async function submitCurrentPin(credential: Credential) {
     await checkCredential({ credential }).unwrap();
@@ -42,12 +46,7 @@ export function ChangePinScreen({ navigation }: RootScreenProps<'ChangePin'>) {
       <Screen
         footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
       >
-        <EmptyState
-          icon={Check}
-          color="success"
-          title={t('auth.pinReset.doneTitle')}
-          message={t('auth.pinReset.done')}
-        />
+        <PinChangedMessage />
       </Screen>
     );
   }

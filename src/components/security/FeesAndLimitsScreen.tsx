@@ -53,6 +53,14 @@ export function FeesAndLimitsScreen({
               message={t(
                 `security.fees.${pinResetCap.endsAt ? 'capTemporary' : 'capUntilVerified'}`
               )}
+              action={
+                pinResetCap.endsAt
+                  ? undefined
+                  : {
+                      label: t('support.title'),
+                      onPress: () => navigation.navigate('ContactUs'),
+                    }
+              }
             />
           )}
           {SECTIONS.map(({ name, feeTypes }) => (

@@ -1,8 +1,9 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTicketPages } from '../../api';
 import type { RootScreenProps } from '../../navigation/stack';
+import { spacing } from '../../theme';
 import { SupportContacts } from '../auth';
 import {
   Button,
@@ -24,7 +25,7 @@ export function ContactUsScreen({ navigation }: RootScreenProps<'ContactUs'>) {
       onBack={navigation.goBack}
       query={query}
       listHeader={
-        <View>
+        <View style={styles.header}>
           <Card>
             <SupportContacts />
           </Card>
@@ -53,3 +54,8 @@ export function ContactUsScreen({ navigation }: RootScreenProps<'ContactUs'>) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // SectionHeader already has the space that the list adds under its header.
+  header: { gap: spacing.lg, marginBottom: -spacing.md },
+});

@@ -8,6 +8,7 @@ import { colors, spacing } from '../../../theme';
 import { formatCountdown } from '../../../utils';
 import {
   AppText,
+  FieldError,
   LinkButton,
   Notice,
   useCountdown,
@@ -18,10 +19,12 @@ import { CODE_LENGTH, extractCode } from '../utils/code';
 import { hasErrorCode } from '../utils/errors';
 import { formatUnbrokenPhone } from '../utils/phone';
 import { CodeInput } from './CodeInput';
+import type { StepProgress } from './StepProgressBar';
 import { StepScreen } from './StepScreen';
 
 interface CodeStepProps {
   oneTimeCode: OneTimeCode;
+  progress?: StepProgress;
   onVerified: (verification: Verification) => void;
   onBack: () => void;
 }
@@ -29,6 +32,7 @@ interface CodeStepProps {
 /** Verifies the code as soon as it is complete. */
 export function CodeStep({
   oneTimeCode: { sentCode, sendCode, verifyCode },
+  progress,
   onVerified,
   onBack,
 }: CodeStepProps) {
@@ -79,60 +83,67 @@ export function CodeStep({
     runRequest(sendCode(sentCode.phone).then(() => setIsResent(true)));
   }
 
-  const retryAction = {
-    label: t('common.tryAgain'),
-    onPress: () => submitCode(code),
-  };
+  function renderResendAction() {
+    if (isBusy) {
+      return (
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          color={colors.accent}
+        />
+      );
+    }
+    return resendSeconds > 0 ? (
+      <AppText
+        variant="secondary"
+        color="textSecondary"
+        style={styles.countdown}
+      >
+        {t('auth.code.resendIn', { time: formatCountdown(resendSeconds) })}
+      </AppText>
+    ) : (
+      <LinkButton
+        label={t('auth.code.resend')}
+        disabled={isOffline}
+        onPress={resendCode}
+      />
+    );
+  }
+
   return (
     <StepScreen
       title={t('auth.code.title')}
       description={t('auth.code.description', {
         phone: formatUnbrokenPhone(sentCode.phone),
       })}
+      progress={progress}
       onBack={onBack}
     >
-      <CodeInput
-        code={code}
-        hasError={isCodeRefused(error)}
-        onChangeText={changeCode}
-      />
-      {Boolean(error) && (
-        <Notice
-          tone="error"
-          message={getErrorMessage(error)}
-          action={code.length === CODE_LENGTH ? retryAction : undefined}
+      {/* Compact, so that an error and the actions fit above the keyboard. */}
+      <View style={styles.field}>
+        <CodeInput
+          code={code}
+          hasError={isCodeRefused(error)}
+          onChangeText={changeCode}
         />
-      )}
-      {isResent && <Notice tone="success" message={t('auth.code.resent')} />}
-      <View style={styles.actions}>
-        {resendSeconds > 0 ? (
-          <AppText
-            variant="secondary"
-            color="textSecondary"
-            style={styles.countdown}
-          >
-            {t('auth.code.resendIn', { time: formatCountdown(resendSeconds) })}
-          </AppText>
-        ) : (
-          <LinkButton
-            label={t('auth.code.resend')}
-            disabled={isBusy || isOffline}
-            onPress={resendCode}
-          />
-        )}
-        <LinkButton
-          icon={ClipboardPaste}
-          label={t('auth.code.paste')}
-          disabled={isBusy}
-          onPress={() => clipboard.readText().then(changeCode)}
-        />
+        {Boolean(error) && <FieldError message={getErrorMessage(error)} />}
+        <View style={styles.actions}>
+          {renderResendAction()}
+          {error && code.length === CODE_LENGTH ? (
+            <LinkButton
+              label={t('common.tryAgain')}
+              onPress={() => submitCode(code)}
+            />
+          ) : (
+            <LinkButton
+              icon={ClipboardPaste}
+              label={t('auth.code.paste')}
+              disabled={isBusy}
+              onPress={() => clipboard.readText().then(changeCode)}
+            />
+          )}
+        </View>
+        {isResent && <Notice tone="success" message={t('auth.code.resent')} />}
       </View>
-      {isBusy && (
-        <ActivityIndicator
-          aria-label={t('common.loading')}
-          color={colors.accent}
-        />
-      )}
     </StepScreen>
   );
 }
@@ -147,6 +158,7 @@ function isCodeRefused(error: unknown): boolean {
 }
 
 const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../../store';
 import { ErrorNotice, SubmitButton, useErrorMessage } from '../../common';
 import { findRefusedField, type FieldName } from '../utils/errors';
+import type { StepProgress } from './StepProgressBar';
 import { StepScreen } from './StepScreen';
 
 interface FormControls {
@@ -15,6 +16,7 @@ interface FormControls {
 interface FormStepProps<Values> {
   title: string;
   description: string;
+  progress?: StepProgress;
   submitLabel?: string;
   initialValues: Values;
   /** The server's refusal of `initialValues`, raised in a later step. */

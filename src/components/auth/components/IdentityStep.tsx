@@ -5,10 +5,12 @@ import { FormTextField } from '../../common';
 import type { Identity } from '../hooks/useSignUp';
 import { FormStep } from './FormStep';
 import { NationalIdField } from './NationalIdField';
+import type { StepProgress } from './StepProgressBar';
 
 const MAX_NAME_LENGTH = 100;
 
 interface IdentityStepProps {
+  progress: StepProgress;
   initialValues: Identity;
   initialRefusal?: unknown;
   onSubmit: (identity: Identity) => void;

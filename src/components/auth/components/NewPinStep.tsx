@@ -5,6 +5,7 @@ import { useIsOffline } from '../../../store';
 import { PinPad, useErrorMessage } from '../../common';
 import { hasErrorCode } from '../utils/errors';
 import { isPinTooSimple } from '../utils/pin';
+import type { StepProgress } from './StepProgressBar';
 import { StepScreen } from './StepScreen';
 
 const TOO_SIMPLE_ERROR: ApiError = { code: 'pin_too_simple', params: {} };
@@ -12,12 +13,18 @@ const MISMATCH_ERROR = Symbol('PIN mismatch');
 
 interface NewPinStepProps {
   title: string;
+  progress?: StepProgress;
   /** Receives a PIN that was entered twice. Its rejection is shown. */
   onSubmit: (pin: string) => Promise<void>;
   onBack: () => void;
 }
 
-export function NewPinStep({ title, onSubmit, onBack }: NewPinStepProps) {
+export function NewPinStep({
+  title,
+  progress,
+  onSubmit,
+  onBack,
+}: NewPinStepProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
@@ -81,6 +88,7 @@ export function NewPinStep({ title, onSubmit, onBack }: NewPinStepProps) {
   return (
     <StepScreen
       hasKeypad
+      progress={progress}
       title={firstPin ? t('auth.newPin.confirmTitle') : title}
       description={t(
         firstPin ? 'auth.newPin.confirmDescription' : 'auth.newPin.description'

@@ -1,10 +1,12 @@
 import { normalizePhoneInput, parsePhoneNumber } from '../../../utils';
 import { FormPhoneField } from '../../common';
 import { FormStep } from './FormStep';
+import type { StepProgress } from './StepProgressBar';
 
 interface PhoneStepProps {
   title: string;
   description: string;
+  progress?: StepProgress;
   initialPhone: string;
   initialRefusal?: unknown;
   /** Receives the number as `+2507XXXXXXXX`. */

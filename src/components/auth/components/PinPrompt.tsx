@@ -11,16 +11,18 @@ import {
   useAppSelector,
   useIsOffline,
 } from '../../../store';
-import { spacing } from '../../../theme';
+import { colors, spacing } from '../../../theme';
 import { formatCountdown } from '../../../utils';
 import {
   AppText,
+  Card,
   IconBadge,
   LinkButton,
   PinPad,
   useAnnouncement,
   useCountdown,
   useErrorMessage,
+  useIsCompactWindow,
 } from '../../common';
 import { useBiometricOffer } from '../hooks/useBiometricOffer';
 import { useOpenPinReset } from '../hooks/useOpenPinReset';
@@ -98,7 +100,9 @@ export function PinPrompt({
       <View style={styles.locked}>
         <LockCountdown remainingSeconds={lockSeconds} />
         {forgotPinLink}
-        <SupportContacts />
+        <Card style={styles.contacts}>
+          <SupportContacts />
+        </Card>
       </View>
     );
   }
@@ -117,6 +121,7 @@ export function PinPrompt({
 
 function LockCountdown({ remainingSeconds }: { remainingSeconds: number }) {
   const { t } = useTranslation();
+  const isCompact = useIsCompactWindow();
   // Whole minutes, so that a screen reader is not interrupted every second.
   const message = t('auth.pin.lockedMessage', {
     count: Math.ceil(remainingSeconds / 60),
@@ -125,7 +130,7 @@ function LockCountdown({ remainingSeconds }: { remainingSeconds: number }) {
 
   return (
     <>
-      <IconBadge icon={Lock} color="warning" size={56} />
+      {!isCompact && <IconBadge icon={Lock} color="warning" size={56} />}
       <AppText role="timer" variant="balance" style={styles.countdown}>
         {formatCountdown(remainingSeconds)}
       </AppText>
@@ -144,5 +149,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingTop: spacing.sm,
   },
+  // Translucent, so that it stands out on a screen and on a sheet.
+  contacts: { alignSelf: 'stretch', backgroundColor: `${colors.text}12` },
   countdown: { fontVariant: ['tabular-nums'] },
 });

@@ -1,19 +1,17 @@
-import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { useGetHomeQuery } from '../../../api';
 import { formatAmount, formatDateTime } from '../../../utils';
 import {
   Button,
-  EmptyState,
   ErrorNotice,
   Notice,
   Screen,
-  useAnnouncement,
   useScreenBack,
   useLanguage,
 } from '../../common';
 import { hasErrorCode } from '../utils/errors';
 import { HelpButton } from './HelpButton';
+import { PinChangedMessage } from './PinChangedMessage';
 
 interface PinResetDoneProps {
   /** Why the sign-in with the new PIN failed, if it did. */
@@ -31,21 +29,13 @@ export function PinResetDone({ signInError, onClose }: PinResetDoneProps) {
       ? home.data.wallet.pinResetCap
       : undefined;
   useScreenBack(onClose);
-  useAnnouncement(t('auth.pinReset.doneTitle'));
 
   return (
     <Screen
       headerAction={<HelpButton />}
       footer={<Button label={t('common.continue')} onPress={onClose} />}
     >
-      <EmptyState
-        icon={Check}
-        color="success"
-        title={t('auth.pinReset.doneTitle')}
-        message={t(
-          signInError ? 'auth.pinReset.doneSignedOut' : 'auth.pinReset.done'
-        )}
-      />
+      <PinChangedMessage isSignedOut={Boolean(signInError)} />
       {hasErrorCode(signInError, 'account_locked') && (
         <ErrorNotice error={signInError} />
       )}

@@ -1,16 +1,26 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
-import { AppText, Screen, useAnnouncement, useScreenBack } from '../../common';
+import {
+  AppText,
+  IconBadge,
+  Screen,
+  useAnnouncement,
+  useScreenBack,
+} from '../../common';
 import { HelpButton } from './HelpButton';
+import { KeypadHeading } from './KeypadHeading';
+import { StepProgressBar, type StepProgress } from './StepProgressBar';
 
 interface StepScreenProps {
   title: string;
   description: string;
   /** Called by the back button and by Android Back. */
   onBack: () => void;
-  /** Centers the heading, and moves `children` down to thumb height. */
+  /** Centers the heading, and moves `children` to the bottom. */
   hasKeypad?: boolean;
+  progress?: StepProgress;
   headingAction?: ReactNode;
   footer?: ReactNode;
   children: ReactNode;
@@ -22,6 +32,7 @@ export function StepScreen({
   description,
   onBack,
   hasKeypad,
+  progress,
   headingAction,
   footer,
   children,
@@ -30,27 +41,32 @@ export function StepScreen({
   useScreenBack(onBack);
   useAnnouncement(title);
 
+  const heading = (
+    <>
+      <AppText role="heading" variant="heading" align={align}>
+        {title}
+      </AppText>
+      <AppText color="textSecondary" align={align}>
+        {description}
+      </AppText>
+      {headingAction}
+    </>
+  );
   return (
     <Screen onBack={onBack} headerAction={<HelpButton />} footer={footer}>
-      <View style={[styles.heading, hasKeypad && styles.keypadHeading]}>
-        <AppText role="heading" variant="heading" align={align}>
-          {title}
-        </AppText>
-        <AppText color="textSecondary" align={align}>
-          {description}
-        </AppText>
-        {headingAction}
-      </View>
+      {progress && <StepProgressBar {...progress} />}
+      {hasKeypad ? (
+        <KeypadHeading
+          badge={<IconBadge icon={KeyRound} color="brandGold" size={72} />}
+        >
+          {heading}
+        </KeypadHeading>
+      ) : (
+        <View style={styles.heading}>{heading}</View>
+      )}
       {children}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  heading: { gap: spacing.sm },
-  keypadHeading: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});
+const styles = StyleSheet.create({ heading: { gap: spacing.sm } });

@@ -32,7 +32,8 @@ export function SupportContacts() {
           <ListRow
             leading={<IconBadge icon={Mail} />}
             title={t('auth.help.email')}
-            subtitle={catalog.support.email}
+            // A zero-width space lets a long address wrap after the @.
+            subtitle={catalog.support.email.replace('@', '@\u200b')}
             onPress={() => openLink(`mailto:${catalog.support.email}`)}
           />
         </>

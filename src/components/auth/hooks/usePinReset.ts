@@ -4,9 +4,11 @@ import { hasErrorCode } from '../utils/errors';
 import { useAccountActions } from './useAccountActions';
 import { useOneTimeCode, type Verification } from './useOneTimeCode';
 
+const INPUT_STEP_NAMES = ['intro', 'code', 'nationalId', 'pin'] as const;
+
 /** `refusal` is the server error that led to the step. */
 interface PinResetStep {
-  name: 'intro' | 'code' | 'nationalId' | 'pin' | 'done';
+  name: (typeof INPUT_STEP_NAMES)[number] | 'done';
   refusal?: unknown;
 }
 
@@ -68,6 +70,10 @@ export function usePinReset(phone: string) {
 
   return {
     step,
+    progress: {
+      stepIndex: INPUT_STEP_NAMES.findIndex((name) => name === step.name),
+      stepCount: INPUT_STEP_NAMES.length,
+    },
     nationalId,
     oneTimeCode,
     startReset,

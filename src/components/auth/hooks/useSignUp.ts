@@ -9,9 +9,11 @@ export type Identity = { fullName: string; nationalId: string };
 
 const EMPTY_IDENTITY: Identity = { fullName: '', nationalId: '' };
 
+const STEP_NAMES = ['phone', 'code', 'identity', 'pin'] as const;
+
 /** `refusal` is the server error that returned the flow to the step. */
 type SignUpStep = {
-  name: 'phone' | 'code' | 'identity' | 'pin';
+  name: (typeof STEP_NAMES)[number];
   refusal?: unknown;
 };
 
@@ -75,6 +77,10 @@ export function useSignUp({ navigation, route }: RootScreenProps<'SignUp'>) {
 
   return {
     step,
+    progress: {
+      stepIndex: STEP_NAMES.indexOf(step.name),
+      stepCount: STEP_NAMES.length,
+    },
     phone,
     identity,
     oneTimeCode,

@@ -10,7 +10,7 @@ import { useRootNavigation } from '../../../navigation/stack';
 import { selectUser, useAppSelector } from '../../../store';
 import { formatAmount } from '../../../utils';
 import { SupportContacts } from '../../auth';
-import { Card, IconBadge, ListRow, useLanguage } from '../../common';
+import { Card, Divider, IconBadge, ListRow, useLanguage } from '../../common';
 
 interface BlockerCardProps {
   blocker: DeletionBlocker;
@@ -58,23 +58,22 @@ export function BlockerCard({ blocker, status }: BlockerCardProps) {
   const { icon, onPress } = remedies[name];
 
   return (
-    <>
-      <Card>
-        <ListRow
-          title={t(`deletion.blockers.${name}.title`, {
-            balance: formatAmount(status.balance, language),
-          })}
-          subtitle={t(`deletion.blockers.${name}.remedy`)}
-          leading={<IconBadge icon={icon} color="warning" />}
-          hasChevron={Boolean(onPress)}
-          onPress={onPress}
-        />
-      </Card>
+    <Card>
+      <ListRow
+        title={t(`deletion.blockers.${name}.title`, {
+          balance: formatAmount(status.balance, language),
+        })}
+        subtitle={t(`deletion.blockers.${name}.remedy`)}
+        leading={<IconBadge icon={icon} color="warning" />}
+        hasChevron={Boolean(onPress)}
+        onPress={onPress}
+      />
       {blocker === 'wallet_frozen' && (
-        <Card>
+        <>
+          <Divider />
           <SupportContacts />
-        </Card>
+        </>
       )}
-    </>
+    </Card>
   );
 }

@@ -6,6 +6,7 @@ import { spacing } from '../../../theme';
 import { formatRecentTime } from '../../../utils';
 import { AppText, Card, IconBadge, Touchable, useLanguage } from '../../common';
 import { categoryIcons } from '../utils/categoryIcons';
+import { preventNumberBreaks } from '../utils/preventNumberBreaks';
 import { createOpenAction } from '../utils/subjectRoutes';
 import { UnreadMark } from './UnreadMark';
 
@@ -37,7 +38,7 @@ export function NotificationCard({
           {isNew && <UnreadMark />}
         </View>
         <AppText variant="secondary" color="textSecondary">
-          {body}
+          {preventNumberBreaks(body)}
         </AppText>
         <AppText variant="label" color={isNew ? 'brandGold' : 'textSecondary'}>
           {isNew ? `${t('notifications.new')} · ${time}` : time}

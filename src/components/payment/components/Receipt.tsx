@@ -8,12 +8,13 @@ import {
   DetailRow,
   LargeAmount,
   Notice,
+  ReceiptBadge,
   useAnnouncement,
   useLanguage,
+  type FinalStatus,
 } from '../../common';
 import { getReceiptTitle, listReceiptDetails } from '../../documents';
 import { useCatalog } from '../hooks/useCatalog';
-import { ReceiptBadge, type FinalStatus } from './ReceiptBadge';
 import { TokenCard } from './TokenCard';
 
 interface ReceiptProps {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { User } from '../../../api';
 import { spacing } from '../../../theme';
 import { formatPhoneNumber } from '../../../utils';
-import { Avatar, Card, DetailRow, Divider, ListRow } from '../../common';
+import { AppText, Avatar, BrandCard } from '../../common';
 
 interface AccountSectionProps {
   user: User;
@@ -12,21 +12,39 @@ interface AccountSectionProps {
 export function AccountSection({ user }: AccountSectionProps) {
   const { t } = useTranslation();
   return (
-    <Card style={styles.card}>
-      <ListRow
-        title={user.fullName}
-        subtitle={formatPhoneNumber(user.phone)}
-        leading={<Avatar name={user.fullName} color="brandGold" size={56} />}
-      />
-      <Divider />
-      <DetailRow
-        label={t('profile.nationalId')}
-        value={`•••• ${user.nationalIdLastDigits}`}
-      />
-    </Card>
+    <BrandCard hasZigzag>
+      <View accessible style={styles.account}>
+        <Avatar name={user.fullName} color="brandGold" size={56} />
+        <AppText
+          variant="section"
+          align="center"
+          maxFontSizeMultiplier={1.5}
+          style={styles.name}
+        >
+          {user.fullName}
+        </AppText>
+        <AppText color="textOnBrand">{formatPhoneNumber(user.phone)}</AppText>
+        <View style={styles.nationalId}>
+          <AppText variant="secondary" color="textOnBrand">
+            {t('profile.nationalId')}
+          </AppText>
+          <AppText
+            variant="secondary"
+            weight="semibold"
+          >{`•••• ${user.nationalIdLastDigits}`}</AppText>
+        </View>
+      </View>
+    </BrandCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingTop: spacing.sm },
+  account: { alignItems: 'center', gap: spacing.xs },
+  name: { marginTop: spacing.xs },
+  nationalId: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+  },
 });

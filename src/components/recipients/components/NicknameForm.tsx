@@ -1,7 +1,8 @@
 import { Form } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useIsOffline } from '../../../store';
+import { spacing } from '../../../theme';
 import { FormTextField, SubmitButton } from '../../common';
 
 export const MAX_NICKNAME_LENGTH = 40;
@@ -60,9 +61,12 @@ export function NicknameForm({
             label={t('recipients.save')}
             onPress={form.submit}
             isLoading={submitting}
+            style={styles.submit}
           />
         </>
       )}
     </Form>
   );
 }
+
+const styles = StyleSheet.create({ submit: { marginTop: spacing.sm } });

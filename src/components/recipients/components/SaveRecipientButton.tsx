@@ -17,7 +17,10 @@ export function SaveRecipientButton({
   const [saveRecipient] = useSaveRecipientMutation();
   const prefetchList = api.usePrefetch('listSavedRecipients', { force: true });
   const subject = type === 'electricity' ? 'meter' : 'recipient';
-  const title = t(`recipients.saveTitle.${subject}`);
+  // A top-up's other party is its payer.
+  const title = t(
+    `recipients.saveTitle.${type === 'topup' ? 'number' : subject}`
+  );
 
   function finishSaving() {
     setIsOpen(false);

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { SavedRecipient, Transaction } from '../../../api';
 import { useRootNavigation } from '../../../navigation/stack';
-import { spacing } from '../../../theme';
+import { colors, radii, spacing } from '../../../theme';
 import {
   formatRecentTime,
   groupDigits,
@@ -98,6 +98,13 @@ export function SavedRecipientList({
 }
 
 const styles = StyleSheet.create({
-  token: { paddingBottom: spacing.md },
+  token: {
+    gap: 2,
+    marginHorizontal: -spacing.sm,
+    marginBottom: spacing.xs,
+    padding: spacing.md,
+    borderRadius: radii.control,
+    backgroundColor: colors.brandSurfaceEnd,
+  },
   digits: { fontVariant: ['tabular-nums'] },
 });

@@ -11,20 +11,12 @@ import { useIsOffline } from '../../../store';
 import { spacing } from '../../../theme';
 import {
   AppText,
-  BottomSheet,
   Button,
   ErrorNotice,
   useAnnouncement,
   useHasLargeText,
 } from '../../common';
-
-const DECLINE_REASONS: readonly DeclineReason[] = [
-  'unknown_requester',
-  'wrong_amount',
-  'already_paid',
-  'cannot_pay_now',
-  'not_owed',
-];
+import { DeclineSheet } from './DeclineSheet';
 
 interface PayerActionsProps {
   request: PaymentRequest;
@@ -87,25 +79,12 @@ export function PayerActions({ request }: PayerActionsProps) {
           style={!isStacked && styles.column}
         />
       </View>
-      <BottomSheet
+      <DeclineSheet
         isOpen={isSheetOpen && isPending}
         onClose={() => setIsSheetOpen(false)}
-        title={t('requests.declineTitle')}
-      >
-        <AppText variant="secondary" color="textSecondary" align="center">
-          {t('requests.declineHint', { name: counterpartyName })}
-        </AppText>
-        <View style={styles.buttons}>
-          {DECLINE_REASONS.map((declineReason) => (
-            <Button
-              key={declineReason}
-              label={t(`requests.declineReasons.${declineReason}`)}
-              variant="secondary"
-              onPress={() => submitDecline(declineReason)}
-            />
-          ))}
-        </View>
-      </BottomSheet>
+        requesterName={counterpartyName}
+        onSelect={submitDecline}
+      />
     </View>
   );
 }

@@ -1,88 +1,41 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { PaymentRequest, PaymentRequestStatus } from '../../../api';
-import { spacing, type ColorName } from '../../../theme';
-import { formatAmount, formatDateTime } from '../../../utils';
-import {
-  AppText,
-  Avatar,
-  Card,
-  formatAccount,
-  ListRow,
-  StatusBadge,
-  useLanguage,
-} from '../../common';
-import { CancelButton } from './CancelButton';
-import { PayerActions } from './PayerActions';
-
-const requestStatusColors: Record<PaymentRequestStatus, ColorName> = {
-  pending: 'warning',
-  approved: 'success',
-  declined: 'error',
-  cancelled: 'textSecondary',
-  expired: 'textSecondary',
-};
+import type { PaymentRequest } from '../../../api';
+import { spacing } from '../../../theme';
+import { formatAmount } from '../../../utils';
+import { AppText, Avatar, Card, ListRow, useLanguage } from '../../common';
+import { useCounterparty } from '../hooks/useCounterparty';
+import { RequestActions } from './RequestActions';
+import { RequestDetails } from './RequestDetails';
+import { RequestStatusBadge } from './RequestStatusBadge';
 
 interface RequestCardProps {
   request: PaymentRequest;
 }
 
 export function RequestCard({ request }: RequestCardProps) {
-  const { t } = useTranslation();
   const language = useLanguage();
-  const { role, status, counterpartyName, isFromMerchant, declineReason } =
-    request;
-  const account = formatAccount('request_pay', request.counterparty);
-  const isUnanswered = status === 'pending' || status === 'expired';
-  const timeLabel = isUnanswered
-    ? t(status === 'pending' ? 'requests.expiresAt' : 'requests.expiredAt', {
-        date: formatDateTime(request.expiresAt, language),
-      })
-    : t('requests.createdAt', {
-        date: formatDateTime(request.createdAt, language),
-      });
+  const { name, account, color } = useCounterparty(request);
+  const { amount, status } = request;
 
   return (
     <Card style={styles.card} testID="request-card">
       <ListRow
-        title={counterpartyName}
-        subtitle={
-          isFromMerchant ? `${t('requests.merchant')} · ${account}` : account
-        }
-        leading={
-          <Avatar
-            name={counterpartyName}
-            color={isFromMerchant ? 'warning' : 'accent'}
-          />
-        }
+        title={name}
+        subtitle={account}
+        leading={<Avatar name={name} color={color} />}
       />
       <View style={styles.amountRow}>
         <AppText
           variant="heading"
           color={status === 'pending' ? 'text' : 'textSecondary'}
+          maxFontSizeMultiplier={1.3}
         >
-          {formatAmount(request.amount, language)}
+          {formatAmount(amount, language)}
         </AppText>
-        <StatusBadge
-          label={t(`requests.status.${status}`)}
-          color={requestStatusColors[status]}
-        />
+        <RequestStatusBadge status={status} />
       </View>
-      <AppText>{request.reason}</AppText>
-      {declineReason && (
-        <AppText variant="secondary" color="textSecondary">
-          {t('requests.declineAnswer', {
-            reason: t(`requests.declineReasons.${declineReason}`),
-          })}
-        </AppText>
-      )}
-      <AppText variant="secondary" color="textSecondary">
-        {timeLabel}
-      </AppText>
-      {role === 'payer' && isUnanswered && <PayerActions request={request} />}
-      {role === 'requester' && status === 'pending' && (
-        <CancelButton requestId={request.id} />
-      )}
+      <RequestDetails request={request} />
+      <RequestActions request={request} />
     </Card>
   );
 }
@@ -94,6 +47,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.sm,
+    gap: spacing.xs,
+    marginBottom: spacing.xs,
   },
 });

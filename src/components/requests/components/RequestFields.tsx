@@ -21,6 +21,7 @@ export function RequestFields() {
         autoComplete="off"
         autoFocus
         enterKeyHint="next"
+        inputAccessoryViewButtonLabel={t('common.continue')}
         submitBehavior="submit"
         onSubmitEditing={() => reasonInput.current?.focus()}
       />

@@ -1,12 +1,13 @@
 import { Form } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import {
   useRenameDeviceMutation,
   type DeviceUpdate,
   type TrustedDevice,
 } from '../../../api';
 import { useIsOffline } from '../../../store';
+import { spacing } from '../../../theme';
 import { FormTextField, SubmitButton } from '../../common';
 
 interface DeviceNameFormProps {
@@ -54,9 +55,12 @@ export function DeviceNameForm({ device, onClose }: DeviceNameFormProps) {
             label={t('security.devices.save')}
             onPress={form.submit}
             isLoading={submitting}
+            style={styles.submit}
           />
         </>
       )}
     </Form>
   );
 }
+
+const styles = StyleSheet.create({ submit: { marginTop: spacing.sm } });

@@ -35,7 +35,7 @@ export function FeeRows({ label, feeType, tiers }: FeeRowsProps) {
       {!isFlat && (
         <>
           <Divider />
-          <AppText weight="semibold" style={styles.heading}>
+          <AppText role="heading" weight="semibold" style={styles.heading}>
             {label}
           </AppText>
         </>

@@ -12,7 +12,6 @@ import {
   Card,
   IconBadge,
   IconButton,
-  ListRow,
   Notice,
 } from '../../common';
 import {
@@ -78,18 +77,21 @@ export function AttachmentField({
       )}
       {files.map((file, index) => (
         <Card key={index} style={styles.file}>
-          <ListRow
-            leading={<IconBadge icon={FileText} size={36} />}
-            title={file.name}
-            trailing={
-              <IconButton
-                icon={X}
-                color="textSecondary"
-                label={t('support.attachments.remove', { name: file.name })}
-                disabled={disabled}
-                onPress={() => removeFile(file)}
-              />
-            }
+          <IconBadge icon={FileText} size={36} />
+          <AppText
+            weight="medium"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            style={styles.fileName}
+          >
+            {file.name}
+          </AppText>
+          <IconButton
+            icon={X}
+            color="textSecondary"
+            label={t('support.attachments.remove', { name: file.name })}
+            disabled={disabled}
+            onPress={() => removeFile(file)}
           />
         </Card>
       ))}
@@ -111,5 +113,11 @@ export function AttachmentField({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
-  file: { paddingVertical: 0, paddingRight: spacing.xs },
+  file: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingRight: spacing.xs,
+  },
+  fileName: { flex: 1 },
 });

@@ -1,7 +1,12 @@
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useFormState } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ActivityIndicator, StyleSheet } from 'react-native';
+import {
+  AccessibilityInfo,
+  ActivityIndicator,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useReplyToTicketMutation } from '../../../api';
 import { useIsOffline, type TicketValues } from '../../../store';
 import { colors, sizes, spacing } from '../../../theme';
@@ -46,7 +51,11 @@ export function ReplyForm({ ticketId }: ReplyFormProps) {
             label={t('support.reply')}
             editable={!isLoading}
             style={styles.input}
-            trailing={<SendButton isSending={isLoading} onPress={submit} />}
+            trailing={
+              <View style={styles.send}>
+                <SendButton isSending={isLoading} onPress={submit} />
+              </View>
+            }
           />
         </>
       )}
@@ -67,11 +76,7 @@ function SendButton({ isSending, onPress }: SendButtonProps) {
   });
 
   return isSending ? (
-    <ActivityIndicator
-      aria-label={t('common.loading')}
-      color={colors.accent}
-      style={styles.spinner}
-    />
+    <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />
   ) : (
     <IconButton
       icon={SendHorizontal}
@@ -85,5 +90,6 @@ function SendButton({ isSending, onPress }: SendButtonProps) {
 
 const styles = StyleSheet.create({
   input: { maxHeight: 120, paddingVertical: spacing.md },
-  spinner: { width: sizes.touchTarget },
+  // The button's target extends into the field's padding.
+  send: { width: sizes.touchTarget, marginRight: -spacing.md },
 });

@@ -12,6 +12,7 @@ export const auth = {
     fraudWarning: 'We will never ask for your PIN or your SMS code.',
     noApp: 'No app on this phone can open that. Use the details above.',
   },
+  stepProgress: 'Step {{number}} of {{total}}',
   signUp: {
     title: 'Create your account',
     description: 'Enter your phone number. We’ll send you a code by SMS.',

@@ -4,7 +4,11 @@ export const recipients = {
   emptyMessage:
     'Save a number, a meter or an account from its receipt, and pay it next time without typing.',
   openHistory: 'Open History',
-  saveTitle: { recipient: 'Save recipient', meter: 'Save meter' },
+  saveTitle: {
+    recipient: 'Save recipient',
+    meter: 'Save meter',
+    number: 'Save number',
+  },
   savedAs: 'Saved as {{nickname}}',
   editTitle: 'Edit recipient',
   nickname: 'Nickname',

@@ -17,6 +17,7 @@ export const auth: Translation<typeof english> = {
     noApp:
       'Aucune application ne peut l’ouvrir. Utilisez les coordonnées ci-dessus.',
   },
+  stepProgress: 'Étape {{number}} sur {{total}}',
   signUp: {
     title: 'Créez votre compte',
     description: 'Saisissez votre numéro. Nous vous enverrons un code par SMS.',

@@ -10,6 +10,7 @@ export const recipients: Translation<typeof english> = {
   saveTitle: {
     recipient: 'Enregistrer le bénéficiaire',
     meter: 'Enregistrer le compteur',
+    number: 'Enregistrer le numéro',
   },
   savedAs: 'Enregistré sous {{nickname}}',
   editTitle: 'Modifier le bénéficiaire',

@@ -12,11 +12,12 @@ export const auth: Translation<typeof english> = {
     open: 'Ubufasha',
     title: 'Gusaba ubufasha',
     call: 'Duhamagare',
-    email: 'Twandikire',
+    email: 'Ohereza imeyili',
     fraudWarning: 'Ntituzigera tugusaba PIN yawe cyangwa umubare ngenzuzi.',
     noApp:
       'Nta porogaramu kuri iyi telefoni ibasha kubifungura. Koresha amakuru ari hejuru.',
   },
+  stepProgress: 'Intambwe ya {{number}} muri {{total}}',
   signUp: {
     title: 'Gufungura konti',
     description:

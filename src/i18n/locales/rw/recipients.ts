@@ -7,7 +7,11 @@ export const recipients: Translation<typeof english> = {
   emptyMessage:
     'Bika nimero, mubazi cyangwa konti ukoresheje inyemezabwishyu yayo, ubutaha uyishyure utongeye kwandika.',
   openHistory: 'Reba ibikorwa',
-  saveTitle: { recipient: 'Bika uwakira', meter: 'Bika mubazi' },
+  saveTitle: {
+    recipient: 'Bika uwakira',
+    meter: 'Bika mubazi',
+    number: 'Bika nimero',
+  },
   savedAs: 'Yabitswe nka {{nickname}}',
   editTitle: 'Guhindura uwakira',
   nickname: 'Izina',

@@ -3,12 +3,10 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
-import { colors, durationsMs, getTint, radii, spacing } from '../../../theme';
-import {
-  statusColors,
-  useIsCompactWindow,
-  useReducedMotion,
-} from '../../common';
+import { colors, durationsMs, getTint, radii, spacing } from '../../theme';
+import { useIsCompactWindow } from './hooks/useIsCompactWindow';
+import { useReducedMotion } from './hooks/useReducedMotion';
+import { statusColors } from './StatusBadge';
 
 const icons = { success: Check, failed: X, reversed: Undo2 };
 
