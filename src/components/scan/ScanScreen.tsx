@@ -20,6 +20,9 @@ import { Viewfinder } from './components/Viewfinder';
 import { useCamera } from './hooks/useCamera';
 import { useScannedCode } from './hooks/useScannedCode';
 
+// Larger text would leave no room for the viewfinder.
+const MAX_INSTRUCTION_FONT_SCALE = 1.3;
+
 export function ScanScreen({ navigation }: RootScreenProps<'Scan'>) {
   const { t } = useTranslation();
   const { camera } = useServices();
@@ -92,7 +95,12 @@ export function ScanScreen({ navigation }: RootScreenProps<'Scan'>) {
               action={{ label: t('scan.scanAgain'), onPress: resumeScanning }}
             />
           ) : (
-            <AppText align="center" weight="medium" style={styles.instruction}>
+            <AppText
+              align="center"
+              weight="medium"
+              maxFontSizeMultiplier={MAX_INSTRUCTION_FONT_SCALE}
+              style={styles.instruction}
+            >
               {t(isLookingUp ? 'scan.lookingUp' : 'scan.instruction')}
             </AppText>
           )}

@@ -2,11 +2,14 @@ import Download from 'lucide-react-native/icons/download';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Transaction } from '../../../api';
 import { spacing } from '../../../theme';
 import { AppText, Button, Notice, useAnnouncement } from '../../common';
 import { useReceipt } from '../hooks/useReceipt';
+
+// In a narrower window, equal buttons would not fit on one line.
+const MIN_EQUAL_BUTTONS_WINDOW_WIDTH = 390;
 
 interface ReceiptButtonsProps {
   transaction: Transaction;
@@ -22,6 +25,8 @@ export function ReceiptButtons({ transaction }: ReceiptButtonsProps) {
     errorMessage,
   } = useReceipt(transaction);
   useAnnouncement(isSaved ? t('documents.receipt.saved') : undefined);
+  const isWide = useWindowDimensions().width >= MIN_EQUAL_BUTTONS_WINDOW_WIDTH;
+  const buttonStyle = [styles.button, isWide && styles.half];
 
   return (
     <>
@@ -38,7 +43,7 @@ export function ReceiptButtons({ transaction }: ReceiptButtonsProps) {
           label={t(`documents.receipt.${isSaved ? 'open' : 'save'}`)}
           isLoading={runningName === 'file'}
           onPress={saveOrOpenReceipt}
-          style={styles.button}
+          style={buttonStyle}
         />
         <Button
           variant="secondary"
@@ -46,7 +51,7 @@ export function ReceiptButtons({ transaction }: ReceiptButtonsProps) {
           label={t('documents.receipt.share')}
           isLoading={runningName === 'share'}
           onPress={shareReceipt}
-          style={styles.button}
+          style={buttonStyle}
         />
       </View>
     </>
@@ -55,5 +60,6 @@ export function ReceiptButtons({ transaction }: ReceiptButtonsProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  button: { flexGrow: 1, maxWidth: '100%' },
+  half: { minWidth: '47%' },
 });

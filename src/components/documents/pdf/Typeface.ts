@@ -1,8 +1,8 @@
 import { type PDFFont, PDFHexString } from 'pdf-lib';
 
 const MISSING_GLYPH = '□';
-// Joiners and variation selectors only modify an emoji.
-const INVISIBLE_PATTERN = /\u200d|\ufe0e|\ufe0f/g;
+// Joiners, variation selectors and skin tones only modify an emoji.
+const INVISIBLE_PATTERN = /\u200d|\ufe0e|\ufe0f|\ud83c[\udffb-\udfff]/g;
 
 interface Glyph {
   hexCode: string;

@@ -10,7 +10,7 @@ import {
   spacing,
   typography,
 } from '../../../theme';
-import { IconButton } from '../../common';
+import { IconButton, useHasLargeText } from '../../common';
 
 const MAX_SEARCH_LENGTH = 100;
 
@@ -21,6 +21,7 @@ interface SearchFieldProps {
 
 export function SearchField({ text, onChange }: SearchFieldProps) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
 
   return (
     <View style={styles.box}>
@@ -28,7 +29,7 @@ export function SearchField({ text, onChange }: SearchFieldProps) {
       <TextInput
         role="searchbox"
         aria-label={t('history.search')}
-        placeholder={t('history.search')}
+        placeholder={t(hasLargeText ? 'history.shortSearch' : 'history.search')}
         placeholderTextColor={colors.textSecondary}
         selectionColor={colors.accent}
         keyboardAppearance="dark"

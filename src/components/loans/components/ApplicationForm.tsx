@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm, useFormState } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
@@ -6,17 +5,19 @@ import type { LoanProduct } from '../../../api';
 import { useRootNavigation } from '../../../navigation/stack';
 import { PinSheet } from '../../auth';
 import {
-  ConfirmSheet,
   ErrorNotice,
+  FieldError,
   Notice,
   RefreshError,
   Screen,
   SubmitButton,
+  useDiscardPrompt,
+  useScreenBack,
 } from '../../common';
 import { useApplicationSubmission } from '../hooks/useApplicationSubmission';
 import { useKeyFacts } from '../hooks/useKeyFacts';
 import { useLoanFormat } from '../hooks/useLoanFormat';
-import type { ApplicationValues } from '../utils/application';
+import { hasDetails, type ApplicationValues } from '../utils/application';
 import { DetailsFields } from './DetailsFields';
 import { KeyFacts } from './KeyFacts';
 import { TermsFields } from './TermsFields';
@@ -33,24 +34,19 @@ export function ApplicationForm({ product }: { product: LoanProduct }) {
   const submission = useApplicationSubmission(product, keyFactsQuery);
   const { keyFacts, isLoading } = keyFactsQuery;
   const [isTermsStep, setIsTermsStep] = useState(true);
-  const [leaveScreen, setLeaveScreen] = useState<() => void>();
-  const hasTypedText = Boolean(values.purpose ?? values.businessName);
-
-  usePreventRemove(
-    !submission.isSent && (!isTermsStep || hasTypedText),
-    ({ data: { action } }) => {
-      const leave = () => navigation.dispatch(action);
-      if (action.type !== 'GO_BACK' && action.type !== 'POP') {
-        leave();
-      } else if (isTermsStep) {
-        setLeaveScreen(() => leave);
-      } else {
-        setIsTermsStep(true);
-      }
-    }
-  );
+  const [isSendRefused, setIsSendRefused] = useState(false);
+  const hasUnsavedInput = !submission.isSent && hasDetails(values);
+  const { requestLeave, discardSheet } = useDiscardPrompt({
+    hasUnsavedInput,
+    onLeave: navigation.goBack,
+    message: t('loans.apply.discardWarning'),
+  });
+  const hasPreviousStep = !isTermsStep && !submission.isSent;
+  const goBack = hasPreviousStep ? () => setIsTermsStep(true) : requestLeave;
+  useScreenBack(goBack, hasPreviousStep || hasUnsavedInput);
 
   function submitStep() {
+    setIsSendRefused(!isTermsStep && Boolean(hasValidationErrors));
     if (hasValidationErrors) {
       // Marks the step's fields as touched, which shows their errors.
       form.submit();
@@ -61,6 +57,9 @@ export function ApplicationForm({ product }: { product: LoanProduct }) {
     }
   }
 
+  // The business form is long, so its invalid field may be out of sight.
+  const isIncomplete =
+    product.isBusiness && isSendRefused && !isTermsStep && hasValidationErrors;
   const refusal =
     submission.error ?? (submission.isSent ? undefined : product.refusal);
 
@@ -70,9 +69,12 @@ export function ApplicationForm({ product }: { product: LoanProduct }) {
         // Each step starts at the top of its own scroll view.
         key={String(isTermsStep)}
         title={product.name[language]}
-        onBack={navigation.goBack}
+        onBack={goBack}
         footer={
           <>
+            {isIncomplete && (
+              <FieldError message={t('loans.apply.incomplete')} />
+            )}
             <ErrorNotice error={refusal} />
             {submission.isOutcomeUnknown && !refusal && (
               <Notice
@@ -111,15 +113,7 @@ export function ApplicationForm({ product }: { product: LoanProduct }) {
         })}
         onSubmit={submission.submitCredential}
       />
-      <ConfirmSheet
-        isOpen={Boolean(leaveScreen)}
-        onClose={() => setLeaveScreen(undefined)}
-        onConfirm={() => leaveScreen?.()}
-        title={t('loans.discard.title')}
-        message={t('loans.discard.message')}
-        confirmLabel={t('loans.discard.confirm')}
-        closeLabel={t('loans.discard.close')}
-      />
+      {discardSheet}
     </>
   );
 }

@@ -63,3 +63,5 @@ export function useStandingOrderForm(loan: Loan) {
     submitCredential,
   };
 }
+
+export type StandingOrderFlow = ReturnType<typeof useStandingOrderForm>;

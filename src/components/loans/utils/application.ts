@@ -20,6 +20,14 @@ export interface ApplicationValues {
   tin?: string;
 }
 
+/** Reports whether any field of the form's second step has a value. */
+export function hasDetails(values: ApplicationValues): boolean {
+  const { purpose, businessName, sector, district, monthlySales, tin } = values;
+  return [purpose, businessName, sector, district, monthlySales, tin].some(
+    Boolean
+  );
+}
+
 export type UnsignedApplication = Omit<LoanApplication, 'credential'>;
 
 /** Takes the amount and the term from `keyFacts`, which the borrower has seen. */

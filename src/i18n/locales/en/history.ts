@@ -3,6 +3,7 @@ export const history = {
   emptyMessage: 'Add money to make your first payment.',
   showMore: 'Show earlier transactions',
   search: 'Search by name or reference',
+  shortSearch: 'Search',
   clearSearch: 'Clear search',
   noMatchTitle: 'No matching transactions',
   noMatchMessage: 'Try another name, reference or filter.',

@@ -35,16 +35,10 @@ export const loans = {
     term: 'Repay over',
     submit: 'Send application',
     pinTitle: 'Enter your PIN to apply for {{amount}} and repay {{total}}',
-    incomplete:
-      'Some answers are missing or need a change. Check the fields in red.',
+    incomplete: 'Check the fields marked in red.',
+    discardWarning: 'It hasn’t been sent, and what you typed will be lost.',
     unknownOutcome:
       'The answer didn’t reach your phone. If we got your application, it opens here. Sending it again won’t create a second one.',
-  },
-  discard: {
-    title: 'Leave this application?',
-    message: 'It hasn’t been sent, and what you typed will be lost.',
-    confirm: 'Leave',
-    close: 'Keep editing',
   },
   keyFacts: {
     title: 'Key facts',

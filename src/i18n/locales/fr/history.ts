@@ -6,6 +6,7 @@ export const history: Translation<typeof english> = {
   emptyMessage: 'Ajoutez de l’argent pour effectuer votre premier paiement.',
   showMore: 'Voir les transactions précédentes',
   search: 'Nom ou référence',
+  shortSearch: 'Rechercher',
   clearSearch: 'Effacer la recherche',
   noMatchTitle: 'Aucun résultat',
   noMatchMessage:

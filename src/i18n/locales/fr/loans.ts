@@ -39,16 +39,10 @@ export const loans: Translation<typeof english> = {
     submit: 'Envoyer la demande',
     pinTitle:
       'Saisissez votre PIN pour demander {{amount}} et rembourser {{total}}',
-    incomplete:
-      'Des réponses manquent ou sont à corriger. Vérifiez les champs en rouge.',
+    incomplete: 'Vérifiez les champs en rouge.',
+    discardWarning: 'Elle n’a pas été envoyée et votre saisie sera perdue.',
     unknownOutcome:
       'La réponse n’est pas arrivée. Si nous avons reçu votre demande, elle s’ouvrira ici. La renvoyer n’en créera pas une deuxième.',
-  },
-  discard: {
-    title: 'Quitter cette demande\u00a0?',
-    message: 'Elle n’a pas été envoyée et votre saisie sera perdue.',
-    confirm: 'Quitter',
-    close: 'Continuer la saisie',
   },
   keyFacts: {
     title: 'Informations clés',

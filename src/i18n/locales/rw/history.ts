@@ -6,6 +6,7 @@ export const history: Translation<typeof english> = {
   emptyMessage: 'Bitsa amafaranga utangire kwishyura.',
   showMore: 'Erekana ibikorwa byabanje',
   search: 'Izina cyangwa nimero',
+  shortSearch: 'Shakisha',
   clearSearch: 'Siba ibyo washakishije',
   noMatchTitle: 'Nta gikorwa kibonetse',
   noMatchMessage: 'Gerageza irindi zina, indi nimero cyangwa andi mahitamo.',

@@ -38,16 +38,10 @@ export const loans: Translation<typeof english> = {
     term: 'Igihe cyo kwishyura',
     submit: 'Ohereza ubusabe',
     pinTitle: 'Andika PIN usabe {{amount}}, uzishyure {{total}}',
-    incomplete:
-      'Hari ibisubizo bibura cyangwa bigomba gukosorwa. Reba ahari umutuku.',
+    incomplete: 'Kosora ahari umutuku.',
+    discardWarning: 'Ntiburoherezwa, kandi ibyo wanditse birasibika.',
     unknownOutcome:
       'Igisubizo nticyageze kuri telefoni yawe. Niba twakiriye ubusabe, burafunguka hano. Kongera kubwohereza ntibikora ubwa kabiri.',
-  },
-  discard: {
-    title: 'Ureke ubu busabe?',
-    message: 'Ntiburoherezwa, kandi ibyo wanditse birasibika.',
-    confirm: 'Bureke',
-    close: 'Komeza wandike',
   },
   keyFacts: {
     title: 'Amakuru y’ingenzi',
