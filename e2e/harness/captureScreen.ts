@@ -45,6 +45,8 @@ export async function saveContactSheet(
     path: path.join(OUTPUT_DIRECTORY, `${name}.png`),
     fullPage: true,
   });
+  // Chromium limits a background page to one frame a second once it animates.
+  await page.bringToFront();
 }
 
 export function waitForLayout(page: Page) {
