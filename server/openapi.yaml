@@ -1968,6 +1968,8 @@ components:
         nickname: { type: string, description: The caller's name for the counterparty as a saved recipient. }
         smsPhone: { type: string, description: The number that receives an electricity token. }
         counterpartyName: { type: string }
+        # A loan's counterpartyName is its product, in the language that the user had at the time.
+        loanProductName: { $ref: '#/components/schemas/LoanProductName' }
         network: { $ref: '#/components/schemas/NetworkCode' }
         destination: { $ref: '#/components/schemas/TransferDestination' }
         institutionCode: { type: string }

@@ -1333,6 +1333,11 @@ export type TransactionType =
   | 'closing_transfer';
 export type Direction = 'in' | 'out';
 export type TransactionStatus = 'pending' | 'success' | 'failed' | 'reversed';
+export type LoanProductName = {
+  en: string;
+  fr: string;
+  rw: string;
+};
 export type FailureReason =
   | 'insufficient_funds'
   | 'declined'
@@ -1364,6 +1369,7 @@ export type Transaction = {
   /** The number that receives an electricity token. */
   smsPhone?: string;
   counterpartyName?: string;
+  loanProductName?: LoanProductName;
   network?: NetworkCode;
   destination?: TransferDestination;
   institutionCode?: string;
@@ -1380,11 +1386,6 @@ export type Transaction = {
   electricity?: ElectricityDelivery;
   createdAt: string;
   settledAt?: string;
-};
-export type LoanProductName = {
-  en: string;
-  fr: string;
-  rw: string;
 };
 export type LoanStatus =
   | 'submitted'

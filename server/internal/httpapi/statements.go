@@ -27,7 +27,7 @@ func (h *handlers) GetStatement(ctx context.Context, request GetStatementRequest
 		return nil, err
 	}
 	caller := getPrincipal(ctx).User
-	loaded, err := statement.Load(ctx, h.DB, caller.ID, period)
+	loaded, err := statement.Load(ctx, h.DB, caller, period)
 	if err != nil {
 		return nil, err
 	}

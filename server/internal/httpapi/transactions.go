@@ -6,6 +6,7 @@ import (
 	"agaseke/server/internal/page"
 	"agaseke/server/internal/payment"
 	"agaseke/server/internal/statement"
+	"agaseke/server/internal/user"
 )
 
 func (h *handlers) ListTransactions(ctx context.Context, request ListTransactionsRequestObject) (ListTransactionsResponseObject, error) {
@@ -63,6 +64,9 @@ func (h *handlers) convertTransaction(transaction payment.Transaction) Transacti
 		IsDelayed:        transaction.IsDelayed(now),
 		CreatedAt:        transaction.CreatedAt.UTC(),
 		SettledAt:        convertOptionalTime(transaction.SettledAt),
+	}
+	if name := transaction.LoanProductName; name != nil {
+		converted.LoanProductName = LoanProductName{En: name[user.English], Fr: name[user.French], Rw: name[user.Kinyarwanda]}
 	}
 	if len(transaction.Tokens) > 0 {
 		converted.Electricity = ElectricityDelivery{

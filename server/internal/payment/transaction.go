@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 
 	"agaseke/server/internal/phone"
+	"agaseke/server/internal/user"
 )
 
 // Type is the kind of a transaction.
@@ -101,8 +102,10 @@ type Transaction struct {
 	TokenResendCount int
 	CreatedAt        time.Time
 	SettledAt        *time.Time
-	// Nickname is the user's name for the counterparty. Only a query of columnsWithNickname sets it.
+	// Nickname is the user's name for the counterparty. Only a query of columnsWithNames sets it.
 	Nickname string `gorm:"->"`
+	// LoanProductName is a loan's CounterpartyName in each language. The same query sets it.
+	LoanProductName map[user.Language]string `gorm:"->;serializer:json"`
 }
 
 // GetTotal returns the amount plus the fee.

@@ -60,7 +60,7 @@ func writeCSV(ctx context.Context, db *gorm.DB, owner user.User, period Period, 
 	if err := writer.Write(header); err != nil {
 		return err
 	}
-	_, err := visitRows(ctx, db, owner.ID, period, func(row Row) error {
+	_, err := visitRows(ctx, db, owner, period, func(row Row) error {
 		return writer.Write(formatRecord(row, owner.Language))
 	})
 	writer.Flush()

@@ -5,12 +5,12 @@ import (
 	"database/sql"
 	"time"
 
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"agaseke/server/internal/apperror"
 	"agaseke/server/internal/payment"
 	"agaseke/server/internal/ratelimit"
+	"agaseke/server/internal/user"
 )
 
 const (
@@ -55,10 +55,10 @@ type Statement struct {
 	Rows           []Row
 }
 
-// Load returns the user's statement for period.
-func Load(ctx context.Context, db *gorm.DB, userID uuid.UUID, period Period) (Statement, error) {
+// Load returns the owner's statement for period.
+func Load(ctx context.Context, db *gorm.DB, owner user.User, period Period) (Statement, error) {
 	var statement Statement
-	openingBalance, err := visitRows(ctx, db, userID, period, func(row Row) error {
+	openingBalance, err := visitRows(ctx, db, owner, period, func(row Row) error {
 		if len(statement.Rows) == maxLoadedRows {
 			return apperror.Refused("statement_too_large", "statement has more than %d rows", maxLoadedRows).With("maxRows", maxLoadedRows)
 		}
@@ -74,18 +74,19 @@ func Load(ctx context.Context, db *gorm.DB, userID uuid.UUID, period Period) (St
 
 // visitRows calls visit with each row of period, oldest first. The rows and the opening balance
 // come from one snapshot. visit runs while a database connection is held, so it must not wait.
-func visitRows(ctx context.Context, db *gorm.DB, userID uuid.UUID, period Period, visit func(Row) error) (openingBalance int64, err error) {
+func visitRows(ctx context.Context, db *gorm.DB, owner user.User, period Period, visit func(Row) error) (openingBalance int64, err error) {
 	if period.Start.IsZero() || period.End.IsZero() || period.End.After(period.Start.AddDate(0, maxMonths, 0)) {
 		return 0, apperror.Invalid("statement_range_too_long", "period is longer than %d months", maxMonths).With("maxMonths", maxMonths)
 	}
 	err = db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		history := tx.Table("transactions").Where("user_id = ?", userID).Session(&gorm.Session{})
+		history := tx.Table("transactions").Where("user_id = ?", owner.ID).Session(&gorm.Session{})
 		err := history.Where("created_at < ?", period.Start).Select("coalesce(sum(" + balanceChangeSQL + "), 0)").Scan(&openingBalance).Error
 		if err != nil {
 			return err
 		}
 		rows, err := period.apply(history).
-			Select("reference, type, status, counterparty, counterparty_name, note, tokens, amount, fee, created_at, " + balanceChangeSQL + " AS balance_change").
+			Select("reference, type, status, counterparty, note, tokens, amount, fee, created_at, "+balanceChangeSQL+" AS balance_change, "+
+				"coalesce("+payment.LoanProductNameSQL+" ->> ?, counterparty_name) AS counterparty_name", owner.Language).
 			Order("created_at, id").
 			Rows()
 		if err != nil {

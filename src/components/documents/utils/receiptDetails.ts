@@ -81,7 +81,7 @@ export function listReceiptDetails(
       isReceived
         ? 'transfer.sender'
         : (`payment.types.${type}.nameLabel` as const),
-      transaction.counterpartyName,
+      transaction.loanProductName?.[language] ?? transaction.counterpartyName,
     ],
     ...listProductRows(type, transaction, t),
     [
