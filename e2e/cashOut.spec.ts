@@ -40,7 +40,7 @@ test.describe('with an active code', () => {
   }) => {
     await advanceClock(15 * 60);
 
-    await expect(app.getText(/wasn’t used within 15 minutes/)).toBeVisible();
+    await expect(app.getText(/wasn’t used within 15\sminutes/)).toBeVisible();
     await payment.closeAndExpectWallet(20_000, 2);
   });
 

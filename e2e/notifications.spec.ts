@@ -127,5 +127,7 @@ test('the open inbox follows a language that was chosen offline', async ({
 
   await app.setNetworkConnected(true);
 
-  await expect(page.getByTestId('notification')).toContainText('Argent ajouté');
+  await expect(page.getByTestId('notification')).toContainText(
+    'Dépôt effectué'
+  );
 });

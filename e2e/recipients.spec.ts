@@ -3,7 +3,7 @@ import { FRIEND_PHONE, test } from './harness/recipientSteps';
 import { accounts } from './harness/transferSteps';
 
 const FIRST_PAYMENT_WARNING = /^This is your first payment/;
-const DUPLICATE_WARNING = /same amount in the last 5 minutes/;
+const DUPLICATE_WARNING = /same amount in the last 5\sminutes/;
 
 test('a saved meter is named in lists and shows its newest token offline', async ({
   app,

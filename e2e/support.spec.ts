@@ -52,7 +52,7 @@ test('a refused attachment names the limit and keeps the text', async ({
   await support.fillForm('My bill', 'See the file.');
 
   await support.attach(createPdf('large.pdf', 5 * 1024 * 1024 + 1));
-  await expect(app.getText(/at most 5 MB/)).toBeVisible();
+  await expect(app.getText(/at most 5\sMB/)).toBeVisible();
   await support.attach(
     { ...createPdf('notes.pdf'), buffer: Buffer.from('Plain text') },
     ...['2.pdf', '3.pdf', '4.pdf'].map((name) => createPdf(name))

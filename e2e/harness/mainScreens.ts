@@ -111,7 +111,7 @@ export const test = baseTest.extend<TourFixtures>({
         devices: t('security.devices.title'),
         fees: t('security.fees.title'),
         'notification-settings': t('notifications.settings.title'),
-        support: t('support.title'),
+        support: t('support.action'),
         deletion: t('deletion.title'),
       });
     }

@@ -39,7 +39,7 @@ test('a month of a salaried bill payer', async ({
     const token = await payment.getTokens().innerText();
     const sms = await readSms(phone, TOKEN_PATTERN);
     expect(sms.replaceAll(/\D/g, '')).toContain(token.replaceAll(/\D/g, ''));
-    await app.pressButton(t('recipients.saveTitle.meter'));
+    await app.pressButton(t('recipients.saveAction.meter'));
     await transfer.fillField(t('recipients.nickname'), 'Maison');
     await app.pressButton(t('recipients.save'));
     await expect(payment.getField(t('recipients.nickname'))).toBeHidden();

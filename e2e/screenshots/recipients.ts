@@ -31,7 +31,7 @@ test('saved recipients', async ({
   await captureScreen('recipients-receipt');
   await receipt.saveRecipient(LONG_NICKNAME);
   await app.pressButton('Pay again');
-  await app.getText(/last 5 minutes/).waitFor();
+  await app.getText(/last 5\sminutes/).waitFor();
   await captureScreen('recipients-duplicate-warning');
   await app.pressButton('Back');
   await app.pressButton('Done');

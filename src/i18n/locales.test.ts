@@ -17,3 +17,9 @@ test.each([
 ])('%s has the placeholders of English', (_name, translations) => {
   expect(extractPlaceholders(translations)).toEqual(extractPlaceholders(en));
 });
+
+test('French punctuation follows a no-break space', () => {
+  const texts = JSON.stringify(fr).match(/(?<=":")[^"]+/g);
+
+  expect(texts?.filter((text) => / [:;?!%]/.test(text))).toEqual([]);
+});

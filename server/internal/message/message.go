@@ -10,6 +10,7 @@ import (
 	"fmt"
 	"io/fs"
 	"log/slog"
+	"strings"
 
 	"github.com/nicksnyder/go-i18n/v2/i18n"
 	"github.com/nicksnyder/go-i18n/v2/i18n/template"
@@ -28,6 +29,9 @@ var catalogs = map[user.Language]catalog{
 	// go-i18n refuses a language that has no CLDR plural rule, as Kinyarwanda has none.
 	user.Kinyarwanda: mustLoadCatalog(user.Kinyarwanda, language.English, ",", "."),
 }
+
+// frenchSpacing keeps punctuation on the line of its word, without invisible characters in the files.
+var frenchSpacing = strings.NewReplacer(" :", "\u00a0:", "« ", "«\u00a0", " »", "\u00a0»")
 
 // Localize renders the message id with data. An unknown ID or a missing value is a
 // programming error that must not fail a payment: it is logged, and the result is id.
@@ -74,6 +78,9 @@ func mustLoadCatalog(code user.Language, pluralRuleTag language.Tag, thousandsSe
 	}
 	bundle := i18n.NewBundle(pluralRuleTag)
 	for _, message := range messages {
+		if code == user.French {
+			message.Other = frenchSpacing.Replace(message.Other)
+		}
 		bundle.MustAddMessages(pluralRuleTag, message)
 	}
 	return catalog{

@@ -50,7 +50,7 @@ func TestEveryMessageIsAValidTemplate(t *testing.T) {
 func TestLocalizeUsesTheRequestedLanguage(t *testing.T) {
 	data := map[string]any{"Text": "N'Gabo <Émile> {{.Text}}"}
 
-	assert.Equal(t, "Agaseke : N'Gabo <Émile> {{.Text}}", Localize(user.French, "notification.sms", data))
+	assert.Equal(t, "Agaseke\u00a0: N'Gabo <Émile> {{.Text}}", Localize(user.French, "notification.sms", data))
 	assert.Equal(t, "Agaseke: N'Gabo <Émile> {{.Text}}", Localize(user.Kinyarwanda, "notification.sms", data))
 }
 

@@ -77,7 +77,7 @@ export function ProfileScreen() {
           onPress={() => navigation.navigate('NotificationSettings')}
         />
         <SettingsLink
-          title={t('support.title')}
+          title={t('support.action')}
           icon={MessageCircle}
           color="success"
           onPress={() => navigation.navigate('ContactUs')}

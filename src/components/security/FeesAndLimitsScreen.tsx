@@ -57,7 +57,7 @@ export function FeesAndLimitsScreen({
                 pinResetCap.endsAt
                   ? undefined
                   : {
-                      label: t('support.title'),
+                      label: t('support.action'),
                       onPress: () => navigation.navigate('ContactUs'),
                     }
               }

@@ -1,7 +1,7 @@
 loan:
   approved:
-    title: Prêt accordé
-    body: 'Votre prêt est accordé : {{amount .ReceivedAmount}} sont dans votre portefeuille. Première échéance : {{amount .InstallmentAmount}} le {{date .DueDate}}. Prêt {{.Reference}}'
+    title: Prêt approuvé
+    body: 'Prêt approuvé : {{amount .ReceivedAmount}} sont dans votre portefeuille. Première échéance : {{amount .InstallmentAmount}} le {{date .DueDate}}. Prêt {{.Reference}}'
   rejected:
     title: Prêt refusé
     body: 'Votre demande {{.Reference}} de {{amount .Amount}} a été refusée. Motif : {{.Reason}}'

@@ -1,10 +1,10 @@
 payment:
   reversal:
     in:
-      title: Paiement contre-passé
+      title: Paiement annulé
       body: 'Le paiement {{.OriginalReference}} à {{.Counterparty}} a été annulé. {{amount .Amount}} sont revenus dans votre portefeuille. Nouveau solde : {{amount .Balance}}. Réf. {{.Reference}}'
     out:
-      title: Paiement contre-passé
+      title: Paiement annulé
       body: 'Le paiement {{.OriginalReference}} de {{.Counterparty}} a été annulé. {{amount .Amount}} ont été débités de votre portefeuille. Nouveau solde : {{amount .Balance}}. Réf. {{.Reference}}'
 wallet:
   frozen:

@@ -2,8 +2,8 @@ payment:
   token: "Agaseke : {{if gt .TokenCount 1}}saisissez ces codes dans l'ordre{{else}}votre code de recharge{{end}} :\n{{.Tokens}}\n{{decimal .Units}} kWh pour le compteur {{.Meter}}, {{amount .Amount}}. Réf. {{.Reference}}"
   topup:
     in:
-      title: Argent ajouté
-      body: '{{amount .Amount}} ajoutés depuis le {{.Counterparty}} le {{dateTime .Time}}. Nouveau solde : {{amount .Balance}}. Réf. {{.Reference}}'
+      title: Dépôt effectué
+      body: '{{amount .Amount}} déposés depuis le {{.Counterparty}} le {{dateTime .Time}}. Nouveau solde : {{amount .Balance}}. Réf. {{.Reference}}'
   airtime:
     out:
       title: Crédit envoyé
@@ -14,7 +14,7 @@ payment:
       body: "{{amount .Amount}} d'électricité achetés pour {{.Counterparty}} le {{dateTime .Time}}. Frais : {{amount .Fee}}. Nouveau solde : {{amount .Balance}}. Réf. {{.Reference}}"
   failed:
     in:
-      title: Argent non ajouté
+      title: Dépôt non effectué
       body: "Le prélèvement de {{amount .Amount}} sur le {{.Counterparty}} a échoué. Rien n'a été débité. Réf. {{.Reference}}"
     out:
       title: Paiement échoué

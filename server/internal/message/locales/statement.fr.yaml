@@ -17,7 +17,7 @@ statement:
     pending: En attente (provisoire)
     success: Réussi
     failed: Échoué
-    reversed: Contre-passé
+    reversed: Annulé
   types:
     topup: Dépôt
     loan_disbursement: Prêt versé
@@ -30,6 +30,6 @@ statement:
     tax: Impôt
     electricity: Électricité
     merchant: Paiement marchand
-    reversal: Contre-passation
+    reversal: Annulation
     cashout: Retrait
     closing_transfer: Transfert de clôture

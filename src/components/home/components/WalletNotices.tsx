@@ -13,7 +13,7 @@ export function WalletNotices({ wallet }: WalletNoticesProps) {
   const language = useLanguage();
   const navigation = useRootNavigation();
   const contactUs = {
-    label: t('support.title'),
+    label: t('support.action'),
     onPress: () => navigation.navigate('ContactUs'),
   };
 

@@ -72,7 +72,7 @@ export function NoteButton(props: NoteButtonProps) {
       <BottomSheet
         isOpen={isOpen}
         onClose={closeSheet}
-        title={t('transfer.note.add')}
+        title={t('transfer.note.title')}
       >
         <NoteForm {...props} onDone={closeSheet} />
       </BottomSheet>

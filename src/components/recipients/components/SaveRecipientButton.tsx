@@ -18,9 +18,7 @@ export function SaveRecipientButton({
   const prefetchList = api.usePrefetch('listSavedRecipients', { force: true });
   const subject = type === 'electricity' ? 'meter' : 'recipient';
   // A top-up's other party is its payer.
-  const title = t(
-    `recipients.saveTitle.${type === 'topup' ? 'number' : subject}`
-  );
+  const labelKey = type === 'topup' ? 'number' : subject;
 
   function finishSaving() {
     setIsOpen(false);
@@ -30,14 +28,18 @@ export function SaveRecipientButton({
   return (
     <>
       <LinkButton
-        label={nickname ? t('recipients.savedAs', { nickname }) : title}
+        label={
+          nickname
+            ? t('recipients.savedAs', { nickname })
+            : t(`recipients.saveAction.${labelKey}`)
+        }
         icon={nickname ? BookmarkCheck : Bookmark}
         onPress={() => setIsOpen(true)}
       />
       <BottomSheet
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
-        title={title}
+        title={t(`recipients.saveTitle.${labelKey}`)}
       >
         <NicknameForm
           initialNickname={

@@ -40,21 +40,21 @@ export const auth = {
     description: 'Enter your details as they appear on your national ID.',
     fullName: 'Full name',
     nationalId: 'National ID',
-    nationalIdHint: 'The 16 digits on the front of your card.',
+    nationalIdHint: 'The 16\u00a0digits on the front of your card.',
   },
   newPin: {
     description:
-      'You’ll use these 5 digits to sign in and pay. Keep them secret.',
+      'You’ll use these 5\u00a0digits to sign in and pay. Keep them secret.',
     confirmTitle: 'Confirm your PIN',
-    confirmDescription: 'Enter the same 5 digits again.',
+    confirmDescription: 'Enter the same 5\u00a0digits again.',
     mismatch: 'The PINs don’t match. Choose your PIN again.',
   },
   pin: {
     hint: 'Enter your PIN',
     lockedMessage_one:
-      'Too many wrong PINs. Your account is locked for {{count}} minute.',
+      'Too many wrong PINs. Your account is locked for {{count}}\u00a0minute.',
     lockedMessage_other:
-      'Too many wrong PINs. Your account is locked for {{count}} minutes.',
+      'Too many wrong PINs. Your account is locked for {{count}}\u00a0minutes.',
   },
   biometrics: {
     confirm: 'Confirm in Agaseke',
@@ -77,7 +77,7 @@ export const auth = {
     done: 'Your account was signed out on every other phone.',
     doneSignedOut: 'Use your new PIN the next time you sign in.',
     capRule:
-      'After a reset, you can pay up to 20,000\u00a0RWF a day and can’t apply for a loan. This lasts 24 hours if you’ve signed in on this phone before, and otherwise until support verifies you.',
+      'After a reset, you can pay up to 20,000\u00a0RWF a day and can’t apply for a loan. This lasts 24\u00a0hours if you’ve signed in on this phone before, and otherwise until support verifies you.',
     capUntilDate:
       'Until {{date}}, you can pay up to {{amount}} a day and can’t apply for a loan.',
     capUntilVerified:

@@ -1,7 +1,7 @@
 export const cashout = {
   agentHint: 'Ask the agent for their 6-digit code.',
   overview:
-    'You’ll get a withdrawal code for this agent, valid for 15 minutes. If you don’t use it, the amount and the fee come back.',
+    'You’ll get a withdrawal code for this agent, valid for 15\u00a0minutes. If you don’t use it, the amount and the fee come back.',
   unavailable: {
     title: 'Cash-out is unavailable',
     message:

@@ -64,7 +64,7 @@ export const common = {
     empty: 'Enter a phone number.',
     invalidCharacters: 'Use digits only, like 0780 000 123.',
     foreignNumber: 'Enter a Rwandan number (+250).',
-    invalidLength: 'A phone number has 10 digits, like 0780 000 123.',
+    invalidLength: 'A phone number has 10\u00a0digits, like 0780 000 123.',
     unsupportedPrefix: 'The number must start with 078, 079, 072 or 073.',
   },
   amountError: {
@@ -72,6 +72,6 @@ export const common = {
     negative: 'The amount can’t be negative.',
     fractional: 'Enter whole francs, without decimals.',
     invalidFormat: 'Use digits only, like 5,000.',
-    tooLarge: 'The amount can’t be more than 10,000,000 RWF.',
+    tooLarge: 'The amount can’t be more than 10,000,000\u00a0RWF.',
   },
 };

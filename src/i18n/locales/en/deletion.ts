@@ -11,7 +11,7 @@ export const deletion = {
     ready: {
       title: 'Delete your account and data?',
       message:
-        'You’ll have 14 days to change your mind. After that, it can’t be undone. Save any statements you need first.',
+        'You’ll have 14\u00a0days to change your mind. After that, it can’t be undone. Save any statements you need first.',
     },
     blocked: {
       title: 'Before you can delete your account',

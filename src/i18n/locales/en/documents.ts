@@ -29,7 +29,7 @@ export const documents = {
   statement: {
     fileName: 'statement',
     title: 'Statement',
-    limit: 'A statement covers up to {{maxMonths}} months.',
+    limit: 'A statement covers up to {{maxMonths}}\u00a0months.',
     format: 'Format',
     formatHints: {
       pdf: 'To read, print or show to a bank.',

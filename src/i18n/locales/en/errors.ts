@@ -12,7 +12,7 @@ export const errors = {
     internal_error: 'Something went wrong on our side. Try again in a moment.',
     session_expired: 'Your session has ended. Sign in again.',
     phone_invalid:
-      'That phone number isn’t valid. Enter 10 digits, like 0780 000 123.',
+      'That phone number isn’t valid. Enter 10\u00a0digits, like 0780 000 123.',
     phone_prefix_unsupported: '$t(common.phoneError.unsupportedPrefix)',
     code_resend_too_soon:
       'We just sent you a code. You can ask for another in {{retryAfter}}.',
@@ -30,15 +30,15 @@ export const errors = {
     phone_taken: 'This number already has an account. Sign in instead.',
     name_invalid: 'Enter your full name as it appears on your national ID.',
     name_too_long:
-      'This name is too long. Use at most {{maxLength}} characters.',
-    national_id_invalid: 'A national ID has 16 digits. Check your card.',
+      'This name is too long. Use at most {{maxLength}}\u00a0characters.',
+    national_id_invalid: 'A national ID has 16\u00a0digits. Check your card.',
     national_id_taken:
       'This national ID already has an account. Sign in with its phone number, or contact support.',
     national_id_mismatch:
       'This national ID doesn’t match the account. {{attemptsLeft}}',
     pin_reset_limit:
       'Too many attempts to reset your PIN. Try again in {{retryAfter}}.',
-    pin_invalid: 'A PIN has 5 digits. Enter it again.',
+    pin_invalid: 'A PIN has 5\u00a0digits. Enter it again.',
     pin_too_simple:
       'This PIN is easy to guess. Avoid repeated or consecutive digits, like 11111 or 12345.',
     pin_incorrect: 'Wrong PIN. {{attemptsLeft}}',
@@ -46,7 +46,7 @@ export const errors = {
     pin_required: 'Enter your PIN once after a lock.',
     biometric_key_rejected:
       'Biometrics are now off. Enter your PIN, then turn them on again in Profile.',
-    device_name_invalid: 'Enter a name of up to {{maxLength}} characters.',
+    device_name_invalid: 'Enter a name of up to {{maxLength}}\u00a0characters.',
     deletion_blocked:
       'Your account can’t be deleted yet. See what to do first.',
     closing_transfer_unavailable:
@@ -60,12 +60,12 @@ export const errors = {
     loan_terms_changed:
       'The cost of this loan has changed. Check the key facts and confirm again.',
     loan_purpose_invalid:
-      'Say what the loan is for, in at most {{maxLength}} characters.',
+      'Say what the loan is for, in at most {{maxLength}}\u00a0characters.',
     business_name_invalid:
-      'Enter your business name, in at most {{maxLength}} characters.',
+      'Enter your business name, in at most {{maxLength}}\u00a0characters.',
     business_sales_invalid:
       'Enter monthly sales between {{minAmount}} and {{maxAmount}}.',
-    tin_invalid: 'A TIN has 9 digits. Check it, or leave it empty.',
+    tin_invalid: 'A TIN has 9\u00a0digits. Check it, or leave it empty.',
     loan_application_open:
       'You already have an application or a loan of this kind.',
     loan_installment_late:
@@ -99,7 +99,7 @@ export const errors = {
       'The provider isn’t answering. No money moved. Try again in a few minutes.',
     date_range_invalid: 'The start date must not be after the end date.',
     statement_range_too_long:
-      'A statement covers at most {{maxMonths}} months. Choose a shorter period.',
+      'A statement covers at most {{maxMonths}}\u00a0months. Choose a shorter period.',
     statement_too_large:
       'A PDF holds at most {{maxRows}} transactions. Choose a shorter period, or CSV.',
     bundle_unavailable: 'This bundle is no longer on sale. Choose another one.',
@@ -127,7 +127,7 @@ export const errors = {
     recipient_not_found:
       'We couldn’t find this account. Check the number and try again.',
     account_number_invalid:
-      'An account number has {{minLength}} to {{maxLength}} digits. Check it and try again.',
+      'An account number has {{minLength}} to {{maxLength}}\u00a0digits. Check it and try again.',
     institution_unavailable:
       'This bank or e-wallet isn’t available. Choose another.',
     request_reason_required: 'Say what the money is for.',
@@ -140,22 +140,23 @@ export const errors = {
     requester_unavailable:
       'The sender of this request can no longer be paid. No money moved.',
     ticket_subject_invalid:
-      'Enter a subject of at most {{maxLength}} characters.',
-    ticket_body_invalid: 'Enter a message of at most {{maxLength}} characters.',
+      'Enter a subject of at most {{maxLength}}\u00a0characters.',
+    ticket_body_invalid:
+      'Enter a message of at most {{maxLength}}\u00a0characters.',
     ticket_message_limit:
       'This conversation has reached {{maxCount}} messages. Please start a new one.',
     attachment_limit: 'You can attach at most {{maxCount}} files.',
     attachment_too_large:
-      'We can’t attach a file that large. Each file can be at most {{maxMegabytes}} MB.',
+      'We can’t attach a file that large. Each file can be at most {{maxMegabytes}}\u00a0MB.',
     attachment_type_unsupported:
       'Attach only pictures (JPEG, PNG, WebP) or PDF files.',
     note_too_long:
-      'The note is too long. Use at most {{maxLength}} characters.',
-    nickname_invalid: 'Enter a nickname of 1 to {{maxLength}} characters.',
+      'The note is too long. Use at most {{maxLength}}\u00a0characters.',
+    nickname_invalid: 'Enter a nickname of 1 to {{maxLength}}\u00a0characters.',
     saved_recipient_limit:
       'You can save up to {{maxCount}} recipients. Remove one in Profile first.',
     token_resend_unavailable:
-      'The SMS can be resent 3 times, within 24 hours. Copy the token from this receipt instead.',
+      'The SMS can be resent 3\u00a0times, within 24\u00a0hours. Copy the token from this receipt instead.',
     api_key_invalid: 'This API key isn’t valid. Contact support for a new one.',
     merchant_not_found:
       'No merchant has this code. Check it with the merchant.',
@@ -171,11 +172,11 @@ export const errors = {
   attemptsLeft_one: '{{count}} attempt left.',
   attemptsLeft_other: '{{count}} attempts left.',
   duration: {
-    seconds_one: '{{count}} second',
-    seconds_other: '{{count}} seconds',
-    minutes_one: '{{count}} minute',
-    minutes_other: '{{count}} minutes',
-    hours_one: '{{count}} hour',
-    hours_other: '{{count}} hours',
+    seconds_one: '{{count}}\u00a0second',
+    seconds_other: '{{count}}\u00a0seconds',
+    minutes_one: '{{count}}\u00a0minute',
+    minutes_other: '{{count}}\u00a0minutes',
+    hours_one: '{{count}}\u00a0hour',
+    hours_other: '{{count}}\u00a0hours',
   },
 };

@@ -21,7 +21,7 @@ export const guest = {
     payment: 'Mobile money payment',
     collecting: {
       processing:
-        'We asked {{payer}} for {{total}}. Approve the prompt with the mobile money PIN within 5 minutes.',
+        'We asked {{payer}} for {{total}}. Approve the prompt with the mobile money PIN within 5\u00a0minutes.',
       delayed:
         'Check {{payer}} for the prompt. If you approved it, don’t pay again: we’ll send the result by SMS.',
     },

@@ -128,7 +128,7 @@ export const payment = {
       'Your phone couldn’t save this payment, so nothing was sent. Free up some space and try again.',
   },
   checking: {
-    title: 'Checking your payment. Don’t pay again.',
+    title: 'Checking your payment.\nDon’t pay again.',
     message:
       'The answer didn’t reach your phone. We’ll show the result as soon as we have it.',
     offline:
@@ -144,7 +144,7 @@ export const payment = {
       in: {
         title: 'Approve on your phone',
         message:
-          'We asked {{account}} for {{total}}. Approve the prompt with the mobile money PIN within 5 minutes.',
+          'We asked {{account}} for {{total}}. Approve the prompt with the mobile money PIN within 5\u00a0minutes.',
       },
       out: {
         title: 'Processing your payment',
@@ -197,9 +197,9 @@ export const payment = {
     account_not_found: 'The provider doesn’t know this number.',
     provider_refused: 'The provider couldn’t complete this payment.',
     cashout_cancelled: 'You cancelled this withdrawal.',
-    cashout_expired: 'The withdrawal code wasn’t used within 15 minutes.',
+    cashout_expired: 'The withdrawal code wasn’t used within 15\u00a0minutes.',
     cashout_blocked:
-      'The agent entered a wrong code 5 times, so we cancelled the withdrawal.',
+      'The agent entered a wrong code 5\u00a0times, so we cancelled the withdrawal.',
   },
   token: {
     single: 'Your token',

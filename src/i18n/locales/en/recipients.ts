@@ -4,6 +4,11 @@ export const recipients = {
   emptyMessage:
     'Save a number, a meter or an account from its receipt, and pay it next time without typing.',
   openHistory: 'Open History',
+  saveAction: {
+    recipient: 'Save recipient',
+    meter: 'Save meter',
+    number: 'Save number',
+  },
   saveTitle: {
     recipient: 'Save recipient',
     meter: 'Save meter',
@@ -26,8 +31,8 @@ export const recipients = {
     firstPayment:
       'This is your first payment to this recipient. Check the details.',
     duplicate: {
-      in: 'You asked this number for the same amount in the last 5 minutes. Continue only to add it twice.',
-      out: 'You sent this recipient the same amount in the last 5 minutes. Continue only to pay twice.',
+      in: 'You asked this number for the same amount in the last 5\u00a0minutes. Continue only to add it twice.',
+      out: 'You sent this recipient the same amount in the last 5\u00a0minutes. Continue only to pay twice.',
     },
   },
 };

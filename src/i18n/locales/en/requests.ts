@@ -38,7 +38,8 @@ export const requests = {
   create: {
     title: 'Request money',
     action: 'Request money',
-    phoneHint: 'Anyone with an Agaseke wallet. They have 3 days to answer.',
+    phoneHint:
+      'Anyone with an Agaseke wallet. They have 3\u00a0days to answer.',
     reason: 'Reason',
     reasonPlaceholder: 'Lunch, rent, transport…',
     submit: 'Send request',

@@ -6,13 +6,13 @@ export const scan = {
   turnTorchOn: 'Turn on the torch',
   turnTorchOff: 'Turn off the torch',
   enterCode: 'Enter merchant code',
-  codeHint: 'The 6 digits under the merchant’s QR code.',
+  codeHint: 'The 6\u00a0digits under the merchant’s QR code.',
   errors: {
     notPaymentCode:
       'Not a payment code. Look for the Agaseke QR code, or enter the merchant code.',
     otherNetwork:
       'This code belongs to another payment network. Ask for the Agaseke code.',
-    codeLength: 'Enter the 6 digits of the code.',
+    codeLength: 'Enter the 6\u00a0digits of the code.',
   },
   camera: {
     denied: {

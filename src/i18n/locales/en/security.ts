@@ -43,7 +43,7 @@ export const security = {
     spent: '{{spent}} used of {{limit}}',
     limitRule:
       'Payments and their fees count towards the limit. It starts again at midnight, Kigali time.',
-    capTemporary: 'Your limit is lower for 24 hours after your PIN reset.',
+    capTemporary: 'Your limit is lower for 24\u00a0hours after your PIN reset.',
     capUntilVerified:
       'Your limit is lower after your PIN reset. Contact support to confirm it’s you and lift it.',
     upTo: 'Up to {{max}}',

@@ -1,5 +1,6 @@
 export const support = {
   title: 'Contact us',
+  action: 'Contact us',
   section: 'Notifications and help',
   listTitle: 'Your messages',
   empty: 'Write to us, and the answer will appear here.',
@@ -37,7 +38,7 @@ export const support = {
   attachments: {
     add: 'Attach a file',
     remove: 'Remove {{name}}',
-    hint: 'Up to {{maxCount}} pictures or PDF files, {{maxMegabytes}} MB each.',
+    hint: 'Up to {{maxCount}} pictures or PDF files, {{maxMegabytes}}\u00a0MB each.',
     discardWarning:
       'Your text is kept, but you’ll need to attach your files again.',
     pickerFailed: 'We couldn’t open that file. Please choose another.',

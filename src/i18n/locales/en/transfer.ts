@@ -39,6 +39,7 @@ export const transfer = {
   fee: 'Fee {{fee}}',
   note: {
     label: 'Note',
+    title: 'Add a note',
     add: 'Add a note',
     hints: {
       shared: 'Shown on your receipt and the recipient’s.',

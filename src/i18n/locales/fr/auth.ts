@@ -33,7 +33,8 @@ export const auth: Translation<typeof english> = {
   },
   code: {
     title: 'Saisissez le code',
-    description: 'Nous avons envoyé un code à 6 chiffres par SMS au {{phone}}.',
+    description:
+      'Nous avons envoyé un code à 6\u00a0chiffres par SMS au {{phone}}.',
     label: 'Code de vérification',
     paste: 'Coller',
     resend: 'Envoyer un nouveau code',
@@ -45,21 +46,21 @@ export const auth: Translation<typeof english> = {
     description: 'Saisissez vos informations comme sur votre carte d’identité.',
     fullName: 'Nom complet',
     nationalId: 'Numéro de carte d’identité',
-    nationalIdHint: 'Les 16 chiffres au recto de votre carte.',
+    nationalIdHint: 'Les 16\u00a0chiffres au recto de votre carte.',
   },
   newPin: {
     description:
-      'Ces 5 chiffres servent à vous connecter et à payer. Gardez-les secrets.',
+      'Ces 5\u00a0chiffres servent à vous connecter et à payer. Gardez-les secrets.',
     confirmTitle: 'Confirmez votre PIN',
-    confirmDescription: 'Saisissez à nouveau les mêmes 5 chiffres.',
+    confirmDescription: 'Saisissez à nouveau les mêmes 5\u00a0chiffres.',
     mismatch: 'Les PIN sont différents. Choisissez à nouveau votre PIN.',
   },
   pin: {
     hint: 'Saisissez votre PIN',
     lockedMessage_one:
-      'Trop de PIN incorrects. Votre compte est verrouillé pendant {{count}} minute.',
+      'Trop de PIN incorrects. Votre compte est verrouillé pendant {{count}}\u00a0minute.',
     lockedMessage_other:
-      'Trop de PIN incorrects. Votre compte est verrouillé pendant {{count}} minutes.',
+      'Trop de PIN incorrects. Votre compte est verrouillé pendant {{count}}\u00a0minutes.',
   },
   biometrics: {
     confirm: 'Confirmer dans Agaseke',
@@ -82,11 +83,11 @@ export const auth: Translation<typeof english> = {
     done: 'Votre compte a été déconnecté des autres téléphones.',
     doneSignedOut: 'Utilisez votre nouveau PIN à la prochaine connexion.',
     capRule:
-      'Après une réinitialisation, vos paiements sont limités à 20\u00a0000\u00a0RWF par jour, sans demande de prêt. Cela dure 24 heures si vous avez déjà utilisé votre compte sur ce téléphone, sinon jusqu’à votre vérification par l’assistance.',
+      'Après une réinitialisation, vos paiements sont limités à 20\u00a0000\u00a0RWF par jour, sans demande de prêt. Cela dure 24\u00a0heures si vous avez déjà utilisé votre compte sur ce téléphone, sinon jusqu’à votre vérification par l’assistance.',
     capUntilDate:
       'Jusqu’au {{date}}, vos paiements sont limités à {{amount}} par jour, sans demande de prêt.',
     capUntilVerified:
-      'Vos paiements sont limités à {{amount}} par jour, sans demande de prêt, jusqu’à votre vérification par l’assistance. Contactez-nous via Aide.',
+      'Vos paiements sont limités à {{amount}} par jour, sans demande de prêt, jusqu’à votre vérification par l’assistance. Contactez-nous depuis l’Aide.',
   },
   lock: {
     title: 'Bonjour, {{name}}',

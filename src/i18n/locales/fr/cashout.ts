@@ -2,9 +2,9 @@ import type { Translation } from '../../types';
 import type { cashout as english } from '../en/cashout';
 
 export const cashout: Translation<typeof english> = {
-  agentHint: 'Demandez à l’agent son code à 6 chiffres.',
+  agentHint: 'Demandez à l’agent son code à 6\u00a0chiffres.',
   overview:
-    'Vous recevrez un code de retrait pour cet agent, valable 15 minutes. S’il n’est pas utilisé, le montant et les frais vous sont rendus.',
+    'Vous recevrez un code de retrait pour cet agent, valable 15\u00a0minutes. S’il n’est pas utilisé, le montant et les frais vous sont rendus.',
   unavailable: {
     title: 'Retrait indisponible',
     message:

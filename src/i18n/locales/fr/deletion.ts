@@ -14,7 +14,7 @@ export const deletion: Translation<typeof english> = {
     ready: {
       title: 'Supprimer votre compte et vos données\u00a0?',
       message:
-        'Vous aurez 14 jours pour changer d’avis. Ensuite, c’est définitif. Enregistrez d’abord les relevés utiles.',
+        'Vous aurez 14\u00a0jours pour changer d’avis. Ensuite, c’est définitif. Enregistrez d’abord les relevés utiles.',
     },
     blocked: {
       title: 'Avant de supprimer votre compte',
@@ -53,7 +53,7 @@ export const deletion: Translation<typeof english> = {
       remedy: 'Attendez le remboursement de tous les prêts parrainés.',
     },
     partner_fees_unpaid: {
-      title: 'Nous vous devons des frais de partenaire',
+      title: 'Nous vous devons des gains de partenaire',
       remedy: 'Ils seront versés à la fin du mois.',
     },
     balance_remaining: {

@@ -9,7 +9,7 @@ export const documents: Translation<typeof english> = {
     'Votre téléphone n’a pas pu préparer le fichier. Libérez de l’espace et réessayez.',
   receipt: {
     fileName: 'recu',
-    save: 'Garder le reçu',
+    save: 'Enregistrer',
     open: 'Ouvrir',
     share: 'Partager',
     saved: 'Reçu enregistré sur ce téléphone.',
@@ -32,7 +32,7 @@ export const documents: Translation<typeof english> = {
   statement: {
     fileName: 'releve',
     title: 'Relevé',
-    limit: 'Un relevé couvre jusqu’à {{maxMonths}} mois.',
+    limit: 'Un relevé couvre jusqu’à {{maxMonths}}\u00a0mois.',
     format: 'Format',
     formatHints: {
       pdf: 'À lire, à imprimer ou à présenter à une banque.',

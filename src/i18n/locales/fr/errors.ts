@@ -16,7 +16,7 @@ export const errors: Translation<typeof english> = {
       'Un problème est survenu de notre côté. Réessayez dans un instant.',
     session_expired: 'Votre session a expiré. Reconnectez-vous.',
     phone_invalid:
-      'Ce numéro n’est pas valide. Saisissez 10 chiffres, comme 0780 000 123.',
+      'Ce numéro n’est pas valide. Saisissez 10\u00a0chiffres, comme 0780 000 123.',
     phone_prefix_unsupported: '$t(common.phoneError.unsupportedPrefix)',
     code_resend_too_soon:
       'Un code vient d’être envoyé. Vous pourrez en demander un autre dans {{retryAfter}}.',
@@ -38,16 +38,16 @@ export const errors: Translation<typeof english> = {
     name_invalid:
       'Saisissez votre nom complet tel qu’il figure sur votre carte d’identité.',
     name_too_long:
-      'Ce nom est trop long. Utilisez au plus {{maxLength}} caractères.',
+      'Ce nom est trop long. Utilisez au plus {{maxLength}}\u00a0caractères.',
     national_id_invalid:
-      'Le numéro de carte d’identité compte 16 chiffres. Vérifiez votre carte.',
+      'Le numéro de carte d’identité compte 16\u00a0chiffres. Vérifiez votre carte.',
     national_id_taken:
       'Cette carte d’identité a déjà un compte. Connectez-vous avec son numéro ou contactez l’assistance.',
     national_id_mismatch:
       'Cette carte d’identité ne correspond pas au compte. {{attemptsLeft}}',
     pin_reset_limit:
       'Trop de tentatives de réinitialisation du PIN. Réessayez dans {{retryAfter}}.',
-    pin_invalid: 'Le PIN compte 5 chiffres. Saisissez-le à nouveau.',
+    pin_invalid: 'Le PIN compte 5\u00a0chiffres. Saisissez-le à nouveau.',
     pin_too_simple:
       'Ce PIN est facile à deviner. Évitez les chiffres identiques ou qui se suivent, comme 11111 ou 12345.',
     pin_incorrect: 'PIN incorrect. {{attemptsLeft}}',
@@ -56,7 +56,7 @@ export const errors: Translation<typeof english> = {
     biometric_key_rejected:
       'La biométrie est désactivée. Saisissez votre PIN, puis réactivez-la dans Profil.',
     device_name_invalid:
-      'Saisissez un nom de {{maxLength}} caractères au plus.',
+      'Saisissez un nom de {{maxLength}}\u00a0caractères au plus.',
     deletion_blocked:
       'Votre compte ne peut pas encore être supprimé. Voyez ce qu’il reste à faire.',
     closing_transfer_unavailable:
@@ -66,17 +66,17 @@ export const errors: Translation<typeof english> = {
     loan_product_unavailable:
       'Ce prêt n’est plus proposé. Revenez en arrière et choisissez-en un autre.',
     loan_term_invalid:
-      'Cette durée n’est pas proposée. Durées possibles, en mois : {{terms}}.',
+      'Cette durée n’est pas proposée. Durées possibles, en mois\u00a0: {{terms}}.',
     loan_terms_changed:
       'Le coût de ce prêt a changé. Relisez les informations clés et confirmez à nouveau.',
     loan_purpose_invalid:
-      'Indiquez l’objet du prêt, en {{maxLength}} caractères au plus.',
+      'Indiquez l’objet du prêt, en {{maxLength}}\u00a0caractères au plus.',
     business_name_invalid:
-      'Saisissez le nom de votre activité, en {{maxLength}} caractères au plus.',
+      'Saisissez le nom de votre activité, en {{maxLength}}\u00a0caractères au plus.',
     business_sales_invalid:
       'Saisissez des ventes mensuelles entre {{minAmount}} et {{maxAmount}}.',
     tin_invalid:
-      'Un TIN compte 9 chiffres. Vérifiez-le ou laissez le champ vide.',
+      'Un TIN compte 9\u00a0chiffres. Vérifiez-le ou laissez le champ vide.',
     loan_application_open: 'Vous avez déjà une demande ou un prêt de ce type.',
     loan_installment_late:
       'Réglez votre échéance en retard avant de demander un autre prêt.',
@@ -90,7 +90,7 @@ export const errors: Translation<typeof english> = {
     amount_above_maximum:
       'Ce montant est trop élevé. Saisissez entre {{minAmount}} et {{maxAmount}}.',
     insufficient_balance:
-      'Solde insuffisant. Ajoutez {{missingAmount}} pour effectuer ce paiement.',
+      'Solde insuffisant. Déposez {{missingAmount}} pour effectuer ce paiement.',
     daily_limit_exceeded:
       'Ce paiement dépasse votre plafond journalier de {{limitAmount}}. Vous pouvez encore payer {{remainingAmount}} aujourd’hui. Le plafond repart à zéro à minuit.',
     pin_reset_cap_exceeded:
@@ -108,7 +108,7 @@ export const errors: Translation<typeof english> = {
       'Le fournisseur ne répond pas. Aucun argent n’a été débité. Réessayez dans quelques minutes.',
     date_range_invalid: 'La date de début ne doit pas dépasser la date de fin.',
     statement_range_too_long:
-      'Un relevé couvre au plus {{maxMonths}} mois. Choisissez une période plus courte.',
+      'Un relevé couvre au plus {{maxMonths}}\u00a0mois. Choisissez une période plus courte.',
     statement_too_large:
       'Un PDF contient au plus {{maxRows}} transactions. Choisissez une période plus courte, ou le format CSV.',
     bundle_unavailable:
@@ -138,7 +138,7 @@ export const errors: Translation<typeof english> = {
     recipient_not_found:
       'Ce compte est introuvable. Vérifiez le numéro et réessayez.',
     account_number_invalid:
-      'Un numéro de compte a de {{minLength}} à {{maxLength}} chiffres. Vérifiez-le et réessayez.',
+      'Un numéro de compte a de {{minLength}} à {{maxLength}}\u00a0chiffres. Vérifiez-le et réessayez.',
     institution_unavailable:
       'Cette banque ou ce portefeuille n’est pas disponible. Faites un autre choix.',
     request_reason_required: 'Indiquez le motif de la demande.',
@@ -150,23 +150,24 @@ export const errors: Translation<typeof english> = {
     requester_unavailable:
       'L’auteur de cette demande ne peut plus être payé. Rien n’a été débité.',
     ticket_subject_invalid:
-      'Saisissez un objet de {{maxLength}} caractères au plus.',
+      'Saisissez un objet de {{maxLength}}\u00a0caractères au plus.',
     ticket_body_invalid:
-      'Saisissez un message de {{maxLength}} caractères au plus.',
+      'Saisissez un message de {{maxLength}}\u00a0caractères au plus.',
     ticket_message_limit:
       'Cette conversation a atteint {{maxCount}} messages. Veuillez en commencer une autre.',
     attachment_limit: 'Vous pouvez joindre {{maxCount}} fichiers au plus.',
     attachment_too_large:
-      'Un fichier est trop volumineux pour être joint. La limite est de {{maxMegabytes}} Mo par fichier.',
+      'Un fichier est trop volumineux pour être joint. La limite est de {{maxMegabytes}}\u00a0Mo par fichier.',
     attachment_type_unsupported:
       'Joignez uniquement des images (JPEG, PNG, WebP) ou des fichiers PDF.',
     note_too_long:
-      'La note est trop longue. Utilisez au plus {{maxLength}} caractères.',
-    nickname_invalid: 'Saisissez un surnom de 1 à {{maxLength}} caractères.',
+      'La note est trop longue. Utilisez au plus {{maxLength}}\u00a0caractères.',
+    nickname_invalid:
+      'Saisissez un surnom de 1 à {{maxLength}}\u00a0caractères.',
     saved_recipient_limit:
       'Vous pouvez enregistrer {{maxCount}} bénéficiaires au plus. Supprimez-en un dans Profil.',
     token_resend_unavailable:
-      'Le SMS peut être renvoyé 3 fois, pendant 24 heures. Copiez plutôt le code depuis ce reçu.',
+      'Le SMS peut être renvoyé 3\u00a0fois, pendant 24\u00a0heures. Copiez plutôt le code depuis ce reçu.',
     api_key_invalid:
       'Cette clé d’API n’est pas valide. Demandez-en une autre à l’assistance.',
     merchant_not_found:
@@ -182,11 +183,11 @@ export const errors: Translation<typeof english> = {
   attemptsLeft_one: 'Il reste {{count}} essai.',
   attemptsLeft_other: 'Il reste {{count}} essais.',
   duration: {
-    seconds_one: '{{count}} seconde',
-    seconds_other: '{{count}} secondes',
-    minutes_one: '{{count}} minute',
-    minutes_other: '{{count}} minutes',
-    hours_one: '{{count}} heure',
-    hours_other: '{{count}} heures',
+    seconds_one: '{{count}}\u00a0seconde',
+    seconds_other: '{{count}}\u00a0secondes',
+    minutes_one: '{{count}}\u00a0minute',
+    minutes_other: '{{count}}\u00a0minutes',
+    hours_one: '{{count}}\u00a0heure',
+    hours_other: '{{count}}\u00a0heures',
   },
 };

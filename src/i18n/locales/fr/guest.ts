@@ -24,7 +24,7 @@ export const guest: Translation<typeof english> = {
     payment: 'Paiement mobile money',
     collecting: {
       processing:
-        'Nous avons demandé {{total}} au {{payer}}. Approuvez avec le PIN mobile money dans les 5 minutes.',
+        'Nous avons demandé {{total}} au {{payer}}. Approuvez avec le PIN mobile money dans les 5\u00a0minutes.',
       delayed:
         'Vérifiez la demande sur le {{payer}}. Si vous l’avez approuvée, ne payez pas à nouveau\u00a0: le résultat arrivera par SMS.',
     },

@@ -3,7 +3,7 @@ import type { history as english } from '../en/history';
 
 export const history: Translation<typeof english> = {
   emptyTitle: 'Aucune transaction',
-  emptyMessage: 'Ajoutez de l’argent pour effectuer votre premier paiement.',
+  emptyMessage: 'Déposez de l’argent pour effectuer votre premier paiement.',
   showMore: 'Voir les transactions précédentes',
   search: 'Nom ou référence',
   shortSearch: 'Rechercher',
@@ -43,7 +43,7 @@ export const history: Translation<typeof english> = {
     tax: 'Impôt',
     electricity: 'Électricité',
     merchant: 'Paiement marchand',
-    reversal: 'Contre-passation',
+    reversal: 'Annulation',
     cashout: 'Retrait',
   },
 };

@@ -48,7 +48,7 @@ export const loans: Translation<typeof english> = {
     title: 'Informations clés',
     rows: {
       receivedAmount: 'Vous recevez',
-      installmentAmount: 'Mensualité',
+      installmentAmount: 'Échéance mensuelle',
       lastInstallmentAmount: 'Dernière échéance',
       totalAmount: 'Total à rembourser',
       amount: 'Montant du prêt',
@@ -148,18 +148,18 @@ export const loans: Translation<typeof english> = {
     summary: '{{amount}} le {{day}} du mois',
     off: 'Paiement automatique',
     amount: 'Montant chaque mois',
-    amountHint: 'Votre mensualité est de {{installment}}.',
+    amountHint: 'Votre échéance est de {{installment}}.',
     day: 'Jour du mois',
     turnOn: 'Activer',
     save: 'Enregistrer',
     pinTitle:
       'Saisissez votre PIN pour payer {{amount}} le {{day}} de chaque mois',
     explanation:
-      'Nous prélevons votre portefeuille dès 06:00 ce jour-là, jamais plus que ce que vous devez. Si le solde est insuffisant, rien n’est prélevé\u00a0: nous vous prévenons et réessayons chaque heure dans la journée. L’ordre prend fin avec le prêt.',
+      'Nous prélevons sur votre portefeuille dès 06:00 ce jour-là, jamais plus que ce que vous devez. Si le solde est insuffisant, rien n’est prélevé\u00a0: nous vous prévenons et réessayons chaque heure dans la journée. L’ordre prend fin avec le prêt.',
     lateDay:
-      'Le {{day}} tombe après votre échéance du {{dueDay}}. Une mensualité peut être en retard avant ce prélèvement.',
+      'Le {{day}} tombe après votre date d’échéance, le {{dueDay}}. Vous pourriez être en retard avant ce prélèvement.',
     lowAmount:
-      'C’est moins que votre mensualité. Payez le reste vous-même chaque mois pour éviter un retard.',
+      'C’est moins que votre échéance. Payez le reste vous-même chaque mois pour éviter un retard.',
     nextRun: 'Prochain prélèvement\u00a0: {{date}}',
     retrying: 'Nous réessayons chaque heure aujourd’hui.',
     results: {

@@ -4,10 +4,10 @@ import type { payment as english } from '../en/payment';
 export const payment: Translation<typeof english> = {
   types: {
     topup: {
-      title: 'Ajouter de l’argent',
+      title: 'Déposer de l’argent',
       accountLabel: 'Mobile money',
       nameLabel: 'Payé par',
-      successTitle: 'Argent ajouté',
+      successTitle: 'Dépôt effectué',
     },
     loan_disbursement: {
       title: 'Prêt versé',
@@ -76,10 +76,10 @@ export const payment: Translation<typeof english> = {
       successTitle: 'Commerçant payé',
     },
     reversal: {
-      title: 'Contre-passation',
+      title: 'Annulation',
       accountLabel: 'Référence d’origine',
       nameLabel: 'Autre partie',
-      successTitle: 'Paiement contre-passé',
+      successTitle: 'Paiement annulé',
     },
     cashout: {
       title: 'Retrait',
@@ -106,7 +106,7 @@ export const payment: Translation<typeof english> = {
   },
   amount: {
     balance: 'Solde {{balance}}',
-    range: 'Saisissez de {{min}} à {{max}}.',
+    range: 'Saisissez entre {{min}} et {{max}}.',
     paste: 'Coller',
     pasteHint: 'Appuyez longuement pour coller un montant',
   },
@@ -116,21 +116,21 @@ export const payment: Translation<typeof english> = {
     smsPhone: 'Code par SMS au',
     balanceAfter: 'Solde après\u00a0: {{balance}}',
     submit: {
-      in: 'Ajouter {{total}}',
+      in: 'Déposer {{total}}',
       out: 'Payer {{total}}',
     },
     pinTitle: {
-      in: 'Saisissez votre PIN pour ajouter {{total}}',
+      in: 'Saisissez votre PIN pour déposer {{total}}',
       out: 'Saisissez votre PIN pour payer {{total}}',
     },
-    addMoney: 'Ajouter de l’argent',
+    addMoney: 'Déposer de l’argent',
     earlierPayment:
       'Nous vérifions encore votre dernier paiement. Vous pourrez payer ensuite.',
     storageFailed:
       'Votre téléphone n’a pas pu enregistrer ce paiement, rien n’a donc été envoyé. Libérez de l’espace et réessayez.',
   },
   checking: {
-    title: 'Vérification du paiement. Ne payez pas à nouveau.',
+    title: 'Vérification du paiement.\nNe payez pas à nouveau.',
     message:
       'La réponse n’est pas arrivée sur votre téléphone. Le résultat s’affichera dès que nous l’aurons.',
     offline:
@@ -146,7 +146,7 @@ export const payment: Translation<typeof english> = {
       in: {
         title: 'Approuvez sur votre téléphone',
         message:
-          'Nous avons demandé {{total}} au {{account}}. Approuvez avec le PIN mobile money dans les 5 minutes.',
+          'Nous avons demandé {{total}} au {{account}}. Approuvez avec le PIN mobile money dans les 5\u00a0minutes.',
       },
       out: {
         title: 'Paiement en cours',
@@ -182,12 +182,12 @@ export const payment: Translation<typeof english> = {
     reference: 'Référence',
     failed: {
       title: 'Le paiement a échoué',
-      topupTitle: 'Argent non ajouté',
+      topupTitle: 'Dépôt non effectué',
       in: 'Rien n’a été prélevé et votre solde est inchangé.',
       out: 'Vos {{total}} sont de retour dans votre portefeuille.',
     },
     reversed: {
-      title: 'Paiement contre-passé',
+      title: 'Paiement annulé',
       in: 'Ce paiement a été annulé et l’argent a été rendu à l’expéditeur.',
       out: 'Ce paiement a été annulé et l’argent est de retour dans votre portefeuille.',
     },
@@ -200,9 +200,9 @@ export const payment: Translation<typeof english> = {
     provider_refused: 'Le fournisseur n’a pas pu effectuer ce paiement.',
     cashout_cancelled: 'Vous avez annulé ce retrait.',
     cashout_expired:
-      'Le code de retrait n’a pas été utilisé dans les 15 minutes.',
+      'Le code de retrait n’a pas été utilisé dans les 15\u00a0minutes.',
     cashout_blocked:
-      'L’agent a saisi 5 fois un code incorrect. Nous avons donc annulé le retrait.',
+      'L’agent a saisi 5\u00a0fois un code incorrect. Nous avons donc annulé le retrait.',
   },
   token: {
     single: 'Votre code de recharge',

@@ -7,6 +7,11 @@ export const recipients: Translation<typeof english> = {
   emptyMessage:
     'Enregistrez un numéro, un compteur ou un compte depuis son reçu, et payez-le ensuite sans rien saisir.',
   openHistory: 'Ouvrir l’historique',
+  saveAction: {
+    recipient: 'Enregistrer le bénéficiaire',
+    meter: 'Enregistrer le compteur',
+    number: 'Enregistrer le numéro',
+  },
   saveTitle: {
     recipient: 'Enregistrer le bénéficiaire',
     meter: 'Enregistrer le compteur',
@@ -16,21 +21,21 @@ export const recipients: Translation<typeof english> = {
   editTitle: 'Modifier le bénéficiaire',
   nickname: 'Surnom',
   nicknameHint: {
-    recipient: 'Visible par vous seul. Par exemple\u00a0: Maman.',
-    meter: 'Visible par vous seul. Par exemple\u00a0: Compteur maison.',
+    recipient: 'Visible uniquement par vous. Par exemple\u00a0: Maman.',
+    meter: 'Visible uniquement par vous. Par exemple\u00a0: Compteur maison.',
   },
   nicknameRequired: 'Saisissez un surnom.',
   save: 'Enregistrer',
   remove: 'Supprimer',
   removed: 'Bénéficiaire supprimé',
-  payAgain: { in: 'Ajouter à nouveau', out: 'Payer à nouveau' },
+  payAgain: { in: 'Déposer à nouveau', out: 'Payer à nouveau' },
   retry: 'Réessayer le paiement',
   warnings: {
     firstPayment:
       'C’est votre premier paiement à ce bénéficiaire. Vérifiez les détails.',
     duplicate: {
-      in: 'Vous avez demandé ce montant à ce numéro il y a moins de 5 minutes. Continuez seulement pour l’ajouter deux fois.',
-      out: 'Vous avez envoyé ce montant à ce bénéficiaire il y a moins de 5 minutes. Continuez seulement pour payer deux fois.',
+      in: 'Vous avez demandé ce montant à ce numéro il y a moins de 5\u00a0minutes. Continuez seulement pour le déposer deux fois.',
+      out: 'Vous avez envoyé ce montant à ce bénéficiaire il y a moins de 5\u00a0minutes. Continuez seulement pour payer deux fois.',
     },
   },
 };

@@ -42,7 +42,7 @@ export const requests: Translation<typeof english> = {
     title: 'Demander de l’argent',
     action: 'Demander de l’argent',
     phoneHint:
-      'Toute personne qui a un portefeuille Agaseke. Elle a 3 jours pour répondre.',
+      'Toute personne qui a un portefeuille Agaseke. Elle a 3\u00a0jours pour répondre.',
     reason: 'Motif',
     reasonPlaceholder: 'Repas, loyer, transport…',
     submit: 'Envoyer la demande',

@@ -9,13 +9,13 @@ export const scan: Translation<typeof english> = {
   turnTorchOn: 'Allumer la lampe',
   turnTorchOff: 'Éteindre la lampe',
   enterCode: 'Saisir le code marchand',
-  codeHint: 'Les 6 chiffres sous le code QR du commerçant.',
+  codeHint: 'Les 6\u00a0chiffres sous le code QR du commerçant.',
   errors: {
     notPaymentCode:
       'Ce n’est pas un code de paiement. Cherchez le code QR Agaseke ou saisissez le code marchand.',
     otherNetwork:
       'Ce code appartient à un autre réseau de paiement. Demandez le code Agaseke.',
-    codeLength: 'Saisissez les 6 chiffres du code.',
+    codeLength: 'Saisissez les 6\u00a0chiffres du code.',
   },
   camera: {
     denied: {

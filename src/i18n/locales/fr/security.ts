@@ -48,7 +48,7 @@ export const security: Translation<typeof english> = {
     limitRule:
       'Les paiements et leurs frais comptent dans le plafond. Il repart à zéro à minuit, heure de Kigali.',
     capTemporary:
-      'Votre plafond est réduit pendant 24 heures après la réinitialisation du PIN.',
+      'Votre plafond est réduit pendant 24\u00a0heures après la réinitialisation du PIN.',
     capUntilVerified:
       'Votre plafond est réduit depuis la réinitialisation du PIN. Contactez l’assistance pour le rétablir.',
     upTo: 'Jusqu’à {{max}}',

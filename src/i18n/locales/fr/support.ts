@@ -3,6 +3,7 @@ import type { support as english } from '../en/support';
 
 export const support: Translation<typeof english> = {
   title: 'Nous contacter',
+  action: 'Nous contacter',
   section: 'Notifications et aide',
   listTitle: 'Vos messages',
   empty: 'Écrivez-nous, et la réponse apparaîtra ici.',
@@ -11,7 +12,7 @@ export const support: Translation<typeof english> = {
   paymentSubject: 'Paiement {{reference}}',
   openReceipt: 'Voir le paiement',
   thread: 'Conversation',
-  number: 'N° {{number}}',
+  number: 'N°\u00a0{{number}}',
   reply: 'Votre réponse',
   authors: {
     customer: 'Vous',
@@ -23,7 +24,7 @@ export const support: Translation<typeof english> = {
     closed: 'Clôturé',
   },
   statusNotes: {
-    open: 'Nous avons reçu votre message. Vous serez averti de notre réponse.',
+    open: 'Nous avons reçu votre message. Nous vous préviendrons de notre réponse.',
     closed: 'Cette conversation est clôturée. Une réponse la rouvre.',
   },
   form: {
@@ -41,7 +42,7 @@ export const support: Translation<typeof english> = {
   attachments: {
     add: 'Joindre un fichier',
     remove: 'Retirer {{name}}',
-    hint: 'Jusqu’à {{maxCount}} images ou PDF, de {{maxMegabytes}} Mo chacun.',
+    hint: 'Jusqu’à {{maxCount}} images ou PDF, de {{maxMegabytes}}\u00a0Mo chacun.',
     discardWarning:
       'Votre texte est conservé, mais vous devrez joindre vos fichiers à nouveau.',
     pickerFailed:

@@ -7,7 +7,7 @@ export const transfer: Translation<typeof english> = {
     user: 'Agaseke',
     mobile_money: 'Mobile money',
     bank: 'Banque',
-    ewallet: 'E-wallet',
+    ewallet: 'Partenaire',
   },
   destinations: {
     user: 'Agaseke',
@@ -43,6 +43,7 @@ export const transfer: Translation<typeof english> = {
   fee: 'Frais {{fee}}',
   note: {
     label: 'Note',
+    title: 'Ajouter une note',
     add: 'Ajouter une note',
     hints: {
       shared: 'Visible sur votre reçu et sur celui du bénéficiaire.',

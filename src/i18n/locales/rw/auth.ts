@@ -22,7 +22,7 @@ export const auth: Translation<typeof english> = {
     title: 'Gufungura konti',
     description:
       'Andika nimero ya telefoni yawe. Turakoherereza umubare ngenzuzi kuri SMS.',
-    pinTitle: 'Hitamo PIN',
+    pinTitle: 'Guhitamo PIN',
   },
   signIn: {
     title: 'Kwinjira',
@@ -33,13 +33,13 @@ export const auth: Translation<typeof english> = {
     changeNumber: 'Koresha indi nimero',
   },
   code: {
-    title: 'Andika umubare ngenzuzi',
-    description: 'Twohereje imibare 6 muri SMS kuri {{phone}}.',
+    title: 'Kwandika umubare ngenzuzi',
+    description: 'Twohereje imibare\u00a06 muri SMS kuri {{phone}}.',
     label: 'Umubare ngenzuzi',
     paste: 'Omeka',
     resend: 'Ohereza undi mubare',
     resent: 'Twakoherereje undi mubare ngenzuzi.',
-    resendIn: 'Saba undi mu {{time}}',
+    resendIn: 'Saba undi nyuma ya {{time}}',
   },
   identity: {
     title: 'Umwirondoro wawe',
@@ -50,17 +50,17 @@ export const auth: Translation<typeof english> = {
   },
   newPin: {
     description:
-      'Iyi mibare 5 uzayikoresha winjira no kwishyura. Yigire ibanga.',
-    confirmTitle: 'Emeza PIN yawe',
-    confirmDescription: 'Ongera wandike ya mibare 5.',
+      'Iyi mibare\u00a05 uzayikoresha mu kwinjira no kwishyura. Yigire ibanga.',
+    confirmTitle: 'Kwemeza PIN yawe',
+    confirmDescription: 'Ongera wandike ya mibare\u00a05.',
     mismatch: 'PIN zombi ntizihuye. Ongera uhitemo PIN.',
   },
   pin: {
     hint: 'Andika PIN yawe',
     lockedMessage_one:
-      'Wibeshye PIN inshuro nyinshi. Konti yawe ifunzwe umunota {{count}}.',
+      'Wibeshye PIN inshuro nyinshi. Konti yawe ifunzwe umunota\u00a0{{count}}.',
     lockedMessage_other:
-      'Wibeshye PIN inshuro nyinshi. Konti yawe ifunzwe iminota {{count}}.',
+      'Wibeshye PIN inshuro nyinshi. Konti yawe ifunzwe iminota\u00a0{{count}}.',
   },
   biometrics: {
     confirm: 'Emeza muri Agaseke',
@@ -75,14 +75,14 @@ export const auth: Translation<typeof english> = {
     description: 'Urakenera ibi bintu bibiri.',
     smsCode: 'Umubare ngenzuzi muri SMS',
     sendCode: 'Ohereza umubare',
-    nationalIdTitle: 'Emeza ko ari wowe',
+    nationalIdTitle: 'Kwemeza ko ari wowe',
     nationalIdDescription: 'Andika nimero y’indangamuntu wafunguje konti.',
-    newPinTitle: 'Hitamo PIN nshya',
+    newPinTitle: 'Guhitamo PIN nshya',
     doneTitle: 'PIN yawe yahinduwe',
     done: 'Konti yawe yasohowe ku zindi telefoni zose.',
     doneSignedOut: 'Uzakoreshe PIN nshya igihe uzongera kwinjira.',
     capRule:
-      'Nyuma yo guhindura PIN, ntushobora kwishyura arenze 20,000\u00a0RWF ku munsi cyangwa gusaba inguzanyo. Bimara amasaha 24 niba warigeze kwinjirira kuri iyi telefoni, bitaba ibyo bikageza igihe abashinzwe ubufasha bemeje ko ari wowe.',
+      'Nyuma yo guhindura PIN, ntushobora kwishyura arenze 20,000\u00a0RWF ku munsi cyangwa gusaba inguzanyo. Bimara amasaha\u00a024 niba warigeze kwinjirira kuri iyi telefoni, bitaba ibyo bikageza igihe abashinzwe ubufasha bemeje ko ari wowe.',
     capUntilDate:
       'Kugeza ku wa {{date}}, ntushobora kwishyura arenze {{amount}} ku munsi cyangwa gusaba inguzanyo.',
     capUntilVerified:

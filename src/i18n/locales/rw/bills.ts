@@ -4,7 +4,7 @@ import type { bills as english } from '../en/bills';
 export const bills: Translation<typeof english> = {
   meterNumber: 'Nimero ya cashpower',
   meterHint:
-    'Ubusanzwe ni imibare 11. Urabona izina rya nyirayo mbere yo kwishyura.',
+    'Ubusanzwe ni imibare\u00a011. Urabona izina rya nyirayo mbere yo kwishyura.',
   meterRequired: 'Andika nimero ya cashpower.',
   smsPhone: 'Ohereza tokeni kuri (si ngombwa)',
   smsPhoneHint: 'Nutayuzuza, SMS iraza kuri nimero yawe.',
@@ -25,7 +25,7 @@ export const bills: Translation<typeof english> = {
   tax: {
     lookup: 'Shakisha',
     referenceHint:
-      'Doc ID iri ku imenyekanisha ryawe, si TIN. Urabona ayo ugomba mbere yo kwishyura.',
+      'Doc ID iri ku imenyekanisha ryawe, si TIN. Urabanza kubona ayo kwishyura.',
     referenceRequired: 'Andika nimero ya RRA.',
     amountDue: 'Ayo kwishyura',
     type: 'Ubwoko bw’umusoro',

@@ -2,9 +2,9 @@ import type { Translation } from '../../types';
 import type { cashout as english } from '../en/cashout';
 
 export const cashout: Translation<typeof english> = {
-  agentHint: 'Baza umu-agent kode ye y’imibare 6.',
+  agentHint: 'Baza umu-agent kode ye y’imibare\u00a06.',
   overview:
-    'Urahabwa kode yo kubikuza kuri uyu mu-agent, imara iminota 15. Nutayikoresha, amafaranga n’ikiguzi biragaruka.',
+    'Urahabwa kode yo kubikuza kuri uyu mu-agent, imara iminota\u00a015. Nutayikoresha, amafaranga n’ikiguzi biragaruka.',
   unavailable: {
     title: 'Kubikuza ntibishoboka',
     message:

@@ -67,7 +67,8 @@ export const common: Translation<typeof english> = {
     empty: 'Andika nimero ya telefoni.',
     invalidCharacters: 'Koresha imibare gusa, nka 0780 000 123.',
     foreignNumber: 'Andika nimero yo mu Rwanda (+250).',
-    invalidLength: 'Nimero ya telefoni igira imibare 10, nka 0780 000 123.',
+    invalidLength:
+      'Nimero ya telefoni igira imibare\u00a010, nka 0780 000 123.',
     unsupportedPrefix: 'Nimero igomba gutangizwa na 078, 079, 072 cyangwa 073.',
   },
   amountError: {
@@ -75,6 +76,6 @@ export const common: Translation<typeof english> = {
     negative: 'Amafaranga ntashobora kujya munsi ya zeru.',
     fractional: 'Andika amafaranga yuzuye, nta bice.',
     invalidFormat: 'Koresha imibare gusa, nka 5,000.',
-    tooLarge: 'Amafaranga ntashobora kurenga 10,000,000 RWF.',
+    tooLarge: 'Amafaranga ntashobora kurenga 10,000,000\u00a0RWF.',
   },
 };

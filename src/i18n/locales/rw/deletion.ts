@@ -14,7 +14,7 @@ export const deletion: Translation<typeof english> = {
     ready: {
       title: 'Usibe konti n’amakuru yawe?',
       message:
-        'Uzaba ufite iminsi 14 yo kwisubiraho. Nyuma yayo ntibizagaruka. Banza ubike raporo za konti ukeneye.',
+        'Uzaba ufite iminsi\u00a014 yo kwisubiraho. Nyuma yayo ntibizagaruka. Banza ubike raporo za konti ukeneye.',
     },
     blocked: {
       title: 'Mbere yo gusiba konti yawe',
@@ -54,8 +54,8 @@ export const deletion: Translation<typeof english> = {
       remedy: 'Tegereza ko inguzanyo zose utera inkunga zishyurwa.',
     },
     partner_fees_unpaid: {
-      title: 'Tugufitiye amafaranga y’umuterankunga',
-      remedy: 'Azagera mu ikofi yawe ukwezi kurangiye.',
+      title: 'Tugufitiye inyungu z’umuterankunga',
+      remedy: 'Zizagera mu ikofi yawe ukwezi kurangiye.',
     },
     balance_remaining: {
       title: 'Uracyafite {{balance}}',
@@ -72,7 +72,7 @@ export const deletion: Translation<typeof english> = {
     erased: {
       title: 'Ibisibwa',
       message:
-        'PIN, ibikoresho, igenamiterere, abo wabitse, amamenyesha n’ubutumwa wandikiye ubufasha.',
+        'PIN, ibikoresho, igenamiterere, abo wabitse, amamenyesha n’ubutumwa wandikiye abashinzwe ubufasha.',
     },
     retained: {
       title: 'Ibibikwa imyaka 10',

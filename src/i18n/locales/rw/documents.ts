@@ -32,7 +32,7 @@ export const documents: Translation<typeof english> = {
   statement: {
     fileName: 'raporo',
     title: 'Raporo ya konti',
-    limit: 'Raporo imwe igeza ku mezi {{maxMonths}}.',
+    limit: 'Raporo imwe igeza ku mezi\u00a0{{maxMonths}}.',
     format: 'Ubwoko bwa dosiye',
     formatHints: {
       pdf: 'Yo gusoma, gucapa cyangwa kwereka banki.',

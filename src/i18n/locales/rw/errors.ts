@@ -14,9 +14,9 @@ export const errors: Translation<typeof english> = {
       'Wagerageje inshuro nyinshi. Tegereza {{retryAfter}} wongere ugerageze.',
     internal_error:
       'Habaye ikibazo ku ruhande rwacu. Ongera ugerageze mu kanya.',
-    session_expired: 'Igihe cyawe cyarangiye. Ongera winjire.',
+    session_expired: 'Igihe cyo kuba muri konti cyarangiye. Ongera winjire.',
     phone_invalid:
-      'Iyo nimero ya telefoni ntiyemewe. Andika imibare 10, nka 0780 000 123.',
+      'Iyo nimero ya telefoni ntiyemewe. Andika imibare\u00a010, nka 0780 000 123.',
     phone_prefix_unsupported: '$t(common.phoneError.unsupportedPrefix)',
     code_resend_too_soon:
       'Tumaze kukoherereza umubare ngenzuzi. Tegereza {{retryAfter}} usabe undi.',
@@ -36,16 +36,16 @@ export const errors: Translation<typeof english> = {
     phone_taken: 'Iyi nimero isanzwe ifite konti. Yinjiremo.',
     name_invalid: 'Andika amazina yombi nk’uko ari ku ndangamuntu.',
     name_too_long:
-      'Aya mazina ni maremare cyane. Nturenze inyuguti {{maxLength}}.',
+      'Aya mazina ni maremare cyane. Nturenze inyuguti\u00a0{{maxLength}}.',
     national_id_invalid:
-      'Nimero y’indangamuntu igira imibare 16. Reba indangamuntu yawe.',
+      'Nimero y’indangamuntu igira imibare\u00a016. Reba indangamuntu yawe.',
     national_id_taken:
       'Iyi ndangamuntu isanzwe ifite konti. Injira ukoresheje nimero yayo cyangwa usabe ubufasha.',
     national_id_mismatch:
       'Iyi ndangamuntu ntihuye n’iya konti. {{attemptsLeft}}',
     pin_reset_limit:
       'Wagerageje guhindura PIN inshuro nyinshi. Tegereza {{retryAfter}} wongere ugerageze.',
-    pin_invalid: 'PIN igira imibare 5. Ongera uyandike.',
+    pin_invalid: 'PIN igira imibare\u00a05. Ongera uyandike.',
     pin_too_simple:
       'Iyi PIN yoroshye gufindura. Irinde imibare isa cyangwa ikurikirana, nka 11111 cyangwa 12345.',
     pin_incorrect: 'PIN si yo. {{attemptsLeft}}',
@@ -53,11 +53,11 @@ export const errors: Translation<typeof english> = {
     pin_required: 'Nyuma yo gufungwa kwa konti, banza wandike PIN yawe.',
     biometric_key_rejected:
       'Igikumwe cyangwa isura byahagaritswe. Andika PIN, wongere ubifungure mu Mwirondoro.',
-    device_name_invalid: 'Andika izina ritarenze inyuguti {{maxLength}}.',
+    device_name_invalid: 'Andika izina ritarenze inyuguti\u00a0{{maxLength}}.',
     deletion_blocked:
       'Konti yawe ntishobora gusibwa ubu. Reba ibyo ubanza gukora.',
     closing_transfer_unavailable:
-      'Uku kohereza ku buntu ni uko amafaranga yose asigaye ari make cyane. Subira inyuma urebe asigaye.',
+      'Kohereza ku buntu bishoboka gusa iyo asigaye yose ari make cyane. Subira inyuma urebe asigaye.',
     account_locked:
       'Konti yafunzwe kuko wibeshye PIN inshuro nyinshi. Tegereza {{retryAfter}} wongere ugerageze.',
     loan_product_unavailable:
@@ -71,7 +71,7 @@ export const errors: Translation<typeof english> = {
       'Andika izina ry’ubucuruzi bwawe, mu nyuguti zitarenze {{maxLength}}.',
     business_sales_invalid:
       'Andika ayo ucuruza ku kwezi, hagati ya {{minAmount}} na {{maxAmount}}.',
-    tin_invalid: 'TIN igizwe n’imibare 9. Yisuzume cyangwa uyireke.',
+    tin_invalid: 'TIN igizwe n’imibare\u00a09. Yigenzure cyangwa uyireke.',
     loan_application_open:
       'Usanzwe ufite ubusabe cyangwa inguzanyo y’ubu bwoko.',
     loan_installment_late:
@@ -87,7 +87,7 @@ export const errors: Translation<typeof english> = {
     amount_above_maximum:
       'Aya mafaranga ni menshi cyane. Andika hagati ya {{minAmount}} na {{maxAmount}}.',
     insufficient_balance:
-      'Amafaranga ntahagije. Ongeraho {{missingAmount}} kugira ngo wishyure.',
+      'Amafaranga ntahagije. Bitsa {{missingAmount}} kugira ngo wishyure.',
     daily_limit_exceeded:
       'Urengeje amafaranga ntarengwa ku munsi, ari yo {{limitAmount}}. Uyu munsi usigaje {{remainingAmount}}. Bitangira bushya saa sita z’ijoro.',
     pin_reset_cap_exceeded:
@@ -105,7 +105,7 @@ export const errors: Translation<typeof english> = {
       'Utanga serivisi ntari gusubiza. Nta mafaranga yavuyeho. Ongera ugerageze mu minota mike.',
     date_range_invalid: 'Itariki yo gutangira ntigomba kurenga iyo kurangiza.',
     statement_range_too_long:
-      'Raporo ya konti ntirenza amezi {{maxMonths}}. Hitamo igihe kigufi.',
+      'Raporo ya konti ntirenza amezi\u00a0{{maxMonths}}. Hitamo igihe kigufi.',
     statement_too_large:
       'PDF ntirenza ibikorwa {{maxRows}}. Hitamo igihe kigufi, cyangwa CSV.',
     bundle_unavailable: 'Iyi paki ntikigurishwa. Hitamo indi.',
@@ -132,7 +132,7 @@ export const errors: Translation<typeof english> = {
     recipient_not_found:
       'Ntitubonye iyi konti. Genzura nimero wongere ugerageze.',
     account_number_invalid:
-      'Nimero ya konti igira imibare {{minLength}} kugeza kuri {{maxLength}}. Yigenzure wongere ugerageze.',
+      'Nimero ya konti igira imibare\u00a0{{minLength}} kugeza kuri {{maxLength}}. Yigenzure wongere ugerageze.',
     institution_unavailable: 'Iyi banki cyangwa ikofi ntiboneka. Hitamo indi.',
     request_reason_required: 'Andika impamvu usaba aya mafaranga.',
     request_limit_reached:
@@ -143,27 +143,29 @@ export const errors: Translation<typeof english> = {
       'Ubu busabe bwamaze kwishyurwa, kwangwa cyangwa guhagarikwa.',
     requester_unavailable:
       'Uwohereje ubu busabe ntagishobora kwishyurwa. Nta mafaranga yakuweho.',
-    ticket_subject_invalid: 'Andika ingingo itarengeje inyuguti {{maxLength}}.',
-    ticket_body_invalid: 'Andika ubutumwa butarengeje inyuguti {{maxLength}}.',
+    ticket_subject_invalid:
+      'Andika ingingo itarengeje inyuguti\u00a0{{maxLength}}.',
+    ticket_body_invalid:
+      'Andika ubutumwa butarengeje inyuguti\u00a0{{maxLength}}.',
     ticket_message_limit:
       'Iki kiganiro kigeze ku butumwa {{maxCount}}. Tangira ikindi.',
     attachment_limit: 'Ushobora komekaho dosiye zitarenze {{maxCount}}.',
     attachment_too_large:
-      'Hari dosiye nini cyane idashobora komekwa. Buri dosiye ntigomba kurenza MB {{maxMegabytes}}.',
+      'Hari dosiye nini cyane idashobora komekwa. Buri dosiye ntigomba kurenza MB\u00a0{{maxMegabytes}}.',
     attachment_type_unsupported:
       'Omekaho amafoto (JPEG, PNG, WebP) cyangwa dosiye za PDF gusa.',
     note_too_long:
       'Ubutumwa ni burebure cyane. Koresha inyuguti zitarenze {{maxLength}}.',
     nickname_invalid:
-      'Andika izina rifite inyuguti 1 kugeza kuri {{maxLength}}.',
+      'Andika izina rifite inyuguti\u00a01 kugeza kuri {{maxLength}}.',
     saved_recipient_limit:
       'Ushobora kubika abakira {{maxCount}} gusa. Banza usibe umwe mu Mwirondoro.',
     token_resend_unavailable:
-      'SMS yongera koherezwa inshuro 3 gusa, mu masaha 24. Koporora tokeni iri kuri iyi nyemezabwishyu.',
+      'SMS yongera koherezwa inshuro 3 gusa, mu masaha\u00a024. Koporora tokeni iri kuri iyi nyemezabwishyu.',
     api_key_invalid:
-      'Uru rufunguzo rwa API ntirwemewe. Saba urundi mu bufasha.',
-    merchant_not_found: 'Nta mucuruzi ufite iyi kode. Yibaze umucuruzi.',
-    agent_not_found: 'Nta mu-agent ufite iyi kode. Yibaze umu-agent.',
+      'Uru rufunguzo rwa API ntirwemewe. Saba abashinzwe ubufasha urundi.',
+    merchant_not_found: 'Nta mucuruzi ufite iyi kode. Baza umucuruzi.',
+    agent_not_found: 'Nta mu-agent ufite iyi kode. Baza umu-agent.',
     cashout_already_active:
       'Usanzwe ufite kode yo kubikuza. Banza uyikoreshe cyangwa uyihagarike.',
     cashout_not_found: 'Iyi nimero nta kubikuza ifite kuri uyu mu-agent.',
@@ -174,11 +176,11 @@ export const errors: Translation<typeof english> = {
   attemptsLeft_one: 'Usigaje kugerageza inshuro {{count}}.',
   attemptsLeft_other: 'Usigaje kugerageza inshuro {{count}}.',
   duration: {
-    seconds_one: 'isegonda {{count}}',
-    seconds_other: 'amasegonda {{count}}',
-    minutes_one: 'umunota {{count}}',
-    minutes_other: 'iminota {{count}}',
-    hours_one: 'isaha {{count}}',
-    hours_other: 'amasaha {{count}}',
+    seconds_one: 'isegonda\u00a0{{count}}',
+    seconds_other: 'amasegonda\u00a0{{count}}',
+    minutes_one: 'umunota\u00a0{{count}}',
+    minutes_other: 'iminota\u00a0{{count}}',
+    hours_one: 'isaha\u00a0{{count}}',
+    hours_other: 'amasaha\u00a0{{count}}',
   },
 };

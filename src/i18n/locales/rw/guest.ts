@@ -6,8 +6,8 @@ export const guest: Translation<typeof english> = {
   action: 'Gura udafite konti',
   introduction: 'Ishyura ukoresheje mobile money. Igisubizo kiza kuri SMS.',
   products: {
-    airtime: 'Kuri nimero yose, ku miyoboro yombi',
-    electricity: 'Tokeni ya cashpower yawe',
+    airtime: 'Nimero iyo ari yo yose, ku miyoboro yombi',
+    electricity: 'Tokeni ya mubazi yawe',
   },
   recent: 'Ibiheruka kuri iyi telefoni',
   smsPhoneHint: 'Nutayuzuza, SMS iraza kuri nimero yishyura.',
@@ -24,7 +24,7 @@ export const guest: Translation<typeof english> = {
     payment: 'Ubwishyu bwa mobile money',
     collecting: {
       processing:
-        'Twasabye {{total}} kuri {{payer}}. Emeza ukoresheje PIN ya mobile money mu minota 5.',
+        'Twasabye {{total}} kuri {{payer}}. Emeza ukoresheje PIN ya mobile money mu minota\u00a05.',
       delayed:
         'Reba ubusabe kuri {{payer}}. Niba wabwemeje, ntiwongere kwishyura: igisubizo kiraza kuri SMS.',
     },

@@ -15,7 +15,7 @@ export const notifications: Translation<typeof english> = {
     support: 'Ubufasha',
   },
   permission: {
-    title: 'Menya igihe amafaranga agezeho',
+    title: 'Kumenya ko amafaranga yaje',
     reason: 'Emera amamenyesha umenye iby’ubwishyu n’ubusabe.',
     allow: 'Emera',
     postpone: 'Si ubu',
@@ -29,7 +29,7 @@ export const notifications: Translation<typeof english> = {
       transactions: 'Ayinjiye n’ayasohotse',
       loans: 'Ibyemezo n’amatariki ntarengwa',
       requests: 'Ibyo usabwe n’ibisubizo',
-      promotions: 'Amakuru mashya n’ibyiza',
+      promotions: 'Amakuru mashya na poromosiyo',
     },
     explanation:
       'Iyo uhagaritse ubwishyu, ubusabe cyangwa inguzanyo, amakuru yabyo akomeza kujya ku rutonde rw’amamenyesha, nta ntabaza cyangwa SMS. Ubutumwa bw’umutekano na tokeni z’umuriro biza buri gihe kuri SMS.',

@@ -11,13 +11,13 @@ export const payment: Translation<typeof english> = {
     },
     loan_disbursement: {
       title: 'Inguzanyo yakiriwe',
-      accountLabel: 'Nimero y’inguzanyo',
+      accountLabel: 'Inguzanyo',
       nameLabel: 'Ubwoko',
       successTitle: 'Inguzanyo yakiriwe',
     },
     loan_repayment: {
       title: 'Kwishyura inguzanyo',
-      accountLabel: 'Nimero y’inguzanyo',
+      accountLabel: 'Inguzanyo',
       nameLabel: 'Ubwoko',
       successTitle: 'Ubwishyu bwakiriwe',
     },
@@ -129,7 +129,7 @@ export const payment: Translation<typeof english> = {
       'Telefoni yawe ntiyabashije kubika ubu bwishyu, nta cyoherejwe. Siba ibintu bimwe wongere ugerageze.',
   },
   checking: {
-    title: 'Turi kugenzura ubwishyu. Ntiwongere kwishyura.',
+    title: 'Turi kugenzura ubwishyu.\nNtiwongere kwishyura.',
     message:
       'Igisubizo nticyageze kuri telefoni yawe. Turakwereka uko byagenze nitumara kubimenya.',
     offline:
@@ -145,7 +145,7 @@ export const payment: Translation<typeof english> = {
       in: {
         title: 'Emeza kuri telefoni yawe',
         message:
-          'Twasabye {{total}} kuri {{account}}. Emeza ukoresheje PIN ya mobile money mu minota 5.',
+          'Twasabye {{total}} kuri {{account}}. Emeza ukoresheje PIN ya mobile money mu minota\u00a05.',
       },
       out: {
         title: 'Ubwishyu buri gukorwa',
@@ -198,7 +198,7 @@ export const payment: Translation<typeof english> = {
     account_not_found: 'Utanga serivisi ntazi iyi nimero.',
     provider_refused: 'Utanga serivisi ntiyabashije kurangiza ubu bwishyu.',
     cashout_cancelled: 'Wahagaritse uku kubikuza.',
-    cashout_expired: 'Kode yo kubikuza ntiyakoreshejwe mu minota 15.',
+    cashout_expired: 'Kode yo kubikuza ntiyakoreshejwe mu minota\u00a015.',
     cashout_blocked:
       'Umu-agent yanditse kode itari yo inshuro 5, bituma duhagarika kubikuza.',
   },

@@ -7,10 +7,15 @@ export const recipients: Translation<typeof english> = {
   emptyMessage:
     'Bika nimero, mubazi cyangwa konti ukoresheje inyemezabwishyu yayo, ubutaha uyishyure utongeye kwandika.',
   openHistory: 'Reba ibikorwa',
-  saveTitle: {
+  saveAction: {
     recipient: 'Bika uwakira',
     meter: 'Bika mubazi',
     number: 'Bika nimero',
+  },
+  saveTitle: {
+    recipient: 'Kubika uwakira',
+    meter: 'Kubika mubazi',
+    number: 'Kubika nimero',
   },
   savedAs: 'Yabitswe nka {{nickname}}',
   editTitle: 'Guhindura uwakira',
@@ -28,8 +33,8 @@ export const recipients: Translation<typeof english> = {
   warnings: {
     firstPayment: 'Ni ubwa mbere wishyuye uyu wakira. Genzura amakuru neza.',
     duplicate: {
-      in: 'Wasabye iyi nimero amafaranga angana atya mu minota 5 ishize. Komeza niba ushaka kuyabitsa kabiri.',
-      out: 'Woherereje uyu wakira amafaranga angana atya mu minota 5 ishize. Komeza niba ushaka kwishyura kabiri.',
+      in: 'Wasabye iyi nimero amafaranga angana atya mu minota\u00a05 ishize. Komeza niba ushaka kuyabitsa kabiri.',
+      out: 'Woherereje uyu wakira amafaranga angana atya mu minota\u00a05 ishize. Komeza niba ushaka kwishyura kabiri.',
     },
   },
 };

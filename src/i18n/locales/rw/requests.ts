@@ -42,7 +42,7 @@ export const requests: Translation<typeof english> = {
     title: 'Gusaba amafaranga',
     action: 'Saba amafaranga',
     phoneHint:
-      'Umuntu wese ufite ikofi ya Agaseke. Afite iminsi 3 yo gusubiza.',
+      'Umuntu wese ufite ikofi ya Agaseke. Afite iminsi\u00a03 yo gusubiza.',
     reason: 'Impamvu',
     reasonPlaceholder: 'Ifunguro, ubukode, urugendo…',
     submit: 'Ohereza ubusabe',

@@ -2,7 +2,7 @@ import type { Translation } from '../../types';
 import type { scan as english } from '../en/scan';
 
 export const scan: Translation<typeof english> = {
-  title: 'Gusikana wishyura',
+  title: 'Gusikana no kwishyura',
   instruction: 'Erekeza kamera kuri kode QR ya Agaseke',
   lookingUp: 'Turi kugenzura kode…',
   scanAgain: 'Ongera usikane',
@@ -15,11 +15,11 @@ export const scan: Translation<typeof english> = {
       'Iyi si kode yo kwishyura. Shaka kode QR ya Agaseke, cyangwa wandike kode y’umucuruzi.',
     otherNetwork:
       'Iyi kode ni iy’undi muyoboro wo kwishyura. Saba kode ya Agaseke.',
-    codeLength: 'Andika imibare 6 ya kode.',
+    codeLength: 'Andika imibare\u00a06 ya kode.',
   },
   camera: {
     denied: {
-      title: 'Emerera kamera gusikana',
+      title: 'Kwemerera kamera gusikana',
       message:
         'Agaseke ikoresha kamera mu gusoma kode QR gusa. Ntifata amafoto.',
       action: 'Emerera kamera',
@@ -41,7 +41,7 @@ export const scan: Translation<typeof english> = {
     action: 'Akira',
     codeLabel: 'Kode QR yawe',
     instruction:
-      'Ufite Agaseke wese ashobora gusikana iyi kode akakoherereza amafaranga.',
+      'Umuntu wese ufite Agaseke ashobora gusikana iyi kode akakoherereza amafaranga.',
     received: 'Wakiriye {{amount}} avuye kwa {{name}} · {{time}}',
     copyNumber: 'Koporora nimero yanjye',
   },

@@ -40,15 +40,15 @@ export const security: Translation<typeof english> = {
       'Ni yo telefoni uri gukoresha, urahita usohoka. Kongera kwinjira bizasaba umubare ngenzuzi na PIN yawe.',
   },
   fees: {
-    title: 'Ibiguzi n’ayo ntarengwa',
+    title: 'Ibiguzi n’ayo utarenza',
     remaining: 'Ayo wemerewe asigaye uyu munsi',
     spent: 'Wakoresheje {{spent}} kuri {{limit}}',
     limitRule:
       'Habarwa ubwishyu n’ibiguzi byabwo. Bitangira bushya saa sita z’ijoro, ku isaha ya Kigali.',
     capTemporary:
-      'Ayo wemerewe yagabanyijwe mu masaha 24 kuko wahinduye PIN wibagiwe.',
+      'Amafaranga ntarengwa yagabanyijwe mu masaha\u00a024 kuko wahinduye PIN wibagiwe.',
     capUntilVerified:
-      'Ayo wemerewe yagabanyijwe kuko wahinduye PIN wibagiwe. Saba ubufasha bemeze umwirondoro wawe.',
+      'Amafaranga ntarengwa yagabanyijwe kuko wahinduye PIN wibagiwe. Saba ubufasha bemeze umwirondoro wawe.',
     upTo: 'Kugeza kuri {{max}}',
     from: 'Guhera kuri {{min}}',
     sections: {

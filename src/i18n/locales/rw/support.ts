@@ -2,7 +2,8 @@ import type { Translation } from '../../types';
 import type { support as english } from '../en/support';
 
 export const support: Translation<typeof english> = {
-  title: 'Twandikire',
+  title: 'Kutwandikira',
+  action: 'Twandikire',
   section: 'Amamenyesha n’ubufasha',
   listTitle: 'Ubutumwa bwawe',
   empty: 'Twandikire, igisubizo kizagaragara hano.',
@@ -40,7 +41,7 @@ export const support: Translation<typeof english> = {
   attachments: {
     add: 'Omekaho dosiye',
     remove: 'Kuraho {{name}}',
-    hint: 'Amafoto cyangwa PDF bitarenze {{maxCount}}, buri kimwe kitarenze MB {{maxMegabytes}}.',
+    hint: 'Amafoto cyangwa PDF bitarenze {{maxCount}}, buri kimwe kitarenze MB\u00a0{{maxMegabytes}}.',
     discardWarning: 'Ibyo wanditse birabikwa, ariko uzongera komekaho dosiye.',
     pickerFailed: 'Ntitwashoboye gufungura iyo dosiye. Hitamo indi.',
   },

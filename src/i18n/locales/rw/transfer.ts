@@ -27,7 +27,7 @@ export const transfer: Translation<typeof english> = {
       required: 'Hitamo banki y’uwakira.',
     },
     ewallet: {
-      label: 'Ikofi',
+      label: 'Ikofi y’umufatanyabikorwa',
       choose: 'Hitamo ikofi',
       required: 'Hitamo ikofi y’uwakira.',
     },
@@ -42,6 +42,7 @@ export const transfer: Translation<typeof english> = {
   fee: 'Ikiguzi {{fee}}',
   note: {
     label: 'Ubutumwa',
+    title: 'Kongeraho ubutumwa',
     add: 'Ongeraho ubutumwa',
     hints: {
       shared: 'Bugaragara ku nyemezabwishyu yawe n’iy’uwakira.',
