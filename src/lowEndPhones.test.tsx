@@ -69,7 +69,7 @@ test('a PIN digit renders only the line under the dots', async () => {
   expect(actual).toHaveLength(1);
 });
 
-test('a live update renders the balance and the new row, and no other row or action', async () => {
+test('a live update renders the balance and the new row, and no other row, card or action', async () => {
   const services = createPaymentServices();
   const olderRow = createTransaction({ id: 'older', amount: 700 });
   const setHome = (balance: number, recentTransactions: object[]) =>
@@ -88,4 +88,6 @@ test('a live update renders the balance and the new row, and no other row or act
   expect(actual).toEqual(expect.arrayContaining(['4,000', '−1,000']));
   expect(actual).not.toContain('−700');
   expect(actual).not.toContain('Electricity');
+  expect(actual).not.toContain('Aline');
+  expect(actual).not.toContain('Requests');
 });

@@ -13,7 +13,7 @@ import { useAnnouncement } from './hooks/useAnnouncement';
 import { useReducedMotion } from './hooks/useReducedMotion';
 import { Keypad, type CornerKey } from './Keypad';
 
-export const PIN_LENGTH = 5;
+const PIN_LENGTH = 5;
 
 interface PinPadProps {
   /**

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useGetHomeQuery } from '../../api';
 import { useRootNavigation } from '../../navigation/stack';
 import { selectUser, useAppSelector } from '../../store';
+import { formatRecentTime, getHour } from '../../utils';
 import { ActiveCashOutCard } from '../cashout';
 import {
   LinkButton,
@@ -10,11 +11,12 @@ import {
   RefreshError,
   Screen,
   SectionHeader,
+  useLanguage,
   usePullToRefresh,
 } from '../common';
 import { DeletionNotice } from '../deletion';
 import { DueLoanCard } from '../loans';
-import { InboxButton, PermissionOffer } from '../notifications';
+import { PermissionOffer } from '../notifications';
 import { RequestsCard } from '../requests';
 import { BalanceCard } from './components/BalanceCard';
 import { Greeting } from './components/Greeting';
@@ -25,6 +27,7 @@ import { WalletNotices } from './components/WalletNotices';
 
 export function HomeScreen() {
   const { t } = useTranslation();
+  const language = useLanguage();
   const navigation = useRootNavigation();
   const user = useAppSelector(selectUser);
   const {
@@ -67,7 +70,8 @@ export function HomeScreen() {
       {user && (
         <Greeting
           fullName={user.fullName}
-          action={<InboxButton hasUnread={home?.hasUnreadNotifications} />}
+          hour={getHour(Date.now())}
+          hasUnread={home?.hasUnreadNotifications}
         />
       )}
       <BalanceCard balance={home?.wallet.balance} hasError={Boolean(error)} />
@@ -80,7 +84,13 @@ export function HomeScreen() {
       <RequestsCard pendingCount={home?.pendingRequestCount} />
       {Boolean(home?.recentTransactions.length) && <PermissionOffer />}
       {home?.lastElectricityPurchase && (
-        <LastTokenCard purchase={home.lastElectricityPurchase} />
+        <LastTokenCard
+          purchase={home.lastElectricityPurchase}
+          timeLabel={formatRecentTime(
+            home.lastElectricityPurchase.createdAt,
+            language
+          )}
+        />
       )}
       <View>
         <SectionHeader

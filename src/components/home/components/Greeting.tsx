@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
-import { getFirstName, getHour } from '../../../utils';
+import { getFirstName } from '../../../utils';
 import { AppText, Avatar, useHasVeryLargeText } from '../../common';
+import { InboxButton } from '../../notifications';
 
 function getDayPeriod(hour: number) {
   if (hour < 12) {
@@ -14,10 +15,11 @@ function getDayPeriod(hour: number) {
 
 interface GreetingProps {
   fullName: string;
-  action: ReactNode;
+  hour: number;
+  hasUnread: boolean | undefined;
 }
 
-export function Greeting({ fullName, action }: GreetingProps) {
+function GreetingView({ fullName, hour, hasUnread }: GreetingProps) {
   const { t } = useTranslation();
   const hasAvatar = !useHasVeryLargeText();
   return (
@@ -25,14 +27,16 @@ export function Greeting({ fullName, action }: GreetingProps) {
       {hasAvatar && <Avatar name={fullName} color="brandGold" size={40} />}
       <View accessible role="heading" style={styles.text}>
         <AppText variant="secondary" color="textSecondary">
-          {t(`home.greeting.${getDayPeriod(getHour(Date.now()))}`)}
+          {t(`home.greeting.${getDayPeriod(hour)}`)}
         </AppText>
         <AppText weight="semibold">{getFirstName(fullName)}</AppText>
       </View>
-      {action}
+      <InboxButton hasUnread={hasUnread} />
     </View>
   );
 }
+
+export const Greeting = memo(GreetingView);
 
 const styles = StyleSheet.create({
   row: {

@@ -1,23 +1,22 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Transaction } from '../../../api';
 import { useRootNavigation } from '../../../navigation/stack';
-import { formatRecentTime } from '../../../utils';
 import {
   Card,
   formatAccount,
   IconBadge,
   ListRow,
   transactionIcons,
-  useLanguage,
 } from '../../common';
 
 interface LastTokenCardProps {
   purchase: Transaction;
+  timeLabel: string;
 }
 
-export function LastTokenCard({ purchase }: LastTokenCardProps) {
+function LastTokenCardView({ purchase, timeLabel }: LastTokenCardProps) {
   const { t } = useTranslation();
-  const language = useLanguage();
   const navigation = useRootNavigation();
   const meter =
     purchase.nickname ?? formatAccount(purchase.type, purchase.counterparty);
@@ -26,7 +25,7 @@ export function LastTokenCard({ purchase }: LastTokenCardProps) {
     <Card>
       <ListRow
         title={t('home.lastToken')}
-        subtitle={`${meter} · ${formatRecentTime(purchase.createdAt, language)}`}
+        subtitle={`${meter} · ${timeLabel}`}
         leading={<IconBadge {...transactionIcons.electricity} size={36} />}
         hasChevron
         onPress={() =>
@@ -36,3 +35,5 @@ export function LastTokenCard({ purchase }: LastTokenCardProps) {
     </Card>
   );
 }
+
+export const LastTokenCard = memo(LastTokenCardView);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useRootNavigation } from '../../../navigation/stack';
@@ -7,8 +8,7 @@ interface RequestsCardProps {
   pendingCount: number | undefined;
 }
 
-/** Home's entry to the requests, with the count that awaits an answer. */
-export function RequestsCard({ pendingCount }: RequestsCardProps) {
+function RequestsCardView({ pendingCount }: RequestsCardProps) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { icon, color } = transactionIcons.request_pay;
@@ -34,5 +34,8 @@ export function RequestsCard({ pendingCount }: RequestsCardProps) {
     </Card>
   );
 }
+
+/** Home's entry to the requests, with the count that awaits an answer. */
+export const RequestsCard = memo(RequestsCardView);
 
 const styles = StyleSheet.create({ card: { paddingVertical: 0 } });
