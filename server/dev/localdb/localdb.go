@@ -8,6 +8,8 @@ import (
 	"fmt"
 	"net/url"
 	"os"
+	"slices"
+	"strings"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/redis/go-redis/v9"
@@ -15,6 +17,9 @@ import (
 
 	"agaseke/server/internal/database"
 )
+
+// asynqQueuesKey is the set in which asynq lists its queues.
+const asynqQueuesKey = "asynq:queues"
 
 // GetDatabaseURL returns the address of the database called name on the server of DATABASE_URL,
 // which defaults to PostgreSQL's Unix socket and the current user.
@@ -113,7 +118,17 @@ func DeleteRedisNamespace(ctx context.Context, client *redis.Client, namespace s
 	if err := keys.Err(); err != nil {
 		return err
 	}
-	return client.SRem(ctx, "asynq:queues", namespace).Err()
+	queueNames, err := ListTaskQueues(ctx, client, namespace)
+	if err != nil || len(queueNames) == 0 {
+		return err
+	}
+	return client.SRem(ctx, asynqQueuesKey, queueNames).Err()
+}
+
+// ListTaskQueues returns the asynq queues of namespace that have had a task.
+func ListTaskQueues(ctx context.Context, client *redis.Client, namespace string) ([]string, error) {
+	names, err := client.SMembers(ctx, asynqQueuesKey).Result()
+	return slices.DeleteFunc(names, func(name string) bool { return name != namespace && !strings.HasPrefix(name, namespace+":") }), err
 }
 
 func getServerURL() string {

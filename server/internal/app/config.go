@@ -16,7 +16,7 @@ import (
 type Config struct {
 	// PublicURL is the address at which providers reach this server, without /v1.
 	PublicURL string
-	// RedisNamespace names the task queue and starts every Redis key and channel.
+	// RedisNamespace names the task queues and starts every Redis key and channel.
 	RedisNamespace string
 	// AttachmentDirectory holds the files of support tickets.
 	AttachmentDirectory string

@@ -24,7 +24,7 @@ func (a *App) StartWorker() (stop func(), err error) {
 		notification.TaskSendSMS:   queue.NewSweepHandler(a.Notifications.SendSMSBatch),
 		operation.TaskProcess:      a.processOperation,
 		sms.TaskDeliver:            queue.NewSweepHandler(a.smsOutbox.DeliverBatch),
-	})
+	}, operation.ListPartitions()...)
 }
 
 // ListJobs returns the scheduled jobs, for job.StartScheduler.

@@ -98,7 +98,7 @@ func (f *fixture) startWorker(t *testing.T) {
 		operation.TaskProcess: func(ctx context.Context, id uuid.UUID) error {
 			return f.service.Process(ctx, id, f.settle)
 		},
-	})
+	}, operation.ListPartitions()...)
 	require.NoError(t, err)
 	t.Cleanup(stop)
 }

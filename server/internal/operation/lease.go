@@ -66,7 +66,7 @@ func (s *Service) releaseOperation(ctx context.Context, operation *Operation) er
 	}
 	// The task of a callback that arrived during the lease could not claim the operation.
 	if isDue {
-		s.queue.Enqueue(ctx, TaskProcess, operation.ID)
+		s.enqueueOperation(ctx, operation.Provider, operation.ID)
 	}
 	return nil
 }

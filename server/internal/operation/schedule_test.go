@@ -12,12 +12,13 @@ import (
 
 	"agaseke/server/dev/fakeprovider"
 	"agaseke/server/internal/operation"
+	"agaseke/server/internal/queue"
 )
 
-// deleteTasks empties the queue and returns the number of tasks that it held.
+// deleteTasks empties phoneAccount's partition and returns the number of tasks that it held.
 func (f *fixture) deleteTasks(t *testing.T) int {
 	t.Helper()
-	taskCount, err := asynq.NewInspectorFromRedisClient(f.redisClient).DeleteAllPendingTasks(f.queueName)
+	taskCount, err := asynq.NewInspectorFromRedisClient(f.redisClient).DeleteAllPendingTasks(f.queueName + ":" + string(phoneAccount.Provider))
 	assert.NoError(t, err)
 	return taskCount
 }
@@ -178,4 +179,30 @@ func TestEnqueueOverdueSkipsOperationThatIsNotDue(t *testing.T) {
 	require.NoError(t, f.service.EnqueueOverdue(t.Context()))
 
 	assert.Zero(t, f.deleteTasks(t))
+}
+
+func TestEnqueueOverdueAddsNothingToABacklog(t *testing.T) {
+	const backlogTaskCount = 1000
+	f := newFixture(t, fakeprovider.OutcomeSucceed)
+	id := f.createOperation(t, payout)
+	tasks := queue.New(f.redisClient, f.queueName)
+	for range backlogTaskCount - 1 {
+		tasks.EnqueueIn(t.Context(), string(payout.Account.Provider), operation.TaskProcess, id)
+	}
+
+	require.NoError(t, f.service.EnqueueOverdue(t.Context()))
+
+	assert.Equal(t, backlogTaskCount, f.deleteTasks(t))
+}
+
+// Version 1.0.0 enqueued every operation in the default partition.
+func TestTaskInDefaultPartitionIsProcessed(t *testing.T) {
+	f := newFixture(t, fakeprovider.OutcomeSucceed)
+	id := f.createOperation(t, payout)
+	f.deleteTasks(t)
+	queue.New(f.redisClient, f.queueName).Enqueue(t.Context(), operation.TaskProcess, id)
+
+	f.startWorker(t)
+
+	f.waitForResults(t, 1)
 }

@@ -49,6 +49,16 @@ func NewService(db *gorm.DB, clock clock.Clock, queue *queue.Queue, client *prov
 	}
 }
 
+// ListPartitions returns the queue partitions of TaskProcess: one for each provider,
+// so that a provider that hangs delays only its own operations.
+func ListPartitions() []string {
+	partitions := make([]string, len(provider.Names))
+	for index, name := range provider.Names {
+		partitions[index] = string(name)
+	}
+	return partitions
+}
+
 // Create inserts a pending operation in tx, and enqueues it after the commit.
 func (s *Service) Create(ctx context.Context, tx *database.Tx, request Request) error {
 	now := s.clock.Now()
@@ -70,7 +80,7 @@ func (s *Service) Create(ctx context.Context, tx *database.Tx, request Request) 
 	if err := gorm.G[Operation](tx.DB).Create(ctx, &operation); err != nil {
 		return fmt.Errorf("create operation for transaction %s: %w", request.TransactionID, err)
 	}
-	tx.AfterCommit(func() { s.queue.Enqueue(ctx, TaskProcess, operation.ID) })
+	tx.AfterCommit(func() { s.enqueueOperation(ctx, operation.Provider, operation.ID) })
 	return nil
 }
 
@@ -79,35 +89,55 @@ func (s *Service) Create(ctx context.Context, tx *database.Tx, request Request) 
 // checked too, to detect a contradictory result.
 func (s *Service) HandleCallback(ctx context.Context, id uuid.UUID) error {
 	now := s.clock.Now()
-	update := s.db.WithContext(ctx).Exec(`
+	var operation Operation
+	update := s.db.WithContext(ctx).Raw(`
 		UPDATE provider_operations SET next_check_at = ?, callback_count = callback_count + 1
 		WHERE id = ? AND attempt_count > 0 AND callback_count < ?
-			AND (next_check_at IS NULL OR next_check_at > ?)`,
-		now.Add(-maxClockSkew), id, maxCallbackCount, now)
+			AND (next_check_at IS NULL OR next_check_at > ?)
+		RETURNING provider`,
+		now.Add(-maxClockSkew), id, maxCallbackCount, now).Find(&operation)
 	if update.Error != nil {
 		return fmt.Errorf("record callback of operation %s: %w", id, update.Error)
 	}
 	if update.RowsAffected > 0 {
-		s.queue.Enqueue(ctx, TaskProcess, id)
+		s.enqueueOperation(ctx, operation.Provider, id)
 	}
 	return nil
 }
 
-// EnqueueOverdue enqueues at most overdueBatchSize due operations, longest due first.
+// EnqueueOverdue enqueues at most overdueBatchSize due operations of each provider, longest due first.
 func (s *Service) EnqueueOverdue(ctx context.Context) error {
+	for _, providerName := range provider.Names {
+		if err := s.enqueueOverdueOf(ctx, providerName); err != nil {
+			return fmt.Errorf("enqueue overdue operations of %s: %w", providerName, err)
+		}
+	}
+	return nil
+}
+
+func (s *Service) enqueueOverdueOf(ctx context.Context, providerName provider.Name) error {
 	now := s.clock.Now()
 	var ids []uuid.UUID
 	err := s.db.WithContext(ctx).Model(&Operation{}).
-		Where("next_check_at <= ? AND (leased_until IS NULL OR leased_until <= ?)", now, now).
+		Where("provider = ? AND next_check_at <= ? AND (leased_until IS NULL OR leased_until <= ?)", providerName, now, now).
 		Order("next_check_at").Limit(overdueBatchSize).Pluck("id", &ids).Error
-	if err != nil {
-		return fmt.Errorf("list overdue operations: %w", err)
+	if err != nil || len(ids) == 0 {
+		return err
+	}
+	// While a provider hangs, each run would add the same operations to its partition again.
+	waitingCount, err := s.queue.CountWaiting(string(providerName))
+	if err != nil || waitingCount >= overdueBatchSize {
+		return err
 	}
 	for _, id := range ids {
 		if err := ctx.Err(); err != nil {
 			return err
 		}
-		s.queue.Enqueue(ctx, TaskProcess, id)
+		s.enqueueOperation(ctx, providerName, id)
 	}
 	return nil
+}
+
+func (s *Service) enqueueOperation(ctx context.Context, providerName provider.Name, id uuid.UUID) {
+	s.queue.EnqueueIn(ctx, string(providerName), TaskProcess, id)
 }

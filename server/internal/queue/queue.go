@@ -6,6 +6,7 @@ package queue
 import (
 	"context"
 	"log/slog"
+	"slices"
 	"sync"
 	"time"
 
@@ -15,14 +16,17 @@ import (
 )
 
 const (
-	enqueueTimeout = 2 * time.Second
-	taskTimeout    = 2 * time.Minute
+	enqueueTimeout   = 2 * time.Second
+	taskTimeout      = 2 * time.Minute
+	defaultPartition = ""
 )
 
-// Queue enqueues tasks on one asynq queue.
+// Queue enqueues tasks. Each of its partitions is an asynq queue with workers of its own,
+// so tasks that hang in one delay no task in another.
 type Queue struct {
-	client *asynq.Client
-	name   string
+	client    *asynq.Client
+	inspector *asynq.Inspector
+	name      string
 
 	mutex sync.Mutex
 	// sweepEnqueuedAt holds the time of the last task of each type that RequestSweep enqueued.
@@ -31,16 +35,48 @@ type Queue struct {
 
 // New returns the queue called name.
 func New(redisClient *redis.Client, name string) *Queue {
-	return &Queue{client: asynq.NewClientFromRedisClient(redisClient), name: name, sweepEnqueuedAt: map[string]time.Time{}}
+	return &Queue{
+		client:          asynq.NewClientFromRedisClient(redisClient),
+		inspector:       asynq.NewInspectorFromRedisClient(redisClient),
+		name:            name,
+		sweepEnqueuedAt: map[string]time.Time{},
+	}
 }
 
 // Enqueue asks a worker to handle the row id. A failure is only logged: it delays the work
 // until the scheduled job enqueues the row again.
 func (q *Queue) Enqueue(ctx context.Context, taskType string, id uuid.UUID) {
+	q.EnqueueIn(ctx, defaultPartition, taskType, id)
+}
+
+// EnqueueIn is Enqueue for the workers of partition.
+func (q *Queue) EnqueueIn(ctx context.Context, partition, taskType string, id uuid.UUID) {
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), enqueueTimeout)
 	defer cancel()
-	task := asynq.NewTask(taskType, id[:], asynq.Queue(q.name), asynq.MaxRetry(0), asynq.Timeout(taskTimeout))
+	task := asynq.NewTask(taskType, id[:], asynq.Queue(getAsynqName(q.name, partition)), asynq.MaxRetry(0), asynq.Timeout(taskTimeout))
 	if _, err := q.client.EnqueueContext(ctx, task); err != nil {
 		slog.WarnContext(ctx, "enqueue task", "type", taskType, "id", id, "error", err)
 	}
+}
+
+// CountWaiting returns the number of tasks in partition that no worker has started.
+func (q *Queue) CountWaiting(partition string) (int, error) {
+	name := getAsynqName(q.name, partition)
+	// An asynq queue exists from its first task on.
+	names, err := q.inspector.Queues()
+	if err != nil || !slices.Contains(names, name) {
+		return 0, err
+	}
+	info, err := q.inspector.GetQueueInfo(name)
+	if err != nil {
+		return 0, err
+	}
+	return info.Pending, nil
+}
+
+func getAsynqName(name, partition string) string {
+	if partition == defaultPartition {
+		return name
+	}
+	return name + ":" + partition
 }

@@ -13,7 +13,7 @@ import (
 const (
 	// sweepDelay is how long a sweep's task waits for more rows before it reads them.
 	sweepDelay = 50 * time.Millisecond
-	// maxRunningSweepCount keeps a hung gateway from occupying the workers that payments need.
+	// maxRunningSweepCount keeps a hung gateway from occupying the workers that other sweeps and standing orders need.
 	maxRunningSweepCount = 2
 )
 

@@ -3,6 +3,7 @@ package queue
 import (
 	"context"
 	"log/slog"
+	"sync"
 	"time"
 
 	"github.com/google/uuid"
@@ -19,7 +20,34 @@ const (
 type Handler func(ctx context.Context, id uuid.UUID) error
 
 // StartWorker handles the tasks of the queue called name, by task type, until stop is called.
-func StartWorker(redisClient *redis.Client, name string, handlers map[string]Handler) (stop func(), err error) {
+// The default partition and each of partitions run workerConcurrency tasks at once, and accept every task type.
+func StartWorker(redisClient *redis.Client, name string, handlers map[string]Handler, partitions ...string) (stop func(), err error) {
+	var servers []*asynq.Server
+	stop = func() {
+		var shutdowns sync.WaitGroup
+		for _, server := range servers {
+			shutdowns.Go(server.Shutdown)
+		}
+		shutdowns.Wait()
+	}
+	mux := newServeMux(handlers)
+	for _, partition := range append([]string{defaultPartition}, partitions...) {
+		server := asynq.NewServerFromRedisClient(redisClient, asynq.Config{
+			Concurrency:       workerConcurrency,
+			Queues:            map[string]int{getAsynqName(name, partition): 1},
+			TaskCheckInterval: idlePollInterval,
+			LogLevel:          asynq.ErrorLevel,
+		})
+		if err := server.Start(mux); err != nil {
+			stop()
+			return nil, err
+		}
+		servers = append(servers, server)
+	}
+	return stop, nil
+}
+
+func newServeMux(handlers map[string]Handler) *asynq.ServeMux {
 	mux := asynq.NewServeMux()
 	for taskType, handler := range handlers {
 		mux.HandleFunc(taskType, func(ctx context.Context, task *asynq.Task) error {
@@ -34,11 +62,5 @@ func StartWorker(redisClient *redis.Client, name string, handlers map[string]Han
 			return nil
 		})
 	}
-	worker := asynq.NewServerFromRedisClient(redisClient, asynq.Config{
-		Concurrency:       workerConcurrency,
-		Queues:            map[string]int{name: 1},
-		TaskCheckInterval: idlePollInterval,
-		LogLevel:          asynq.ErrorLevel,
-	})
-	return worker.Shutdown, worker.Start(mux)
+	return mux
 }
