@@ -10,6 +10,7 @@ import (
 	"net/http"
 	"slices"
 	"sync"
+	"sync/atomic"
 	"time"
 
 	"agaseke/server/internal/clock"
@@ -45,6 +46,8 @@ type Server struct {
 	callbackClient *http.Client
 	ctx            context.Context
 	cancel         context.CancelFunc
+
+	requestCount atomic.Int64
 
 	mutex         sync.Mutex
 	outcomes      map[Scope]Outcome
@@ -108,7 +111,13 @@ func (server *Server) Configs(baseURL string) map[provider.Name]provider.Config 
 
 // ServeHTTP implements http.Handler.
 func (server *Server) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
+	server.requestCount.Add(1)
 	server.mux.ServeHTTP(writer, request)
+}
+
+// CountRequests returns the number of requests received so far.
+func (server *Server) CountRequests() int64 {
+	return server.requestCount.Load()
 }
 
 // Close cancels delayed results, callbacks and withheld responses.

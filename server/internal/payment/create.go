@@ -58,6 +58,9 @@ func (s *Service) postOnce(ctx context.Context, userID, keyValue uuid.UUID, requ
 }
 
 func (s *Service) authorizeAndPost(ctx context.Context, payer auth.Principal, submission Submission, key paymentKey) (*Transaction, error) {
+	if err := s.checkRefusalLimit(ctx, payer.User.ID, submission.Details.Target); err != nil {
+		return nil, err
+	}
 	order, err := s.PrepareOrder(ctx, payer.User, submission.Details)
 	if err != nil {
 		return nil, err

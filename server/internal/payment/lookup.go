@@ -18,6 +18,10 @@ import (
 // Lookups, quotes and refused payments reveal other people's accounts, so they share one limit.
 var lookupRule = ratelimit.Rule{Name: "lookup", MaxCount: 100, Window: 10 * time.Minute}
 
+// refusalRule bounds the provider lookups of refused payments. lookupRule cannot: a valid payment
+// is accepted above it, and only the lookup shows whether a payment is valid.
+var refusalRule = ratelimit.Rule{Name: "refused_payment", MaxCount: 100, Window: 10 * time.Minute}
+
 // LookupRecipient validates the target and resolves its holder's name.
 func (s *Service) LookupRecipient(ctx context.Context, payer user.User, target Target) (Recipient, error) {
 	definition, err := s.GetDefinition(target.Type)
@@ -36,7 +40,23 @@ func (s *Service) limitRefusal(ctx context.Context, payerID uuid.UUID, err error
 	if apperror.GetCode(err) == "" {
 		return err
 	}
+	// checkRefusalLimit applies refusalRule; here it is only counted.
+	_ = s.deps.Limiter.Consume(ctx, refusalRule, payerID.String())
 	return cmp.Or(s.deps.Limiter.Consume(ctx, lookupRule, payerID.String()), err)
+}
+
+// checkRefusalLimit refuses a payment that would call a provider's lookup above refusalRule.
+func (s *Service) checkRefusalLimit(ctx context.Context, payerID uuid.UUID, target Target) error {
+	if !target.hasProviderLookup() {
+		return nil
+	}
+	return s.deps.Limiter.Check(ctx, refusalRule, payerID.String())
+}
+
+// hasProviderLookup reports whether the target's FindRecipient calls a provider.
+func (t Target) hasProviderLookup() bool {
+	isExternalTransfer := t.Destination != "" && t.Destination != DestinationUser
+	return t.Type == TypeElectricity || t.Type == TypeTax || isExternalTransfer
 }
 
 // ConvertLookupError turns the error of a provider lookup into a refusal.

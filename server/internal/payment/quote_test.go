@@ -95,3 +95,39 @@ func TestRefusedPaymentsShareTheLookupLimit(t *testing.T) {
 	assert.Equal(t, map[string]int{"recipient_has_no_wallet": 100, "rate_limited": 1}, apitest.CountErrorCodes(responses))
 	assert.Empty(t, payer.Pay(t, apitest.NewDetails(httpapi.PaymentTypeTopup, payer.Phone, 500)).ErrorCode)
 }
+
+func TestRateLimitedQuoteCallsNoProvider(t *testing.T) {
+	server := apitest.NewServer(t)
+	payer := server.CreateUser(t)
+	details := apitest.NewDetails(httpapi.PaymentTypeElectricity, fakeprovider.MeterNumber, 500)
+	apitest.RunConcurrently(100, func(int) apitest.Response { return payer.CreateQuote(t, details) })
+	expectedRequestCount := server.Provider.CountRequests()
+
+	assert.Equal(t, "rate_limited", payer.CreateQuote(t, details).ErrorCode)
+	assert.Equal(t, expectedRequestCount, server.Provider.CountRequests())
+}
+
+func TestValidPaymentIsAcceptedAboveTheLookupLimit(t *testing.T) {
+	payer := apitest.NewServer(t).CreateUser(t, apitest.WithBalance(500))
+	details := apitest.NewDetails(httpapi.PaymentTypeElectricity, fakeprovider.MeterNumber, 500)
+	apitest.RunConcurrently(101, func(int) apitest.Response { return payer.CreateQuote(t, details) })
+
+	assert.Empty(t, payer.Pay(t, details).ErrorCode)
+}
+
+func TestPaymentAboveTheRefusalLimitCallsNoProvider(t *testing.T) {
+	server := apitest.NewServer(t)
+	payer := server.CreateUser(t)
+	unknownMeter := apitest.NewDetails(httpapi.PaymentTypeElectricity, fakeprovider.UnknownMeterNumber, 500)
+	apitest.RunConcurrently(100, func(int) apitest.Response { return payer.Pay(t, unknownMeter) })
+	expectedRequestCount := server.Provider.CountRequests()
+
+	for _, details := range []httpapi.PaymentDetails{
+		unknownMeter,
+		apitest.NewDetails(httpapi.PaymentTypeTax, fakeprovider.UnknownTaxReference, 500),
+		apitest.NewTransferDetails(httpapi.TransferDestinationMobileMoney, "0720000142", 500),
+	} {
+		assert.Equal(t, "rate_limited", payer.Pay(t, details).ErrorCode)
+	}
+	assert.Equal(t, expectedRequestCount, server.Provider.CountRequests())
+}

@@ -4,6 +4,7 @@ package ratelimit
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"log/slog"
 	"net/netip"
@@ -44,9 +45,7 @@ func New(redisClient *redis.Client, namespace string, clock clock.Clock) *Limite
 func (l *Limiter) Consume(ctx context.Context, rule Rule, subject string) error {
 	ctx, cancel := context.WithTimeout(ctx, redisTimeout)
 	defer cancel()
-	now := l.clock.Now()
-	windowEnd := now.Truncate(rule.Window).Add(rule.Window)
-	key := fmt.Sprintf("%s:rate:%s:%s:%d", l.namespace, rule.Name, subject, windowEnd.Unix())
+	key, remainingTime := l.getWindow(rule, subject)
 
 	pipeline := l.redis.TxPipeline()
 	count := pipeline.Incr(ctx, key)
@@ -55,11 +54,35 @@ func (l *Limiter) Consume(ctx context.Context, rule Rule, subject string) error 
 		slog.WarnContext(ctx, "count request", "rule", rule.Name, "error", err)
 		return nil
 	}
-	if count.Val() > rule.MaxCount {
-		return apperror.RateLimited("rate_limited", "%s allows %d requests per %s", rule.Name, rule.MaxCount, rule.Window).
-			WithRetryAfter(windowEnd.Sub(now))
+	return rule.checkCount(count.Val(), remainingTime)
+}
+
+// Check returns what Consume would return, and counts nothing.
+func (l *Limiter) Check(ctx context.Context, rule Rule, subject string) error {
+	ctx, cancel := context.WithTimeout(ctx, redisTimeout)
+	defer cancel()
+	key, remainingTime := l.getWindow(rule, subject)
+
+	count, err := l.redis.Get(ctx, key).Int64()
+	if err != nil && !errors.Is(err, redis.Nil) {
+		slog.WarnContext(ctx, "read request count", "rule", rule.Name, "error", err)
+		return nil
 	}
-	return nil
+	return rule.checkCount(count+1, remainingTime)
+}
+
+// getWindow returns the Redis key of the current window, and the time until it ends.
+func (l *Limiter) getWindow(rule Rule, subject string) (key string, remainingTime time.Duration) {
+	now := l.clock.Now()
+	windowEnd := now.Truncate(rule.Window).Add(rule.Window)
+	return fmt.Sprintf("%s:rate:%s:%s:%d", l.namespace, rule.Name, subject, windowEnd.Unix()), windowEnd.Sub(now)
+}
+
+func (r Rule) checkCount(count int64, retryAfter time.Duration) error {
+	if count <= r.MaxCount {
+		return nil
+	}
+	return apperror.RateLimited("rate_limited", "%s allows %d requests per %s", r.Name, r.MaxCount, r.Window).WithRetryAfter(retryAfter)
 }
 
 // GetAddressSubject returns the subject under which a client's IP address is counted. For IPv6
