@@ -38,10 +38,7 @@ func (c *controls) advanceClock(ctx context.Context, advance clockAdvance) (any,
 	if err != nil {
 		return nil, err
 	}
-	c.stack.Clock.Advance(time.Duration(advance.Seconds) * time.Second)
-	// Standing orders finish first, or an advance past a due date sends a late notice for an installment that they pay.
-	err = errors.Join(c.stack.Loans.EnqueueStandingOrders(ctx), c.stack.WaitForTasks(ctx), c.stack.AdvanceClock(ctx, 0))
-	if err != nil {
+	if err := c.stack.AdvanceClock(ctx, time.Duration(advance.Seconds)*time.Second); err != nil {
 		return nil, err
 	}
 	return c.getClock(nil)

@@ -2,6 +2,7 @@ package loan
 
 import (
 	"context"
+	"database/sql"
 	"time"
 
 	"github.com/google/uuid"
@@ -20,6 +21,12 @@ const (
 	maxNoticesPerRun = 10_000
 )
 
+// isNoticeDue defers a notice while the loan's standing order is due, as it is after downtime:
+// the order may pay the installment.
+const isNoticeDue = `next_notice_at <= @now AND NOT EXISTS (
+	SELECT FROM standing_orders o WHERE o.loan_id = installments.loan_id AND is_active AND next_attempt_at <= @now
+)`
+
 type installmentKey struct {
 	LoanID uuid.UUID
 	Number int
@@ -28,7 +35,7 @@ type installmentKey struct {
 // SendNotices sends each due reminder and late notice once, oldest first.
 func (s *Service) SendNotices(ctx context.Context) error {
 	var keys []installmentKey
-	err := s.deps.DB.WithContext(ctx).Model(&installmentRow{}).Where("next_notice_at <= ?", s.deps.Clock.Now()).
+	err := s.deps.DB.WithContext(ctx).Model(&installmentRow{}).Where(isNoticeDue, sql.Named("now", s.deps.Clock.Now())).
 		Order("next_notice_at").Limit(maxNoticesPerRun).Find(&keys).Error
 	if err != nil {
 		return err
@@ -40,7 +47,7 @@ func (s *Service) SendNotices(ctx context.Context) error {
 func (s *Service) sendNoticeIfDue(ctx context.Context, tx *database.Tx, key installmentKey) error {
 	now := s.deps.Clock.Now()
 	rows, err := gorm.G[installmentRow](tx.DB, database.RowLockOrSkip).
-		Where("loan_id = ? AND number = ? AND next_notice_at <= ?", key.LoanID, key.Number, now).Find(ctx)
+		Where("loan_id = ? AND number = ?", key.LoanID, key.Number).Where(isNoticeDue, sql.Named("now", now)).Find(ctx)
 	if err != nil || len(rows) == 0 {
 		return err
 	}

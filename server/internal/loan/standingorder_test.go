@@ -191,6 +191,39 @@ func TestRunsMissedThroughDowntimeAreMadeUp(t *testing.T) {
 	assert.Equal(t, []int64{installmentAmount, installmentAmount}, listRepaymentAmounts(t, borrower))
 }
 
+// createDowntimePastDueDate returns a borrower whose late notice and standing order of amount are both overdue.
+func createDowntimePastDueDate(t *testing.T, amount int64) (*apitest.Server, *apitest.Borrower) {
+	t.Helper()
+	server := apitest.NewLoanServer(t)
+	borrower := server.CreateBorrower(t)
+	requireStandingOrder(t, borrower, amount, 10)
+	server.Clock.Set(apitest.ParseKigaliTime(t, "2027-02-12 12:00"))
+	server.RenewSessions(t, borrower.User)
+	return server, borrower
+}
+
+func TestLateNoticeDoesNotPrecedeAnOverdueStandingOrder(t *testing.T) {
+	t.Parallel()
+	server, borrower := createDowntimePastDueDate(t, installmentAmount)
+
+	require.NoError(t, server.Loans.SendNotices(t.Context()))
+	server.AdvanceClock(t, 5*time.Minute)
+
+	assert.Equal(t, []int64{installmentAmount}, listRepaymentAmounts(t, borrower))
+	assert.Empty(t, listNotificationBodies(t, borrower.User, "Installment late"))
+}
+
+func TestLateNoticeFollowsARefusedStandingOrder(t *testing.T) {
+	t.Parallel()
+	server, borrower := createDowntimePastDueDate(t, totalAmount)
+
+	require.NoError(t, server.Loans.SendNotices(t.Context()))
+	server.AdvanceClock(t, 5*time.Minute)
+
+	assert.Empty(t, listRepaymentAmounts(t, borrower))
+	assert.Len(t, listNotificationBodies(t, borrower.User, "Installment late"), 1)
+}
+
 func TestOrderOfACrashedWorkerRunsWhenItsLeaseEnds(t *testing.T) {
 	t.Parallel()
 	server, borrower := createOrderOnDay15(t)
