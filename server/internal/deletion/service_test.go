@@ -87,6 +87,18 @@ func TestActiveLoanBlocksItsBorrowerAndItsSponsor(t *testing.T) {
 	assertBlocked(t, sponsor, "sponsored_loan_active")
 }
 
+func TestEarnedFeeBlocksItsPartnerUntilItIsPaidOut(t *testing.T) {
+	server := newServer(t)
+	require.NoError(t, server.CreateLoanProducts(t.Context()))
+	sponsor := server.CreatePartner(t, partner.Program{Code: "share", InterestShareBasisPoints: 2_500})
+	server.CreateSponsoredBorrower(t, "share", apitest.WithBalance(20_000)).RequireRepayment(t, 134_400)
+
+	assertBlocked(t, sponsor, "partner_fees_unpaid")
+
+	server.AdvanceClockTo(t, "2027-02-01 00:00")
+	assertBlocked(t, sponsor, "balance_remaining")
+}
+
 func TestRequestNeedsThePIN(t *testing.T) {
 	holder := newServer(t).CreateUser(t)
 

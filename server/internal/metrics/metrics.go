@@ -34,7 +34,7 @@ var backlogGauges = []struct{ name, help, query string }{
 		"SELECT count(*) FROM provider_operations WHERE flag <> '' AND created_at <= @now",
 	},
 	{
-		"agaseke_due_sms", "SMS in the outbox that are due an attempt, or have failed one.",
+		"agaseke_due_sms", "SMS in the outbox that are due an attempt, or have been retried.",
 		"SELECT count(*) FROM sms_outbox WHERE next_attempt_at <= @now OR attempt_count > 1",
 	},
 }

@@ -4,11 +4,14 @@ import (
 	"net/http"
 	"net/http/httptest"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"agaseke/server/dev/fakeprovider"
 	"agaseke/server/internal/apitest"
+	"agaseke/server/internal/httpapi"
 )
 
 func scrapeMetrics(t *testing.T, server *apitest.Server) string {
@@ -34,6 +37,21 @@ func TestPendingProviderOperationsAreCounted(t *testing.T) {
 	payer.BuyAirtime(t, 1000)
 
 	assert.Contains(t, scrapeMetrics(t, server), "agaseke_pending_provider_operations 1\n")
+}
+
+func TestSMSWhoseRetryFailedIsCountedUntilItIsSent(t *testing.T) {
+	server := apitest.NewServer(t)
+	payer, payee := server.CreateUser(t, apitest.WithBalance(5000)), server.CreateUser(t)
+	server.SMS.SetFailing(true)
+	require.Empty(t, payer.Pay(t, apitest.NewTransferDetails(httpapi.TransferDestinationUser, payee.Phone, 1000)).ErrorCode)
+	server.WaitForTasks(t)
+
+	server.AdvanceClock(t, time.Hour)
+	assert.Contains(t, scrapeMetrics(t, server), "agaseke_due_sms 1\n")
+
+	server.SMS.SetFailing(false)
+	server.AdvanceClock(t, time.Hour)
+	assert.Contains(t, scrapeMetrics(t, server), "agaseke_due_sms 0\n")
 }
 
 func TestEveryGaugeHasAValue(t *testing.T) {

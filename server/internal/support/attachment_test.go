@@ -53,6 +53,19 @@ func TestAttachmentRefusalsNameTheLimit(t *testing.T) {
 	assert.Empty(t, listTickets(t, customer))
 }
 
+func TestLargeUploadsAreLimitedPerUser(t *testing.T) {
+	server := apitest.NewServer(t)
+	customer, otherCustomer := server.CreateUser(t), server.CreateUser(t)
+	// A repeated key opens no ticket, so the limit on tickets does not apply.
+	form := apitest.NewTicketForm(apitest.CreatePDF(100 << 10))
+	for range 10 {
+		require.Empty(t, customer.SubmitTicket(t, form).ErrorCode)
+	}
+
+	assert.Equal(t, "body_too_large", customer.SubmitTicket(t, form).ErrorCode)
+	assert.Empty(t, otherCustomer.SubmitTicket(t, form).ErrorCode)
+}
+
 func TestJSONInPlaceOfTheFormIsInvalid(t *testing.T) {
 	customer := apitest.NewServer(t).CreateUser(t)
 
