@@ -7,6 +7,7 @@ import (
 	"strconv"
 
 	"github.com/google/uuid"
+	"github.com/spf13/pflag"
 	"gorm.io/gorm"
 
 	"agaseke/server/internal/input"
@@ -44,4 +45,11 @@ func getCustomer(ctx context.Context, db *gorm.DB, phoneText string) (user.User,
 		return user.User{}, err
 	}
 	return user.GetByPhone(ctx, db, number)
+}
+
+// copyIfChanged stores value in target if the command line has the flag called name.
+func copyIfChanged[Value any](flags *pflag.FlagSet, name string, target *Value, value Value) {
+	if flags.Changed(name) {
+		*target = value
+	}
 }

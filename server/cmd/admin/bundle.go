@@ -62,15 +62,9 @@ func (f commandFactory) newBundleChangeCommand() *cobra.Command {
 	command = f.newChange("change <code>", "Change a bundle's name, validity or price",
 		func(ctx context.Context, tx *database.Tx, call invocation) error {
 			return updateBundle(ctx, tx, call, func(bundle *catalog.Bundle) {
-				if command.Flags().Changed("name") {
-					bundle.Name = changes.Name
-				}
-				if command.Flags().Changed("days") {
-					bundle.ValidityDays = changes.ValidityDays
-				}
-				if command.Flags().Changed("price") {
-					bundle.Price = changes.Price
-				}
+				copyIfChanged(command.Flags(), "name", &bundle.Name, changes.Name)
+				copyIfChanged(command.Flags(), "days", &bundle.ValidityDays, changes.ValidityDays)
+				copyIfChanged(command.Flags(), "price", &bundle.Price, changes.Price)
 			})
 		})
 	addBundleFlags(command.Flags(), &changes)

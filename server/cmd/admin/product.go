@@ -45,23 +45,20 @@ func (f commandFactory) newProductChangeCommand() *cobra.Command {
 	var command *cobra.Command
 	var changes loan.Product
 	command = f.newChange("change <code>", "Change a product for new applications", func(ctx context.Context, tx *database.Tx, call invocation) error {
-		product, err := loan.LockProduct(ctx, tx, call.args[0])
-		if err != nil {
-			return err
-		}
-		flags := command.Flags()
-		copyIfChanged(flags, "name-en", &product.Name.En, changes.Name.En)
-		copyIfChanged(flags, "name-fr", &product.Name.Fr, changes.Name.Fr)
-		copyIfChanged(flags, "name-rw", &product.Name.Rw, changes.Name.Rw)
-		copyIfChanged(flags, "business", &product.IsBusiness, changes.IsBusiness)
-		copyIfChanged(flags, "min-amount", &product.MinAmount, changes.MinAmount)
-		copyIfChanged(flags, "max-amount", &product.MaxAmount, changes.MaxAmount)
-		copyIfChanged(flags, "months", &product.TermsMonths, changes.TermsMonths)
-		copyIfChanged(flags, "monthly-rate", &product.MonthlyRateBasisPoints, changes.MonthlyRateBasisPoints)
-		copyIfChanged(flags, "fee", &product.FeeBasisPoints, changes.FeeBasisPoints)
-		copyIfChanged(flags, "offered", &product.IsOffered, changes.IsOffered)
-		call.printRow("Changed product " + product.Code + ".")
-		return loan.SaveProduct(ctx, tx, product)
+		call.printRow("Changed product " + call.args[0] + ".")
+		return loan.UpdateProduct(ctx, tx, call.args[0], func(product *loan.Product) {
+			flags := command.Flags()
+			copyIfChanged(flags, "name-en", &product.Name.En, changes.Name.En)
+			copyIfChanged(flags, "name-fr", &product.Name.Fr, changes.Name.Fr)
+			copyIfChanged(flags, "name-rw", &product.Name.Rw, changes.Name.Rw)
+			copyIfChanged(flags, "business", &product.IsBusiness, changes.IsBusiness)
+			copyIfChanged(flags, "min-amount", &product.MinAmount, changes.MinAmount)
+			copyIfChanged(flags, "max-amount", &product.MaxAmount, changes.MaxAmount)
+			copyIfChanged(flags, "months", &product.TermsMonths, changes.TermsMonths)
+			copyIfChanged(flags, "monthly-rate", &product.MonthlyRateBasisPoints, changes.MonthlyRateBasisPoints)
+			copyIfChanged(flags, "fee", &product.FeeBasisPoints, changes.FeeBasisPoints)
+			copyIfChanged(flags, "offered", &product.IsOffered, changes.IsOffered)
+		})
 	})
 	addProductFlags(command.Flags(), &changes)
 	return command
@@ -78,11 +75,4 @@ func addProductFlags(flags *pflag.FlagSet, product *loan.Product) {
 	flags.Var((*percentFlag)(&product.MonthlyRateBasisPoints), "monthly-rate", "flat interest a month")
 	flags.Var((*percentFlag)(&product.FeeBasisPoints), "fee", "fee deducted at disbursement")
 	flags.BoolVar(&product.IsOffered, "offered", true, "accept applications")
-}
-
-// copyIfChanged stores value in target if the command line has the flag called name.
-func copyIfChanged[Value any](flags *pflag.FlagSet, name string, target *Value, value Value) {
-	if flags.Changed(name) {
-		*target = value
-	}
 }

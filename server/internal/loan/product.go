@@ -67,13 +67,17 @@ func ListProducts(ctx context.Context, db *gorm.DB) ([]Product, error) {
 	return gorm.G[Product](db).Order("is_business, code").Find(ctx)
 }
 
-// LockProduct returns the product with the given code, locked until tx ends.
-func LockProduct(ctx context.Context, tx *database.Tx, code string) (Product, error) {
+// UpdateProduct applies change to the product with the given code.
+func UpdateProduct(ctx context.Context, tx *database.Tx, code string, change func(*Product)) error {
 	product, err := gorm.G[Product](tx.DB, database.RowLock).Where("code = ?", code).Take(ctx)
 	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return Product{}, apperror.NotFound("not_found", "no product has code %q", code)
+		return apperror.NotFound("not_found", "no product has code %q", code)
 	}
-	return product, err
+	if err != nil {
+		return err
+	}
+	change(&product)
+	return SaveProduct(ctx, tx, product)
 }
 
 // SaveProduct validates and stores a product. One without an ID is new.
