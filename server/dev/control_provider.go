@@ -46,7 +46,7 @@ func (c *controls) addProviderRoutes() {
 func (c *providerControls) getState(*http.Request) (any, error) {
 	c.mutex.Lock()
 	defer c.mutex.Unlock()
-	return providerState{Outcome: c.outcome, Outcomes: fakeprovider.Outcomes, Samples: fakeprovider.Samples()}, nil
+	return providerState{Outcome: c.outcome, Outcomes: fakeprovider.Outcomes, Samples: fakeprovider.ListSamples()}, nil
 }
 
 func (c *providerControls) setOutcome(_ context.Context, change outcomeChange) (any, error) {

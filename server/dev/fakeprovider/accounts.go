@@ -32,8 +32,8 @@ type Sample struct {
 	Value string `json:"value"`
 }
 
-// Samples lists values that show each lookup result.
-func Samples() []Sample {
+// ListSamples lists values that show each lookup result.
+func ListSamples() []Sample {
 	return []Sample{
 		{"Meter of " + MeterOwner, MeterNumber},
 		{"Meter with three tokens", KeyChangeMeterNumber},

@@ -95,8 +95,8 @@ func New(options Options) *Server {
 	return server
 }
 
-// Configs returns the client settings for a fake that is served at baseURL.
-func (server *Server) Configs(baseURL string) map[provider.Name]provider.Config {
+// GetConfigs returns the client settings for a fake that is served at baseURL.
+func (server *Server) GetConfigs(baseURL string) map[provider.Name]provider.Config {
 	configs := map[provider.Name]provider.Config{}
 	for _, name := range provider.Names {
 		configs[name] = provider.Config{

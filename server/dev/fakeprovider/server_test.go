@@ -33,7 +33,7 @@ func newFixture(t *testing.T, options fakeprovider.Options) *fixture {
 	t.Cleanup(providerServer.Close)
 	t.Cleanup(callbackServer.Close)
 	t.Cleanup(f.Close)
-	f.client, f.callbackURL = provider.NewClient(f.Configs(providerServer.URL)), callbackServer.URL
+	f.client, f.callbackURL = provider.NewClient(f.GetConfigs(providerServer.URL)), callbackServer.URL
 	return f
 }
 

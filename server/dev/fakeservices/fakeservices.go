@@ -57,7 +57,7 @@ func (server *Server) ListSettings(baseURL string) []string {
 		"KANNEL_URL=" + kannel.URL, "KANNEL_USERNAME=" + kannel.Username, "KANNEL_PASSWORD=" + kannel.Password,
 		"SMTP_HOST=" + smtp.Host, "SMTP_PORT=" + strconv.Itoa(smtp.Port), "MAIL_FROM=" + smtp.From,
 	}
-	for name, config := range server.Provider.Configs(baseURL) {
+	for name, config := range server.Provider.GetConfigs(baseURL) {
 		prefix := "PROVIDER_" + strings.ToUpper(string(name))
 		settings = append(settings,
 			prefix+"_BASE_URL="+config.BaseURL,

@@ -26,7 +26,7 @@ func startHungPayments(t *testing.T, server *apitest.Server, payer *apitest.User
 	}
 }
 
-// assertHungPaymentsStillQueued fails if the awaited work had to wait for its turn behind the hung payments.
+// assertHungPaymentsStillQueued fails if the awaited work was queued behind the hung payments.
 func assertHungPaymentsStillQueued(t *testing.T, server *apitest.Server) {
 	t.Helper()
 	var unclaimedCount int64

@@ -74,11 +74,11 @@ func TestRenameDeviceRefusesAnEmptyOrLongName(t *testing.T) {
 
 func TestAnotherUsersDeviceIsNotFound(t *testing.T) {
 	server := newServer(t)
-	account, stranger := server.CreateUser(t), server.CreateUser(t)
+	account, otherUser := server.CreateUser(t), server.CreateUser(t)
 	id := listDevices(t, account)[0].ID
 
-	assert.Equal(t, "not_found", renameDevice(t, stranger, id, "Mine").ErrorCode)
-	assert.Equal(t, "not_found", removeDevice(t, stranger, id).ErrorCode)
+	assert.Equal(t, "not_found", renameDevice(t, otherUser, id, "Mine").ErrorCode)
+	assert.Equal(t, "not_found", removeDevice(t, otherUser, id).ErrorCode)
 	assert.Len(t, listDevices(t, account), 1)
 }
 

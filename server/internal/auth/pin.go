@@ -27,7 +27,7 @@ const (
 var errNoPINLease = errors.New("no PIN lease")
 
 // Credential is what a user presents to sign in, unlock the app or confirm a payment.
-// A BiometricKey takes the place of the PIN.
+// A BiometricKey replaces the PIN.
 type Credential struct {
 	PIN          string
 	BiometricKey string

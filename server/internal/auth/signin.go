@@ -23,7 +23,7 @@ type SignInRequest struct {
 }
 
 // SignIn starts a session, which replaces the device's earlier one. A new device becomes trusted.
-// It must verify the number before any PIN is compared, so a stranger cannot lock the account.
+// It must verify the number before any PIN is compared, so another person cannot lock the account.
 func (s *Service) SignIn(ctx context.Context, request SignInRequest) (Session, error) {
 	number, err := phone.Parse(request.Phone)
 	if err != nil {

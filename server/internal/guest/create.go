@@ -19,7 +19,7 @@ import (
 
 const maxAmount = 100_000
 
-// ipRule is generous, because carriers put many customers behind one address.
+// ipRule has a high maximum, because carriers put many customers behind one address.
 var ipRule = ratelimit.Rule{Name: "guest_prompt", MaxCount: 300, Window: 10 * time.Minute}
 
 // OrderDetails describes a guest's purchase and the mobile money account that pays it.

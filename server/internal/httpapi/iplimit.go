@@ -9,7 +9,7 @@ import (
 	"agaseke/server/internal/ratelimit"
 )
 
-// ipRule is generous, because carriers put many customers behind one address.
+// ipRule has a high maximum, because carriers put many customers behind one address.
 // The limits that guard a credential are per phone number, in package auth.
 var ipRule = ratelimit.Rule{Name: "ip", MaxCount: 600, Window: time.Minute}
 

@@ -36,7 +36,7 @@ const (
 
 // Config holds the HTTP layer's settings.
 type Config struct {
-	// TrustedProxies are the addresses or CIDR ranges whose X-Forwarded-For header is believed.
+	// TrustedProxies are the addresses or CIDR ranges whose X-Forwarded-For header is trusted.
 	TrustedProxies     []string `env:"TRUSTED_PROXIES"`
 	SupportPhone       string   `env:"SUPPORT_PHONE,notEmpty"`
 	SupportEmail       string   `env:"SUPPORT_EMAIL,notEmpty"`

@@ -60,7 +60,7 @@ func TestConcurrentApprovalsDisburseOnce(t *testing.T) {
 	assert.Equal(t, receivedAmount, applicant.GetBalance(t))
 }
 
-func TestApprovalRacingCancellationHasOneWinner(t *testing.T) {
+func TestExactlyOneOfConcurrentApprovalAndCancellationSucceeds(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewLoanServer(t)
 	applicant := server.CreateApplicant(t)

@@ -43,7 +43,7 @@ type Request struct {
 	// ChangedTags go in the notification's event, with event.TagNotification.
 	ChangedTags []string
 	SMS         SMSPolicy
-	// IsRead is for news that the user expects, which does not mark the inbox.
+	// IsRead is for an event that the user expects, which does not mark the inbox.
 	IsRead bool
 }
 

@@ -86,7 +86,7 @@ func newFixtureWithOptions(t *testing.T, outcome fakeprovider.Outcome, options f
 	t.Cleanup(callbackServer.Close)
 	t.Cleanup(f.fake.Close)
 
-	client := provider.NewClient(f.fake.Configs(providerServer.URL))
+	client := provider.NewClient(f.fake.GetConfigs(providerServer.URL))
 	f.service = operation.NewService(f.db, f.clock, queue.New(f.redisClient, f.queueName), client, callbackServer.URL)
 	return f
 }

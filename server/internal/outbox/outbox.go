@@ -30,7 +30,7 @@ const (
 	sendConcurrency = 8
 )
 
-// errNotAttempted marks a message whose batch timed out before its turn.
+// errNotAttempted marks a message whose batch timed out before its attempt.
 var errNotAttempted = errors.New("batch timed out before the attempt")
 
 // Channel describes one kind of message.

@@ -79,7 +79,7 @@ func (s *Service) authorizeAndPost(ctx context.Context, payer auth.Principal, su
 
 	transaction := s.buildTransaction(order)
 	err = database.Transact(ctx, s.deps.DB, func(tx *database.Tx) error {
-		if err := insertKey(ctx, tx.DB, key.bind(*transaction)); err != nil {
+		if err := insertKey(ctx, tx.DB, key.bindTransaction(*transaction)); err != nil {
 			return err
 		}
 		return s.post(ctx, tx, order, transaction)

@@ -27,8 +27,8 @@ type paymentKey struct {
 	CreatedAt     time.Time
 }
 
-// bind returns the key as it is stored with transaction.
-func (k paymentKey) bind(transaction Transaction) paymentKey {
+// bindTransaction returns the key as it is stored with transaction.
+func (k paymentKey) bindTransaction(transaction Transaction) paymentKey {
 	k.TransactionID = uuid.NullUUID{UUID: transaction.ID, Valid: true}
 	k.CreatedAt = transaction.CreatedAt
 	return k

@@ -29,7 +29,7 @@ func (s *Service) CreateWalletlessPayment(ctx context.Context, keyValue uuid.UUI
 		transaction := s.buildTransaction(order)
 		transaction.Channel = ChannelMobileMoney
 		return transaction, database.Transact(ctx, s.deps.DB, func(tx *database.Tx) error {
-			if err := insertKey(ctx, tx.DB, key.bind(*transaction)); err != nil {
+			if err := insertKey(ctx, tx.DB, key.bindTransaction(*transaction)); err != nil {
 				return err
 			}
 			if err := gorm.G[Transaction](tx.DB).Create(ctx, transaction); err != nil {

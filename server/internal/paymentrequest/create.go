@@ -133,7 +133,7 @@ func (s *Service) storeRequest(ctx context.Context, requester Requester, draft D
 	})
 }
 
-// checkPayer locks the payer's wallet, so that concurrent requests are counted in turn.
+// checkPayer locks the payer's wallet, so that concurrent requests are counted serially.
 func (s *Service) checkPayer(ctx context.Context, tx *database.Tx, request Request) error {
 	wallets, err := ledger.LockWallets(ctx, tx, request.PayerID)
 	if err != nil {

@@ -13,8 +13,8 @@ import (
 	"agaseke/server/internal/ledger"
 )
 
-// rivals are the actions that compete with an approval. Each reports whether it took effect.
-var rivals = map[httpapi.PaymentRequestStatus]func(t *testing.T, f fixture, id uuid.UUID) bool{
+// competingActions are the actions that compete with an approval. Each reports whether it took effect.
+var competingActions = map[httpapi.PaymentRequestStatus]func(t *testing.T, f fixture, id uuid.UUID) bool{
 	httpapi.PaymentRequestStatusDeclined: func(t *testing.T, f fixture, id uuid.UUID) bool {
 		return declineRequest(t, f.payer, id).ErrorCode == ""
 	},
@@ -37,9 +37,9 @@ func TestConcurrentApprovalsPayOnce(t *testing.T) {
 	assert.EqualValues(t, requestedAmount, f.requester.GetBalance(t))
 }
 
-func TestExactlyOneOfApprovalAndRivalTakesEffect(t *testing.T) {
-	for rivalStatus, runRival := range rivals {
-		t.Run(string(rivalStatus), func(t *testing.T) {
+func TestExactlyOneOfApprovalAndCompetingActionTakesEffect(t *testing.T) {
+	for competingStatus, runCompetingAction := range competingActions {
+		t.Run(string(competingStatus), func(t *testing.T) {
 			f := newFixture(t)
 			var expectedBalance int64
 			for range openingBalance / requestedAmount {
@@ -49,7 +49,7 @@ func TestExactlyOneOfApprovalAndRivalTakesEffect(t *testing.T) {
 					if index == 0 {
 						return approveRequest(t, f.payer, id).ErrorCode == ""
 					}
-					return runRival(t, f, id)
+					return runCompetingAction(t, f, id)
 				})
 
 				require.ElementsMatch(t, []bool{true, false}, tookEffect)
@@ -62,11 +62,11 @@ func TestExactlyOneOfApprovalAndRivalTakesEffect(t *testing.T) {
 	}
 }
 
-// The test holds the payer's wallet lock, so the rival commits after the approval's validation
+// The test holds the payer's wallet lock, so the competing action commits after the approval's validation
 // and before its posting.
-func TestRivalDuringApprovalRollsThePaymentBack(t *testing.T) {
-	for rivalStatus, runRival := range rivals {
-		t.Run(string(rivalStatus), func(t *testing.T) {
+func TestCompetingActionDuringApprovalRollsThePaymentBack(t *testing.T) {
+	for competingStatus, runCompetingAction := range competingActions {
+		t.Run(string(competingStatus), func(t *testing.T) {
 			f := newFixture(t)
 			id := f.createRequest(t)
 			approval := make(chan apitest.Response, 1)
@@ -75,12 +75,12 @@ func TestRivalDuringApprovalRollsThePaymentBack(t *testing.T) {
 				_, err := ledger.LockWallets(t.Context(), tx, f.payer.ID)
 				go func() { approval <- approveRequest(t, f.payer, id) }()
 				waitForBlockedQuery(t, f.server)
-				assert.True(t, runRival(t, f, id))
+				assert.True(t, runCompetingAction(t, f, id))
 				return err
 			}))
 
 			assert.Contains(t, []string{"request_not_pending", "request_expired"}, (<-approval).ErrorCode)
-			assert.Equal(t, rivalStatus, getRequest(t, f.payer, id).Status)
+			assert.Equal(t, competingStatus, getRequest(t, f.payer, id).Status)
 			assert.EqualValues(t, openingBalance, f.payer.GetBalance(t))
 			assert.Empty(t, f.requester.ListTransactions(t))
 		})

@@ -101,13 +101,13 @@ func TestRequestThatCannotExpireDoesNotBlockLaterRequests(t *testing.T) {
 func TestOnlyTheRightSideCanActOnARequest(t *testing.T) {
 	f := newFixture(t)
 	id := f.createRequest(t)
-	stranger := f.server.CreateUser(t, apitest.WithBalance(openingBalance))
+	otherUser := f.server.CreateUser(t, apitest.WithBalance(openingBalance))
 
 	responses := []apitest.Response{
-		stranger.Get(t, "/v1/requests/"+id.String()),
-		approveRequest(t, stranger, id),
-		declineRequest(t, stranger, id),
-		cancelRequest(t, stranger, id),
+		otherUser.Get(t, "/v1/requests/"+id.String()),
+		approveRequest(t, otherUser, id),
+		declineRequest(t, otherUser, id),
+		cancelRequest(t, otherUser, id),
 		approveRequest(t, f.requester, id),
 		declineRequest(t, f.requester, id),
 		cancelRequest(t, f.payer, id),

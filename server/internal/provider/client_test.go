@@ -33,7 +33,7 @@ func serveHandler(t *testing.T, handler http.Handler) string {
 func startFake(t *testing.T) (*fakeprovider.Server, map[provider.Name]provider.Config) {
 	t.Helper()
 	fake := fakeprovider.New(fakeprovider.Options{})
-	configs := fake.Configs(serveHandler(t, fake))
+	configs := fake.GetConfigs(serveHandler(t, fake))
 	t.Cleanup(fake.Close)
 	return fake, configs
 }

@@ -1,5 +1,5 @@
 // Package provider is the client of the mobile networks, electricity vendor,
-// tax authority, bank switch and partner e-wallet. Each speaks the GSMA Mobile
+// tax authority, bank switch and partner e-wallet. Each implements the GSMA Mobile
 // Money API 1.2 with the profile in docs/providers.md.
 //
 // No error of this package contains an account number, name or credential.

@@ -12,7 +12,7 @@ import (
 	"agaseke/server/internal/provider/gsma"
 )
 
-// State is the provider's verdict on a submission.
+// State is the provider's result for a submission.
 type State int
 
 // States. The zero value is pending, so an empty Status settles nothing.

@@ -133,8 +133,8 @@ func TestSearchHidesAnotherUsersTransactions(t *testing.T) {
 	server := apitest.NewServer(t)
 	payer := server.CreateUser(t, apitest.WithBalance(5000))
 	transfer := apitest.Decode[httpapi.Transaction](t, payer.SendMoney(t, server.CreateUser(t, apitest.WithName("Eric Mugisha")), 100))
-	stranger := server.CreateUser(t)
+	otherUser := server.CreateUser(t)
 
-	assert.Empty(t, searchAmounts(t, stranger, transfer.Reference))
-	assert.Empty(t, searchAmounts(t, stranger, "mugisha"))
+	assert.Empty(t, searchAmounts(t, otherUser, transfer.Reference))
+	assert.Empty(t, searchAmounts(t, otherUser, "mugisha"))
 }

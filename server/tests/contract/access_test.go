@@ -85,34 +85,34 @@ func TestOperationHidesAnotherOwnersID(t *testing.T) {
 	}
 	runForOperations(t, namesOwnedRecord, func(t *testing.T, server *apitest.Server, op operation) {
 		owners := newCaller(t, server).newRequest(op)
-		strangers := owners
-		strangers.client = server.NewClient().WithToken(newCaller(t, server).getToken(op.scheme))
+		nonOwners := owners
+		nonOwners.client = server.NewClient().WithToken(newCaller(t, server).getToken(op.scheme))
 
-		assert.Equal(t, http.StatusNotFound, strangers.send(t).Status)
+		assert.Equal(t, http.StatusNotFound, nonOwners.send(t).Status)
 		assert.Empty(t, owners.send(t).ErrorCode, "the same request from the owner")
 	})
 }
 
-func TestPaymentHidesAnotherUsersRequestAndLoan(t *testing.T) {
+func TestPaymentHidesAnnonOwnersRequestAndLoan(t *testing.T) {
 	server := apitest.NewLoanServer(t)
 	approval := apitest.NewDetails(httpapi.PaymentTypeRequestPay, "", 1_000)
 	approval.Target.ProductCode = newCaller(t, server).receiveRequest().String()
 	repayment := apitest.NewDetails(httpapi.PaymentTypeLoanRepayment, server.CreateBorrower(t).LoanReference, 1_000)
-	stranger := server.CreateUser(t, apitest.WithBalance(5_000))
+	otherUser := server.CreateUser(t, apitest.WithBalance(5_000))
 
 	for _, details := range []httpapi.PaymentDetails{approval, repayment} {
-		assert.Equal(t, http.StatusNotFound, stranger.CreateQuote(t, details).Status, details.Target.Type)
-		assert.Equal(t, http.StatusNotFound, stranger.Pay(t, details).Status, details.Target.Type)
+		assert.Equal(t, http.StatusNotFound, otherUser.CreateQuote(t, details).Status, details.Target.Type)
+		assert.Equal(t, http.StatusNotFound, otherUser.Pay(t, details).Status, details.Target.Type)
 	}
 }
 
-func TestKeyResolutionHidesAnotherUsersPayment(t *testing.T) {
+func TestKeyResolutionHidesAnnonOwnersPayment(t *testing.T) {
 	server := apitest.NewServer(t)
 	payer, key := server.CreateUser(t, apitest.WithBalance(5_000)), uuid.New()
 	require.Empty(t, payer.SubmitPayment(t, key, payer.NewSubmission(apitest.NewDetails(httpapi.PaymentTypeAirtime, payer.Phone, 500), 0)).ErrorCode)
-	stranger := server.CreateUser(t).WithHeader("Idempotency-Key", key.String())
+	otherUser := server.CreateUser(t).WithHeader("Idempotency-Key", key.String())
 
 	for _, path := range []string{"/v1/payment-key-resolutions", "/v1/guest/key-resolutions"} {
-		assert.JSONEq(t, "{}", string(stranger.Post(t, path, nil).Body), path)
+		assert.JSONEq(t, "{}", string(otherUser.Post(t, path, nil).Body), path)
 	}
 }

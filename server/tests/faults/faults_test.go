@@ -137,8 +137,8 @@ func runLoad(t *testing.T, clients load, payments []*plannedPayment, faults *inj
 		}
 	}
 	require.NoError(t, errors.Join(ctx.Err(), group.Wait(), faults.restarts.Wait()))
-	clients.events.addCount("fault: dropped before COMMIT", int(faults.proxy.beforeCommit.firedCount.Load()))
-	clients.events.addCount("fault: dropped after COMMIT", int(faults.proxy.afterCommit.firedCount.Load()))
+	clients.events.addCount("fault: dropped before COMMIT", int(faults.proxy.beforeCommit.injectedCount.Load()))
+	clients.events.addCount("fault: dropped after COMMIT", int(faults.proxy.afterCommit.injectedCount.Load()))
 	faults.proxy.beforeCommit.requestedCount.Store(0)
 	faults.proxy.afterCommit.requestedCount.Store(0)
 }

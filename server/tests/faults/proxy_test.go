@@ -20,13 +20,13 @@ var commitMessage = []byte("Q\x00\x00\x00\x0bcommit\x00")
 
 // commitFault is a number of connections to drop at their next COMMIT.
 type commitFault struct {
-	requestedCount, firedCount atomic.Int64
+	requestedCount, injectedCount atomic.Int64
 }
 
-// fire reports whether the caller must drop its connection.
-func (f *commitFault) fire() bool {
-	count := f.firedCount.Load()
-	return count < f.requestedCount.Load() && f.firedCount.CompareAndSwap(count, count+1)
+// tryInject reports whether the caller must drop its connection.
+func (f *commitFault) tryInject() bool {
+	count := f.injectedCount.Load()
+	return count < f.requestedCount.Load() && f.injectedCount.CompareAndSwap(count, count+1)
 }
 
 // databaseProxy relays connections to PostgreSQL, and drops them on request.
@@ -88,10 +88,10 @@ func (p *databaseProxy) relayConnection(ctx context.Context, client net.Conn, co
 		if !bytes.Contains(data, commitMessage) {
 			return false
 		}
-		if p.beforeCommit.fire() {
+		if p.beforeCommit.tryInject() {
 			return true
 		}
-		isAnswerWithheld.Store(p.afterCommit.fire())
+		isAnswerWithheld.Store(p.afterCommit.tryInject())
 		return false
 	})
 }

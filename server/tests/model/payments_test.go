@@ -147,9 +147,9 @@ func (m *machine) CancelCashOut(r *rapid.T) {
 }
 
 func (m *machine) BuyAsGuest(r *rapid.T) {
-	unattended := slices.DeleteFunc(slices.Clone(outcomes), func(outcome fakeprovider.Outcome) bool { return effects[outcome] == effect{pending, 0} })
+	selfResolvingOutcomes := slices.DeleteFunc(slices.Clone(outcomes), func(outcome fakeprovider.Outcome) bool { return effects[outcome] == effect{pending, 0} })
 	drawEffect := func(kind provider.Kind, usual fakeprovider.Outcome) effect {
-		outcome := rapid.OneOf(rapid.Just(usual), rapid.SampledFrom(unattended)).Draw(r, string(kind))
+		outcome := rapid.OneOf(rapid.Just(usual), rapid.SampledFrom(selfResolvingOutcomes)).Draw(r, string(kind))
 		m.server.Provider.SetOutcome(fakeprovider.Scope{Kind: kind}, outcome)
 		return effects[outcome]
 	}
