@@ -10,7 +10,7 @@ test('a cash-out names the agent instead of the agent’s code', () => {
   });
 
   expect(getRowLabels(cashOut, i18n.getFixedT('en'))).toEqual({
-    title: 'Cash out',
-    detail: 'Remera Kiosk',
+    title: 'Remera Kiosk',
+    detail: 'Cash out',
   });
 });

@@ -11,7 +11,7 @@ function describeRoute({ direction, destination }: Transaction, t: TFunction) {
     : t('transfer.sent');
 }
 
-/** Leads with the person, shop or product if there is one, or else the type. */
+/** Leads with the person, shop, agent or product if there is one, or else the type. */
 export function getRowLabels(transaction: Transaction, t: TFunction) {
   const { type, counterparty, counterpartyName, nickname } = transaction;
   const typeLabel = t(`history.types.${type}`);
@@ -22,7 +22,7 @@ export function getRowLabels(transaction: Transaction, t: TFunction) {
   }
   // An agent's code has six digits, and would be read as the withdrawal code.
   if (counterpartyName && type === 'cashout') {
-    return { title: typeLabel, detail: counterpartyName };
+    return { title: counterpartyName, detail: typeLabel };
   }
   return subject
     ? { title: subject, detail: typeLabel }
