@@ -16,22 +16,17 @@ for (const language of languages) {
     }) => {
       const applicant = createApplicant();
       await auth.openFlow('createAccount');
-      await auth.verifyPhone(applicant.phone);
-      await auth.submitIdentity(applicant);
-      await auth.choosePin(applicant.pin);
+      await auth.signUp(applicant);
 
-      await payment.openTopupConfirm(5_000);
-      await payment.authorize(5_000, applicant.pin, 'in');
+      await payment.submitTopupPayment(5_000, applicant.pin);
       await payment.expectSuccess('topup');
       await payment.closeAndExpectWallet(5_000, 1);
 
-      await payment.openAirtimeConfirm(1_000);
-      await payment.authorize(1_000, applicant.pin);
+      await payment.submitAirtimePayment(1_000, applicant.pin);
       await payment.expectSuccess('airtime');
       await payment.closeAndExpectWallet(4_000, 2);
 
-      await payment.openElectricityConfirm(2_000);
-      await payment.authorize(2_000, applicant.pin);
+      await payment.submitElectricityPayment(2_000, applicant.pin);
       await expect(payment.getTokens()).toHaveText(TOKEN_PATTERN);
       const token = await payment.getTokens().innerText();
       await payment.closeAndExpectWallet(2_000, 3);

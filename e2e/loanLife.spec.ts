@@ -29,8 +29,7 @@ test('a loan runs from disbursement to closure', async ({
     await expect(page.getByTestId('due-loan')).toContainText('Due on 10');
     await app.pressButton('Repay');
     await app.pressButton('Continue');
-    await payment.getSubmitButton(22_400).click();
-    await app.typeOnKeypad(pin);
+    await payment.authorize(22_400, pin);
     await payment.expectSuccess('loan_repayment');
     await payment.closeAndExpectWallet(95_200, 2);
     await expect(page.getByTestId('due-loan')).toBeHidden();
@@ -49,8 +48,7 @@ test('a loan runs from disbursement to closure', async ({
   await test.step('a short balance pays nothing', async () => {
     await app.pressButton('Back');
     await page.getByRole('tab', { name: 'Home' }).click();
-    await payment.openAirtimeConfirm(60_000);
-    await payment.authorize(60_000, pin);
+    await payment.submitAirtimePayment(60_000, pin);
     await payment.expectSuccess('airtime');
     await openHomeOn(DUE_DAY, 1);
     await loans.openActiveLoan();

@@ -72,8 +72,7 @@ test('a loan schedule opens after a later payment and a restart', async ({
   await loans.borrow(borrower);
   await app.launch();
   await app.typeOnKeypad(borrower.pin);
-  await payment.openAirtimeConfirm(1_000);
-  await payment.authorize(1_000, borrower.pin);
+  await payment.submitAirtimePayment(1_000, borrower.pin);
   await payment.expectSuccess('airtime');
   await app.pressButton('Done');
   await expect(page.getByTestId('transaction-row')).toHaveCount(2);

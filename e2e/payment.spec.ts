@@ -16,8 +16,7 @@ test('a failed payment says why and returns the money', async ({
   const { pin } = await startSignedIn({ balance: 5_000 });
   await setProviderOutcome('refuse');
 
-  await payment.openAirtimeConfirm(1_000);
-  await payment.authorize(1_000, pin);
+  await payment.submitAirtimePayment(1_000, pin);
 
   await expect(
     app.getText(/couldn’t complete.+1,000\sRWF is back in your wallet/)
@@ -34,8 +33,7 @@ test('a top-up that is not approved adds nothing', async ({
   const { pin } = await startSignedIn();
   await setProviderOutcome('expire');
 
-  await payment.openTopupConfirm(5_000);
-  await payment.authorize(5_000, pin, 'in');
+  await payment.submitTopupPayment(5_000, pin);
 
   await expect(app.getText(/wasn’t approved in time/)).toBeVisible();
   await payment.closeAndExpectWallet(0, 1);
@@ -52,10 +50,7 @@ test('a short balance leads through Add money back to the same payment', async (
     app.getText(/Add 1,700\sRWF to make this payment/)
   ).toBeVisible();
 
-  await app.pressButton('Add money');
-  await app.pressButton('Continue');
-  await payment.authorize(1_700, pin, 'in');
-  await app.pressButton('Continue your payment');
+  await payment.addMissingAmount(1_700, pin);
 
   await expect(app.getText(METER_OWNER)).toBeVisible();
   await payment.authorize(2_000, pin);
@@ -92,8 +87,7 @@ test('airtime goes to another number on the chosen network', async ({
   await expect(page.getByRole('radio', { name: 'Network B' })).toBeChecked();
   await page.getByRole('radio', { name: 'Network A' }).click();
   await app.pressButton('Continue');
-  await payment.enterAmount(500);
-  await payment.authorize(500, pin);
+  await payment.payAmount(500, pin);
 
   await payment.expectSuccess('airtime');
   await expect(app.getText('0730 000 123')).toBeVisible();
@@ -111,8 +105,7 @@ test('Resend sends the three tokens again to the chosen number', async ({
   await app.pressButton('Electricity');
   await payment.getField('Send the token to (optional)').fill(smsPhone);
   await payment.submitMeter(meters.threeTokens);
-  await payment.enterAmount(2_000);
-  await payment.authorize(2_000, pin);
+  await payment.payAmount(2_000, pin);
   await expect(payment.getTokens()).toHaveCount(3);
 
   await app.pressButton('Resend');

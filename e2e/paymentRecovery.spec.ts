@@ -1,33 +1,25 @@
 import { expect } from './fixtures';
+import { CHECKING_TITLE, test } from './harness/offlineSteps';
 import {
   KEY_RESOLUTIONS_URL,
   PAYMENTS_URL,
-  test,
   TOKEN_PATTERN,
 } from './harness/paymentSteps';
 
-const CHECKING = 'Checking your payment. Don’t pay again.';
-
 test('a response lost after commit resolves to one payment after a restart', async ({
   app,
+  faults,
   page,
   payment,
   startSignedIn,
 }) => {
   const { pin } = await startSignedIn({ balance: 5_000 });
-  await page.route(PAYMENTS_URL, async (route) => {
-    await route.fetch();
-    await route.abort();
-  });
-  await page.route(KEY_RESOLUTIONS_URL, (route) => route.abort());
-  await payment.openAirtimeConfirm(1_000);
-  await payment.authorize(1_000, pin);
-  await payment.expectHeading(CHECKING);
+  await faults.losePaymentResponse(pin);
   await expect(page.getByRole('button')).toHaveText(['Back to Home']);
 
   await app.launch();
   await app.typeOnKeypad(pin);
-  await payment.expectHeading(CHECKING);
+  await payment.expectHeading(CHECKING_TITLE);
   await page.unroute(KEY_RESOLUTIONS_URL);
 
   await payment.expectSuccess('airtime');
@@ -43,8 +35,7 @@ test('a request that arrives after its key is voided posts nothing', async ({
   const { pin } = await startSignedIn({ balance: 5_000 });
   await page.route(PAYMENTS_URL, (route) => route.abort());
   const delayedRequest = page.waitForRequest(PAYMENTS_URL);
-  await payment.openAirtimeConfirm(1_000);
-  await payment.authorize(1_000, pin);
+  await payment.submitAirtimePayment(1_000, pin);
   await payment.expectHeading('No money moved');
 
   const response = await request.fetch(await delayedRequest);
@@ -65,8 +56,7 @@ test('a late callback shows the delay, then one token and one debit', async ({
 }) => {
   const { pin } = await startSignedIn({ balance: 5_000 });
   await setProviderOutcome('stay_pending');
-  await payment.openElectricityConfirm(2_000);
-  await payment.authorize(2_000, pin);
+  await payment.submitElectricityPayment(2_000, pin);
   await payment.expectHeading('Processing your payment');
 
   await advanceClock(121);

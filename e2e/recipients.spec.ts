@@ -1,12 +1,16 @@
+import { mergeTests } from '@playwright/test';
 import { expect } from './fixtures';
-import { FRIEND_PHONE, test } from './harness/recipientSteps';
-import { accounts } from './harness/transferSteps';
+import { test as faultTest } from './harness/offlineSteps';
+import { FRIEND_PHONE, test as receiptTest } from './harness/recipientSteps';
+
+const test = mergeTests(faultTest, receiptTest);
 
 const FIRST_PAYMENT_WARNING = /^This is your first payment/;
 const DUPLICATE_WARNING = /same amount in the last 5\sminutes/;
 
 test('a saved meter is named in lists and shows its newest token offline', async ({
   app,
+  faults,
   page,
   payment,
   receipt,
@@ -22,8 +26,7 @@ test('a saved meter is named in lists and shows its newest token offline', async
 
   await app.pressButton('Electricity');
   await app.pressButton(/^Home meter Aline/);
-  await payment.enterAmount(1_000);
-  await payment.authorize(1_000, pin);
+  await payment.payAmount(1_000, pin);
   const newestToken = await payment.getTokens().innerText();
   await page.waitForFunction(
     (digits) =>
@@ -32,9 +35,7 @@ test('a saved meter is named in lists and shows its newest token offline', async
       ),
     newestToken.replaceAll(/\D/g, '')
   );
-  await app.setNetworkConnected(false);
-  await app.launch();
-  await app.pressButton('Unlock with screen lock');
+  await faults.restartOffline();
   await app.pressButton('Electricity');
 
   await expect(page.getByTestId('saved-meter-token')).toContainText(
@@ -64,8 +65,7 @@ test('a saved number is offered in every form that takes a phone', async ({
     await expect(app.getText(friendNumber)).toBeVisible();
     await app.pressButton('Back');
   }
-  await app.pressButton('Send');
-  await transfer.chooseSegment('Mobile money');
+  await transfer.openForm('mobile_money');
   await savedRow.click();
   await expect(app.getText(friendNumber)).toBeVisible();
 });
@@ -79,19 +79,14 @@ test('a saved bank account is paid without typing', async ({
   transfer,
 }) => {
   const { pin } = await startSignedIn({ balance: 5_000 });
-  await app.pressButton('Send');
-  await transfer.chooseSegment('Bank');
-  await transfer.submitAccount('Bank of Kigali', accounts.bank);
-  await payment.enterAmount(1_000);
-  await payment.authorize(1_020, pin);
+  await transfer.openBankAmount();
+  await payment.payAmount(1_000, pin, { fee: 20 });
   await receipt.saveRecipient('Landlord');
   await app.pressButton('Done');
 
-  await app.pressButton('Send');
-  await transfer.chooseSegment('Bank');
+  await transfer.openForm('bank');
   await page.getByTestId('saved-recipient').click();
-  await payment.enterAmount(500);
-  await payment.authorize(520, pin);
+  await payment.payAmount(500, pin, { fee: 20 });
 
   await expect(app.getButton('Saved as Landlord')).toBeVisible();
   await payment.closeAndExpectWallet(3_460, 3);
@@ -149,8 +144,7 @@ test('only a failed payment offers Retry, which gets a new reference', async ({
 }) => {
   const { pin } = await startSignedIn({ balance: 5_000 });
   await setProviderOutcome('decline');
-  await payment.openAirtimeConfirm(1_000);
-  await payment.authorize(1_000, pin);
+  await payment.submitAirtimePayment(1_000, pin);
   await payment.expectHeading('Payment failed');
   const failedReference = await receipt.readReference();
   await setProviderOutcome('succeed');

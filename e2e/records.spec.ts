@@ -4,8 +4,9 @@ import { expect } from './fixtures';
 import { test as guestTest } from './harness/guestSteps';
 import { test as loanTest } from './harness/loanSteps';
 import { readSharedFile } from './harness/readSharedFile';
+import { test as receiptTest } from './harness/recipientSteps';
 
-const test = mergeTests(guestTest, loanTest);
+const test = mergeTests(guestTest, loanTest, receiptTest);
 
 async function readPdfTitle(page: Page, buttonName: string | RegExp) {
   const { content } = await readSharedFile(page, buttonName);
@@ -19,14 +20,12 @@ function openHistory(page: Page) {
 test('History searches, filters and totals the month', async ({
   app,
   page,
-  payment,
+  receipt,
   startSignedIn,
 }) => {
   const { pin } = await startSignedIn({ balance: 5_000 });
-  await payment.openElectricityConfirm(2_000);
-  await payment.authorize(2_000, pin);
-  await payment.expectSuccess('electricity');
-  const reference = await app.getText(/^\w{4}-\w{4}-\w{2}$/).innerText();
+  await receipt.buyElectricity(pin);
+  const reference = await receipt.readReference();
   await app.pressButton('Done');
   await openHistory(page);
   const rows = page.getByTestId('history-list').getByTestId('transaction-row');

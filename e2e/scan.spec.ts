@@ -31,8 +31,7 @@ test.describe('with the scanner open', () => {
     await app.callControl('showQrCode', sampleCodes.openAmount);
     await expect(app.getText('Kimironko Fresh')).toBeVisible();
 
-    await payment.enterAmount(700);
-    await payment.authorize(700, pin);
+    await payment.payAmount(700, pin);
 
     await payment.expectSuccess('merchant');
   });
@@ -41,8 +40,7 @@ test.describe('with the scanner open', () => {
     await app.callControl('showQrCode', sampleCodes.user);
     await expect(app.getText('Eric Niyonzima')).toBeVisible();
 
-    await payment.enterAmount(700);
-    await payment.authorize(700, pin);
+    await payment.payAmount(700, pin);
 
     await payment.expectSuccess('transfer');
   });
@@ -55,8 +53,7 @@ test.describe('with the scanner open', () => {
     await payment.getField('Merchant code').fill('012 345');
     await app.pressButton('Continue');
 
-    await payment.enterAmount(700);
-    await payment.authorize(700, pin);
+    await payment.payAmount(700, pin);
 
     await payment.expectSuccess('merchant');
   });

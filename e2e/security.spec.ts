@@ -131,8 +131,7 @@ test('Fees and limits shows the table and what a payment leaves of the limit', a
   startSignedIn,
 }) => {
   const { pin } = await startSignedIn({ balance: 5_000 });
-  await payment.openAirtimeConfirm(1_000);
-  await payment.authorize(1_000, pin);
+  await payment.submitAirtimePayment(1_000, pin);
   await app.pressButton('Done');
 
   await profile.openRow('Fees and limits');

@@ -33,9 +33,7 @@ test('sign-in with a number that has no account continues to sign-up', async ({
   const applicant = createApplicant();
 
   await auth.openFlow('signIn');
-  await auth.verifyPhone(applicant.phone);
-  await auth.submitIdentity(applicant);
-  await auth.choosePin(applicant.pin);
+  await auth.signUp(applicant);
 
   await auth.expectHome();
 });

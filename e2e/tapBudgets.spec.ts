@@ -3,8 +3,6 @@ import { sampleCodes } from '../dev/sampleCodes';
 import { expect } from './fixtures';
 import { test } from './harness/loanSteps';
 
-const PIN_SHEET_TITLE = /^Enter your PIN to pay/;
-
 /** Counts the taps that the page receives during `steps`, until `goal` is visible. */
 async function countTaps(
   page: Page,
@@ -21,6 +19,11 @@ async function countTaps(
   return counter.evaluate((state) => state.tapCount);
 }
 
+function countTapsToPinSheet(page: Page, steps: () => Promise<void>) {
+  const title = page.getByText(/^Enter your PIN to pay/);
+  return countTaps(page, title, steps);
+}
+
 test('own airtime takes at most 4 taps', async ({
   app,
   page,
@@ -29,16 +32,12 @@ test('own airtime takes at most 4 taps', async ({
 }) => {
   await startSignedIn({ balance: 5_000 });
 
-  const tapCount = await countTaps(
-    page,
-    app.getText(PIN_SHEET_TITLE),
-    async () => {
-      await app.pressButton('Airtime');
-      await app.pressButton('1,000');
-      await app.pressButton('Continue');
-      await payment.getSubmitButton(1_000).click();
-    }
-  );
+  const tapCount = await countTapsToPinSheet(page, async () => {
+    await app.pressButton('Airtime');
+    await app.pressButton('1,000');
+    await app.pressButton('Continue');
+    await payment.getSubmitButton(1_000).click();
+  });
 
   expect(tapCount).toBeLessThanOrEqual(4);
 });
@@ -51,16 +50,12 @@ test('a fixed-amount QR code takes at most 2 taps', async ({
 }) => {
   await startSignedIn({ balance: 5_000 });
 
-  const tapCount = await countTaps(
-    page,
-    app.getText(PIN_SHEET_TITLE),
-    async () => {
-      await app.pressButton('Scan');
-      await page.getByTestId('camera-view').waitFor();
-      await app.callControl('showQrCode', sampleCodes.fixedAmount);
-      await payment.getSubmitButton(2_500).click();
-    }
-  );
+  const tapCount = await countTapsToPinSheet(page, async () => {
+    await app.pressButton('Scan');
+    await page.getByTestId('camera-view').waitFor();
+    await app.callControl('showQrCode', sampleCodes.fixedAmount);
+    await payment.getSubmitButton(2_500).click();
+  });
 
   expect(tapCount).toBeLessThanOrEqual(2);
 });
@@ -79,15 +74,11 @@ test('the due installment takes at most 3 taps', async ({
   await loans.advanceClockTo(10, 1);
   await signInAgain(borrower);
 
-  const tapCount = await countTaps(
-    page,
-    app.getText(PIN_SHEET_TITLE),
-    async () => {
-      await app.pressButton('Repay');
-      await app.pressButton('Continue');
-      await payment.getSubmitButton(22_400).click();
-    }
-  );
+  const tapCount = await countTapsToPinSheet(page, async () => {
+    await app.pressButton('Repay');
+    await app.pressButton('Continue');
+    await payment.getSubmitButton(22_400).click();
+  });
 
   expect(tapCount).toBeLessThanOrEqual(3);
 });
@@ -95,21 +86,16 @@ test('the due installment takes at most 3 taps', async ({
 test.describe('after an electricity purchase', () => {
   test.beforeEach(async ({ payment, startSignedIn }) => {
     const { pin } = await startSignedIn({ balance: 5_000 });
-    await payment.openElectricityConfirm(2_000);
-    await payment.authorize(2_000, pin);
+    await payment.submitElectricityPayment(2_000, pin);
     await payment.closeAndExpectWallet(3_000, 2);
   });
 
   test('repeating it takes at most 3 taps', async ({ app, page, payment }) => {
-    const tapCount = await countTaps(
-      page,
-      app.getText(PIN_SHEET_TITLE),
-      async () => {
-        await page.getByTestId('transaction-row').first().click();
-        await app.pressButton('Pay again');
-        await payment.getSubmitButton(2_000).click();
-      }
-    );
+    const tapCount = await countTapsToPinSheet(page, async () => {
+      await page.getByTestId('transaction-row').first().click();
+      await app.pressButton('Pay again');
+      await payment.getSubmitButton(2_000).click();
+    });
 
     expect(tapCount).toBeLessThanOrEqual(3);
   });

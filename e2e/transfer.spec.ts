@@ -4,6 +4,7 @@ import { accounts, test } from './harness/transferSteps';
 
 test('a transfer to a user carries its note to both receipts', async ({
   app,
+  auth,
   createAccount,
   page,
   payment,
@@ -28,11 +29,7 @@ test('a transfer to a user carries its note to both receipts', async ({
   await payment.closeAndExpectWallet(3_000, 2);
 
   await page.getByRole('tab', { name: 'Profile' }).click();
-  await app.pressButton('Sign out');
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: 'Sign out' })
-    .click();
+  await auth.confirmSignOut();
   await app.getButton('Create account').waitFor();
   await app.callControl(
     'startSession',
@@ -43,10 +40,10 @@ test('a transfer to a user carries its note to both receipts', async ({
   await expect(app.getText('Rent, January')).toBeVisible();
 });
 
-for (const { segment, institutionName } of [
-  { segment: 'Bank', institutionName: 'Bank of Kigali' },
-  { segment: 'E-wallet', institutionName: 'Partner e-wallet' },
-]) {
+for (const { destination, institutionName } of [
+  { destination: 'bank', institutionName: 'Bank of Kigali' },
+  { destination: 'ewallet', institutionName: 'Partner e-wallet' },
+] as const) {
   test(`a transfer to ${institutionName} adds the fee`, async ({
     app,
     payment,
@@ -55,12 +52,10 @@ for (const { segment, institutionName } of [
   }) => {
     const { pin } = await startSignedIn({ balance: 20_000 });
 
-    await app.pressButton('Send');
-    await transfer.chooseSegment(segment);
+    await transfer.openForm(destination);
     await transfer.submitAccount(institutionName, accounts.bank);
     await expect(app.getText(/^Fee 20 · /)).toBeVisible();
-    await payment.enterAmount(15_000);
-    await payment.authorize(15_020, pin);
+    await payment.payAmount(15_000, pin, { fee: 20 });
 
     await payment.expectSuccess('transfer');
     await expect(app.getText(institutionName)).toBeVisible();
@@ -81,8 +76,7 @@ test('a number without a wallet is offered mobile money', async ({
   await app.pressButton('Send to mobile money');
 
   await expect(app.getText(/^Mobile money · 0720/)).toBeVisible();
-  await payment.enterAmount(1_000);
-  await payment.authorize(1_020, pin);
+  await payment.payAmount(1_000, pin, { fee: 20 });
   await payment.expectSuccess('transfer');
 });
 
@@ -105,8 +99,7 @@ test('an unknown bank account can be corrected', async ({
   transfer,
 }) => {
   await startSignedIn();
-  await app.pressButton('Send');
-  await transfer.chooseSegment('Bank');
+  await transfer.openForm('bank');
 
   await transfer.submitAccount('Equity Bank', accounts.unknownBank);
   await expect(app.getText(/^We couldn’t find this account/)).toBeVisible();

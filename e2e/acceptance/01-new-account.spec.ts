@@ -15,9 +15,7 @@ for (const language of languages) {
       const applicant = createApplicant();
 
       await auth.openFlow('createAccount');
-      await auth.verifyPhone(applicant.phone);
-      await auth.submitIdentity(applicant);
-      await auth.choosePin(applicant.pin);
+      await auth.signUp(applicant);
 
       await expect(page.getByTestId('wallet-balance')).toHaveText(/^0\s*RWF$/);
       await expect(app.getText(t('history.emptyTitle'))).toBeVisible();

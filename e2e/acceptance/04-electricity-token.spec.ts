@@ -9,8 +9,7 @@ test('acceptance 04: the receipt shows a token and units, and the SMS has the to
 }) => {
   const { phone, pin } = await startSignedIn({ balance: 5_000 });
 
-  await payment.openElectricityConfirm(2_000);
-  await payment.authorize(2_000, pin);
+  await payment.submitElectricityPayment(2_000, pin);
 
   await expect(payment.getTokens()).toHaveText(TOKEN_PATTERN);
   await expect(app.getText(/^\d+\.\d+\skWh/)).toBeVisible();

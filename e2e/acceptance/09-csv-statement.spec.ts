@@ -12,8 +12,7 @@ test('acceptance 09: last month’s CSV opens in the share sheet with one row pe
   startSignedIn,
 }) => {
   const { pin } = await startSignedIn({ balance: 5_000 });
-  await payment.openAirtimeConfirm(1_000);
-  await payment.authorize(1_000, pin);
+  await payment.submitAirtimePayment(1_000, pin);
   await payment.expectSuccess('airtime');
   await payment.closeAndExpectWallet(4_000, 2);
   const month = getDayKey((await control.getClock()).now).slice(0, 7);

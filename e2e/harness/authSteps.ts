@@ -77,6 +77,13 @@ class AuthSteps {
     await this.app.typeOnKeypad(pin);
   }
 
+  /** Goes from the phone number step to Home. */
+  async signUp(applicant: ReturnType<typeof createApplicant>) {
+    await this.verifyPhone(applicant.phone);
+    await this.submitIdentity(applicant);
+    await this.choosePin(applicant.pin);
+  }
+
   /** Signs in as a new device does, from launch. */
   async signIn({ phone, pin }: { phone: string; pin: string }) {
     await this.openFlow('signIn');

@@ -2,6 +2,8 @@ import { expect } from '../fixtures';
 import { test as baseTest } from './loanSteps';
 import { KEY_RESOLUTIONS_URL, PAYMENTS_URL } from './paymentSteps';
 
+export const CHECKING_TITLE = 'Checking your payment. Don’t pay again.';
+
 const HOME_URL = '**/v1/home';
 
 /** The steps of offline use and of a render error, in English. */
@@ -42,9 +44,8 @@ export const test = baseTest.extend<{ faults: FaultSteps }>({
           await route.abort();
         });
         await page.route(KEY_RESOLUTIONS_URL, (route) => route.abort());
-        await payment.openAirtimeConfirm(1_000);
-        await payment.authorize(1_000, pin);
-        await payment.expectHeading('Checking your payment. Don’t pay again.');
+        await payment.submitAirtimePayment(1_000, pin);
+        await payment.expectHeading(CHECKING_TITLE);
       },
       restoreApi: () => page.unrouteAll({ behavior: 'wait' }),
     }),

@@ -86,6 +86,36 @@ class PaymentSteps {
     await this.app.typeOnKeypad(pin);
   }
 
+  /** Goes from the amount step to the PIN's last digit. */
+  async payAmount(amount: number, pin: string, { fee = 0 } = {}) {
+    await this.enterAmount(amount);
+    await this.authorize(amount + fee, pin);
+  }
+
+  /** Each `submit…Payment` step goes from Home to the PIN's last digit. */
+  async submitTopupPayment(amount: number, pin: string) {
+    await this.openTopupConfirm(amount);
+    await this.authorize(amount, pin, 'in');
+  }
+
+  async submitAirtimePayment(amount: number, pin: string) {
+    await this.openAirtimeConfirm(amount);
+    await this.authorize(amount, pin);
+  }
+
+  async submitElectricityPayment(amount: number, pin: string, meter?: string) {
+    await this.openElectricityConfirm(amount, meter);
+    await this.authorize(amount, pin);
+  }
+
+  /** Goes from a Confirm that lacks `missingAmount`, through Add money, back to it. */
+  async addMissingAmount(missingAmount: number, pin: string) {
+    await this.app.pressButton(this.t('payment.confirm.addMoney'));
+    await this.app.pressButton(this.t('common.continue'));
+    await this.authorize(missingAmount, pin, 'in');
+    await this.app.pressButton(this.t('payment.resume'));
+  }
+
   async expectHeading(name: string) {
     await expect(
       this.page.getByRole('heading', { name, exact: true })

@@ -16,16 +16,14 @@ export const test = baseTest.extend<{ receipt: ReceiptSteps }>({
   receipt: ({ app, payment }, provide) =>
     provide({
       async buyElectricity(pin, meter) {
-        await payment.openElectricityConfirm(2_000, meter);
-        await payment.authorize(2_000, pin);
+        await payment.submitElectricityPayment(2_000, pin, meter);
         await payment.expectSuccess('electricity');
       },
       async buyAirtimeForFriend(pin) {
         await app.pressButton('Airtime');
         await payment.enterOtherNumber(FRIEND_PHONE);
         await app.pressButton('Continue');
-        await payment.enterAmount(500);
-        await payment.authorize(500, pin);
+        await payment.payAmount(500, pin);
         await payment.expectSuccess('airtime');
       },
       async saveRecipient(nickname) {

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
+import type { TransferDestination } from '../../src/api';
 import type { AppDriver } from '../fixtures';
 import { test as baseTest } from './paymentSteps';
 
@@ -21,6 +22,18 @@ class TransferSteps {
 
   async chooseSegment(name: string) {
     await this.page.getByRole('radio', { name, exact: true }).click();
+  }
+
+  /** Goes from Home to the recipient form of `destination`. */
+  async openForm(destination: TransferDestination) {
+    await this.app.pressButton(this.t('home.actions.send'));
+    await this.chooseSegment(this.t(`transfer.segments.${destination}`));
+  }
+
+  /** Goes from Home to the amount step. */
+  async openBankAmount() {
+    await this.openForm('bank');
+    await this.submitAccount('Bank of Kigali', accounts.bank);
   }
 
   async fillField(name: string, text: string) {

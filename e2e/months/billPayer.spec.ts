@@ -27,15 +27,13 @@ test('a month of a salaried bill payer', async ({
   const { phone, pin } = account;
 
   await test.step('day 1: she adds her salary', async () => {
-    await payment.openTopupConfirm(300_000);
-    await payment.authorize(300_000, pin, 'in');
+    await payment.submitTopupPayment(300_000, pin);
     await payment.expectSuccess('topup');
     await payment.closeAndExpectWallet(300_000, 1);
   });
 
   await test.step('day 1: she buys electricity and saves the meter', async () => {
-    await payment.openElectricityConfirm(10_000);
-    await payment.authorize(10_000, pin);
+    await payment.submitElectricityPayment(10_000, pin);
     const token = await payment.getTokens().innerText();
     const sms = await readSms(phone, TOKEN_PATTERN);
     expect(sms.replaceAll(/\D/g, '')).toContain(token.replaceAll(/\D/g, ''));
@@ -48,11 +46,8 @@ test('a month of a salaried bill payer', async ({
 
   await test.step('day 1: the bank is slow to accept the rent', async () => {
     await setProviderOutcome('stay_pending', accounts.bank);
-    await app.pressButton(t('home.actions.send'));
-    await transfer.chooseSegment(t('transfer.segments.bank'));
-    await transfer.submitAccount('Bank of Kigali', accounts.bank);
-    await payment.enterAmount(150_000);
-    await payment.authorize(150_020, pin);
+    await transfer.openBankAmount();
+    await payment.payAmount(150_000, pin, { fee: 20 });
     await payment.expectHeading(t('payment.pending.processing.out.title'));
   });
 

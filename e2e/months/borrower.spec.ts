@@ -1,6 +1,5 @@
 import { expect } from '../fixtures';
 import { test } from '../harness/monthSteps';
-import { accounts } from '../harness/transferSteps';
 
 const DUE_DAY = 10;
 
@@ -43,11 +42,8 @@ test('a month of a borrower', async ({
   });
 
   await test.step('day 10: he pays the school', async () => {
-    await app.pressButton('Send');
-    await transfer.chooseSegment('Bank');
-    await transfer.submitAccount('Bank of Kigali', accounts.bank);
-    await payment.enterAmount(110_000);
-    await payment.authorize(110_020, pin);
+    await transfer.openBankAmount();
+    await payment.payAmount(110_000, pin, { fee: 20 });
     await payment.expectSuccess('transfer');
     await payment.closeAndExpectWallet(7_580, 2);
   });
@@ -80,10 +76,7 @@ test('a month of a borrower', async ({
     await app.pressButton('Repay now');
     await loans.selectOption(/^Everything left/);
     await app.pressButton('Continue');
-    await app.pressButton('Add money');
-    await app.pressButton('Continue');
-    await payment.authorize(126_820, pin, 'in');
-    await app.pressButton('Continue your payment');
+    await payment.addMissingAmount(126_820, pin);
     await payment.authorize(134_400, pin);
     await payment.expectSuccess('loan_repayment');
     await app.pressButton('Done');

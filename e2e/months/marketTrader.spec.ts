@@ -107,10 +107,7 @@ test('a month of a market trader', async ({
   await test.step('day 27: she adds what a payment is short of', async () => {
     await month.resumeOn(27, pin);
     await openSupplierConfirm(150_000);
-    await app.pressButton(t('payment.confirm.addMoney'));
-    await app.pressButton(t('common.continue'));
-    await payment.authorize(43_200, pin, 'in');
-    await app.pressButton(t('payment.resume'));
+    await payment.addMissingAmount(43_200, pin);
     await payment.authorize(150_000, pin);
     await payment.expectSuccess('transfer');
     await payment.closeAndExpectWallet(0, 5);
