@@ -70,6 +70,9 @@ test('a loan schedule opens after a later payment and a restart', async ({
 }) => {
   const borrower = await startSignedIn();
   await loans.borrow(borrower);
+  await page.waitForFunction(() =>
+    localStorage.getItem('storage:responses')?.includes('"activeLoans":[{')
+  );
   await app.launch();
   await app.typeOnKeypad(borrower.pin);
   await payment.submitAirtimePayment(1_000, borrower.pin);
