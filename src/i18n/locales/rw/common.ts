@@ -39,7 +39,7 @@ export const common: Translation<typeof english> = {
     thisMonth: 'Uku kwezi',
     lastMonth: 'Ukwezi gushize',
     threeMonths: 'Amezi 3',
-    custom: 'Hitamo amatariki',
+    custom: 'Amatariki',
     from: 'Kuva',
     to: 'Kugeza',
   },
