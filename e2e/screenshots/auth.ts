@@ -6,12 +6,12 @@ const LONG_NAME = 'Nyirahabimana-Mukarugwiza Marie-Immaculée';
 
 // The launch screen has no text, and precedes the preview's language control.
 test('launch', async ({ page }) => {
-  // The preview's keychain awaits this result, so the session is never restored.
+  // The preview's storage awaits this result, so the session is never restored.
   await page.addInitScript(() => {
     const { getItem } = localStorage;
     Object.assign(Storage.prototype, {
       getItem(this: Storage, key: string) {
-        return key.startsWith('keychain:')
+        return key.startsWith('storage:')
           ? new Promise(() => undefined)
           : getItem.call(this, key);
       },

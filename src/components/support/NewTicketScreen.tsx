@@ -85,11 +85,12 @@ export function NewTicketScreen({
             </>
           }
         >
-          {fixedSubject ? (
+          {transaction ? (
             <Card>
               <ListRow
                 leading={<IconBadge icon={ReceiptText} color="brandGold" />}
-                title={fixedSubject}
+                title={t('support.payment')}
+                subtitle={transaction.reference}
               />
             </Card>
           ) : (

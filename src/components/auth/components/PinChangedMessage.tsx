@@ -15,7 +15,7 @@ export function PinChangedMessage({ isSignedOut }: { isSignedOut?: boolean }) {
       <AppText role="heading" variant="heading" align="center">
         {title}
       </AppText>
-      <AppText color="textSecondary" align="center">
+      <AppText color="textSecondary" align="center" style={styles.detail}>
         {t(isSignedOut ? 'auth.pinReset.doneSignedOut' : 'auth.pinReset.done')}
       </AppText>
     </View>
@@ -29,4 +29,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.md,
   },
+  detail: { maxWidth: 280 },
 });

@@ -16,13 +16,11 @@ import { formatCountdown } from '../../../utils';
 import {
   AppText,
   Card,
-  IconBadge,
   LinkButton,
   PinPad,
   useAnnouncement,
   useCountdown,
   useErrorMessage,
-  useIsCompactWindow,
 } from '../../common';
 import { useBiometricOffer } from '../hooks/useBiometricOffer';
 import { useOpenPinReset } from '../hooks/useOpenPinReset';
@@ -121,7 +119,6 @@ export function PinPrompt({
 
 function LockCountdown({ remainingSeconds }: { remainingSeconds: number }) {
   const { t } = useTranslation();
-  const isCompact = useIsCompactWindow();
   // Whole minutes, so that a screen reader is not interrupted every second.
   const message = t('auth.pin.lockedMessage', {
     count: Math.ceil(remainingSeconds / 60),
@@ -130,10 +127,12 @@ function LockCountdown({ remainingSeconds }: { remainingSeconds: number }) {
 
   return (
     <>
-      {!isCompact && <IconBadge icon={Lock} color="warning" size={56} />}
-      <AppText role="timer" variant="balance" style={styles.countdown}>
-        {formatCountdown(remainingSeconds)}
-      </AppText>
+      <View style={styles.timer}>
+        <Lock size={28} color={colors.warning} />
+        <AppText role="timer" variant="balance" style={styles.countdown}>
+          {formatCountdown(remainingSeconds)}
+        </AppText>
+      </View>
       <AppText role="alert" color="textSecondary" align="center">
         {message}
       </AppText>
@@ -151,5 +150,6 @@ const styles = StyleSheet.create({
   },
   // Translucent, so that it stands out on a screen and on a sheet.
   contacts: { alignSelf: 'stretch', backgroundColor: `${colors.text}12` },
+  timer: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   countdown: { fontVariant: ['tabular-nums'] },
 });

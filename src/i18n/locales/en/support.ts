@@ -6,6 +6,7 @@ export const support = {
   empty: 'Write to us, and the answer will appear here.',
   write: 'Write a message',
   getHelp: 'Get help with this payment',
+  payment: 'Payment',
   paymentSubject: 'Payment {{reference}}',
   openReceipt: 'See the payment',
   thread: 'Conversation',

@@ -9,6 +9,7 @@ export const support: Translation<typeof english> = {
   empty: 'Écrivez-nous, et la réponse apparaîtra ici.',
   write: 'Écrire un message',
   getHelp: 'Aide pour ce paiement',
+  payment: 'Paiement',
   paymentSubject: 'Paiement {{reference}}',
   openReceipt: 'Voir le paiement',
   thread: 'Conversation',

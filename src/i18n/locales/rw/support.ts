@@ -9,6 +9,7 @@ export const support: Translation<typeof english> = {
   empty: 'Twandikire, igisubizo kizagaragara hano.',
   write: 'Andika ubutumwa',
   getHelp: 'Saba ubufasha kuri ubu bwishyu',
+  payment: 'Ubwishyu',
   paymentSubject: 'Ubwishyu {{reference}}',
   openReceipt: 'Reba ubwishyu',
   thread: 'Ikiganiro',
