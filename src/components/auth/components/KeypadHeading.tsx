@@ -5,18 +5,18 @@ import { spacing } from '../../../theme';
 const MIN_HEIGHT_FOR_BADGE = 700;
 
 interface KeypadHeadingProps {
-  /** Omitted in a short window, which the keypad fills. */
+  /** Omitted when a short window or large text leaves no room above the keypad. */
   badge: ReactNode;
   children: ReactNode;
 }
 
 /** Fills the space above a keypad, and centers `children` in it. */
 export function KeypadHeading({ badge, children }: KeypadHeadingProps) {
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
 
   return (
     <View style={styles.heading}>
-      {height >= MIN_HEIGHT_FOR_BADGE && (
+      {height >= MIN_HEIGHT_FOR_BADGE * Math.max(fontScale, 1) && (
         <View style={styles.badge}>{badge}</View>
       )}
       {children}
