@@ -57,7 +57,9 @@ export function LargeAmount({
         testID={testID}
       >
         {text}
-        <Text style={styles.currency}>{`\u00a0${CURRENCY}`}</Text>
+        {!isHidden && (
+          <Text style={styles.currency}>{`\u00a0${CURRENCY}`}</Text>
+        )}
       </AppText>
     </View>
   );

@@ -8,7 +8,7 @@ interface RefreshErrorProps {
   onRetry: () => void;
 }
 
-/** Reports a failed request beside cached data. Offline, the banner does. */
+/** Reports a failed request beside a screen's content. Offline, the banner does. */
 export function RefreshError({ error, onRetry }: RefreshErrorProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();

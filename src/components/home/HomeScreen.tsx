@@ -7,10 +7,10 @@ import { formatRecentTime, getHour } from '../../utils';
 import { ActiveCashOutCard } from '../cashout';
 import {
   LinkButton,
-  QueryPlaceholder,
   RefreshError,
   Screen,
   SectionHeader,
+  ShimmerRows,
   useLanguage,
   usePullToRefresh,
 } from '../common';
@@ -30,28 +30,8 @@ export function HomeScreen() {
   const language = useLanguage();
   const navigation = useRootNavigation();
   const user = useAppSelector(selectUser);
-  const {
-    data: home,
-    error,
-    isFetching,
-    fulfilledTimeStamp,
-    refetch,
-  } = useGetHomeQuery();
+  const { data: home, error, fulfilledTimeStamp, refetch } = useGetHomeQuery();
   const refreshControl = usePullToRefresh(refetch);
-
-  function renderTransactions() {
-    if (home) {
-      return <RecentTransactions transactions={home.recentTransactions} />;
-    }
-    return (
-      <QueryPlaceholder
-        error={error}
-        onRetry={refetch}
-        isRetrying={isFetching}
-        rowCount={5}
-      />
-    );
-  }
 
   const seeAllLink = (
     <LinkButton
@@ -75,7 +55,7 @@ export function HomeScreen() {
         />
       )}
       <BalanceCard balance={home?.wallet.balance} hasError={Boolean(error)} />
-      {home && <RefreshError error={error} onRetry={refetch} />}
+      <RefreshError error={error} onRetry={refetch} />
       <DeletionNotice />
       {home && <WalletNotices wallet={home.wallet} />}
       {home?.dueLoan && <DueLoanCard loan={home.dueLoan} />}
@@ -92,13 +72,19 @@ export function HomeScreen() {
           )}
         />
       )}
-      <View>
-        <SectionHeader
-          title={t('home.recent')}
-          action={home?.recentTransactions.length ? seeAllLink : null}
-        />
-        {renderTransactions()}
-      </View>
+      {(home || !error) && (
+        <View>
+          <SectionHeader
+            title={t('home.recent')}
+            action={home?.recentTransactions.length ? seeAllLink : null}
+          />
+          {home ? (
+            <RecentTransactions transactions={home.recentTransactions} />
+          ) : (
+            <ShimmerRows rowCount={5} />
+          )}
+        </View>
+      )}
     </Screen>
   );
 }
