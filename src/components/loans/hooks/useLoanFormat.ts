@@ -5,15 +5,20 @@ import {
   formatDayAndMonth,
   preventLineBreaks,
 } from '../../../utils';
-import { useLanguage } from '../../common';
+import { useHasLargeText, useLanguage } from '../../common';
 import { formatPercent } from '../utils/percent';
 
 /** Formatters in the current language. */
 export function useLoanFormat() {
   const { t } = useTranslation();
   const language = useLanguage();
-  const formatDay = (day: string) =>
-    preventLineBreaks(formatDayAndMonth(day, language));
+  const hasLargeText = useHasLargeText();
+
+  function formatDay(day: string) {
+    const text = formatDayAndMonth(day, language);
+    // With large text, a whole date can be wider than its line.
+    return hasLargeText ? text : preventLineBreaks(text);
+  }
 
   return {
     language,
