@@ -10,6 +10,8 @@ const ROUTE = 'GET /v1/transactions';
 const firstPage = { items: [createTransaction()], nextCursor: 'page-2' };
 const secondPage = { items: [createTransaction({ id: 'older', amount: 700 })] };
 
+jest.useFakeTimers();
+
 /** Answers with `pages` in order, then with a server fault. */
 function renderHistory(...pages: TransactionPage[]) {
   const services = createFakeServices();
