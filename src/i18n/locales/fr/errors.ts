@@ -180,8 +180,8 @@ export const errors: Translation<typeof english> = {
       'Ce code de retrait n’est plus actif. Consultez le résultat dans l’historique.',
     cashout_code_incorrect: 'Code de retrait incorrect. {{attemptsLeft}}',
   },
-  attemptsLeft_one: 'Il reste {{count}} essai.',
-  attemptsLeft_other: 'Il reste {{count}} essais.',
+  attemptsLeft_one: 'Il reste {{count}}\u00a0essai.',
+  attemptsLeft_other: 'Il reste {{count}}\u00a0essais.',
   duration: {
     seconds_one: '{{count}}\u00a0seconde',
     seconds_other: '{{count}}\u00a0secondes',

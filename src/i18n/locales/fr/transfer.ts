@@ -7,7 +7,7 @@ export const transfer: Translation<typeof english> = {
     user: 'Agaseke',
     mobile_money: 'Mobile money',
     bank: 'Banque',
-    ewallet: 'Partenaire',
+    ewallet: 'Autre',
   },
   destinations: {
     user: 'Agaseke',

@@ -20,7 +20,7 @@ export const documents: Translation<typeof english> = {
   },
   loan: {
     fileName: 'inguzanyo',
-    title: 'Amabwiriza',
+    title: 'Ibigenga inguzanyo',
     borrower: 'Ugurizwa',
     dueDate: 'Itariki ntarengwa',
     principal: 'Umwenda fatizo',

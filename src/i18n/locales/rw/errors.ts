@@ -173,8 +173,8 @@ export const errors: Translation<typeof english> = {
       'Iyi kode yo kubikuza ntigikora. Reba uko byagenze mu bikorwa.',
     cashout_code_incorrect: 'Kode yo kubikuza si yo. {{attemptsLeft}}',
   },
-  attemptsLeft_one: 'Usigaje kugerageza inshuro {{count}}.',
-  attemptsLeft_other: 'Usigaje kugerageza inshuro {{count}}.',
+  attemptsLeft_one: 'Usigaje kugerageza inshuro\u00a0{{count}}.',
+  attemptsLeft_other: 'Usigaje kugerageza inshuro\u00a0{{count}}.',
   duration: {
     seconds_one: 'isegonda\u00a0{{count}}',
     seconds_other: 'amasegonda\u00a0{{count}}',

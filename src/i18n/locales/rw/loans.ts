@@ -124,7 +124,7 @@ export const loans: Translation<typeof english> = {
     sponsoredFee: 'Umuterankunga yakwishyuriye ikiguzi cya {{fee}}.',
   },
   schedule: {
-    title: 'Gahunda yo kwishyura',
+    title: 'Gahunda',
     breakdown: '{{principal}} + inyungu {{interest}}',
     partlyPaid: 'Wishyuye {{paid}} kuri {{amount}}',
     paid: 'Cyishyuwe',
