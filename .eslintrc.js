@@ -87,6 +87,10 @@ module.exports = {
       },
     },
     {
+      files: ['src/**/*.tsx'],
+      rules: { 'react-native/no-raw-text': ['error', { skip: ['AppText'] }] },
+    },
+    {
       files: ['scripts/**/*.mts'],
       rules: { 'no-console': 'off' },
     },

@@ -28,7 +28,6 @@ export function SponsoredLoans({ firstPage }: SponsoredLoansProps) {
       <View>
         <SectionHeader title={t('partner.sponsoredLoans')} />
         <Card>
-          {' '}
           {loans.map((loan) => (
             <ListRow
               key={loan.reference}
