@@ -35,6 +35,13 @@ export function useSheetMotion(isOpen: boolean) {
     return () => animation.stop();
   }, [isOpen, isMounted, duration, progress]);
 
+  useEffect(() => {
+    // A sheet that unmounts during a drag receives no end of that drag.
+    if (isOpen) {
+      dragOffset.setValue(0);
+    }
+  }, [isOpen, dragOffset]);
+
   const translateY = useMemo(
     () =>
       Animated.add(
