@@ -28,5 +28,6 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     columnGap: spacing.md,
   },
-  title: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
+  // With `flexShrink` too, Yoga gives the title a basis of 0, and `action` never wraps.
+  title: { flexGrow: 1, maxWidth: '100%', paddingVertical: spacing.sm },
 });
