@@ -8,7 +8,7 @@ export const colors = {
   outline: '#8a8a8a',
   backdrop: '#00000099',
   // Light enough for the payment summary to be read behind the PIN sheet.
-  sheetBackdrop: '#00000047',
+  lightBackdrop: '#00000047',
   brandSurfaceStart: '#233a66',
   brandSurfaceEnd: '#1a2332',
   brandNavy: '#16233f',
@@ -25,7 +25,7 @@ export const colors = {
 
 export type ColorName = Exclude<
   keyof typeof colors,
-  'backdrop' | 'sheetBackdrop'
+  'backdrop' | 'lightBackdrop'
 >;
 
 /** Returns the color at 13% opacity, the background of its icon or label. */

@@ -17,6 +17,8 @@ interface BottomSheetProps {
   /** Called by the backdrop, a downward drag, Android Back and VoiceOver's escape. */
   onClose: () => void;
   title: string;
+  /** Keeps the screen behind the sheet readable. */
+  hasLightBackdrop?: boolean;
   /** Mounted under SheetHost: the screen's own contexts are not available. */
   children: ReactNode;
 }
@@ -25,6 +27,7 @@ export function BottomSheet({
   isOpen,
   onClose,
   title,
+  hasLightBackdrop,
   children,
 }: BottomSheetProps) {
   const { t } = useTranslation();
@@ -62,7 +65,7 @@ export function BottomSheet({
         <Animated.View
           style={[
             StyleSheet.absoluteFill,
-            styles.backdrop,
+            hasLightBackdrop ? styles.lightBackdrop : styles.backdrop,
             { opacity: progress },
           ]}
         />
@@ -104,7 +107,8 @@ export function BottomSheet({
 
 const styles = StyleSheet.create({
   closing: { pointerEvents: 'none' },
-  backdrop: { backgroundColor: colors.sheetBackdrop },
+  backdrop: { backgroundColor: colors.backdrop },
+  lightBackdrop: { backgroundColor: colors.lightBackdrop },
   closeArea: { flexGrow: 1 },
   sheet: {
     flexShrink: 1,

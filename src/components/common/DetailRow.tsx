@@ -10,10 +10,11 @@ interface DetailRowProps {
   testID?: string;
 }
 
-/** A label and its value. A value that does not fit beside the label moves under it. */
+/** A label and its value. A label of several words wraps; a long value moves under it. */
 export function DetailRow({ label, value, isTotal, testID }: DetailRowProps) {
   const variant = isTotal ? 'section' : 'body';
   const isStacked = useHasLargeText();
+  const wrappingStyle = isTotal ? styles.wrappingTotal : styles.wrapping;
   return (
     <View accessible style={styles.row} testID={testID}>
       <AppText
@@ -22,6 +23,7 @@ export function DetailRow({ label, value, isTotal, testID }: DetailRowProps) {
         color={isTotal ? 'text' : 'textSecondary'}
         style={[
           styles.label,
+          label.includes(' ') && wrappingStyle,
           !isTotal && styles.compact,
           isStacked && styles.stackedLabel,
         ]}
@@ -31,11 +33,7 @@ export function DetailRow({ label, value, isTotal, testID }: DetailRowProps) {
       <AppText
         variant={variant}
         weight="semibold"
-        style={[
-          styles.value,
-          !isTotal && styles.compact,
-          !isStacked && styles.trailingValue,
-        ]}
+        style={[styles.value, !isTotal && styles.compact]}
       >
         {value}
       </AppText>
@@ -51,8 +49,10 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   compact: { fontSize: 15 },
-  label: { flexShrink: 1 },
-  trailingValue: { marginLeft: 'auto' },
+  label: { flexGrow: 1 },
+  // The basis holds the longest word at 320 points.
+  wrapping: { flexBasis: '36%' },
+  wrappingTotal: { flexBasis: '42%' },
   stackedLabel: { flexBasis: '100%' },
   value: { flexShrink: 1, fontVariant: ['tabular-nums'] },
 });

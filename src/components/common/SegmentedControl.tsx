@@ -25,7 +25,8 @@ export function SegmentedControl<Value extends string>({
   const { width } = useWindowDimensions();
   const isGrid =
     !isStacked && options.length > 3 && width < MIN_FOUR_COLUMN_WIDTH;
-  const isPair = !isStacked && options.length === 2;
+  const maxEqualColumnCount = width < MIN_FOUR_COLUMN_WIDTH ? 2 : 3;
+  const hasEqualColumns = !isStacked && options.length <= maxEqualColumnCount;
 
   return (
     <View
@@ -44,7 +45,8 @@ export function SegmentedControl<Value extends string>({
             style={[
               styles.target,
               !isStacked && styles.column,
-              (isGrid || isPair) && styles.half,
+              hasEqualColumns && styles.equalColumn,
+              isGrid && styles.half,
             ]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
@@ -72,6 +74,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   grid: { flexWrap: 'wrap' },
+  equalColumn: { flexBasis: 0 },
   half: { flexBasis: '50%' },
   stacked: { flexDirection: 'column' },
   column: { flexGrow: 1, flexShrink: 1 },

@@ -21,7 +21,7 @@ export function PinSheet({
 }: PinSheetProps) {
   const { t } = useTranslation();
   return (
-    <BottomSheet {...sheetProps}>
+    <BottomSheet {...sheetProps} hasLightBackdrop>
       <PinPrompt
         onSubmit={onSubmit}
         biometricTitle={

@@ -2,7 +2,7 @@ import type { Translation } from '../../types';
 import type { partner as english } from '../en/partner';
 
 export const partner: Translation<typeof english> = {
-  title: 'Urubuga rw’umuterankunga',
+  title: 'Umuterankunga',
   subtitle: 'Inguzanyo utera inkunga n’inyungu',
   emptyTitle: 'Nta nguzanyo uratera inkunga',
   emptyMessage:
