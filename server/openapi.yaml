@@ -1,7 +1,7 @@
 openapi: 3.0.3
 info:
   title: Agaseke API
-  version: 1.0.0
+  version: 1.1.0
   description: >-
     Amounts are whole Rwandan francs. A day is a calendar day in Africa/Kigali.
     Phone numbers are accepted in any usual spelling and returned as +2507XXXXXXXX.
