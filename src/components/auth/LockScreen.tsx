@@ -35,7 +35,7 @@ export function LockScreen() {
         <AppText role="heading" variant="heading" align="center">
           {t('auth.lock.title', { name: getFirstName(fullName ?? '') })}
         </AppText>
-        {isOffline && (
+        {isOffline && !isScreenLockMissing && (
           <AppText color="textSecondary" align="center">
             {instruction}
           </AppText>
@@ -47,8 +47,12 @@ export function LockScreen() {
             <Notice tone="error" message={t('auth.lock.noScreenLock')} />
           )}
           <Button
-            icon={LockOpen}
-            label={t('auth.lock.useScreenLock')}
+            icon={isScreenLockMissing ? undefined : LockOpen}
+            label={t(
+              isScreenLockMissing
+                ? 'common.tryAgain'
+                : 'auth.lock.useScreenLock'
+            )}
             onPress={unlockWithScreenLock}
           />
         </>

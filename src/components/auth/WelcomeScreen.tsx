@@ -17,6 +17,7 @@ import {
   Notice,
   Screen,
   useAnnouncement,
+  useHasVeryLargeText,
   useIsCompactWindow,
 } from '../common';
 import { HelpButton } from './components/HelpButton';
@@ -26,6 +27,8 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
   const dispatch = useAppDispatch();
   const hasSessionExpired = useAppSelector(selectHasSessionExpired);
   const isCompact = useIsCompactWindow();
+  const hasRoomForTagline =
+    !useHasVeryLargeText() && !(isCompact && hasSessionExpired);
   const expiryMessage = hasSessionExpired
     ? t('errors.codes.session_expired')
     : undefined;
@@ -66,7 +69,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
           >
             {t('common.appName')}
           </AppText>
-          {!(isCompact && hasSessionExpired) && (
+          {hasRoomForTagline && (
             <AppText
               color="textSecondary"
               align="center"

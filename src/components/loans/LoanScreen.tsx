@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetLoanQuery, type Loan, type LoanStatus } from '../../api';
 import type { RootScreenProps } from '../../navigation/stack';
-import { Button, QueryScreen, useLanguage } from '../common';
+import { Button, QueryScreen, SubmitButton, useLanguage } from '../common';
 import { ApplicationDetail } from './components/ApplicationDetail';
 import { LoanDetail } from './components/LoanDetail';
 import { RepaySheet } from './components/RepaySheet';
@@ -19,7 +19,7 @@ export function LoanScreen({ navigation, route }: RootScreenProps<'Loan'>) {
     if (summary.nextDue) {
       return (
         <>
-          <Button
+          <SubmitButton
             label={t('loans.repay.action')}
             onPress={() => setIsSheetOpen(true)}
           />

@@ -18,9 +18,6 @@ import { ProductCard } from './components/ProductCard';
 
 function Products({ products }: { products: readonly LoanProduct[] }) {
   const { t } = useTranslation();
-  if (products.length === 0) {
-    return <EmptyState icon={HandCoins} message={t('loans.tab.noProducts')} />;
-  }
   return (
     <>
       <AppText role="heading" variant="section">
@@ -29,9 +26,13 @@ function Products({ products }: { products: readonly LoanProduct[] }) {
       {products.map((product) => (
         <ProductCard key={product.id} product={product} />
       ))}
-      <AppText variant="secondary" color="textSecondary">
-        {t('loans.tab.promise')}
-      </AppText>
+      {products.length === 0 ? (
+        <EmptyState icon={HandCoins} message={t('loans.tab.noProducts')} />
+      ) : (
+        <AppText variant="secondary" color="textSecondary">
+          {t('loans.tab.promise')}
+        </AppText>
+      )}
     </>
   );
 }

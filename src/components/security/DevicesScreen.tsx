@@ -29,6 +29,7 @@ export function DevicesScreen({ navigation }: RootScreenProps<'Devices'>) {
   return (
     <QueryScreen
       query={query}
+      cardHeights={[68, 124]}
       title={t('security.devices.title')}
       onBack={navigation.goBack}
     >

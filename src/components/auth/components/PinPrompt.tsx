@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import type { Credential } from '../../../api';
 import {
   recordPinLock,
-  selectPinLock,
   selectUser,
   useAppDispatch,
   useAppSelector,
@@ -19,11 +18,11 @@ import {
   LinkButton,
   PinPad,
   useAnnouncement,
-  useCountdown,
   useErrorMessage,
 } from '../../common';
 import { useBiometricOffer } from '../hooks/useBiometricOffer';
 import { useOpenPinReset } from '../hooks/useOpenPinReset';
+import { usePinLockSeconds } from '../hooks/usePinLockSeconds';
 import { getRetryDeadlineMs, hasErrorCode } from '../utils/errors';
 import { SupportContacts } from './SupportContacts';
 
@@ -53,10 +52,7 @@ export function PinPrompt({
   const userPhone = useAppSelector((state) => selectUser(state)?.phone);
   const accountPhone = phone ?? userPhone;
   const [error, setError] = useState<unknown>();
-  const pinLock = useAppSelector(selectPinLock);
-  const lockSeconds = useCountdown(
-    pinLock?.phone === accountPhone ? pinLock?.endsAtMs : undefined
-  );
+  const lockSeconds = usePinLockSeconds(accountPhone);
   const biometricOffer = useBiometricOffer({
     phone: biometricTitle && accountPhone,
     title: biometricTitle ?? '',

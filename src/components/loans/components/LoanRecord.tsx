@@ -12,6 +12,8 @@ export function LoanRecord({ loan }: { loan: Loan }) {
   const { t } = useTranslation();
   const { formatFrancs } = useLoanFormat();
   const { business, sponsoredFee } = loan;
+  // "Total to repay" would contradict "you owe nothing".
+  const hasTerms = !['rejected', 'cancelled'].includes(loan.summary.status);
   const rows = [
     ['reference', loan.summary.reference],
     ['purpose', loan.purpose],
@@ -25,10 +27,14 @@ export function LoanRecord({ loan }: { loan: Loan }) {
   return (
     <>
       {/* A disbursed loan has the link above its schedule. */}
-      <KeyFacts
-        keyFacts={loan.keyFacts}
-        action={loan.installments.length === 0 && <LoanTermsLink loan={loan} />}
-      />
+      {hasTerms && (
+        <KeyFacts
+          keyFacts={loan.keyFacts}
+          action={
+            loan.installments.length === 0 && <LoanTermsLink loan={loan} />
+          }
+        />
+      )}
       {sponsoredFee ? (
         <Notice
           message={t('loans.detail.sponsoredFee', {

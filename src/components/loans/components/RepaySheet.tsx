@@ -11,8 +11,8 @@ import { parseAmount } from '../../../utils';
 import {
   AmountText,
   BottomSheet,
-  Button,
   ListRow,
+  SubmitButton,
   Touchable,
   useKeyboardTop,
   useLanguage,
@@ -94,7 +94,7 @@ function RepayForm({ due, outstandingAmount, onSubmit }: RepayFormProps) {
               onSubmitEditing={form.submit}
             />
           )}
-          <Button label={t('common.continue')} onPress={form.submit} />
+          <SubmitButton label={t('common.continue')} onPress={form.submit} />
         </>
       )}
     </Form>

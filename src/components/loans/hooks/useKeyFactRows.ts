@@ -21,9 +21,9 @@ export function useKeyFactRows(keyFacts: LoanKeyFacts | undefined) {
     keyFacts?.lastInstallmentAmount === keyFacts?.installmentAmount;
   return [
     createRow('receivedAmount'),
+    createRow('totalAmount'),
     createRow('installmentAmount'),
     ...(hasEqualInstallments ? [] : [createRow('lastInstallmentAmount')]),
-    createRow('totalAmount'),
     createRow('aprBasisPoints', formatRate),
     createRow('amount'),
     createRow('termMonths', formatTerm),

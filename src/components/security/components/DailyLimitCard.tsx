@@ -21,8 +21,8 @@ export function DailyLimitCard({
         </AppText>
         <LargeAmount amount={remainingAmount} testID="remaining-limit" />
         <View style={styles.track}>
-          <View style={[styles.remaining, { flexGrow: remainingAmount }]} />
-          <View style={{ flexGrow: spentAmount }} />
+          <View style={[styles.spent, { flexGrow: spentAmount }]} />
+          <View style={{ flexGrow: remainingAmount }} />
         </View>
         <AppText variant="secondary" color="textOnBrand" align="center">
           {t('security.fees.spent', {
@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: getTint('text'),
   },
-  remaining: { borderRadius: radii.pill, backgroundColor: colors.success },
+  spent: { borderRadius: radii.pill, backgroundColor: colors.accent },
 });

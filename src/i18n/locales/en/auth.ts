@@ -51,6 +51,7 @@ export const auth = {
   },
   pin: {
     hint: 'Enter your PIN',
+    lockedTitle: 'Account locked',
     lockedMessage_one:
       'Too many wrong PINs. Your account is locked for {{count}}\u00a0minute.',
     lockedMessage_other:

@@ -57,6 +57,7 @@ export const auth: Translation<typeof english> = {
   },
   pin: {
     hint: 'Saisissez votre PIN',
+    lockedTitle: 'Compte verrouillé',
     lockedMessage_one:
       'Trop de PIN incorrects. Votre compte est verrouillé pendant {{count}}\u00a0minute.',
     lockedMessage_other:

@@ -57,6 +57,7 @@ export const auth: Translation<typeof english> = {
   },
   pin: {
     hint: 'Andika PIN yawe',
+    lockedTitle: 'Konti yafunzwe',
     lockedMessage_one:
       'Wibeshye PIN inshuro nyinshi. Konti yawe ifunzwe umunota\u00a0{{count}}.',
     lockedMessage_other:
