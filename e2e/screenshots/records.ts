@@ -33,7 +33,7 @@ const overrides: Partial<Transaction>[] = [
     counterpartyName: LONG_NAME,
     amount: 9_999_999,
   },
-  { type: 'bundle', description: 'Weekly 3 GB', status: 'failed' },
+  { type: 'bundle', description: '3 GB', status: 'failed' },
   { type: 'merchant', counterpartyName: 'Kimironko Fresh', amount: 6_800 },
   { type: 'loan_repayment', counterparty: 'LN-7K2M-94QD', amount: 9_999_999 },
 ];
@@ -87,8 +87,15 @@ function openHistory(page: Page) {
 }
 
 test('history filters', async ({ app, captureScreen, page, startSignedIn }) => {
-  await page.route(/\/v1\/transactions(\?search=Jean)?$/, (route) =>
+  await page.route(/\/v1\/transactions$/, (route) =>
     route.fulfill({ json: { items } })
+  );
+  await page.route(/\/v1\/transactions\?search=Jean$/, (route) =>
+    route.fulfill({
+      json: {
+        items: items.filter((item) => item.counterpartyName?.includes('Jean')),
+      },
+    })
   );
   await startSignedIn();
   await openHistory(page);

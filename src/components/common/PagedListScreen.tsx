@@ -8,7 +8,9 @@ import { usePullToRefresh } from './hooks/usePullToRefresh';
 import { RefreshError } from './RefreshError';
 import { Screen } from './Screen';
 import type { ScreenHeaderProps } from './ScreenHeader';
-import { ShimmerRows } from './Shimmer';
+import { ShimmerCards } from './Shimmer';
+
+const CARD_HEIGHT = 112;
 
 interface PagedListScreenProps<Item> extends ScreenHeaderProps {
   /** The result of an RTK Query infinite query hook. */
@@ -54,7 +56,7 @@ export function PagedListScreen<Item extends { id: string }>({
       error={error}
       onRetry={refetch}
       isRetrying={isFetching}
-      rowCount={4}
+      cardHeights={[CARD_HEIGHT, CARD_HEIGHT, CARD_HEIGHT]}
     />
   );
 
@@ -78,7 +80,9 @@ export function PagedListScreen<Item extends { id: string }>({
         }
         ListEmptyComponent={data ? emptyState : placeholder}
         ListFooterComponent={
-          query.isFetchingNextPage ? <ShimmerRows rowCount={1} /> : null
+          query.isFetchingNextPage ? (
+            <ShimmerCards heights={[CARD_HEIGHT]} />
+          ) : null
         }
         onEndReached={loadNextPage}
         refreshControl={refreshControl}

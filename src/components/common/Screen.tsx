@@ -44,10 +44,11 @@ export function Screen({
   const isFooterScrolled = useHasVeryLargeText() && isScrollable;
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
-  // A line above the footer shows that the content continues under it.
+  // A line above the footer shows that the content continues under it, as a list may.
   const hasFooterLine =
-    !isFooterScrolled &&
-    contentHeight - CONTENT_BOTTOM_PADDING > viewportHeight;
+    !isScrollable ||
+    (!isFooterScrolled &&
+      contentHeight - CONTENT_BOTTOM_PADDING > viewportHeight);
   const footerView = footer ? (
     <View style={[styles.footer, hasFooterLine && styles.footerLine]}>
       {footer}

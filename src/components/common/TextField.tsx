@@ -40,7 +40,7 @@ export function TextField({
           accessibilityHint={errorMessage ?? hint}
           maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
           keyboardAppearance="dark"
-          placeholderTextColor={colors.outline}
+          placeholderTextColor={colors.textSecondary}
           selectionColor={colors.accent}
           {...inputProps}
           onFocus={(event) => {

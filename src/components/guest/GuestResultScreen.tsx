@@ -33,6 +33,11 @@ export function GuestResultScreen({ route }: RootScreenProps<'GuestResult'>) {
     total: formatAmount(transaction.amount + transaction.fee, language),
     payer: preventLineBreaks(formatPhoneNumber(purchase.payerPhone)),
   };
+  const supportCard = (
+    <Card>
+      <SupportContacts />
+    </Card>
+  );
   if (stage === 'collecting' || stage === 'vending') {
     return (
       <OutcomeScreen isFinal={false} isCentered cachedAtMs={fetchedAtMs}>
@@ -42,6 +47,7 @@ export function GuestResultScreen({ route }: RootScreenProps<'GuestResult'>) {
           labels={labels}
         />
         <RefreshError error={error} onRetry={refetch} />
+        {transaction.isDelayed && supportCard}
       </OutcomeScreen>
     );
   }
@@ -65,11 +71,7 @@ export function GuestResultScreen({ route }: RootScreenProps<'GuestResult'>) {
       {isDelivered && !transaction.electricity && (
         <Notice message={t('guest.confirmationSms', labels)} />
       )}
-      {stage === 'refunding' && (
-        <Card>
-          <SupportContacts />
-        </Card>
-      )}
+      {stage === 'refunding' && supportCard}
     </OutcomeScreen>
   );
 }

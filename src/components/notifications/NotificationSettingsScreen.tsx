@@ -29,6 +29,7 @@ export function NotificationSettingsScreen({
       title={t('notifications.settings.title')}
       onBack={navigation.goBack}
       query={query}
+      cardHeights={[240]}
     >
       {(saved) => (
         <>

@@ -44,19 +44,22 @@ export function ResultScreen({ navigation, route }: RootScreenProps<'Result'>) {
   }
 
   const { status } = transaction;
+  // The phone's clock may be behind the server's.
+  const checkedAtMs =
+    fetchedAtMs && Math.max(fetchedAtMs, Date.parse(transaction.createdAt));
   const isPending = status === 'pending';
   return (
     <OutcomeScreen
       isFinal={!isPending}
       isCentered={isPending}
-      cachedAtMs={fetchedAtMs}
+      cachedAtMs={checkedAtMs}
       refreshControl={refreshControl}
       actions={!isPending && <ReceiptButtons transaction={transaction} />}
       retryButton={<RetryButton transaction={transaction} />}
     >
       {isPending ? (
         <>
-          <PendingStatus transaction={transaction} checkedAtMs={fetchedAtMs} />
+          <PendingStatus transaction={transaction} checkedAtMs={checkedAtMs} />
           <RefreshError error={error} onRetry={refetch} />
         </>
       ) : (

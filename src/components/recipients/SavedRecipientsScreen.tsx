@@ -28,6 +28,7 @@ export function SavedRecipientsScreen({
         title={t('recipients.title')}
         onBack={navigation.goBack}
         query={query}
+        cardHeights={[184]}
       >
         {({ savedRecipients }) =>
           savedRecipients.length > 0 ? (

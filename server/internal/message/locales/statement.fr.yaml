@@ -17,7 +17,7 @@ statement:
     pending: En attente (provisoire)
     success: Réussi
     failed: Échoué
-    reversed: Annulé
+    reversed: Remboursé
   types:
     topup: Dépôt
     loan_disbursement: Prêt versé

@@ -37,5 +37,5 @@ export function PdfLink({ label, describePdf }: PdfLinkProps) {
 }
 
 const styles = StyleSheet.create({
-  link: { maxWidth: '60%', alignItems: 'flex-end' },
+  link: { maxWidth: '100%', alignItems: 'flex-end' },
 });

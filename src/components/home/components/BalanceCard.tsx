@@ -23,6 +23,8 @@ import {
   useHasLargeText,
 } from '../../common';
 
+// Keeps the label and its icon on one line at 320 points.
+const MAX_LABEL_FONT_SCALE = 1.4;
 const MIN_WINDOW_WIDTH_FOR_ICONS = 375;
 
 interface BalanceCardProps {
@@ -70,6 +72,7 @@ function BalanceCardView({ balance, hasError }: BalanceCardProps) {
           variant="secondary"
           color="textOnBrand"
           align="center"
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
           style={styles.label}
         >
           {t('home.balance')}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { SponsoredLoanPage } from '../../../api';
 import {
   AmountText,
+  AppText,
   Card,
   ListRow,
   RefreshError,
@@ -26,7 +27,14 @@ export function SponsoredLoans({ firstPage }: SponsoredLoansProps) {
   return (
     <>
       <View>
-        <SectionHeader title={t('partner.sponsoredLoans')} />
+        <SectionHeader
+          title={t('partner.sponsoredLoans')}
+          action={
+            <AppText variant="secondary" color="textSecondary">
+              {t('loans.detail.leftToPay')}
+            </AppText>
+          }
+        />
         <Card>
           {loans.map((loan) => (
             <ListRow

@@ -41,6 +41,7 @@ function NoteForm({
         onSubmitEditing={onDone}
         maxLength={MAX_NOTE_LENGTH}
         multiline
+        style={styles.input}
         submitBehavior="blurAndSubmit"
         returnKeyType="done"
         autoFocus
@@ -91,4 +92,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   text: { flex: 1 },
+  input: { minHeight: 80 },
 });

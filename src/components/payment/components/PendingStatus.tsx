@@ -38,11 +38,7 @@ export function PendingStatus({
     checkedAtMs === undefined
       ? undefined
       : t('payment.pending.lastChecked', {
-          // The phone's clock may be behind the server's.
-          time: formatRecentTime(
-            Math.max(checkedAtMs, Date.parse(transaction.createdAt)),
-            language
-          ),
+          time: formatRecentTime(checkedAtMs, language),
         });
 
   const steps: TimelineStep[] = needsApproval

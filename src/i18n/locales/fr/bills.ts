@@ -6,7 +6,7 @@ export const bills: Translation<typeof english> = {
   meterHint:
     'En général 11\u00a0chiffres. Vous verrez le nom du titulaire avant de payer.',
   meterRequired: 'Saisissez le numéro du compteur.',
-  smsPhone: 'Envoyer le code au (facultatif)',
+  smsPhone: 'Numéro qui reçoit le code (facultatif)',
   smsPhoneHint: 'Laissez vide pour recevoir le SMS sur votre numéro.',
   bundles: {
     kind: 'Type de forfait',

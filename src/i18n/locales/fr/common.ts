@@ -47,7 +47,7 @@ export const common: Translation<typeof english> = {
     pending: 'En attente',
     success: 'Réussi',
     failed: 'Échoué',
-    reversed: 'Annulé',
+    reversed: 'Remboursé',
     cancelled: 'Annulé',
     expired: 'Expiré',
   },

@@ -139,7 +139,7 @@ export const loans: Translation<typeof english> = {
     short: 'Payer',
     title: 'Combien voulez-vous rembourser\u00a0?',
     due: 'Montant dû',
-    full: 'Tout le solde',
+    full: 'Tout le reste dû',
     fullHint: 'Clôture le prêt, sans pénalité',
     other: 'Un autre montant',
   },

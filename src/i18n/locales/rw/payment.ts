@@ -183,7 +183,7 @@ export const payment: Translation<typeof english> = {
       title: 'Kwishyura byanze',
       topupTitle: 'Amafaranga ntiyabikijwe',
       in: 'Nta mafaranga yakuweho, n’ayo mu ikofi ntiyahindutse.',
-      out: '{{total}} yasubijwe mu ikofi yawe.',
+      out: 'Amafaranga {{total}} yasubijwe mu ikofi yawe.',
     },
     reversed: {
       title: 'Ubwishyu bwasubijwe',
