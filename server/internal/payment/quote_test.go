@@ -3,6 +3,7 @@ package payment_test
 import (
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
 	"agaseke/server/dev/fakeprovider"
@@ -130,4 +131,17 @@ func TestPaymentAboveTheRefusalLimitCallsNoProvider(t *testing.T) {
 		assert.Equal(t, "rate_limited", payer.Pay(t, details).ErrorCode)
 	}
 	assert.Equal(t, expectedRequestCount, server.Provider.CountRequests())
+}
+
+func TestRepeatedKeyReturnsItsPaymentAboveTheRefusalLimit(t *testing.T) {
+	payer := apitest.NewServer(t).CreateUser(t, apitest.WithBalance(500))
+	key := uuid.New()
+	submission := payer.NewSubmission(apitest.NewDetails(httpapi.PaymentTypeElectricity, fakeprovider.MeterNumber, 500), 0)
+	expected := apitest.Decode[httpapi.Transaction](t, payer.SubmitPayment(t, key, submission))
+	unknownMeter := apitest.NewDetails(httpapi.PaymentTypeElectricity, fakeprovider.UnknownMeterNumber, 500)
+	apitest.RunConcurrently(101, func(int) apitest.Response { return payer.Pay(t, unknownMeter) })
+
+	actual := apitest.Decode[httpapi.Transaction](t, payer.SubmitPayment(t, key, submission))
+
+	assert.Equal(t, expected.ID, actual.ID)
 }
