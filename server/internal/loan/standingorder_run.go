@@ -19,7 +19,7 @@ import (
 const TaskRunStandingOrders = "loan:standing-orders"
 
 const (
-	// Few tasks of small batches leave workers free for payments, however many orders are due.
+	// Few tasks of small batches leave workers free for SMS and mail, however many orders are due.
 	standingOrderTaskCount = 4
 	standingOrderBatchSize = 50
 	leaseDuration          = 5 * time.Minute

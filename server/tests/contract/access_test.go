@@ -93,7 +93,7 @@ func TestOperationHidesAnotherOwnersID(t *testing.T) {
 	})
 }
 
-func TestPaymentHidesAnnonOwnersRequestAndLoan(t *testing.T) {
+func TestPaymentHidesAnotherUsersRequestAndLoan(t *testing.T) {
 	server := apitest.NewLoanServer(t)
 	approval := apitest.NewDetails(httpapi.PaymentTypeRequestPay, "", 1_000)
 	approval.Target.ProductCode = newCaller(t, server).receiveRequest().String()
@@ -106,7 +106,7 @@ func TestPaymentHidesAnnonOwnersRequestAndLoan(t *testing.T) {
 	}
 }
 
-func TestKeyResolutionHidesAnnonOwnersPayment(t *testing.T) {
+func TestKeyResolutionHidesAnotherUsersPayment(t *testing.T) {
 	server := apitest.NewServer(t)
 	payer, key := server.CreateUser(t, apitest.WithBalance(5_000)), uuid.New()
 	require.Empty(t, payer.SubmitPayment(t, key, payer.NewSubmission(apitest.NewDetails(httpapi.PaymentTypeAirtime, payer.Phone, 500), 0)).ErrorCode)
