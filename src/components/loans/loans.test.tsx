@@ -142,6 +142,20 @@ describe('a loan', () => {
 
   afterEach(() => act(() => DeviceEventEmitter.emit('keyboardDidHide', {})));
 
+  test('has no total to repay once it is rejected', async () => {
+    const fakeApi = await openLoansTab();
+    fakeApi.setResponse('GET /v1/loans/loan', {
+      ...lateLoan,
+      summary: { ...lateLoan.summary, status: 'rejected', nextDue: undefined },
+      installments: [],
+    });
+
+    await pressButton(/left to pay/);
+
+    await screen.findByText(/you owe nothing/);
+    expect(screen.queryByText('Total to repay')).toBeNull();
+  });
+
   test('hides the repayment options while the keyboard is open', async () => {
     await chooseAnotherAmount();
 

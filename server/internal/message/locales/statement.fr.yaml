@@ -17,7 +17,7 @@ statement:
     pending: En attente (provisoire)
     success: Réussi
     failed: Échoué
-    reversed: Remboursé
+    reversed: Retourné
   types:
     topup: Dépôt
     loan_disbursement: Prêt versé

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { SponsoredLoanPage } from '../../../api';
+import { spacing } from '../../../theme';
 import {
   AmountText,
   AppText,
@@ -30,7 +31,11 @@ export function SponsoredLoans({ firstPage }: SponsoredLoansProps) {
         <SectionHeader
           title={t('partner.sponsoredLoans')}
           action={
-            <AppText variant="secondary" color="textSecondary">
+            <AppText
+              variant="secondary"
+              color="textSecondary"
+              style={styles.caption}
+            >
               {t('loans.detail.leftToPay')}
             </AppText>
           }
@@ -64,3 +69,7 @@ export function SponsoredLoans({ firstPage }: SponsoredLoansProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  caption: { marginLeft: 'auto', paddingVertical: spacing.xs },
+});

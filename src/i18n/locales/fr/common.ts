@@ -47,7 +47,7 @@ export const common: Translation<typeof english> = {
     pending: 'En attente',
     success: 'Réussi',
     failed: 'Échoué',
-    reversed: 'Remboursé',
+    reversed: 'Retourné',
     cancelled: 'Annulé',
     expired: 'Expiré',
   },
