@@ -147,6 +147,7 @@ describe('a loan', () => {
     fakeApi.setResponse('GET /v1/loans/loan', {
       ...lateLoan,
       summary: { ...lateLoan.summary, status: 'rejected', nextDue: undefined },
+      rejectionReason: 'No records',
       installments: [],
     });
 
