@@ -44,7 +44,7 @@ export function ResultScreen({ navigation, route }: RootScreenProps<'Result'>) {
   }
 
   const { status } = transaction;
-  // The phone's clock may be behind the server's.
+  // The timeline's other times are the server's, and the phone's clock may be behind.
   const checkedAtMs =
     fetchedAtMs && Math.max(fetchedAtMs, Date.parse(transaction.createdAt));
   const isPending = status === 'pending';
@@ -52,7 +52,7 @@ export function ResultScreen({ navigation, route }: RootScreenProps<'Result'>) {
     <OutcomeScreen
       isFinal={!isPending}
       isCentered={isPending}
-      cachedAtMs={checkedAtMs}
+      cachedAtMs={fetchedAtMs}
       refreshControl={refreshControl}
       actions={!isPending && <ReceiptButtons transaction={transaction} />}
       retryButton={<RetryButton transaction={transaction} />}
