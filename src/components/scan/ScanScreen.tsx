@@ -111,7 +111,7 @@ export function ScanScreen({ navigation }: RootScreenProps<'Scan'>) {
 }
 
 const styles = StyleSheet.create({
-  content: { overflow: 'hidden', marginBottom: spacing.xs },
+  content: { overflow: 'hidden' },
   // Scrolls only when large text leaves no room for an error.
   caption: { flexGrow: 0, backgroundColor: colors.backdrop },
   // Opaque, so that the text keeps its contrast on any picture.
